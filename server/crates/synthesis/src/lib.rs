@@ -1,0 +1,1 @@
+//! Renders auscultation sounds and their annotations from recipes.
