@@ -1,0 +1,30 @@
+require('react-native-gesture-handler/jestSetup');
+
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+// expo-router/testing-library installs this mock, which lacks the isWorkletFunction that
+// react-native-sortables calls.
+jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-secure-store', () => {
+  const storage = require('@react-native-async-storage/async-storage');
+  return {
+    getItemAsync: storage.getItem,
+    setItemAsync: storage.setItem,
+    deleteItemAsync: storage.removeItem,
+  };
+});
+
+// @exodus/bytes requires utf-16le under Node.
+globalThis.TextDecoder = require('node:util').TextDecoder;
+
+beforeEach(() => require('@react-native-async-storage/async-storage').clear());
