@@ -7,7 +7,12 @@ use crate::{Chestpiece, Maneuver, RateRange, Site};
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Hash, Serialize, Deserialize, ToSchema, Display)]
 #[serde(rename_all = "snake_case")]
 #[strum(serialize_all = "snake_case")]
-pub enum Category { Cardiac, Pulmonary, Bowel, Bruit }
+pub enum Category {
+    Cardiac,
+    Pulmonary,
+    Bowel,
+    Bruit,
+}
 
 #[derive(Clone, Debug, Deserialize)]
 pub struct Recipe {
@@ -34,5 +39,9 @@ impl Recipe {
     }
 }
 
-fn get_full_heart_rate_range() -> RateRange { RateRange::HEART }
-fn get_full_respiratory_rate_range() -> RateRange { RateRange::RESPIRATORY }
+fn get_full_heart_rate_range() -> RateRange {
+    RateRange::HEART
+}
+fn get_full_respiratory_rate_range() -> RateRange {
+    RateRange::RESPIRATORY
+}

@@ -1,6 +1,10 @@
 /// Times are in seconds from the start of the clip.
 #[derive(Clone, Debug, PartialEq)]
-pub struct Schedule { pub duration_s: f32, pub beats: Vec<Beat>, pub breaths: Vec<Breath> }
+pub struct Schedule {
+    pub duration_s: f32,
+    pub beats: Vec<Beat>,
+    pub breaths: Vec<Breath>,
+}
 
 #[derive(Clone, Copy, Debug, PartialEq)]
 pub struct Beat {
@@ -14,4 +18,8 @@ pub struct Beat {
 }
 
 #[derive(Clone, Copy, Debug, PartialEq)]
-pub struct Breath { pub inspiration_start_s: f32, pub expiration_start_s: f32, pub expiration_end_s: f32 }
+pub struct Breath {
+    pub inspiration_start_s: f32,
+    pub expiration_start_s: f32,
+    pub expiration_end_s: f32,
+}
