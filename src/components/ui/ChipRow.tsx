@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { MIN_TOUCH_SIZE, PAGE_MARGIN, radii, spacing, useTheme } from '@/src/theme';
+
+import type { SelectionProps } from './option';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+type Props<Value> = SelectionProps<Value> & {
+  /** Wraps onto several lines instead of scrolling sideways. */
+  wrap?: boolean;
+};
+
+export function ChipRow<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+  wrap,
+}: Props<Value>): ReactElement {
+  const { colors } = useTheme();
+  const chips = (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.chips, wrap ? styles.wrapped : styles.inset]}
+    >
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        const backgroundColor = isSelected ? colors.textPrimary : colors.surface;
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            style={[
+              styles.chip,
+              { backgroundColor, borderColor: isSelected ? backgroundColor : colors.border },
+            ]}
+          >
+            <Text variant="label" style={isSelected && { color: colors.page }}>
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+  if (wrap) return chips;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+    >
+      {chips}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -PAGE_MARGIN },
+  chips: { flexDirection: 'row', gap: spacing.sm },
+  inset: { paddingHorizontal: PAGE_MARGIN },
+  wrapped: { flexWrap: 'wrap' },
+  chip: {
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.pill,
+    borderWidth: 1,
+  },
+});

@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { EmptyState } from './EmptyState';
+
+type Props = { title?: string; message: string; onRetry: () => void };
+
+export function ErrorState({ title = 'That didn’t load', message, onRetry }: Props): ReactElement {
+  return (
+    <View role="alert">
+      <EmptyState
+        icon="alert-circle-outline"
+        family="error"
+        title={title}
+        message={message}
+        action={{ label: 'Retry', onPress: onRetry }}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,107 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { type FamilyName, type IconName, spacing } from '@/src/theme';
+
+import { Icon } from './Icon';
+import { IconTile } from './IconTile';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+type Props = {
+  title: string;
+  detail?: string;
+  /** Shown in a tinted tile before the title. */
+  icon?: IconName;
+  /** Shown after the title. A pressable row with nothing trailing shows a chevron. */
+  trailingIcon?: IconName;
+  family?: FamilyName;
+  /** Non-interactive content, inside the pressable area. */
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  /** Controls, outside the pressable area so that buttons do not nest. */
+  leadingAction?: ReactNode;
+  trailingAction?: ReactNode;
+  /** Rendered under the detail line. */
+  children?: ReactNode;
+  destructive?: boolean;
+  disabled?: boolean;
+  onPress?: () => void;
+  accessibilityLabel?: string;
+  testID?: string;
+};
+
+export function ListRow({
+  title,
+  detail,
+  icon,
+  trailingIcon,
+  family = 'brand',
+  leading,
+  trailing,
+  leadingAction,
+  trailingAction,
+  children,
+  destructive,
+  disabled,
+  onPress,
+  accessibilityLabel,
+  testID,
+}: Props): ReactElement {
+  const iconFamily = destructive ? 'error' : family;
+  const hasChevron =
+    onPress !== undefined && !trailing && !trailingIcon && !trailingAction && !destructive;
+  const content = (
+    <>
+      {icon && <IconTile icon={icon} family={iconFamily} size={40} />}
+      {leading}
+      <View style={styles.text}>
+        <Text variant="bodyStrong" tone={destructive ? 'error' : 'primary'}>
+          {title}
+        </Text>
+        {detail ? (
+          <Text variant="caption" tone="secondary">
+            {detail}
+          </Text>
+        ) : null}
+        {children}
+      </View>
+      {trailing}
+      {trailingIcon && <Icon name={trailingIcon} tone={iconFamily} />}
+      {hasChevron && <Icon name="chevron-right" tone="secondary" />}
+    </>
+  );
+  return (
+    <View style={[styles.row, Boolean(trailingAction) && styles.rowWithAction]} testID={testID}>
+      {leadingAction && <View style={styles.leadingAction}>{leadingAction}</View>}
+      {onPress ? (
+        <Touchable
+          onPress={() => onPress()}
+          disabled={disabled}
+          aria-label={accessibilityLabel}
+          style={styles.content}
+        >
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.content}>{content}</View>
+      )}
+      {trailingAction}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.lg },
+  rowWithAction: { paddingRight: spacing.xs },
+  leadingAction: { marginRight: spacing.md },
+  content: {
+    flex: 1,
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+  },
+  text: { flex: 1 },
+});

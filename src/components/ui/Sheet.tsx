@@ -1,0 +1,85 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { PAGE_MARGIN, radii, spacing, useIsWideLayout, useTheme } from '@/src/theme';
+
+import { IconButton } from './IconButton';
+import { Overlay } from './Overlay';
+import { Text } from './Text';
+
+type Props = {
+  visible: boolean;
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+  footer?: ReactNode;
+  /** When false the sheet has a fixed height, for children that contain their own list. */
+  scroll?: boolean;
+};
+
+/** A bottom sheet on phones and a centered dialog in the wide layout. */
+export function Sheet({
+  visible,
+  title,
+  onClose,
+  children,
+  footer,
+  scroll = true,
+}: Props): ReactElement {
+  const backgroundColor = useTheme().colors.page;
+  const isWide = useIsWideLayout();
+  const bottomInset = useSafeAreaInsets().bottom;
+  return (
+    <Overlay
+      visible={visible}
+      label={title}
+      onClose={onClose}
+      justifyContent={isWide ? 'center' : 'flex-end'}
+    >
+      <View
+        style={[
+          styles.sheet,
+          { backgroundColor },
+          isWide ? styles.centered : { paddingBottom: bottomInset },
+          !scroll && styles.fixedHeight,
+        ]}
+      >
+        <View style={styles.header}>
+          <Text variant="heading" role="heading" aria-level={2} style={styles.fill}>
+            {title}
+          </Text>
+          <IconButton icon="close" label="Close" onPress={onClose} />
+        </View>
+        {scroll ? (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[styles.content, styles.fill]}>{children}</View>
+        )}
+        {footer && <View style={styles.content}>{footer}</View>}
+      </View>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: {
+    width: '100%',
+    maxWidth: 560,
+    maxHeight: '88%',
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+  },
+  centered: { borderRadius: radii.sheet },
+  fixedHeight: { height: '88%' },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: spacing.sm,
+    paddingLeft: PAGE_MARGIN,
+  },
+  content: { gap: spacing.md, padding: PAGE_MARGIN, paddingTop: spacing.xs },
+  fill: { flex: 1 },
+});

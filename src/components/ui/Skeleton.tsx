@@ -1,0 +1,65 @@
+import range from 'lodash/range';
+import { type ReactElement, useEffect } from 'react';
+import { type DimensionValue, StyleSheet, View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated';
+
+import { radii, spacing, useTheme } from '@/src/theme';
+
+import { RowGroup } from './RowGroup';
+
+type SkeletonProps = { width?: DimensionValue; height?: number; radius?: number };
+
+const PULSE_DURATION_MS = 800;
+
+export function Skeleton({
+  width = '100%',
+  height = 16,
+  radius = radii.small,
+}: SkeletonProps): ReactElement {
+  const backgroundColor = useTheme().colors.track;
+  const opacity = useSharedValue(1);
+  useEffect(() => {
+    opacity.set(withRepeat(withTiming(0.5, { duration: PULSE_DURATION_MS }), -1, true));
+  }, [opacity]);
+  const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  return (
+    <Animated.View style={[{ width, height, borderRadius: radius, backgroundColor }, pulseStyle]} />
+  );
+}
+
+type SkeletonRowsProps = { rowCount?: number };
+
+/** The loading state of a RowGroup. */
+export function SkeletonRows({ rowCount = 5 }: SkeletonRowsProps): ReactElement {
+  return (
+    <View accessible role="progressbar" aria-label="Loading">
+      <RowGroup>
+        {range(rowCount).map((index) => (
+          <View key={index} style={styles.row}>
+            <Skeleton width={40} height={40} radius={radii.control} />
+            <View style={styles.lines}>
+              <Skeleton width={index % 2 === 0 ? '70%' : '55%'} height={14} />
+              <Skeleton width="40%" height={10} />
+            </View>
+          </View>
+        ))}
+      </RowGroup>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  lines: { flex: 1, gap: spacing.sm },
+});

@@ -1,0 +1,66 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { MIN_TOUCH_SIZE, spacing } from '@/src/theme';
+
+import { IconButton } from './IconButton';
+import { navigateBack } from './navigateBack';
+import { Screen, type ScreenContentProps } from './Screen';
+import { Text } from './Text';
+
+type Props = ScreenContentProps & {
+  title: string;
+  /** Shows Close instead of Back. */
+  modal?: boolean;
+  onBack?: () => void;
+  /** Shown at the right of the title. */
+  action?: ReactNode;
+  /** Stays visible under the title, such as a ProgressBar. */
+  subheader?: ReactNode;
+};
+
+/** A pushed or modal screen. */
+export function StackScreen({
+  title,
+  modal,
+  onBack = navigateBack,
+  action,
+  subheader,
+  ...contentProps
+}: Props): ReactElement {
+  const header = (
+    <>
+      <View style={styles.header}>
+        <View style={styles.side}>
+          <IconButton
+            icon={modal ? 'close' : 'chevron-left'}
+            label={modal ? 'Close' : 'Back'}
+            onPress={onBack}
+            style={styles.backButton}
+          />
+        </View>
+        <Text
+          variant="bodyStrong"
+          role={title ? 'heading' : undefined}
+          aria-level={title ? 1 : undefined}
+          align="center"
+          numberOfLines={2}
+          style={styles.title}
+        >
+          {title}
+        </Text>
+        <View style={[styles.side, styles.action]}>{action}</View>
+      </View>
+      {subheader}
+    </>
+  );
+  return <Screen header={header} {...contentProps} />;
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  side: { minWidth: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center' },
+  backButton: { marginLeft: -spacing.sm },
+  title: { flex: 1 },
+  action: { justifyContent: 'flex-end' },
+});

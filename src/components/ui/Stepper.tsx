@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { MIN_TOUCH_SIZE, spacing } from '@/src/theme';
+
+import { type RangeProps, StepButton } from './StepButton';
+import { Text } from './Text';
+
+export function Stepper(props: RangeProps): ReactElement {
+  const { label, value, formatValue = String } = props;
+  return (
+    <View role="group" aria-label={label} style={styles.row}>
+      <Text variant="bodyStrong" style={styles.label}>
+        {label}
+      </Text>
+      <StepButton direction={-1} {...props} />
+      <Text variant="bodyStrong" align="center" tabular aria-live="polite" style={styles.value}>
+        {formatValue(value)}
+      </Text>
+      <StepButton direction={1} {...props} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  label: { flex: 1 },
+  value: { minWidth: MIN_TOUCH_SIZE },
+});

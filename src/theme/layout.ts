@@ -1,0 +1,18 @@
+import { useWindowDimensions } from 'react-native';
+
+export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+export const radii = { small: 8, control: 12, card: 16, sheet: 24, pill: 999 } as const;
+
+export const PAGE_MARGIN = spacing.lg;
+export const MIN_TOUCH_SIZE = 44;
+
+/** Minimum window widths, in points. */
+export const breakpoints = { wide: 768 } as const;
+
+/** Maximum widths of a screen's centered column, in points. */
+export const columnWidths = { narrow: 480, regular: 720, wide: 1120 } as const;
+export type ColumnWidth = keyof typeof columnWidths;
+
+export function useIsWideLayout(): boolean {
+  return useWindowDimensions().width >= breakpoints.wide;
+}
