@@ -12,6 +12,8 @@ pub enum AnnotationKind {
     Rub,
     Inspiration,
     Expiration,
+    /// A normal breath sound in a recording whose publisher does not label the phase.
+    Breath,
     Crackles,
     Wheeze,
     Rhonchi,
