@@ -1,0 +1,51 @@
+//! The development entry. It supplies local defaults, creates the database, seeds demo data and
+//! hands the stand-ins to the production server.
+
+mod database;
+mod demo_accounts;
+
+use std::process::ExitCode;
+
+use bellside_server::config::Config;
+use bellside_server::database::open_pool;
+use bellside_server::server::{init_logging, serve};
+use bellside_server::state::AppState;
+use clap::{CommandFactory, FromArgMatches};
+
+/// Values for the settings that have no default in production.
+const DEFAULT_SETTINGS: [(&str, &str); 3] = [
+    ("media_directory", ".data/media"),
+    ("public_url", "http://localhost:8081"),
+    ("token_secret", "development-secret-not-for-production"),
+];
+
+#[tokio::main]
+async fn main() -> ExitCode {
+    init_logging();
+    match run_server().await {
+        Ok(()) => ExitCode::SUCCESS,
+        Err(error) => {
+            eprintln!("{error:#}");
+            ExitCode::FAILURE
+        }
+    }
+}
+
+async fn run_server() -> anyhow::Result<()> {
+    let config = parse_config()?;
+    database::create_database_if_absent(&config.database.database_url).await?;
+    let pool = open_pool(&config.database).await?;
+    let state = AppState::new(config, pool).await?;
+    demo_accounts::seed_demo_accounts(&state).await?;
+    serve(state).await
+}
+
+fn parse_config() -> anyhow::Result<Config> {
+    let mut command = Config::command().name("bellside-dev");
+    for (setting, value) in DEFAULT_SETTINGS {
+        command = command.mut_arg(setting, |argument| {
+            argument.required(false).default_value(value)
+        });
+    }
+    Ok(Config::from_arg_matches(&command.get_matches())?)
+}

@@ -1,0 +1,39 @@
+CREATE TYPE user_role AS ENUM ('learner', 'educator', 'admin');
+
+CREATE TABLE institutions (
+    id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+    name text NOT NULL,
+    created_at timestamptz NOT NULL DEFAULT now()
+);
+
+CREATE TABLE users (
+    id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+    email text NOT NULL,
+    display_name text NOT NULL,
+    -- NULL for an account that has only a federated login.
+    password_hash text,
+    role user_role NOT NULL DEFAULT 'learner',
+    -- The institution that an educator or admin works for. Learners hold seats instead.
+    institution_id uuid REFERENCES institutions,
+    email_verified_at timestamptz,
+    created_at timestamptz NOT NULL DEFAULT now(),
+    -- Set between the deletion request and the job that erases the row.
+    deleted_at timestamptz,
+    CONSTRAINT users_staff_have_institution CHECK (role = 'learner' OR institution_id IS NOT NULL)
+);
+CREATE UNIQUE INDEX users_email_key ON users (email) WHERE deleted_at IS NULL;
+CREATE INDEX ON users (institution_id) WHERE institution_id IS NOT NULL;
+
+CREATE TABLE sessions (
+    id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+    user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+    last_used_at timestamptz NOT NULL DEFAULT now()
+);
+CREATE INDEX ON sessions (user_id);
+
+CREATE TABLE throttles (
+    -- A hash, so that the table holds no email address or user ID.
+    key_hash bytea PRIMARY KEY,
+    attempt_count integer NOT NULL,
+    expires_at timestamptz NOT NULL
+);

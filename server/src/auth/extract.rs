@@ -1,0 +1,56 @@
+//! Extractors that require a signed-in user.
+
+use axum::extract::FromRequestParts;
+use axum::http::request::Parts;
+use axum_extra::headers::authorization::Bearer;
+use axum_extra::headers::{Authorization, HeaderMapExt};
+use uuid::Uuid;
+
+use super::Role;
+use super::sessions::authenticate_session;
+use super::tokens::TokenScope;
+use crate::error::{ApiError, ApiResult};
+use crate::state::AppState;
+
+#[derive(Clone, Copy)]
+pub struct CurrentUser {
+    pub id: Uuid,
+    pub session_id: Uuid,
+    pub role: Role,
+    pub institution_id: Option<Uuid>,
+}
+
+impl FromRequestParts<AppState> for CurrentUser {
+    type Rejection = ApiError;
+
+    async fn from_request_parts(parts: &mut Parts, state: &AppState) -> ApiResult<Self> {
+        let bearer: Authorization<Bearer> =
+            parts.headers.typed_get().ok_or(ApiError::Unauthorized)?;
+        let session_id = state
+            .token_keys
+            .decode_session_id(bearer.token(), TokenScope::Session)?;
+        authenticate_session(&state.pool, session_id).await
+    }
+}
+
+/// An educator or an admin, who has the educator's rights too.
+#[derive(Clone, Copy)]
+pub struct Educator {
+    pub id: Uuid,
+    pub institution_id: Uuid,
+}
+
+impl FromRequestParts<AppState> for Educator {
+    type Rejection = ApiError;
+
+    async fn from_request_parts(parts: &mut Parts, state: &AppState) -> ApiResult<Self> {
+        let user = CurrentUser::from_request_parts(parts, state).await?;
+        match (user.role, user.institution_id) {
+            (Role::Educator | Role::Admin, Some(institution_id)) => Ok(Self {
+                id: user.id,
+                institution_id,
+            }),
+            _ => Err(ApiError::Forbidden),
+        }
+    }
+}

@@ -1,0 +1,84 @@
+//! Session rows. Deleting one revokes its tokens at once.
+
+use serde::Serialize;
+use sqlx::{PgExecutor, PgPool};
+use utoipa::ToSchema;
+use uuid::Uuid;
+
+use super::tokens::TokenScope;
+use super::users::get_user;
+use super::{CurrentUser, Role, User};
+use crate::error::{ApiError, ApiResult};
+use crate::state::AppState;
+
+const IDLE_TIMEOUT_DAYS: i32 = 90;
+
+#[derive(Serialize, ToSchema)]
+pub struct Session {
+    pub token: String,
+    pub user: User,
+}
+
+pub async fn create_session(state: &AppState, user_id: Uuid) -> ApiResult<Session> {
+    let session_id = sqlx::query_scalar!(
+        "INSERT INTO sessions (user_id) VALUES ($1) RETURNING id",
+        user_id
+    )
+    .fetch_one(&state.pool)
+    .await?;
+    Ok(Session {
+        token: state
+            .token_keys
+            .encode_token(session_id, TokenScope::Session, None)?,
+        user: get_user(&state.pool, user_id).await?,
+    })
+}
+
+/// Finds the user of a live session, and extends the session.
+pub async fn authenticate_session(pool: &PgPool, session_id: Uuid) -> ApiResult<CurrentUser> {
+    let session = sqlx::query!(
+        r#"SELECT users.id, users.role AS "role: Role", users.institution_id,
+                  sessions.last_used_at < now() - interval '1 hour' AS "is_stale!"
+           FROM sessions JOIN users ON users.id = sessions.user_id
+           WHERE sessions.id = $1 AND users.deleted_at IS NULL
+             AND sessions.last_used_at > now() - make_interval(days => $2)"#,
+        session_id,
+        IDLE_TIMEOUT_DAYS,
+    )
+    .fetch_optional(pool)
+    .await?
+    .ok_or(ApiError::Unauthorized)?;
+
+    // One write an hour, instead of one on each request.
+    if session.is_stale {
+        sqlx::query!(
+            "UPDATE sessions SET last_used_at = now() WHERE id = $1",
+            session_id
+        )
+        .execute(pool)
+        .await?;
+    }
+    Ok(CurrentUser {
+        id: session.id,
+        session_id,
+        role: session.role,
+        institution_id: session.institution_id,
+    })
+}
+
+pub async fn delete_session(executor: impl PgExecutor<'_>, session_id: Uuid) -> sqlx::Result<()> {
+    sqlx::query!("DELETE FROM sessions WHERE id = $1", session_id)
+        .execute(executor)
+        .await?;
+    Ok(())
+}
+
+pub async fn delete_expired_sessions(pool: &PgPool) -> sqlx::Result<()> {
+    sqlx::query!(
+        "DELETE FROM sessions WHERE last_used_at < now() - make_interval(days => $1)",
+        IDLE_TIMEOUT_DAYS,
+    )
+    .execute(pool)
+    .await?;
+    Ok(())
+}

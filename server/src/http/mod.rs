@@ -1,0 +1,40 @@
+//! The router, its middleware and the extractors that every domain uses.
+
+pub mod etag;
+pub mod extract;
+mod health;
+mod middleware;
+mod openapi;
+pub mod validation;
+
+use axum::Router;
+use tower_http::services::{ServeDir, ServeFile};
+use utoipa_axum::router::OpenApiRouter;
+
+use crate::error::ApiError;
+use crate::state::AppState;
+
+pub type ApiRouter = OpenApiRouter<AppState>;
+
+fn build_api_router() -> ApiRouter {
+    ApiRouter::new()
+        .merge(crate::auth::routes::build_router())
+        .merge(health::build_router())
+        // Routes merged below this layer have no deadline, for requests with a long body.
+        .layer(axum::middleware::from_fn(middleware::enforce_timeout))
+}
+
+pub fn build_openapi() -> utoipa::openapi::OpenApi {
+    openapi::complete_document(build_api_router().into_openapi())
+}
+
+pub fn build_router(state: AppState) -> Router {
+    let api = Router::from(build_api_router()).fallback(async || ApiError::NotFound);
+    let mut router = Router::new().nest("/api", middleware::apply_api_layers(api));
+    if let Some(directory) = &state.config.web_directory {
+        // The web app routes on the client, so every other path gets its one page.
+        let page = ServeFile::new(directory.join("index.html"));
+        router = router.fallback_service(ServeDir::new(directory).fallback(page));
+    }
+    middleware::apply_common_layers(router.with_state(state))
+}

@@ -1,0 +1,69 @@
+//! Validation of request types, and the rules and normalizers that several domains share.
+
+use std::ops::RangeInclusive;
+
+use chrono::{DateTime, Datelike, Utc};
+use garde::Validate;
+use heck::ToLowerCamelCase;
+use serde::{Deserialize, Deserializer};
+
+use crate::error::{ApiError, ApiResult};
+
+const YEAR_RANGE: RangeInclusive<i32> = 1970..=9999;
+
+pub fn validate(value: &impl Validate<Context = ()>) -> ApiResult<()> {
+    value.validate().map_err(|report| {
+        let field_errors = report.iter().map(|(path, error)| {
+            (
+                convert_path_to_camel_case(&path.to_string()),
+                error.to_string(),
+            )
+        });
+        ApiError::Validation(field_errors.collect())
+    })
+}
+
+/// Turns garde's `roster_rows[2].student_id` into the JSON's `rosterRows[2].studentId`.
+fn convert_path_to_camel_case(path: &str) -> String {
+    let segments = path.split('.').map(|segment| {
+        let (name, indexes) = segment.split_at(segment.find('[').unwrap_or(segment.len()));
+        name.to_lower_camel_case() + indexes
+    });
+    segments.collect::<Vec<_>>().join(".")
+}
+
+/// For `#[garde(custom(..))]`: chrono parses years that PostgreSQL cannot store.
+pub fn validate_timestamp(timestamp: &DateTime<Utc>, (): &()) -> garde::Result {
+    if YEAR_RANGE.contains(&timestamp.year()) {
+        return Ok(());
+    }
+    Err(garde::Error::new(
+        "Choose a date between the years 1970 and 9999.",
+    ))
+}
+
+pub fn normalize_email(email: &str) -> String {
+    email.trim().to_lowercase()
+}
+
+/// For `#[serde(deserialize_with)]`.
+pub fn deserialize_email<'de, D: Deserializer<'de>>(deserializer: D) -> Result<String, D::Error> {
+    Ok(normalize_email(&String::deserialize(deserializer)?))
+}
+
+/// For `#[serde(deserialize_with)]`, so that a length rule refuses a blank string.
+pub fn deserialize_trimmed<'de, D: Deserializer<'de>>(deserializer: D) -> Result<String, D::Error> {
+    Ok(String::deserialize(deserializer)?.trim().to_owned())
+}
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    #[test]
+    fn field_path_keeps_indexes_in_camel_case() {
+        let path = convert_path_to_camel_case("roster_rows[2].student_id");
+
+        assert_eq!(path, "rosterRows[2].studentId");
+    }
+}

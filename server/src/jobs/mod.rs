@@ -1,0 +1,47 @@
+//! Background jobs, on apalis. A job can run more than once, so each is idempotent.
+
+mod worker;
+
+use anyhow::Context;
+use apalis::prelude::TaskBuilder;
+use apalis_postgres::queries::push_tasks;
+use chrono::{DateTime, Utc};
+use serde::{Deserialize, Serialize};
+use sqlx::PgConnection;
+
+pub use self::worker::run_worker;
+use crate::state::AppState;
+
+const QUEUE: &str = "bellside";
+/// With the worker's backoff, this covers an outage of several days.
+const MAX_ATTEMPTS: usize = 1000;
+
+/// Payloads hold only IDs: a row of `apalis.jobs` can outlive the account that it concerns.
+#[derive(Clone, Debug, Serialize, Deserialize)]
+#[serde(tag = "kind", rename_all = "snake_case")]
+pub enum Job {}
+
+impl Job {
+    pub async fn run(self, state: &AppState) -> anyhow::Result<()> {
+        let _ = state;
+        match self {}
+    }
+}
+
+/// Call inside the transaction that causes the jobs, so that a rollback leaves none.
+pub async fn enqueue_jobs(
+    connection: &mut PgConnection,
+    jobs: impl IntoIterator<Item = Job>,
+    run_at: DateTime<Utc>,
+) -> anyhow::Result<()> {
+    let mut tasks = Vec::new();
+    for job in jobs {
+        let task = TaskBuilder::new(serde_json::to_vec(&job)?)
+            .run_at_time(run_at.into())
+            .max_attempts(MAX_ATTEMPTS);
+        tasks.push(task.build());
+    }
+    push_tasks(connection, QUEUE, tasks)
+        .await
+        .context("cannot enqueue jobs")
+}

@@ -1,0 +1,3 @@
+//! Institutions, their licenses and the seats on them.
+
+pub mod seats;

@@ -1,0 +1,94 @@
+//! Behavior that every route shares.
+
+use axum::http::StatusCode;
+use serde_json::json;
+use sqlx::PgPool;
+
+use crate::support::{ResponseExt, TestApp};
+
+#[sqlx::test]
+async fn health_succeeds_with_a_database(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+
+    app.server
+        .get("/api/health")
+        .await
+        .assert_status(StatusCode::NO_CONTENT);
+}
+
+#[sqlx::test]
+async fn health_fails_without_a_database(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    app.pool.close().await;
+
+    let response = app.server.get("/api/health").await;
+
+    response.assert_error(StatusCode::SERVICE_UNAVAILABLE, "unavailable");
+}
+
+#[sqlx::test]
+async fn unknown_api_path_answers_json(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+
+    app.server
+        .get("/api/unknown")
+        .await
+        .assert_error(StatusCode::NOT_FOUND, "not_found");
+}
+
+#[sqlx::test]
+async fn malformed_json_is_refused(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+
+    let response = app.server.post("/api/auth/signin").text("{").await;
+
+    response.assert_error(StatusCode::BAD_REQUEST, "malformed_request");
+}
+
+#[sqlx::test]
+async fn nul_character_names_its_field(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let body = json!({ "email": "a@example.edu", "password": "12345678", "displayName": "A\0" });
+
+    app.server
+        .post("/api/auth/signup")
+        .json(&body)
+        .await
+        .assert_field_error("displayName");
+}
+
+#[sqlx::test]
+async fn oversized_body_is_refused(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+
+    let response = app
+        .server
+        .post("/api/auth/signin")
+        .text("a".repeat(3_000_000))
+        .await;
+
+    response.assert_error(StatusCode::PAYLOAD_TOO_LARGE, "body_too_large");
+}
+
+#[sqlx::test]
+async fn responses_forbid_content_sniffing(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+
+    app.server
+        .get("/api/health")
+        .await
+        .assert_header("x-content-type-options", "nosniff");
+}
+
+#[sqlx::test]
+async fn client_route_gets_the_web_app(pool: PgPool) {
+    let web_directory = tempfile::tempdir().unwrap();
+    std::fs::write(web_directory.path().join("index.html"), "<p>App</p>").unwrap();
+    let path = web_directory.path().to_owned();
+    let app = TestApp::with_config(pool, |config| config.web_directory = Some(path)).await;
+
+    app.server
+        .get("/sounds/normal-heart")
+        .await
+        .assert_text("<p>App</p>");
+}
