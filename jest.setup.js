@@ -18,9 +18,9 @@ jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID 
 jest.mock('expo-secure-store', () => {
   const storage = require('@react-native-async-storage/async-storage');
   return {
-    getItemAsync: storage.getItem,
-    setItemAsync: storage.setItem,
-    deleteItemAsync: storage.removeItem,
+    getItemAsync: (key) => storage.getItem(key),
+    setItemAsync: (key, value) => storage.setItem(key, value),
+    deleteItemAsync: (key) => storage.removeItem(key),
   };
 });
 

@@ -1,0 +1,3 @@
+export { GroupLayout as default } from '@/src/components/navigation/GroupLayout';
+
+export const unstable_settings = { anchor: 'sign-in' };

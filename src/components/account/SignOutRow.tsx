@@ -1,0 +1,33 @@
+import { useState, type ReactElement } from 'react';
+
+import { ConfirmDialog, ListRow } from '@/src/components/ui';
+import { signOut } from '@/src/data/session/signOut';
+import { selectSubmissions } from '@/src/data/submissions/submissionSelectors';
+import { useAppDispatch, useAppSelector } from '@/src/hooks/useStore';
+
+const DOWNLOADS_NOTICE = 'Your downloads will be removed from this device.';
+const UNSYNCED_NOTICE = 'Results that haven’t synced will be sent when you next sign in here.';
+
+export function SignOutRow(): ReactElement {
+  const dispatch = useAppDispatch();
+  const hasUnsyncedResults = useAppSelector(selectSubmissions).length > 0;
+  const [isConfirming, setIsConfirming] = useState(false);
+  return (
+    <>
+      <ListRow
+        icon="logout"
+        family="neutral"
+        title="Sign out"
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmDialog
+        visible={isConfirming}
+        title="Sign out of Bellside?"
+        message={hasUnsyncedResults ? `${DOWNLOADS_NOTICE} ${UNSYNCED_NOTICE}` : DOWNLOADS_NOTICE}
+        confirmLabel="Sign out"
+        onConfirm={() => dispatch(signOut())}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}

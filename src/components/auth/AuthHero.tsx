@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { BrandMark, Text } from '@/src/components/ui';
+import { spacing, useIsWideLayout } from '@/src/theme';
+
+import { HeartbeatIllustration } from './HeartbeatIllustration';
+
+type Props = { isCompact: boolean };
+
+/** The brand panel above or beside a signed-out form. */
+export function AuthHero({ isCompact }: Props): ReactElement {
+  const isWide = useIsWideLayout();
+  return (
+    <View style={[styles.hero, isWide && styles.wideHero]}>
+      <View style={styles.wordmark}>
+        <BrandMark size={52} />
+        <Text variant="heading" tone="onSolid">
+          Bellside
+        </Text>
+      </View>
+      {!isCompact && (
+        <Text variant={isWide ? 'display' : 'title'} tone="onSolid">
+          Know what{'\n'}you’re hearing.
+        </Text>
+      )}
+      {isWide && (
+        <Text tone="onSolidSecondary">
+          Train your ear on heart, lung, bowel and vascular sounds, both simulated and recorded from
+          real patients.
+        </Text>
+      )}
+      <HeartbeatIllustration />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { gap: spacing.md },
+  wideHero: { gap: spacing.xl },
+  // The mark's own margin is invisible on the brand color.
+  wordmark: { flexDirection: 'row', alignItems: 'center', marginLeft: -spacing.sm },
+});

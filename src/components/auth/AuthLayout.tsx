@@ -1,0 +1,86 @@
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement, ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Banner, Text } from '@/src/components/ui';
+import { useIsKeyboardVisible } from '@/src/hooks/useIsKeyboardVisible';
+import { columnWidths, radii, spacing, useIsWideLayout, useTheme } from '@/src/theme';
+
+import { AuthHero } from './AuthHero';
+
+type Props = {
+  title: string;
+  /** An error that belongs to no field. */
+  error?: string;
+  /** Shortens the brand panel on a phone, to make room for a longer form. */
+  isLongForm?: boolean;
+  children: ReactNode;
+};
+
+const MIN_FULL_HERO_WINDOW_HEIGHT = 720;
+
+/** The frame of every signed-out form. */
+export function AuthLayout({ title, error, isLongForm = false, children }: Props): ReactElement {
+  const { colors, families } = useTheme();
+  const insets = useSafeAreaInsets();
+  const isWide = useIsWideLayout();
+  const isShort = useWindowDimensions().height < MIN_FULL_HERO_WINDOW_HEIGHT;
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const brandFill = { backgroundColor: families.brand.solid };
+  const surfaceFill = { backgroundColor: colors.surface };
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[styles.fill, surfaceFill]}>
+      <StatusBar style="light" />
+      <View style={[brandFill, { height: insets.top }]} />
+      <ScrollView
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.grow, brandFill, isWide && styles.row]}
+      >
+        {(isWide || !isKeyboardVisible) && (
+          <View style={[styles.pane, isWide ? styles.widePane : styles.heroPane]}>
+            <View style={styles.column}>
+              <AuthHero isCompact={!isWide && (isLongForm || isShort)} />
+            </View>
+          </View>
+        )}
+        <View
+          style={[
+            styles.pane,
+            isWide ? styles.widePane : styles.sheet,
+            surfaceFill,
+            { paddingBottom: insets.bottom + spacing.xl },
+          ]}
+        >
+          <View style={[styles.column, styles.form]}>
+            <Text variant={isWide ? 'title' : 'heading'} role="heading" aria-level={1}>
+              {title}
+            </Text>
+            {error ? <Banner family="error" message={error} /> : null}
+            {children}
+          </View>
+        </View>
+      </ScrollView>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  grow: { flexGrow: 1 },
+  row: { flexDirection: 'row' },
+  pane: { alignItems: 'center', padding: spacing.xl },
+  heroPane: { flexGrow: 1, justifyContent: 'center' },
+  widePane: { flex: 1, justifyContent: 'center', paddingHorizontal: spacing.xxl },
+  sheet: { flexGrow: 1, borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
+  column: { width: '100%', maxWidth: columnWidths.narrow - 2 * spacing.xxl },
+  form: { gap: spacing.lg },
+});

@@ -1,0 +1,64 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useForm, useFormState } from 'react-hook-form';
+
+import { Button, FormTextField } from '@/src/components/ui';
+import { useSignUpMutation } from '@/src/data/api';
+import { setFormErrors } from '@/src/data/errorMessages';
+
+import { AuthLayout } from './AuthLayout';
+import { MIN_PASSWORD_LENGTH, signUpSchema } from './credentialSchemas';
+import { emailInputProps, nextFieldProps, passwordInputProps } from './inputProps';
+
+export function SignUpScreen(): ReactElement {
+  const [signUp] = useSignUpMutation();
+  const form = useForm({
+    resolver: zodResolver(signUpSchema),
+    defaultValues: { displayName: '', email: '', password: '' },
+  });
+  const { errors, isSubmitting } = useFormState({ control: form.control });
+
+  const submitForm = form.handleSubmit(async (signUpRequest) => {
+    const { error } = await signUp({ signUpRequest });
+    if (error) setFormErrors(form, error);
+  });
+
+  return (
+    <AuthLayout title="Create your account" error={errors.root?.message} isLongForm>
+      <FormTextField
+        control={form.control}
+        name="displayName"
+        label="Name"
+        autoCapitalize="words"
+        autoComplete="name"
+        {...nextFieldProps}
+        onSubmitEditing={() => form.setFocus('email')}
+      />
+      <FormTextField
+        control={form.control}
+        name="email"
+        label="Email"
+        {...emailInputProps}
+        {...nextFieldProps}
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <FormTextField
+        control={form.control}
+        name="password"
+        label="Password"
+        hint={`At least ${MIN_PASSWORD_LENGTH} characters`}
+        {...passwordInputProps}
+        autoComplete="new-password"
+        enterKeyHint="go"
+        onSubmitEditing={() => submitForm()}
+      />
+      <Button label="Create account" loading={isSubmitting} onPress={submitForm} />
+      <Button
+        label="I already have an account"
+        variant="plain"
+        onPress={() => router.dismissTo('/sign-in')}
+      />
+    </AuthLayout>
+  );
+}

@@ -1,0 +1,21 @@
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { Provider } from 'react-redux';
+
+import { restoreStore, type RestoredStore } from '@/src/data/store';
+import { startConnectivityMonitor } from '@/src/services/connectivity';
+import { startSubmissionSender } from '@/src/services/submissionSender';
+
+type Props = { children: ReactNode };
+
+/** Renders its children once the stored state has been read, and runs the background services. */
+export function StoreProvider({ children }: Props): ReactElement | null {
+  const [restored, setRestored] = useState<RestoredStore>();
+
+  useEffect(() => {
+    void restoreStore().then(setRestored);
+  }, []);
+  useEffect(() => restored && startConnectivityMonitor(restored.store), [restored]);
+  useEffect(() => restored && startSubmissionSender(restored), [restored]);
+
+  return restored ? <Provider store={restored.store}>{children}</Provider> : null;
+}

@@ -1,0 +1,11 @@
+import { generatedApi } from './generated/api';
+
+export * from './generated/api';
+
+/**
+ * A query provides its OpenAPI tags, and a mutation invalidates its own. An entry here replaces
+ * that default: list every tag that a mutation affects, or `addTagTypes` when it changes access.
+ */
+export const api = generatedApi.enhanceEndpoints({
+  endpoints: {},
+});

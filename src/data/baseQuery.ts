@@ -1,0 +1,38 @@
+import type { BaseQueryFn } from '@reduxjs/toolkit/query';
+import type { AxiosRequestConfig } from 'axios';
+
+import { httpClient } from './httpClient';
+import { toRequestError, type RequestError } from './requestError';
+import { serverTimeReceived } from './serverClockSlice';
+import type { SessionState } from './session/sessionSlice';
+import { signedOut } from './session/signedOut';
+
+/** The generated endpoints name the payload `body`. Any other axios option passes through. */
+type Request = Omit<AxiosRequestConfig, 'data'> & { body?: unknown };
+
+export const baseQuery: BaseQueryFn<Request, unknown, RequestError> = async (
+  { body, headers, ...config },
+  { dispatch, getState, signal },
+) => {
+  const getToken = (): string | null => (getState() as { session: SessionState }).session.token;
+  const token = getToken();
+  try {
+    const response = await httpClient.request({
+      ...config,
+      data: body,
+      headers: { ...headers, Authorization: token && `Bearer ${token}` },
+      signal,
+    });
+    const serverTime = Date.parse(response.headers.date);
+    if (serverTime) dispatch(serverTimeReceived({ serverTime, deviceTime: Date.now() }));
+    // RTK Query rejects an undefined result.
+    return { data: response.data ?? null };
+  } catch (cause) {
+    const error = toRequestError(cause);
+    // A late refusal of an earlier token must not end the current session.
+    if (error.code === 'unauthorized' && token !== null && token === getToken()) {
+      dispatch(signedOut());
+    }
+    return { error };
+  }
+};

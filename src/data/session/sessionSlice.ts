@@ -1,0 +1,59 @@
+import { createSlice, isAnyOf } from '@reduxjs/toolkit';
+import { z } from 'zod';
+
+import { credentialStorage } from '@/src/storage/credentialStorage';
+
+import { api, type User } from '../api';
+import { persistSlice } from '../persistSlice';
+
+export type SessionState = { token: string | null; user: User | null };
+
+const initialState: SessionState = { token: null, user: null };
+
+const userSchema = z.object({
+  id: z.string(),
+  email: z.string(),
+  displayName: z.string(),
+  role: z.enum(['learner', 'educator', 'admin']),
+  institutionId: z.string().nullable(),
+  emailVerified: z.boolean(),
+  hasPassword: z.boolean(),
+  createdAt: z.string(),
+});
+
+/** Matches every response that starts a session. */
+export const isSessionStarted = isAnyOf(
+  api.endpoints.signIn.matchFulfilled,
+  api.endpoints.signUp.matchFulfilled,
+);
+
+const sessionSlice = createSlice({
+  name: 'session',
+  initialState,
+  reducers: {},
+  extraReducers: (builder) => {
+    builder
+      .addMatcher(isSessionStarted, (_state, { payload }) => ({
+        token: payload.token,
+        user: payload.user,
+      }))
+      .addMatcher(api.endpoints.getMe.matchFulfilled, (state, { payload }) => {
+        state.user = payload;
+      });
+  },
+  selectors: {
+    selectToken: (state) => state.token,
+    selectUser: (state) => state.user,
+    selectIsSignedIn: (state) => state.token !== null,
+    /** Admins have the educator's screens too. */
+    selectIsEducator: (state) => state.user?.role === 'educator' || state.user?.role === 'admin',
+  },
+});
+
+export const { selectToken, selectUser, selectIsSignedIn, selectIsEducator } =
+  sessionSlice.selectors;
+
+export const sessionReducer = persistSlice(sessionSlice, {
+  schema: z.object({ token: z.string().nullable(), user: userSchema.nullable() }),
+  storage: credentialStorage,
+});
