@@ -13,9 +13,11 @@ use bellside_server::state::AppState;
 use clap::{CommandFactory, FromArgMatches};
 
 /// Values for the settings that have no default in production.
-const DEFAULT_SETTINGS: [(&str, &str); 3] = [
+const DEFAULT_SETTINGS: [(&str, &str); 5] = [
+    ("mail_sender", "Bellside <no-reply@example.edu>"),
     ("media_directory", ".data/media"),
     ("public_url", "http://localhost:8081"),
+    ("smtp_url", "smtp://127.0.0.1:1025"),
     ("token_secret", "development-secret-not-for-production"),
 ];
 

@@ -37,3 +37,12 @@ CREATE TABLE throttles (
     attempt_count integer NOT NULL,
     expires_at timestamptz NOT NULL
 );
+
+-- The outbox. A row lasts only until its mail is sent, because its link can hold a token.
+CREATE TABLE mails (
+    id uuid PRIMARY KEY,
+    recipient text NOT NULL,
+    content jsonb NOT NULL,
+    created_at timestamptz NOT NULL DEFAULT now()
+);
+CREATE INDEX ON mails (recipient);

@@ -4,6 +4,7 @@ use std::net::IpAddr;
 use std::path::PathBuf;
 
 use clap::{Args, Parser};
+use lettre::message::Mailbox;
 use url::Url;
 
 const MIN_SECRET_LENGTH: usize = 32;
@@ -12,6 +13,9 @@ const MIN_SECRET_LENGTH: usize = 32;
 pub struct Config {
     #[command(flatten)]
     pub database: DatabaseConfig,
+
+    #[command(flatten)]
+    pub mail: MailConfig,
 
     /// Address to listen on
     #[arg(long, env, default_value = "0.0.0.0")]
@@ -51,6 +55,17 @@ pub struct DatabaseConfig {
     /// Maximum number of PostgreSQL connections
     #[arg(long, env, default_value_t = 16)]
     pub database_pool_size: u32,
+}
+
+#[derive(Args, Clone)]
+pub struct MailConfig {
+    /// SMTP server, such as smtps://user:password@mail.example.edu
+    #[arg(long, env, hide_env_values = true)]
+    pub smtp_url: String,
+
+    /// Sender of all mail, such as "Bellside <no-reply@example.edu>"
+    #[arg(long, env)]
+    pub mail_sender: Mailbox,
 }
 
 fn parse_secret(value: &str) -> Result<String, String> {

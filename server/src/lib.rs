@@ -11,6 +11,7 @@ pub mod error;
 pub mod http;
 pub mod jobs;
 pub mod licenses;
+pub mod mail;
 pub mod server;
 pub mod state;
 pub mod throttle;

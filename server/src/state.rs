@@ -8,6 +8,7 @@ use sqlx::PgPool;
 use crate::auth::passwords::PasswordHasher;
 use crate::auth::tokens::TokenKeys;
 use crate::config::Config;
+use crate::mail::Mailer;
 
 #[derive(Clone)]
 pub struct AppState(Arc<Services>);
@@ -15,6 +16,7 @@ pub struct AppState(Arc<Services>);
 pub struct Services {
     pub config: Config,
     pub pool: PgPool,
+    pub mailer: Mailer,
     pub password_hasher: PasswordHasher,
     pub token_keys: TokenKeys,
 }
@@ -23,6 +25,7 @@ impl AppState {
     /// Loads the curated content into the database behind `pool`, which must be migrated.
     pub async fn new(config: Config, pool: PgPool) -> anyhow::Result<Self> {
         Ok(Self(Arc::new(Services {
+            mailer: Mailer::new(&config.mail)?,
             password_hasher: PasswordHasher::default(),
             token_keys: TokenKeys::new(&config.token_secret)?,
             config,

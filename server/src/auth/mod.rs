@@ -6,6 +6,7 @@ pub mod routes;
 pub mod sessions;
 pub mod tokens;
 pub mod users;
+pub mod verification;
 
 pub use extract::{CurrentUser, Educator};
 pub use users::{Role, User};

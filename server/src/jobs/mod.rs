@@ -8,6 +8,7 @@ use apalis_postgres::queries::push_tasks;
 use chrono::{DateTime, Utc};
 use serde::{Deserialize, Serialize};
 use sqlx::PgConnection;
+use uuid::Uuid;
 
 pub use self::worker::run_worker;
 use crate::state::AppState;
@@ -19,12 +20,15 @@ const MAX_ATTEMPTS: usize = 1000;
 /// Payloads hold only IDs: a row of `apalis.jobs` can outlive the account that it concerns.
 #[derive(Clone, Debug, Serialize, Deserialize)]
 #[serde(tag = "kind", rename_all = "snake_case")]
-pub enum Job {}
+pub enum Job {
+    SendMail { mail_id: Uuid },
+}
 
 impl Job {
     pub async fn run(self, state: &AppState) -> anyhow::Result<()> {
-        let _ = state;
-        match self {}
+        match self {
+            Self::SendMail { mail_id } => crate::mail::send_queued_mail(state, mail_id).await,
+        }
     }
 }
 

@@ -12,6 +12,7 @@ use uuid::Uuid;
 
 use super::{Job, MAX_ATTEMPTS, QUEUE};
 use crate::auth::sessions::delete_expired_sessions;
+use crate::mail::delete_expired_mails;
 use crate::state::AppState;
 use crate::throttle::delete_expired_throttles;
 
@@ -98,6 +99,7 @@ async fn delete_expired_rows(pool: &PgPool) -> sqlx::Result<()> {
     sqlx::query("DELETE FROM apalis.jobs WHERE status = 'Done'")
         .execute(pool)
         .await?;
+    delete_expired_mails(pool).await?;
     delete_expired_sessions(pool).await?;
     delete_expired_throttles(pool).await
 }

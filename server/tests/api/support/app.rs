@@ -9,12 +9,15 @@ use clap::Parser;
 use sqlx::{AssertSqlSafe, PgPool};
 use tempfile::TempDir;
 
+use super::smtp::TestSmtpServer;
+
 pub struct TestApp {
     pub state: AppState,
     pub pool: PgPool,
     /// Sends requests with no session. Paths include the `/api` prefix.
     pub server: Arc<TestServer>,
     pub media_directory: TempDir,
+    pub smtp_server: TestSmtpServer,
 }
 
 impl TestApp {
@@ -25,11 +28,15 @@ impl TestApp {
     pub async fn with_config(pool: PgPool, configure: impl FnOnce(&mut Config)) -> Self {
         database::run_migrations(&pool).await.unwrap();
         let media_directory = TempDir::new().unwrap();
+        let smtp_server = TestSmtpServer::start().await;
         let mut config = Config::parse_from([
             "test",
             "--database-url=unused",
             "--public-url=https://bellside.example",
             "--token-secret=test-secret-with-at-least-32-characters",
+            "--mail-sender=no-reply@bellside.example",
+            "--smtp-url",
+            &smtp_server.url,
             "--media-directory",
             media_directory.path().to_str().unwrap(),
         ]);
@@ -41,6 +48,7 @@ impl TestApp {
             pool,
             server,
             media_directory,
+            smtp_server,
         }
     }
 

@@ -4,7 +4,11 @@
 mod accounts;
 mod app;
 mod assertions;
+mod mail;
+mod smtp;
+mod worker;
 
 pub use accounts::TestUser;
 pub use app::TestApp;
 pub use assertions::ResponseExt;
+pub use worker::wait_until;

@@ -1,0 +1,28 @@
+use std::time::Duration;
+
+use bellside_server::jobs::run_worker;
+use tokio_util::sync::{CancellationToken, DropGuard};
+
+use super::TestApp;
+
+const WAIT_TIMEOUT: Duration = Duration::from_secs(60);
+const POLL_INTERVAL: Duration = Duration::from_millis(50);
+
+impl TestApp {
+    /// Runs the production job worker until the guard is dropped.
+    pub fn start_worker(&self) -> DropGuard {
+        let shutdown = CancellationToken::new();
+        tokio::spawn(run_worker(self.state.clone(), shutdown.clone()));
+        shutdown.drop_guard()
+    }
+}
+
+pub async fn wait_until(condition: impl AsyncFn() -> bool) {
+    let poll = async {
+        while !condition().await {
+            tokio::time::sleep(POLL_INTERVAL).await;
+        }
+    };
+    let result = tokio::time::timeout(WAIT_TIMEOUT, poll).await;
+    result.expect("condition did not become true");
+}
