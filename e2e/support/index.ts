@@ -1,0 +1,6 @@
+export { expect } from '@playwright/test';
+
+export * from './api';
+export * from './browser';
+export * from './fixtures';
+export * from './mail';
