@@ -3,14 +3,19 @@
 
 mod database;
 mod demo_accounts;
+mod fake_receipt_verifier;
+mod recordings;
 
+use std::path::PathBuf;
 use std::process::ExitCode;
 
 use bellside_server::config::Config;
 use bellside_server::database::open_pool;
 use bellside_server::server::{init_logging, serve};
 use bellside_server::state::AppState;
-use clap::{CommandFactory, FromArgMatches};
+use clap::{CommandFactory, FromArgMatches, Parser};
+
+use crate::fake_receipt_verifier::FakeReceiptVerifier;
 
 /// Values for the settings that have no default in production.
 const DEFAULT_SETTINGS: [(&str, &str); 5] = [
@@ -20,6 +25,16 @@ const DEFAULT_SETTINGS: [(&str, &str); 5] = [
     ("smtp_url", "smtp://127.0.0.1:1025"),
     ("token_secret", "development-secret-not-for-production"),
 ];
+
+#[derive(Parser)]
+struct DevConfig {
+    #[command(flatten)]
+    config: Config,
+
+    /// Directory of local copies of the real recordings; any file absent from it is downloaded
+    #[arg(long, env, default_value = "../../shared/recordings")]
+    recordings_directory: PathBuf,
+}
 
 #[tokio::main]
 async fn main() -> ExitCode {
@@ -34,20 +49,24 @@ async fn main() -> ExitCode {
 }
 
 async fn run_server() -> anyhow::Result<()> {
-    let config = parse_config()?;
+    let DevConfig {
+        config,
+        recordings_directory,
+    } = parse_config()?;
     database::create_database_if_absent(&config.database.database_url).await?;
     let pool = open_pool(&config.database).await?;
-    let state = AppState::new(config, pool).await?;
+    let state = AppState::new(config, pool, Some(Box::new(FakeReceiptVerifier))).await?;
     demo_accounts::seed_demo_accounts(&state).await?;
+    recordings::spawn_import(state.clone(), recordings_directory)?;
     serve(state).await
 }
 
-fn parse_config() -> anyhow::Result<Config> {
-    let mut command = Config::command().name("bellside-dev");
+fn parse_config() -> anyhow::Result<DevConfig> {
+    let mut command = DevConfig::command().name("bellside-dev");
     for (setting, value) in DEFAULT_SETTINGS {
         command = command.mut_arg(setting, |argument| {
             argument.required(false).default_value(value)
         });
     }
-    Ok(Config::from_arg_matches(&command.get_matches())?)
+    Ok(DevConfig::from_arg_matches(&command.get_matches())?)
 }

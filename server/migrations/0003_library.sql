@@ -3,7 +3,14 @@ CREATE TYPE item_type AS ENUM ('sound', 'lesson', 'video');
 CREATE TABLE sounds (
     id text PRIMARY KEY,
     category text NOT NULL CHECK (category IN ('cardiac', 'pulmonary', 'bowel', 'bruit')),
-    premium boolean NOT NULL
+    premium boolean NOT NULL,
+    -- False once the content no longer has the sound, or has a version that is not imported yet.
+    available boolean NOT NULL DEFAULT true
+);
+
+-- The content version of each recording and echo loop whose files are in the media directory.
+CREATE TABLE imported_recordings (
+    version text PRIMARY KEY
 );
 
 CREATE TABLE videos (

@@ -5,6 +5,7 @@ pub mod auth;
 pub mod cli;
 pub mod codes;
 pub mod config;
+pub mod content;
 pub mod database;
 pub mod entitlement;
 pub mod error;
@@ -12,8 +13,14 @@ pub mod http;
 pub mod jobs;
 pub mod licenses;
 pub mod mail;
+pub mod media_access;
+pub mod placements;
+pub mod progress;
+pub mod recordings;
 pub mod server;
+pub mod sounds;
 pub mod state;
+pub mod subscriptions;
 pub mod throttle;
 
 // With glibc's allocator, 300 password hashes leave 2.5 GB resident.

@@ -9,6 +9,10 @@ use crate::auth::passwords::PasswordHasher;
 use crate::auth::tokens::TokenKeys;
 use crate::config::Config;
 use crate::mail::Mailer;
+use crate::recordings::RecordingStorage;
+use crate::sounds::queries::sync_sounds;
+use crate::sounds::{Catalog, ClipStore, SoundListing};
+use crate::subscriptions::ReceiptVerifier;
 
 #[derive(Clone)]
 pub struct AppState(Arc<Services>);
@@ -19,15 +23,32 @@ pub struct Services {
     pub mailer: Mailer,
     pub password_hasher: PasswordHasher,
     pub token_keys: TokenKeys,
+    pub receipt_verifier: Option<Box<dyn ReceiptVerifier>>,
+    pub catalog: Arc<Catalog>,
+    pub clips: ClipStore,
+    pub recording_storage: RecordingStorage,
+    pub sound_listing: SoundListing,
 }
 
 impl AppState {
     /// Loads the curated content into the database behind `pool`, which must be migrated.
-    pub async fn new(config: Config, pool: PgPool) -> anyhow::Result<Self> {
+    pub async fn new(
+        config: Config,
+        pool: PgPool,
+        receipt_verifier: Option<Box<dyn ReceiptVerifier>>,
+    ) -> anyhow::Result<Self> {
+        let catalog = Arc::new(Catalog::load(&config.content_directory)?);
+        sync_sounds(&pool, &catalog).await?;
+        let recording_storage = RecordingStorage::new(&config.media_directory);
         Ok(Self(Arc::new(Services {
             mailer: Mailer::new(&config.mail)?,
             password_hasher: PasswordHasher::default(),
             token_keys: TokenKeys::new(&config.token_secret)?,
+            receipt_verifier,
+            clips: ClipStore::new(catalog.clone(), recording_storage.clone()),
+            catalog,
+            recording_storage,
+            sound_listing: SoundListing::default(),
             config,
             pool,
         })))

@@ -19,6 +19,11 @@ pub type ApiRouter = OpenApiRouter<AppState>;
 fn build_api_router() -> ApiRouter {
     ApiRouter::new()
         .merge(crate::auth::routes::build_router())
+        .merge(crate::media_access::routes::build_router())
+        .merge(crate::placements::routes::build_router())
+        .merge(crate::progress::items::build_router())
+        .merge(crate::sounds::routes::build_router())
+        .merge(crate::subscriptions::routes::build_router())
         .merge(health::build_router())
         // Routes merged below this layer have no deadline, for requests with a long body.
         .layer(axum::middleware::from_fn(middleware::enforce_timeout))

@@ -9,6 +9,7 @@ use clap::Parser;
 use sqlx::{AssertSqlSafe, PgPool};
 use tempfile::TempDir;
 
+use super::receipts::TestReceiptVerifier;
 use super::smtp::TestSmtpServer;
 
 pub struct TestApp {
@@ -41,7 +42,9 @@ impl TestApp {
             media_directory.path().to_str().unwrap(),
         ]);
         configure(&mut config);
-        let state = AppState::new(config, pool.clone()).await.unwrap();
+        let state = AppState::new(config, pool.clone(), Some(Box::new(TestReceiptVerifier)))
+            .await
+            .unwrap();
         let server = Arc::new(TestServer::new(http::build_router(state.clone())));
         Self {
             state,

@@ -5,6 +5,7 @@ mod accounts;
 mod app;
 mod assertions;
 mod mail;
+mod receipts;
 mod smtp;
 mod worker;
 

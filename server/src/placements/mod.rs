@@ -1,0 +1,3 @@
+//! The results of placement practice on the manikin.
+
+pub mod routes;

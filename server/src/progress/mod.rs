@@ -1,0 +1,3 @@
+//! The items that a user has completed.
+
+pub mod items;
