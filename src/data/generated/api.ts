@@ -1,5 +1,13 @@
 import { baseApi as api } from '../baseApi';
-export const addTagTypes = ['auth', 'health', 'account'] as const;
+export const addTagTypes = [
+  'auth',
+  'sounds',
+  'health',
+  'account',
+  'entitlement',
+  'mediaTokens',
+  'progress',
+] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
     addTagTypes,
@@ -26,6 +34,18 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['auth'],
       }),
+      getDiagramImage: build.query<GetDiagramImageApiResponse, GetDiagramImageApiArg>({
+        query: (queryArg) => ({
+          url: `/diagrams/${encodeURIComponent(String(queryArg.diagram))}/image.svg`,
+        }),
+        providesTags: ['sounds'],
+      }),
+      getEchoLoopVideo: build.query<GetEchoLoopVideoApiResponse, GetEchoLoopVideoApiArg>({
+        query: (queryArg) => ({
+          url: `/echo-loops/${encodeURIComponent(String(queryArg.loopId))}/video.mp4`,
+        }),
+        providesTags: ['sounds'],
+      }),
       getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
         query: () => ({ url: `/health` }),
         providesTags: ['health'],
@@ -33,6 +53,78 @@ const injectedRtkApi = api
       getMe: build.query<GetMeApiResponse, GetMeApiArg>({
         query: () => ({ url: `/me` }),
         providesTags: ['account'],
+      }),
+      getEntitlement: build.query<GetEntitlementApiResponse, GetEntitlementApiArg>({
+        query: () => ({ url: `/me/entitlement` }),
+        providesTags: ['entitlement'],
+      }),
+      createMediaToken: build.mutation<CreateMediaTokenApiResponse, CreateMediaTokenApiArg>({
+        query: () => ({ url: `/media-tokens`, method: 'POST' }),
+        invalidatesTags: ['mediaTokens'],
+      }),
+      createPlacement: build.mutation<CreatePlacementApiResponse, CreatePlacementApiArg>({
+        query: (queryArg) => ({
+          url: `/placements`,
+          method: 'POST',
+          body: queryArg.placementRequest,
+        }),
+        invalidatesTags: ['progress'],
+      }),
+      completeItem: build.mutation<CompleteItemApiResponse, CompleteItemApiArg>({
+        query: (queryArg) => ({
+          url: `/progress`,
+          method: 'PUT',
+          body: queryArg.progressItem,
+        }),
+        invalidatesTags: ['progress'],
+      }),
+      listCompletedItems: build.query<ListCompletedItemsApiResponse, ListCompletedItemsApiArg>({
+        query: () => ({ url: `/progress/items` }),
+        providesTags: ['progress'],
+      }),
+      listSites: build.query<ListSitesApiResponse, ListSitesApiArg>({
+        query: () => ({ url: `/sites` }),
+        providesTags: ['sounds'],
+      }),
+      listSounds: build.query<ListSoundsApiResponse, ListSoundsApiArg>({
+        query: () => ({ url: `/sounds` }),
+        providesTags: ['sounds'],
+      }),
+      getSoundAudio: build.query<GetSoundAudioApiResponse, GetSoundAudioApiArg>({
+        query: (queryArg) => ({
+          url: `/sounds/${encodeURIComponent(String(queryArg.soundId))}/audio.wav`,
+          params: {
+            siteId: queryArg.siteId,
+            chestpiece: queryArg.chestpiece,
+            maneuver: queryArg.maneuver,
+            heartRate: queryArg.heartRate,
+            respRate: queryArg.respRate,
+            seed: queryArg.seed,
+          },
+        }),
+        providesTags: ['sounds'],
+      }),
+      getSoundWaveform: build.query<GetSoundWaveformApiResponse, GetSoundWaveformApiArg>({
+        query: (queryArg) => ({
+          url: `/sounds/${encodeURIComponent(String(queryArg.soundId))}/waveform.json`,
+          params: {
+            siteId: queryArg.siteId,
+            chestpiece: queryArg.chestpiece,
+            maneuver: queryArg.maneuver,
+            heartRate: queryArg.heartRate,
+            respRate: queryArg.respRate,
+            seed: queryArg.seed,
+          },
+        }),
+        providesTags: ['sounds'],
+      }),
+      createSubscription: build.mutation<CreateSubscriptionApiResponse, CreateSubscriptionApiArg>({
+        query: (queryArg) => ({
+          url: `/subscriptions`,
+          method: 'POST',
+          body: queryArg.subscriptionRequest,
+        }),
+        invalidatesTags: ['entitlement'],
       }),
     }),
     overrideExisting: false,
@@ -48,10 +140,66 @@ export type SignUpApiResponse = /** status 200 undefined */ Session;
 export type SignUpApiArg = {
   signUpRequest: SignUpRequest;
 };
+export type GetDiagramImageApiResponse = /** status 200 undefined */ Blob;
+export type GetDiagramImageApiArg = {
+  diagram: Diagram;
+};
+export type GetEchoLoopVideoApiResponse =
+  /** status 200 undefined */ Blob | /** status 206 undefined */ Blob;
+export type GetEchoLoopVideoApiArg = {
+  loopId: string;
+};
 export type GetHealthApiResponse = unknown;
 export type GetHealthApiArg = void;
 export type GetMeApiResponse = /** status 200 undefined */ User;
 export type GetMeApiArg = void;
+export type GetEntitlementApiResponse = /** status 200 undefined */ Entitlement;
+export type GetEntitlementApiArg = void;
+export type CreateMediaTokenApiResponse = /** status 200 undefined */ MediaToken;
+export type CreateMediaTokenApiArg = void;
+export type CreatePlacementApiResponse = /** status 200 undefined */ PlacementResult;
+export type CreatePlacementApiArg = {
+  placementRequest: PlacementRequest;
+};
+export type CompleteItemApiResponse = unknown;
+export type CompleteItemApiArg = {
+  progressItem: ProgressItem;
+};
+export type ListCompletedItemsApiResponse = /** status 200 undefined */ ProgressItem[];
+export type ListCompletedItemsApiArg = void;
+export type ListSitesApiResponse = /** status 200 undefined */ AuscultationSite[];
+export type ListSitesApiArg = void;
+export type ListSoundsApiResponse = /** status 200 undefined */ Sound[];
+export type ListSoundsApiArg = void;
+export type GetSoundAudioApiResponse =
+  /** status 200 undefined */ Blob | /** status 206 undefined */ Blob;
+export type GetSoundAudioApiArg = {
+  soundId: string;
+  /** Any site for a simulated sound; the site of one of its clips for a recording. */
+  siteId?: string;
+  chestpiece?: Chestpiece;
+  maneuver?: Maneuver;
+  heartRate?: number;
+  respRate?: number;
+  /** Below 1,000,000. Each seed is another patient with the same finding. */
+  seed?: number;
+};
+export type GetSoundWaveformApiResponse = /** status 200 undefined */ Waveform;
+export type GetSoundWaveformApiArg = {
+  soundId: string;
+  /** Any site for a simulated sound; the site of one of its clips for a recording. */
+  siteId?: string;
+  chestpiece?: Chestpiece;
+  maneuver?: Maneuver;
+  heartRate?: number;
+  respRate?: number;
+  /** Below 1,000,000. Each seed is another patient with the same finding. */
+  seed?: number;
+};
+export type CreateSubscriptionApiResponse = /** status 200 undefined */ Entitlement;
+export type CreateSubscriptionApiArg = {
+  subscriptionRequest: SubscriptionRequest;
+};
 export type Role = 'learner' | 'educator' | 'admin';
 export type User = {
   createdAt: string;
@@ -84,12 +232,227 @@ export type SignUpRequest = {
   email: string;
   password: string;
 };
+export type Diagram = 'heart-section' | 'airways' | 'bowel' | 'artery-stenosis';
+export type LicenseSeat = {
+  active: boolean;
+  endsAt: string;
+  institutionName: string;
+  trial: boolean;
+};
+export type Subscription = {
+  active: boolean;
+  expiresAt: string;
+  planId: string;
+};
+export type Entitlement = {
+  /** The user's seats, those on ended licenses included. */
+  licenses: LicenseSeat[];
+  premium: boolean;
+  subscription: Subscription | null;
+};
+export type MediaToken = {
+  expiresInSec: number;
+  token: string;
+};
+export type PlacementResult = {
+  correct: boolean;
+  id: string;
+};
+export type ManikinSex = 'male' | 'female';
+export type PlacementRequest = {
+  answeredAt: string;
+  /** Generated by the app, so that a replay records nothing new. */
+  id: string;
+  manikinSex: ManikinSex;
+  /** `null` when the tap was on no site. */
+  siteId: string | null;
+  soundId: string;
+};
+export type ItemType = 'sound' | 'lesson' | 'video';
+export type ProgressItem = {
+  itemId: string;
+  itemType: ItemType;
+};
+export type Category = 'cardiac' | 'pulmonary' | 'bowel' | 'bruit';
+export type ManikinView = 'anterior' | 'posterior';
+export type AuscultationSite = {
+  categories: Category[];
+  /** Unique within one `manikinSex`; both manikins have the same IDs. */
+  id: string;
+  /** How to find the site on a patient. */
+  landmark: string;
+  manikinSex: ManikinSex;
+  name: string;
+  /** A fraction of the image's width. */
+  radius: number;
+  shortName: string;
+  view: ManikinView;
+  /** From 0 at the image's left edge to 1 at its right edge. */
+  x: number;
+  /** From 0 at the image's top edge to 1 at its bottom edge. */
+  y: number;
+};
+export type Anatomy = {
+  caption: string;
+  diagram: Diagram;
+  structureIds: string[];
+};
+export type SoundDetails = {
+  /** What you hear. */
+  character: string;
+  /** How to tell it from its look-alikes. */
+  differentiation: string;
+  mechanism: string;
+  significance: string;
+};
+export type Credit = {
+  license: string;
+  licenseUrl: string;
+  source: string;
+  sourceUrl: string;
+  text: string;
+};
+export type EchoLoop = {
+  credit: Credit;
+  durationSec: number;
+  id: string;
+  title: string;
+  url: string;
+  view: string;
+};
+export type SoundLevel = 'core' | 'advanced';
+export type BroadTerm =
+  'normal' | 'murmur' | 'crackles' | 'wheeze' | 'rhonchi' | 'crackles_and_wheeze';
+export type RecordingClip = {
+  audioUrl: string;
+  durationSec: number;
+  location: string;
+  /** `null` where the location is not one of the manikin's sites. */
+  siteId: string | null;
+  waveformUrl: string;
+};
+export type SoundRecording = {
+  broadTerm: BroadTerm | null;
+  /** One per site. The first is the one at the sound's own `audioUrl`. */
+  clips: RecordingClip[];
+  credit: Credit;
+  /** The simulated sounds whose finding the publisher's labels support. */
+  findingIds: string[];
+  patient: string;
+};
+export type Chestpiece = 'bell' | 'diaphragm';
+export type AdjustableRate = {
+  default: number;
+  max: number;
+  min: number;
+};
+export type Maneuver =
+  | 'inspiration'
+  | 'valsalva'
+  | 'standing'
+  | 'squatting'
+  | 'handgrip'
+  | 'left_lateral'
+  | 'sitting_forward';
+export type SoundSimulation = {
+  chestpiece: Chestpiece;
+  heartRate: AdjustableRate;
+  maneuvers: Maneuver[];
+  respRate: AdjustableRate;
+};
+export type SoundSource = 'simulated' | 'real';
+export type Sound = {
+  anatomy: Anatomy;
+  audioUrl: string;
+  category: Category;
+  /** IDs of simulated sounds to compare this one with, the closest first. */
+  confusedWith: string[];
+  /** What you hear, and what it suggests. `details` has the full text. */
+  description: string;
+  details: SoundDetails;
+  durationSec: number;
+  echoLoops: EchoLoop[];
+  echoVideoId: string | null;
+  /** The Library's section heading. */
+  group: string;
+  id: string;
+  /** The diagram of `anatomy` as an SVG file, without its highlight. */
+  imageUrls: string[];
+  level: SoundLevel | null;
+  listenFor: string;
+  placementEligible: boolean;
+  premium: boolean;
+  radiationSiteIds: string[];
+  recording: SoundRecording | null;
+  simulation: SoundSimulation | null;
+  /** Where a simulated sound is loudest, or where a recording was made. May be empty. */
+  siteIds: string[];
+  source: SoundSource;
+  synonyms: string[];
+  title: string;
+  waveformUrl: string;
+};
+export type AnnotationKind =
+  | 's1'
+  | 's2'
+  | 'extra_sound'
+  | 'murmur'
+  | 'rub'
+  | 'inspiration'
+  | 'expiration'
+  | 'breath'
+  | 'crackles'
+  | 'wheeze'
+  | 'rhonchi'
+  | 'stridor'
+  | 'upper_airway'
+  | 'bowel_sound'
+  | 'bruit'
+  | 'hum';
+export type Annotation = {
+  endMs: number;
+  kind: AnnotationKind;
+  /** The text that users see, such as "S1" or "Opening snap". */
+  label: string;
+  startMs: number;
+};
+export type Waveform = {
+  /** Ordered by start time. Empty for a recording without annotations. */
+  annotations: Annotation[];
+  durationMs: number;
+  /** The largest amplitude of each interval, from 0 (silence) to 255 (full scale). */
+  peaks: number[];
+  peaksPerSec: number;
+};
+export type SubscriptionRequest = {
+  receipt: string;
+};
 export const {
   useSignInMutation,
   useSignOutMutation,
   useSignUpMutation,
+  useGetDiagramImageQuery,
+  useLazyGetDiagramImageQuery,
+  useGetEchoLoopVideoQuery,
+  useLazyGetEchoLoopVideoQuery,
   useGetHealthQuery,
   useLazyGetHealthQuery,
   useGetMeQuery,
   useLazyGetMeQuery,
+  useGetEntitlementQuery,
+  useLazyGetEntitlementQuery,
+  useCreateMediaTokenMutation,
+  useCreatePlacementMutation,
+  useCompleteItemMutation,
+  useListCompletedItemsQuery,
+  useLazyListCompletedItemsQuery,
+  useListSitesQuery,
+  useLazyListSitesQuery,
+  useListSoundsQuery,
+  useLazyListSoundsQuery,
+  useGetSoundAudioQuery,
+  useLazyGetSoundAudioQuery,
+  useGetSoundWaveformQuery,
+  useLazyGetSoundWaveformQuery,
+  useCreateSubscriptionMutation,
 } = injectedRtkApi;
