@@ -37,3 +37,4 @@ export * from './TextField';
 export * from './Toast';
 export * from './Touchable';
 export * from './useForegroundColor';
+export * from './useLayoutWidth';

@@ -1,0 +1,44 @@
+import { type AuscultationSite, type Sound, useListSitesQuery, useListSoundsQuery } from '@/src/data/api';
+import { selectSites, selectSitesById, selectSounds, selectSoundsById } from '@/src/data/sounds/soundCatalogSlice';
+
+import { useAppSelector } from './useStore';
+
+export type SoundCatalog = {
+  sounds: Sound[];
+  soundsById: Partial<Record<string, Sound>>;
+  sites: AuscultationSite[];
+  sitesById: Partial<Record<string, AuscultationSite>>;
+  /** `ready` whenever the device has a copy, even if the last refresh failed. */
+  status: 'loading' | 'error' | 'ready';
+  error: unknown;
+  refetch: () => void;
+};
+
+const EMPTY_LIST: never[] = [];
+
+/** Returns the stored sounds and sites, and refreshes them from the server. */
+export function useSoundCatalog(): SoundCatalog {
+  const soundsQuery = useListSoundsQuery();
+  const sitesQuery = useListSitesQuery();
+  const sounds = useAppSelector(selectSounds);
+  const sites = useAppSelector(selectSites);
+  const error = soundsQuery.error ?? sitesQuery.error;
+  const hasFailed = error !== undefined && !soundsQuery.isFetching && !sitesQuery.isFetching;
+  return {
+    sounds: sounds ?? EMPTY_LIST,
+    soundsById: useAppSelector(selectSoundsById),
+    sites: sites ?? EMPTY_LIST,
+    sitesById: useAppSelector(selectSitesById),
+    status: sounds && sites ? 'ready' : hasFailed ? 'error' : 'loading',
+    error,
+    refetch: () => {
+      void soundsQuery.refetch();
+      void sitesQuery.refetch();
+    },
+  };
+}
+
+export function useSound(soundId: string | null | undefined): Sound | undefined {
+  const { soundsById } = useSoundCatalog();
+  return soundId ? soundsById[soundId] : undefined;
+}

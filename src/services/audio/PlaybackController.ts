@@ -1,0 +1,200 @@
+import type { AudioPlayer, AudioStatus } from 'expo-audio';
+import clamp from 'lodash/clamp';
+import { Platform } from 'react-native';
+import { shallowEqual } from 'react-redux';
+
+import type { Clip } from '@/src/data/sounds/clip';
+
+import { claimAudioFocus, releaseAudioFocus } from './audioFocus';
+import { loadPlayer, releasePlayer } from './nativePlayer';
+import { PlayedCoverage } from './PlayedCoverage';
+import { Playhead } from './Playhead';
+
+export type PlaybackStatus = 'idle' | 'loading' | 'playing' | 'paused' | 'error';
+export type PlaybackState = { clip: Clip | undefined; status: PlaybackStatus; durationSec: number };
+export type PlaybackSettings = { loop: boolean; speed: number };
+export type SwitchOptions = {
+  /** Continues at the current position, for a clip on the same beat or breath schedule. */
+  keepPosition?: boolean;
+};
+
+type Dependencies = {
+  getLocalUri: (url: string) => Promise<string>;
+  /** Called once per sound, when 80% of it has been played. */
+  onSoundHeard: (soundId: string) => void;
+};
+
+const IDLE_STATE: PlaybackState = { clip: undefined, status: 'idle', durationSec: 0 };
+
+// The native loop on iOS resets the playback rate, so there `handleFinish` restarts the clip.
+const HAS_NATIVE_LOOP = Platform.OS !== 'ios';
+
+/** Plays one clip at a time. The current clip keeps sounding until its successor has loaded. */
+export class PlaybackController {
+  readonly playhead = new Playhead();
+  private state = IDLE_STATE;
+  private settings: PlaybackSettings = { loop: false, speed: 1 };
+  private player: AudioPlayer | undefined;
+  private statusSubscription: { remove(): void } | undefined;
+  private pendingLoad: { shouldPlay: boolean } | undefined;
+  private listening: { soundId: string; coverage: PlayedCoverage; isReported: boolean } | undefined;
+  private readonly listeners = new Set<() => void>();
+
+  constructor(private readonly dependencies: Dependencies) {}
+
+  getState = (): PlaybackState => this.state;
+
+  subscribe = (listener: () => void): (() => void) => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
+
+  play = (clip: Clip, options?: SwitchOptions): void => {
+    claimAudioFocus(this);
+    if (!this.isCurrent(clip)) {
+      void this.load(clip, true, options);
+    } else if (this.pendingLoad) {
+      this.pendingLoad.shouldPlay = true;
+      this.setState({ status: 'loading' });
+    } else {
+      this.startPlayer();
+    }
+  };
+
+  /** Loads `clip`, which plays only if the previous clip was playing. */
+  select = (clip: Clip, options?: SwitchOptions): void => {
+    if (!this.isCurrent(clip)) void this.load(clip, this.isActive(), options);
+  };
+
+  toggle = (clip: Clip, options?: SwitchOptions): void => {
+    if (this.isCurrent(clip) && this.isActive()) this.pause();
+    else this.play(clip, options);
+  };
+
+  pause = (): void => {
+    if (!this.isActive()) return;
+    if (this.pendingLoad) this.pendingLoad.shouldPlay = false;
+    this.player?.pause();
+    this.playhead.stopAt(this.player?.currentTime ?? 0);
+    this.setState({ status: 'paused' });
+  };
+
+  seek = (positionSec: number): void => {
+    const targetSec = clamp(positionSec, 0, this.state.durationSec);
+    this.listening?.coverage.recordSeek(targetSec);
+    this.playhead.stopAt(targetSec);
+    // Without the zero tolerances, iOS may seek to any position.
+    void this.player?.seekTo(targetSec, 0, 0);
+  };
+
+  /** Releases the native player. The controller can play again afterwards. */
+  stop = (): void => {
+    this.pendingLoad = undefined;
+    this.replacePlayer(undefined);
+    this.playhead.stopAt(0);
+    releaseAudioFocus(this);
+    this.setState(IDLE_STATE);
+  };
+
+  configure(settings: PlaybackSettings): void {
+    this.settings = settings;
+    if (!this.player) return;
+    this.player.loop = settings.loop && HAS_NATIVE_LOOP;
+    // The web player corrects pitch only at the 'high' quality.
+    this.player.setPlaybackRate(settings.speed, 'high');
+  }
+
+  private isCurrent(clip: Clip): boolean {
+    return this.state.clip?.audioUrl === clip.audioUrl && this.state.status !== 'error';
+  }
+
+  private isActive(): boolean {
+    return this.state.status === 'playing' || this.state.status === 'loading';
+  }
+
+  private async load(clip: Clip, shouldPlay: boolean, options?: SwitchOptions): Promise<void> {
+    const load = { shouldPlay };
+    this.pendingLoad = load;
+    this.setState({ clip, status: shouldPlay ? 'loading' : 'paused' });
+    try {
+      const player = await loadPlayer(await this.dependencies.getLocalUri(clip.audioUrl));
+      if (this.pendingLoad !== load) return releasePlayer(player);
+
+      const startSec = options?.keepPosition ? (this.player?.currentTime ?? 0) % player.duration : 0;
+      this.replacePlayer(player);
+      this.playhead.stopAt(startSec);
+      this.trackListening(clip.soundId, startSec);
+      if (startSec > 0) await player.seekTo(startSec, 0, 0);
+      if (this.pendingLoad !== load) return;
+
+      this.pendingLoad = undefined;
+      this.setState({ durationSec: player.duration });
+      if (load.shouldPlay) this.startPlayer();
+    } catch {
+      if (this.pendingLoad !== load) return;
+      this.stop();
+      this.setState({ clip, status: 'error' });
+    }
+  }
+
+  private replacePlayer(player: AudioPlayer | undefined): void {
+    this.statusSubscription?.remove();
+    if (this.player) releasePlayer(this.player);
+    this.player = player;
+    this.statusSubscription = player?.addListener('playbackStatusUpdate', (status) => this.handleStatus(player, status));
+    this.configure(this.settings);
+  }
+
+  private startPlayer(): void {
+    this.player?.play();
+    this.setState({ status: 'playing' });
+  }
+
+  private trackListening(soundId: string | undefined, startSec: number): void {
+    if (this.listening?.soundId !== soundId) {
+      this.listening = soundId ? { soundId, coverage: new PlayedCoverage(), isReported: false } : undefined;
+    }
+    this.listening?.coverage.recordSeek(startSec);
+  }
+
+  private handleStatus(player: AudioPlayer, status: AudioStatus): void {
+    if (this.pendingLoad) return;
+    this.recordPosition(status.currentTime);
+    if (status.didJustFinish) {
+      this.handleFinish(player);
+    } else if (!player.paused) {
+      this.playhead.advanceFrom(player.currentTime, this.state.durationSec, this.settings.speed);
+      if (this.state.status !== 'playing') claimAudioFocus(this);
+      this.setState({ status: 'playing' });
+    } else if (!status.isBuffering && this.state.status === 'playing') {
+      // The system paused the player: a call, unplugged headphones or a move to the background.
+      this.playhead.stopAt(player.currentTime);
+      this.setState({ status: 'paused' });
+    }
+  }
+
+  private recordPosition(positionSec: number): void {
+    if (!this.listening || this.listening.isReported) return;
+    this.listening.coverage.recordPosition(positionSec);
+    if (this.listening.coverage.isComplete(this.state.durationSec)) {
+      this.listening.isReported = true;
+      this.dependencies.onSoundHeard(this.listening.soundId);
+    }
+  }
+
+  private handleFinish(player: AudioPlayer): void {
+    if (!this.settings.loop) {
+      player.pause();
+      this.setState({ status: 'paused' });
+    }
+    this.seek(0);
+    if (this.settings.loop) this.startPlayer();
+  }
+
+  private setState(changes: Partial<PlaybackState>): void {
+    const state = { ...this.state, ...changes };
+    if (shallowEqual(state, this.state)) return;
+    this.state = state;
+    this.listeners.forEach((listener) => listener());
+  }
+}
