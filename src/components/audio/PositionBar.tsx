@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { type DerivedValue, useAnimatedStyle } from 'react-native-reanimated';
 
 import { type FamilyName, radii, spacing, useTheme } from '@/src/theme';
 
-type Props = { position: SharedValue<number>; durationSec: number; family: FamilyName; onSolid?: boolean };
+type Props = { position: DerivedValue<number>; durationSec: number; family: FamilyName; onSolid?: boolean };
 
 /** A decorative bar that fills as playback advances. */
 export function PositionBar({ position, durationSec, family, onSolid }: Props): ReactElement {

@@ -8,3 +8,4 @@ export * from './SoundClipPlayer';
 export * from './SoundPickerSheet';
 export * from './usePlaybackErrorMessage';
 export * from './WaveformBars';
+export * from './formatClockTime';

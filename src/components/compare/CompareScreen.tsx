@@ -1,0 +1,65 @@
+import { router } from 'expo-router';
+import sortBy from 'lodash/sortBy';
+import union from 'lodash/union';
+import { type ReactElement, useState } from 'react';
+
+import { SoundPickerSheet } from '@/src/components/audio';
+import { SoundGuard } from '@/src/components/sound-detail/SoundGuard';
+import { Button, Card, ChipRow, EmptyState, IconButton, SectionLabel, StackScreen, Text } from '@/src/components/ui';
+import type { Sound } from '@/src/data/api';
+import { getClip } from '@/src/data/sounds/clip';
+import { useIsSoundLocked } from '@/src/hooks/useIsSoundLocked';
+import { usePlayback } from '@/src/hooks/usePlayback';
+import { useSoundCatalog } from '@/src/hooks/useSoundCatalog';
+
+import { ComparedSoundCard } from './ComparedSoundCard';
+import { useLookAlikes } from './useLookAlikes';
+
+type Props = { sound: Sound };
+
+function Comparison({ sound }: Props): ReactElement {
+  const { sounds, soundsById } = useSoundCatalog();
+  const isLocked = useIsSoundLocked();
+  const lookAlikes = useLookAlikes(sound);
+  const playback = usePlayback({ loop: true });
+  const [chosenId, setChosenId] = useState('');
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+
+  const candidates = sortBy(sounds.filter(({ id }) => id !== sound.id), isLocked, ({ category }) => category !== sound.category);
+  const otherSound = soundsById[chosenId] ?? lookAlikes[0] ?? candidates[0];
+  const nextSound = playback.clip?.soundId === sound.id ? otherSound : sound;
+  const options = union(lookAlikes, [otherSound]).map(({ id, title }) => ({ value: id, label: title }));
+
+  function chooseSound(soundId: string): void {
+    if (playback.clip?.soundId !== sound.id) playback.stop();
+    setChosenId(soundId);
+  }
+
+  return (
+    <StackScreen
+      title="Compare"
+      action={<IconButton icon="magnify" label="Choose another sound" onPress={() => setIsPickerOpen(true)} />}
+      footer={!isLocked(otherSound) && <Button label={playback.clip ? 'Switch sound' : 'Start listening'} icon={playback.clip ? 'swap-vertical' : 'play'} family={sound.category} onPress={() => playback.play(getClip(nextSound))} />}
+    >
+      <ComparedSoundCard sound={sound} playback={playback} />
+      <ChipRow label="Compare with" options={options} value={otherSound.id} onChange={chooseSound} />
+      {isLocked(otherSound) ? (
+        <Card>
+          <EmptyState icon="lock-outline" family={otherSound.category} title={otherSound.title} message="This is a Premium sound. Unlock it, or choose another." action={{ label: 'Unlock', onPress: () => router.push('/paywall') }} />
+        </Card>
+      ) : (
+        <ComparedSoundCard key={otherSound.id} sound={otherSound} playback={playback} />
+      )}
+      <SectionLabel>How to tell it apart</SectionLabel>
+      <Card>
+        <Text variant="bodyStrong">{sound.title}</Text>
+        <Text>{sound.details.differentiation}</Text>
+      </Card>
+      <SoundPickerSheet visible={isPickerOpen} title="Compare with" sounds={candidates} selectedId={otherSound.id} onSelect={({ id }) => chooseSound(id)} onClose={() => setIsPickerOpen(false)} />
+    </StackScreen>
+  );
+}
+
+export function CompareScreen(): ReactElement {
+  return <SoundGuard>{(sound) => <Comparison sound={sound} />}</SoundGuard>;
+}

@@ -1,0 +1,68 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useEffect, useRef } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { getClipLocation } from '@/src/components/audio';
+import { RowGroupItem, SectionLabel } from '@/src/components/ui';
+import { useIsSoundLocked } from '@/src/hooks/useIsSoundLocked';
+import { usePlayback } from '@/src/hooks/usePlayback';
+import { useSoundCatalog } from '@/src/hooks/useSoundCatalog';
+import { PAGE_MARGIN, spacing } from '@/src/theme';
+
+import type { LibraryItem } from './libraryItems';
+import { SoundRow } from './SoundRow';
+
+type Props = {
+  items: LibraryItem[];
+  header: ReactElement;
+  emptyState: ReactElement;
+  /** The list scrolls to the top when this changes. */
+  query: string;
+};
+
+export function LibraryList({ items, header, emptyState, query }: Props): ReactElement {
+  const listRef = useRef<FlashListRef<LibraryItem>>(null);
+  const { sitesById } = useSoundCatalog();
+  const isLocked = useIsSoundLocked();
+  const { clip, status, position, toggle, stop } = usePlayback();
+
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
+
+  // A sound whose row is filtered out would have no Pause button.
+  const isClipListed = items.some((item) => item.key === clip?.soundId);
+  useEffect(() => {
+    if (!isClipListed) stop();
+  }, [isClipListed, stop]);
+
+  function renderItem({ item }: { item: LibraryItem }): ReactElement {
+    if (item.type === 'heading') return <SectionLabel style={styles.heading}>{item.title}</SectionLabel>;
+    const { sound, isFirst, isLast } = item;
+    return (
+      <RowGroupItem isFirst={isFirst} isLast={isLast}>
+        <SoundRow sound={sound} location={getClipLocation(sound, sitesById)} isLocked={isLocked(sound)} status={clip?.soundId === sound.id ? status : 'idle'} position={position} toggle={toggle} />
+      </RowGroupItem>
+    );
+  }
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={(item) => item.key}
+      getItemType={(item) => item.type}
+      ListHeaderComponent={header}
+      ListEmptyComponent={emptyState}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      style={styles.list}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { marginHorizontal: -PAGE_MARGIN },
+  content: { paddingHorizontal: PAGE_MARGIN, paddingBottom: spacing.xl },
+  heading: { marginTop: spacing.lg, marginBottom: spacing.sm },
+});

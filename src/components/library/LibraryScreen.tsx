@@ -1,0 +1,81 @@
+import sortBy from 'lodash/sortBy';
+import { type ReactElement, useDeferredValue, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ChipRow, EmptyState, ErrorState, type Option, SearchField, SegmentedControl, TabScreen } from '@/src/components/ui';
+import { type Category, type SoundSource, useListProgressItemsQuery } from '@/src/data/api';
+import { getErrorMessage } from '@/src/data/errorMessages';
+import { useIsSoundLocked } from '@/src/hooks/useIsSoundLocked';
+import { useSoundCatalog } from '@/src/hooks/useSoundCatalog';
+import { useSoundSearch } from '@/src/hooks/useSoundSearch';
+import { CATEGORIES, categoryNames, spacing } from '@/src/theme';
+
+import { CategoryTiles } from './CategoryTiles';
+import { DownloadBar } from './DownloadBar';
+import { buildLibraryItems, type LibraryItem } from './libraryItems';
+import { LibraryList } from './LibraryList';
+import { LibrarySkeleton } from './LibrarySkeleton';
+
+const CATEGORY_OPTIONS: Option<Category | 'all'>[] = [{ value: 'all', label: 'Everything' }, ...CATEGORIES.map((value) => ({ value, label: categoryNames[value] }))];
+
+const SOURCE_OPTIONS: Option<SoundSource | 'all'>[] = [
+  { value: 'all', label: 'All' },
+  { value: 'real', label: 'Real patients' },
+  { value: 'simulated', label: 'Simulated' },
+];
+
+export function LibraryScreen(): ReactElement {
+  const { sounds, status, error, refetch } = useSoundCatalog();
+  // The listening slice stores the response.
+  useListProgressItemsQuery();
+  const isLocked = useIsSoundLocked();
+  const [typedQuery, setTypedQuery] = useState('');
+  const [category, setCategory] = useState<Category | 'all'>('all');
+  const [source, setSource] = useState<SoundSource | 'all'>('all');
+  const query = useDeferredValue(typedQuery.trim());
+  const matches = useSoundSearch(sounds, query).filter((sound) => (category === 'all' || sound.category === category) && (source === 'all' || sound.source === source));
+
+  if (status !== 'ready') {
+    return <TabScreen title="Library">{status === 'loading' ? <LibrarySkeleton /> : <ErrorState title="The Library didn’t load" message={getErrorMessage(error)} onRetry={refetch} />}</TabScreen>;
+  }
+
+  function buildItems(): LibraryItem[] {
+    if (query) return buildLibraryItems(matches, () => `${matches.length} ${matches.length === 1 ? 'result' : 'results'}`);
+    if (!sounds.some(isLocked)) return buildLibraryItems(matches, (sound) => sound.group);
+    return buildLibraryItems(sortBy(matches, 'premium'), (sound) => (sound.premium ? sound.group : 'Free sounds'));
+  }
+
+  function clearFilters(): void {
+    setTypedQuery('');
+    setCategory('all');
+    setSource('all');
+  }
+
+  const header = (
+    <View style={styles.header}>
+      {query ? <ChipRow label="Category" options={CATEGORY_OPTIONS} value={category} onChange={setCategory} /> : <CategoryTiles sounds={sounds} value={category} onChange={setCategory} />}
+      <SegmentedControl label="Source" options={SOURCE_OPTIONS} value={source} onChange={setSource} />
+      {!query && <DownloadBar sounds={matches.filter((sound) => !isLocked(sound))} />}
+    </View>
+  );
+
+  const emptyState = (
+    <EmptyState
+      icon={query ? 'magnify' : 'waveform'}
+      title={query ? 'No sounds found' : 'No recordings here yet'}
+      message={query ? 'Try another name for the finding, such as “rales” or “MR”.' : 'The simulated sounds cover every category.'}
+      action={{ label: 'Show all sounds', onPress: clearFilters }}
+    />
+  );
+
+  return (
+    <TabScreen title="Library" scroll={false}>
+      <SearchField placeholder="Search sounds and findings" value={typedQuery} onChangeText={setTypedQuery} />
+      <LibraryList items={buildItems()} header={header} emptyState={emptyState} query={query} />
+    </TabScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.md },
+});

@@ -1,0 +1,53 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { CompactWaveform, joinDetails, PlayButton, usePlaybackErrorMessage } from '@/src/components/audio';
+import { Icon, ListRow, Text } from '@/src/components/ui';
+import type { Sound } from '@/src/data/api';
+import { getClip } from '@/src/data/sounds/clip';
+import { selectHeardSoundIds } from '@/src/data/sounds/listeningSlice';
+import { sourceNames } from '@/src/data/sounds/soundNames';
+import type { Playback } from '@/src/hooks/usePlayback';
+import { useAppSelector } from '@/src/hooks/useStore';
+import { useWaveform } from '@/src/hooks/useWaveform';
+import { spacing } from '@/src/theme';
+
+import { DownloadButton } from './DownloadButton';
+
+type Props = Pick<Playback, 'status' | 'position' | 'toggle'> & { sound: Sound; location: string | undefined; isLocked: boolean };
+
+function RowWaveform({ sound, position }: Pick<Props, 'sound' | 'position'>): ReactElement {
+  return <CompactWaveform waveform={useWaveform(sound.waveformUrl)} category={sound.category} position={position} height={28} style={styles.waveform} />;
+}
+
+export function SoundRow({ sound, location, isLocked, status, position, toggle }: Props): ReactElement {
+  const isHeard = useAppSelector((state) => selectHeardSoundIds(state).includes(sound.id));
+  const errorMessage = usePlaybackErrorMessage();
+  const detail = joinDetails([location, sourceNames[sound.source]]);
+  const openSound = (): void => router.push(isLocked ? '/paywall' : `/sounds/${sound.id}`);
+  return (
+    <ListRow
+      testID="sound-row"
+      title={sound.title}
+      detail={detail}
+      accessibilityLabel={[sound.title, detail, isHeard && 'heard', isLocked && 'locked'].filter(Boolean).join(', ')}
+      onPress={openSound}
+      leadingAction={<PlayButton status={status} title={sound.title} variant={status === 'playing' ? 'primary' : 'secondary'} family={sound.category} onPress={isLocked ? openSound : () => toggle(getClip(sound))} />}
+      trailing={isLocked ? <Icon name="lock-outline" size={22} tone="secondary" /> : isHeard && <Icon name="check-circle" size={22} tone="success" />}
+      // The key resets the button's download state when the list recycles this row.
+      trailingAction={!isLocked && <DownloadButton key={sound.id} sound={sound} />}
+    >
+      {status === 'playing' && <RowWaveform sound={sound} position={position} />}
+      {status === 'error' && (
+        <Text variant="caption" tone="error" role="alert">
+          {errorMessage}
+        </Text>
+      )}
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  waveform: { marginTop: spacing.xs },
+});

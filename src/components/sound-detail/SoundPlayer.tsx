@@ -1,0 +1,70 @@
+import { type ReactElement, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { getClipLocation, joinDetails, LabeledWaveform, usePlaybackErrorMessage } from '@/src/components/audio';
+import { Banner, Text } from '@/src/components/ui';
+import type { Sound } from '@/src/data/api';
+import { type ClipParameters, getClip, resolveClipParameters } from '@/src/data/sounds/clip';
+import { maneuverNames, sourceNames } from '@/src/data/sounds/soundNames';
+import { usePlayback } from '@/src/hooks/usePlayback';
+import { useSoundCatalog } from '@/src/hooks/useSoundCatalog';
+import { useWaveform } from '@/src/hooks/useWaveform';
+import { categoryNames, spacing } from '@/src/theme';
+
+import { ClipControls } from './ClipControls';
+import { getRateControl } from './clipOptions';
+import { Scrubber } from './Scrubber';
+import { TransportControls } from './TransportControls';
+
+type Props = { sound: Sound; waveformHeight?: number };
+
+/** The player of Sound Detail, drawn on the category's solid color. */
+export function SoundPlayer({ sound, waveformHeight }: Props): ReactElement {
+  const { sitesById } = useSoundCatalog();
+  const [settings, setSettings] = useState({ loop: true, speed: 1 });
+  const [chosenParameters, setChosenParameters] = useState<ClipParameters>({});
+  const { status, position, durationSec, select, toggle, play, seek } = usePlayback(settings);
+  const errorMessage = usePlaybackErrorMessage();
+
+  const parameters = resolveClipParameters(sound, chosenParameters);
+  const clip = getClip(sound, parameters);
+  const { audioUrl, soundId } = clip;
+  const waveform = useWaveform(clip.waveformUrl, status === 'error');
+  useEffect(() => select({ audioUrl, soundId }, { keepPosition: true }), [select, audioUrl, soundId]);
+
+  const rate = getRateControl(sound);
+  const subtitle = joinDetails([
+    getClipLocation(sound, sitesById, parameters),
+    // A maneuver changes the rate by an amount that only the server knows.
+    parameters.maneuver ? maneuverNames[parameters.maneuver] : rate && `${parameters[rate.parameter]} ${rate.unit}`,
+    sound.recording?.patient,
+  ]);
+  const errorAction = audioUrl === sound.audioUrl ? { label: 'Retry', onPress: () => play(clip) } : { label: 'Reset', onPress: () => setChosenParameters({}) };
+
+  return (
+    <View style={styles.player}>
+      <View>
+        <Text variant="overline" tone="onSolidSecondary" align="center">
+          {joinDetails([categoryNames[sound.category], sourceNames[sound.source]])}
+        </Text>
+        <Text variant="title" tone="onSolid" align="center" role="heading" aria-level={1}>
+          {sound.title}
+        </Text>
+        <Text tone="onSolid" align="center" aria-live="polite">
+          {subtitle}
+        </Text>
+      </View>
+      <View>
+        <LabeledWaveform waveform={waveform} category={sound.category} position={position} height={waveformHeight} />
+        <Scrubber position={position} durationSec={durationSec || sound.durationSec} family={sound.category} onSeek={seek} />
+        <TransportControls family={sound.category} status={status} onToggle={() => toggle(clip)} settings={settings} onSettingsChange={setSettings} />
+      </View>
+      {status === 'error' && <Banner family="error" message={errorMessage} action={errorAction} />}
+      <ClipControls sound={sound} parameters={parameters} onChange={(changes) => setChosenParameters({ ...chosenParameters, ...changes })} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  player: { gap: spacing.lg },
+});
