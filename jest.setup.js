@@ -14,6 +14,8 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
+jest.mock('expo-audio', () => require('@/src/testing/fakeAudio').expoAudio);
+jest.mock('expo-file-system', () => require('@/src/testing/fakeFileSystem').expoFileSystem);
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('expo-secure-store', () => {
   const storage = require('@react-native-async-storage/async-storage');
@@ -28,3 +30,5 @@ jest.mock('expo-secure-store', () => {
 globalThis.TextDecoder = require('node:util').TextDecoder;
 
 beforeEach(() => require('@react-native-async-storage/async-storage').clear());
+beforeEach(() => require('@/src/testing/fakeAudio').resetFakeAudio());
+beforeEach(() => require('@/src/testing/fakeFileSystem').resetFakeFileSystem());

@@ -2,17 +2,23 @@ import { combineReducers } from '@reduxjs/toolkit';
 
 import { api } from './api';
 import { connectivityReducer } from './connectivitySlice';
+import { mediaCacheReducer } from './media/mediaCacheSlice';
 import { serverClockReducer } from './serverClockSlice';
 import { pendingLinkReducer } from './session/pendingLinkSlice';
 import { sessionReducer } from './session/sessionSlice';
+import { listeningReducer } from './sounds/listeningSlice';
+import { soundCatalogReducer } from './sounds/soundCatalogSlice';
 import { submissionsReducer } from './submissions/submissionsSlice';
 
 /** Each key equals its slice's `name`, which the slice's selectors rely on. */
 export const rootReducer = combineReducers({
   api: api.reducer,
   connectivity: connectivityReducer,
+  listening: listeningReducer,
+  mediaCache: mediaCacheReducer,
   pendingLink: pendingLinkReducer,
   serverClock: serverClockReducer,
   session: sessionReducer,
+  soundCatalog: soundCatalogReducer,
   submissions: submissionsReducer,
 });

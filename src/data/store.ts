@@ -8,6 +8,8 @@ import {
 } from '@reduxjs/toolkit';
 import { persistStore, type Persistor } from 'redux-persist';
 
+import { deleteAllMediaFiles } from '@/src/storage/mediaFiles';
+
 import { api } from './api';
 import { rootReducer } from './rootReducer';
 import { signedOut } from './session/signedOut';
@@ -26,6 +28,7 @@ function createStore(): AppStore {
     actionCreator: signedOut,
     effect: (_action, { dispatch }) => void dispatch(api.util.resetApiState()),
   });
+  listeners.startListening({ actionCreator: signedOut, effect: deleteAllMediaFiles });
 
   return configureStore({
     reducer: rootReducer,

@@ -4,7 +4,11 @@ import type { SharedValue } from 'react-native-reanimated';
 
 import { cacheMedia } from '@/src/data/media/mediaCache';
 import { markSoundHeard } from '@/src/data/sounds/listeningSlice';
-import { PlaybackController, type PlaybackSettings, type PlaybackState } from '@/src/services/audio/PlaybackController';
+import {
+  PlaybackController,
+  type PlaybackSettings,
+  type PlaybackState,
+} from '@/src/services/audio/PlaybackController';
 
 import { useAppDispatch } from './useStore';
 

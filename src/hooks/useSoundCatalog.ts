@@ -1,5 +1,15 @@
-import { type AuscultationSite, type Sound, useListSitesQuery, useListSoundsQuery } from '@/src/data/api';
-import { selectSites, selectSitesById, selectSounds, selectSoundsById } from '@/src/data/sounds/soundCatalogSlice';
+import {
+  type AuscultationSite,
+  type Sound,
+  useListSitesQuery,
+  useListSoundsQuery,
+} from '@/src/data/api';
+import {
+  selectSites,
+  selectSitesById,
+  selectSounds,
+  selectSoundsById,
+} from '@/src/data/sounds/soundCatalogSlice';
 
 import { useAppSelector } from './useStore';
 

@@ -19,17 +19,27 @@ const MIN_PLURAL_LENGTH = 4;
 
 /** Returns lowercase words without accents or punctuation, each preceded by a space. */
 function normalizeText(text: string): string {
-  const words = deburr(text).toLowerCase().replace(/['’]/g, '').match(/[\p{L}\p{N}]+/gu) ?? [];
+  const words =
+    deburr(text)
+      .toLowerCase()
+      .replace(/['’]/g, '')
+      .match(/[\p{L}\p{N}]+/gu) ?? [];
   return words.map((word) => ` ${word}`).join('');
 }
 
-export function buildSearchIndex<Item extends SearchableSound>(sounds: readonly Item[]): SearchIndex<Item> {
+export function buildSearchIndex<Item extends SearchableSound>(
+  sounds: readonly Item[],
+): SearchIndex<Item> {
   return sounds.map((sound) => {
     const title = normalizeText(sound.title);
     const synonyms = sound.synonyms.map(normalizeText);
     const names = `|${[title, ...synonyms].join('|')}|`;
     const withGroup = names + normalizeText(sound.group);
-    return { sound, names, fields: [title, names, withGroup, withGroup + normalizeText(sound.listenFor)] };
+    return {
+      sound,
+      names,
+      fields: [title, names, withGroup, withGroup + normalizeText(sound.listenFor)],
+    };
   });
 }
 
@@ -48,7 +58,9 @@ export function searchSounds<Item>(index: SearchIndex<Item>, query: string): Ite
   const exactMatches: Item[] = [];
   const matchesByField = Array.from({ length: FIELD_COUNT }, (): Item[] => []);
   for (const { sound, names, fields } of index) {
-    const fieldIndex = fields.findIndex((text) => prefixes.every((prefix) => text.includes(prefix)));
+    const fieldIndex = fields.findIndex((text) =>
+      prefixes.every((prefix) => text.includes(prefix)),
+    );
     if (fieldIndex < 0) continue;
     (names.includes(exactName) ? exactMatches : matchesByField[fieldIndex]).push(sound);
   }

@@ -5,7 +5,11 @@ import { Directory, File, Paths } from 'expo-file-system';
 const getMediaDirectory = (): Directory => new Directory(Paths.document, 'media');
 
 /** Stores the response as `fileName` and returns its size in bytes. A failure stores nothing. */
-export async function downloadMediaFile(fileName: string, url: string, headers: Record<string, string>): Promise<number> {
+export async function downloadMediaFile(
+  fileName: string,
+  url: string,
+  headers: Record<string, string>,
+): Promise<number> {
   // Android leaves a partial file when a download fails.
   const file = new File(Paths.cache, fileName);
   try {

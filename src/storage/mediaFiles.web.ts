@@ -4,7 +4,11 @@ const objectUrls = new Map<string, string>();
 
 const getCacheKey = (fileName: string): string => `/cached-media/${fileName}`;
 
-export async function downloadMediaFile(fileName: string, url: string, headers: Record<string, string>): Promise<number> {
+export async function downloadMediaFile(
+  fileName: string,
+  url: string,
+  headers: Record<string, string>,
+): Promise<number> {
   const response = await fetch(url, { headers });
   if (!response.ok) throw new Error(`GET ${url} returned status ${response.status}.`);
   // Reading the body first rejects a truncated response.

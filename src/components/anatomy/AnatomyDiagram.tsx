@@ -19,12 +19,18 @@ export function AnatomyDiagram({ anatomy }: Props): ReactElement {
   // On the web, gradient IDs are global, and one inside a hidden screen does not paint.
   const idPrefix = useId().replace(/\W/g, '');
   const { gradients, paths } = drawings[anatomy.diagram];
-  const isHighlighted = (id: string | undefined): boolean => id !== undefined && anatomy.structureIds.includes(id);
+  const isHighlighted = (id: string | undefined): boolean =>
+    id !== undefined && anatomy.structureIds.includes(id);
   const structureNames = upperFirst(anatomy.structureIds.join(', ').replaceAll('-', ' '));
 
   return (
     <View style={styles.figure}>
-      <View accessible role="img" aria-label={`Diagram. Highlighted: ${structureNames}`} style={styles.drawing}>
+      <View
+        accessible
+        role="img"
+        aria-label={`Diagram. Highlighted: ${structureNames}`}
+        style={styles.drawing}
+      >
         <Svg width="100%" height="100%" viewBox={DIAGRAM_VIEW_BOX}>
           <Defs>
             {gradients.map(({ id, stops, ...vector }) => (
@@ -37,13 +43,29 @@ export function AnatomyDiagram({ anatomy }: Props): ReactElement {
           </Defs>
           <G strokeLinecap="round" strokeLinejoin="round">
             {paths.map(({ id, fill, ...path }, index) => {
-              if (!isHighlighted(id)) return <Path key={index} {...path} fill={fill.replace('url(#', `url(#${idPrefix}`)} />;
+              if (!isHighlighted(id))
+                return (
+                  <Path key={index} {...path} fill={fill.replace('url(#', `url(#${idPrefix}`)} />
+                );
               // Painting in the original order keeps the structures in front of this one visible.
-              if (fill !== 'none') return <Path key={index} d={path.d} fill={highlight} stroke={highlightOutline} strokeWidth={OUTLINE_WIDTH} />;
+              if (fill !== 'none')
+                return (
+                  <Path
+                    key={index}
+                    d={path.d}
+                    fill={highlight}
+                    stroke={highlightOutline}
+                    strokeWidth={OUTLINE_WIDTH}
+                  />
+                );
               const lineWidth = Number(path.strokeWidth) + 2;
               return (
                 <G key={index} fill="none">
-                  <Path d={path.d} stroke={highlightOutline} strokeWidth={lineWidth + OUTLINE_WIDTH} />
+                  <Path
+                    d={path.d}
+                    stroke={highlightOutline}
+                    strokeWidth={lineWidth + OUTLINE_WIDTH}
+                  />
                   <Path d={path.d} stroke={highlight} strokeWidth={lineWidth} />
                 </G>
               );
@@ -53,7 +75,9 @@ export function AnatomyDiagram({ anatomy }: Props): ReactElement {
       </View>
       {structureNames !== '' && (
         <View style={styles.legend}>
-          <View style={[styles.swatch, { backgroundColor: highlight, borderColor: highlightOutline }]} />
+          <View
+            style={[styles.swatch, { backgroundColor: highlight, borderColor: highlightOutline }]}
+          />
           <Text variant="label" style={styles.names}>
             {structureNames}
           </Text>
@@ -66,7 +90,13 @@ export function AnatomyDiagram({ anatomy }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   figure: { gap: spacing.sm },
-  drawing: { width: '100%', maxWidth: 300, aspectRatio: 1, alignSelf: 'center', marginBottom: spacing.sm },
+  drawing: {
+    width: '100%',
+    maxWidth: 300,
+    aspectRatio: 1,
+    alignSelf: 'center',
+    marginBottom: spacing.sm,
+  },
   legend: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   swatch: { width: 14, height: 14, borderWidth: 2, borderRadius: radii.pill },
   names: { flex: 1 },

@@ -29,7 +29,17 @@ export type ClipPlayerProps = {
 };
 
 /** A card that plays one clip. */
-export function ClipPlayer({ clip, title, detail, category, family = category ?? 'brand', waveform: waveformStyle = 'compact', loop = true, autoPlay, style }: ClipPlayerProps): ReactElement {
+export function ClipPlayer({
+  clip,
+  title,
+  detail,
+  category,
+  family = category ?? 'brand',
+  waveform: waveformStyle = 'compact',
+  loop = true,
+  autoPlay,
+  style,
+}: ClipPlayerProps): ReactElement {
   const { status, position, durationSec, play, toggle, stop } = usePlayback({ loop });
   const { audioUrl, soundId } = clip;
   const waveformUrl = waveformStyle === 'hidden' ? undefined : clip.waveformUrl;
@@ -53,7 +63,13 @@ export function ClipPlayer({ clip, title, detail, category, family = category ??
   return (
     <Card style={style}>
       <View style={styles.row}>
-        <PlayButton status={status} title={title ?? 'sound'} family={family} size={52} onPress={() => toggle(clip)} />
+        <PlayButton
+          status={status}
+          title={title ?? 'sound'}
+          family={family}
+          size={52}
+          onPress={() => toggle(clip)}
+        />
         <View style={styles.content}>
           {title ? <Text variant="bodyStrong">{title}</Text> : trace}
           {detail ? (

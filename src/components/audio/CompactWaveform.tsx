@@ -21,13 +21,32 @@ type Props = {
 const MIN_ZOOMED_OUT_WIDTH = 200;
 
 /** A decorative waveform without labels. */
-export function CompactWaveform({ waveform, category, position, tone = category, height = 36, style }: Props): ReactElement {
+export function CompactWaveform({
+  waveform,
+  category,
+  position,
+  tone = category,
+  height = 36,
+  style,
+}: Props): ReactElement {
   const [width, handleLayout] = useLayoutWidth();
   const color = useForegroundColor(tone);
-  const window = useWaveformWindow(waveform, category, position, width < MIN_ZOOMED_OUT_WIDTH ? 1 : 1.75);
+  const window = useWaveformWindow(
+    waveform,
+    category,
+    position,
+    width < MIN_ZOOMED_OUT_WIDTH ? 1 : 1.75,
+  );
   return (
     <View aria-hidden onLayout={handleLayout} style={style}>
-      <WaveformTrace waveform={waveform} window={window} position={position} width={width} height={height} color={color} />
+      <WaveformTrace
+        waveform={waveform}
+        window={window}
+        position={position}
+        width={width}
+        height={height}
+        color={color}
+      />
     </View>
   );
 }

@@ -27,10 +27,21 @@ const BREATH_KINDS: AnnotationKind[] = ['inspiration', 'expiration', 'breath'];
 const STANDARD_WIDTH = 360;
 
 /** A paged waveform with the findings labeled above it and the breath phases below. */
-export function LabeledWaveform({ waveform, category, position, variant = 'shade', height = 156 }: Props): ReactElement {
+export function LabeledWaveform({
+  waveform,
+  category,
+  position,
+  variant = 'shade',
+  height = 156,
+}: Props): ReactElement {
   const { colors, families } = useTheme();
   const [width, handleLayout] = useLayoutWidth();
-  const window = useWaveformWindow(waveform, category, position, Math.max(1, width / STANDARD_WIDTH));
+  const window = useWaveformWindow(
+    waveform,
+    category,
+    position,
+    Math.max(1, width / STANDARD_WIDTH),
+  );
   const color = variant === 'shade' ? colors.onSolid : families[category].foreground;
   const backgroundColor = families[category][variant];
 
@@ -43,16 +54,35 @@ export function LabeledWaveform({ waveform, category, position, variant = 'shade
     row.length > 0 && (
       <View style={styles.labelRow}>
         {layOutLabels(row, window, width).map((box) => (
-          <WaveformLabel key={`${box.annotation.label}-${box.annotation.startMs}`} {...box} position={position} color={color} backgroundColor={backgroundColor} />
+          <WaveformLabel
+            key={`${box.annotation.label}-${box.annotation.startMs}`}
+            {...box}
+            position={position}
+            color={color}
+            backgroundColor={backgroundColor}
+          />
         ))}
       </View>
     );
 
   return (
-    <View accessible role="img" aria-label={labelNames ? `Waveform showing ${labelNames}` : 'Waveform'} style={[styles.panel, { backgroundColor }]}>
+    <View
+      accessible
+      role="img"
+      aria-label={labelNames ? `Waveform showing ${labelNames}` : 'Waveform'}
+      style={[styles.panel, { backgroundColor }]}
+    >
       <View onLayout={handleLayout} style={styles.content}>
         {renderLabelRow(findings)}
-        <WaveformTrace waveform={waveform} window={window} position={position} width={width} height={height - 2 * spacing.md - labelRowCount * (LABEL_HEIGHT + spacing.xs)} color={color} hasCursor />
+        <WaveformTrace
+          waveform={waveform}
+          window={window}
+          position={position}
+          width={width}
+          height={height - 2 * spacing.md - labelRowCount * (LABEL_HEIGHT + spacing.xs)}
+          color={color}
+          hasCursor
+        />
         {renderLabelRow(breaths)}
       </View>
     </View>

@@ -9,7 +9,20 @@ type Props = Omit<ComponentProps<typeof IconButton>, 'icon' | 'label' | 'loading
   title?: string;
 };
 
-export function PlayButton({ status, title = '', variant = 'primary', ...buttonProps }: Props): ReactElement {
+export function PlayButton({
+  status,
+  title = '',
+  variant = 'primary',
+  ...buttonProps
+}: Props): ReactElement {
   const isActive = status === 'playing' || status === 'loading';
-  return <IconButton icon={isActive ? 'pause' : 'play'} label={`${isActive ? 'Pause' : 'Play'} ${title}`.trim()} loading={status === 'loading'} variant={variant} {...buttonProps} />;
+  return (
+    <IconButton
+      icon={isActive ? 'pause' : 'play'}
+      label={`${isActive ? 'Pause' : 'Play'} ${title}`.trim()}
+      loading={status === 'loading'}
+      variant={variant}
+      {...buttonProps}
+    />
+  );
 }

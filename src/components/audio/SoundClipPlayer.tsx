@@ -22,13 +22,40 @@ export function SoundClipPlayer({ reference, anonymous, ...playerProps }: Props)
   const sound = soundsById[reference.soundId];
   if (status === 'loading') return <Skeleton height={84} radius={radii.card} />;
   if (!sound) {
-    return <Banner family="warning" message="This sound isn’t available right now." action={{ label: 'Retry', onPress: refetch }} />;
+    return (
+      <Banner
+        family="warning"
+        message="This sound isn’t available right now."
+        action={{ label: 'Retry', onPress: refetch }}
+      />
+    );
   }
 
   const clip = getClip(sound, reference);
-  if (anonymous) return <ClipPlayer clip={clip} category={sound.category} family="brand" waveform="hidden" {...playerProps} />;
+  if (anonymous)
+    return (
+      <ClipPlayer
+        clip={clip}
+        category={sound.category}
+        family="brand"
+        waveform="hidden"
+        {...playerProps}
+      />
+    );
 
   const { chestpiece, maneuver } = resolveClipParameters(sound, reference);
-  const detail = joinDetails([getClipLocation(sound, sitesById, reference), chestpiece ? chestpieceNames[chestpiece] : sourceNames.real, maneuver && maneuverNames[maneuver]]);
-  return <ClipPlayer clip={clip} category={sound.category} detail={detail} {...playerProps} title={playerProps.title ?? sound.title} />;
+  const detail = joinDetails([
+    getClipLocation(sound, sitesById, reference),
+    chestpiece ? chestpieceNames[chestpiece] : sourceNames.real,
+    maneuver && maneuverNames[maneuver],
+  ]);
+  return (
+    <ClipPlayer
+      clip={clip}
+      category={sound.category}
+      detail={detail}
+      {...playerProps}
+      title={playerProps.title ?? sound.title}
+    />
+  );
 }

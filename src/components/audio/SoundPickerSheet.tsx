@@ -35,9 +35,28 @@ function SoundPickerList({ sounds, selectedId, onSelect }: ListProps): ReactElem
       <RowGroupItem isFirst={index === 0} isLast={index === matches.length - 1}>
         <ListRow
           title={sound.title}
-          detail={rowStatus === 'error' ? errorMessage : joinDetails([sound.group, sourceNames[sound.source]])}
-          leadingAction={<PlayButton status={rowStatus} title={sound.title} variant="secondary" family={sound.category} disabled={isLocked(sound)} onPress={() => toggle(getClip(sound))} />}
-          trailing={isLocked(sound) ? <Icon name="lock-outline" tone="secondary" label="Locked" /> : sound.id === selectedId && <Icon name="check" tone="brand" label="Selected" />}
+          detail={
+            rowStatus === 'error'
+              ? errorMessage
+              : joinDetails([sound.group, sourceNames[sound.source]])
+          }
+          leadingAction={
+            <PlayButton
+              status={rowStatus}
+              title={sound.title}
+              variant="secondary"
+              family={sound.category}
+              disabled={isLocked(sound)}
+              onPress={() => toggle(getClip(sound))}
+            />
+          }
+          trailing={
+            isLocked(sound) ? (
+              <Icon name="lock-outline" tone="secondary" label="Locked" />
+            ) : (
+              sound.id === selectedId && <Icon name="check" tone="brand" label="Selected" />
+            )
+          }
           onPress={() => onSelect(sound)}
         />
       </RowGroupItem>
@@ -53,14 +72,26 @@ function SoundPickerList({ sounds, selectedId, onSelect }: ListProps): ReactElem
         renderItem={renderRow}
         keyExtractor={(sound) => sound.id}
         keyboardShouldPersistTaps="handled"
-        ListEmptyComponent={<EmptyState icon="magnify" title="No sounds found" message="Try another name for the finding." />}
+        ListEmptyComponent={
+          <EmptyState
+            icon="magnify"
+            title="No sounds found"
+            message="Try another name for the finding."
+          />
+        }
       />
     </>
   );
 }
 
 /** A searchable list of `sounds`, each with a preview. Closes when one is chosen. */
-export function SoundPickerSheet({ visible, title, onClose, onSelect, ...listProps }: Props): ReactElement {
+export function SoundPickerSheet({
+  visible,
+  title,
+  onClose,
+  onSelect,
+  ...listProps
+}: Props): ReactElement {
   return (
     <Sheet visible={visible} title={title} onClose={onClose} scroll={false}>
       <SoundPickerList

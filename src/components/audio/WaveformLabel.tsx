@@ -7,7 +7,11 @@ import { radii } from '@/src/theme';
 
 import type { LabelBox } from './waveformGeometry';
 
-type Props = LabelBox & { position: SharedValue<number> | undefined; color: string; backgroundColor: string };
+type Props = LabelBox & {
+  position: SharedValue<number> | undefined;
+  color: string;
+  backgroundColor: string;
+};
 
 export const LABEL_HEIGHT = 22;
 
@@ -15,7 +19,14 @@ export const LABEL_HEIGHT = 22;
 const MIN_HIGHLIGHT_MS = 120;
 
 /** An annotation's label, highlighted while `position` is inside the annotation. */
-export function WaveformLabel({ annotation, left, width, position, color, backgroundColor }: Props): ReactElement {
+export function WaveformLabel({
+  annotation,
+  left,
+  width,
+  position,
+  color,
+  backgroundColor,
+}: Props): ReactElement {
   const { startMs, label } = annotation;
   const endMs = Math.max(annotation.endMs, startMs + MIN_HIGHLIGHT_MS);
   const highlightStyle = useAnimatedStyle(() => {
@@ -23,14 +34,22 @@ export function WaveformLabel({ annotation, left, width, position, color, backgr
     return { opacity: positionMs > startMs && positionMs <= endMs ? 1 : 0 };
   });
   const renderText = (textColor: string): ReactElement => (
-    <Text variant="micro" align="center" numberOfLines={1} allowFontScaling={false} style={[styles.text, { color: textColor }]}>
+    <Text
+      variant="micro"
+      align="center"
+      numberOfLines={1}
+      allowFontScaling={false}
+      style={[styles.text, { color: textColor }]}
+    >
       {label}
     </Text>
   );
   return (
     <View style={[styles.label, { left, width }]}>
       {renderText(color)}
-      <Animated.View style={[styles.highlight, { backgroundColor: color }, highlightStyle]}>{renderText(backgroundColor)}</Animated.View>
+      <Animated.View style={[styles.highlight, { backgroundColor: color }, highlightStyle]}>
+        {renderText(backgroundColor)}
+      </Animated.View>
     </View>
   );
 }
@@ -39,5 +58,9 @@ const styles = StyleSheet.create({
   label: { position: 'absolute', height: LABEL_HEIGHT, justifyContent: 'center' },
   // The box width is an estimate, so the text may extend past it.
   text: { marginHorizontal: -8, maxWidth: '200%' },
-  highlight: { ...StyleSheet.absoluteFillObject, justifyContent: 'center', borderRadius: radii.small },
+  highlight: {
+    ...StyleSheet.absoluteFillObject,
+    justifyContent: 'center',
+    borderRadius: radii.small,
+  },
 });

@@ -1,6 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { clamp, type SharedValue, useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
+import Animated, {
+  clamp,
+  type SharedValue,
+  useAnimatedStyle,
+  useDerivedValue,
+} from 'react-native-reanimated';
 
 import type { Waveform } from '@/src/data/api';
 
@@ -21,18 +26,37 @@ const BAR_PITCH = 3;
 const UNPLAYED_OPACITY = 0.45;
 
 /** One window of a waveform, with its played part in full color. Without data it is a flat line. */
-export function WaveformTrace({ waveform, window, position, width, height, color, hasCursor }: Props): ReactElement {
+export function WaveformTrace({
+  waveform,
+  window,
+  position,
+  width,
+  height,
+  color,
+  hasCursor,
+}: Props): ReactElement {
   const barCount = Math.floor(width / BAR_PITCH);
-  const levels = waveform ? computeBarLevels(waveform, window, barCount) : Array<number>(barCount).fill(0);
+  const levels = waveform
+    ? computeBarLevels(waveform, window, barCount)
+    : Array<number>(barCount).fill(0);
   const bars = <WaveformBars levels={levels} width={width} height={height} color={color} />;
 
   const { startSec, durationSec } = window;
   // Before playback starts, the whole trace is in full color.
-  const playedWidth = useDerivedValue(() => (position?.get() ? clamp((position.get() - startSec) / durationSec, 0, 1) * width : width));
+  const playedWidth = useDerivedValue(() =>
+    position?.get() ? clamp((position.get() - startSec) / durationSec, 0, 1) * width : width,
+  );
   // Opposite translations reveal the played part without a layout pass.
-  const maskStyle = useAnimatedStyle(() => ({ transform: [{ translateX: playedWidth.get() - width }] }));
-  const playedStyle = useAnimatedStyle(() => ({ transform: [{ translateX: width - playedWidth.get() }] }));
-  const cursorStyle = useAnimatedStyle(() => ({ opacity: position?.get() ? 1 : 0, transform: [{ translateX: playedWidth.get() }] }));
+  const maskStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: playedWidth.get() - width }],
+  }));
+  const playedStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: width - playedWidth.get() }],
+  }));
+  const cursorStyle = useAnimatedStyle(() => ({
+    opacity: position?.get() ? 1 : 0,
+    transform: [{ translateX: playedWidth.get() }],
+  }));
 
   return (
     <View style={{ height }}>
@@ -40,7 +64,9 @@ export function WaveformTrace({ waveform, window, position, width, height, color
       <Animated.View style={[styles.mask, maskStyle]}>
         <Animated.View style={playedStyle}>{bars}</Animated.View>
       </Animated.View>
-      {hasCursor && <Animated.View style={[styles.cursor, { backgroundColor: color }, cursorStyle]} />}
+      {hasCursor && (
+        <Animated.View style={[styles.cursor, { backgroundColor: color }, cursorStyle]} />
+      )}
     </View>
   );
 }

@@ -9,8 +9,15 @@ import { type Pagination, paginateWaveform, type TimeWindow } from './waveformGe
 const EMPTY_PAGINATION: Pagination = { pageStartsSec: [0], windowSec: 1 };
 
 /** Returns the page of `waveform` that contains `position`. Renders once per page, not per frame. */
-export function useWaveformWindow(waveform: Waveform | undefined, category: Category, position: SharedValue<number> | undefined, zoomOut?: number): TimeWindow {
-  const { pageStartsSec, windowSec } = waveform ? paginateWaveform(waveform, category, zoomOut) : EMPTY_PAGINATION;
+export function useWaveformWindow(
+  waveform: Waveform | undefined,
+  category: Category,
+  position: SharedValue<number> | undefined,
+  zoomOut?: number,
+): TimeWindow {
+  const { pageStartsSec, windowSec } = waveform
+    ? paginateWaveform(waveform, category, zoomOut)
+    : EMPTY_PAGINATION;
   const [pageIndex, setPageIndex] = useState(0);
   useAnimatedReaction(
     () => {

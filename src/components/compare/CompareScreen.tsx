@@ -5,7 +5,16 @@ import { type ReactElement, useState } from 'react';
 
 import { SoundPickerSheet } from '@/src/components/audio';
 import { SoundGuard } from '@/src/components/sound-detail/SoundGuard';
-import { Button, Card, ChipRow, EmptyState, IconButton, SectionLabel, StackScreen, Text } from '@/src/components/ui';
+import {
+  Button,
+  Card,
+  ChipRow,
+  EmptyState,
+  IconButton,
+  SectionLabel,
+  StackScreen,
+  Text,
+} from '@/src/components/ui';
 import type { Sound } from '@/src/data/api';
 import { getClip } from '@/src/data/sounds/clip';
 import { useIsSoundLocked } from '@/src/hooks/useIsSoundLocked';
@@ -25,10 +34,17 @@ function Comparison({ sound }: Props): ReactElement {
   const [chosenId, setChosenId] = useState('');
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
-  const candidates = sortBy(sounds.filter(({ id }) => id !== sound.id), isLocked, ({ category }) => category !== sound.category);
+  const candidates = sortBy(
+    sounds.filter(({ id }) => id !== sound.id),
+    isLocked,
+    ({ category }) => category !== sound.category,
+  );
   const otherSound = soundsById[chosenId] ?? lookAlikes[0] ?? candidates[0];
   const nextSound = playback.clip?.soundId === sound.id ? otherSound : sound;
-  const options = union(lookAlikes, [otherSound]).map(({ id, title }) => ({ value: id, label: title }));
+  const options = union(lookAlikes, [otherSound]).map(({ id, title }) => ({
+    value: id,
+    label: title,
+  }));
 
   function chooseSound(soundId: string): void {
     if (playback.clip?.soundId !== sound.id) playback.stop();
@@ -38,14 +54,40 @@ function Comparison({ sound }: Props): ReactElement {
   return (
     <StackScreen
       title="Compare"
-      action={<IconButton icon="magnify" label="Choose another sound" onPress={() => setIsPickerOpen(true)} />}
-      footer={!isLocked(otherSound) && <Button label={playback.clip ? 'Switch sound' : 'Start listening'} icon={playback.clip ? 'swap-vertical' : 'play'} family={sound.category} onPress={() => playback.play(getClip(nextSound))} />}
+      action={
+        <IconButton
+          icon="magnify"
+          label="Choose another sound"
+          onPress={() => setIsPickerOpen(true)}
+        />
+      }
+      footer={
+        !isLocked(otherSound) && (
+          <Button
+            label={playback.clip ? 'Switch sound' : 'Start listening'}
+            icon={playback.clip ? 'swap-vertical' : 'play'}
+            family={sound.category}
+            onPress={() => playback.play(getClip(nextSound))}
+          />
+        )
+      }
     >
       <ComparedSoundCard sound={sound} playback={playback} />
-      <ChipRow label="Compare with" options={options} value={otherSound.id} onChange={chooseSound} />
+      <ChipRow
+        label="Compare with"
+        options={options}
+        value={otherSound.id}
+        onChange={chooseSound}
+      />
       {isLocked(otherSound) ? (
         <Card>
-          <EmptyState icon="lock-outline" family={otherSound.category} title={otherSound.title} message="This is a Premium sound. Unlock it, or choose another." action={{ label: 'Unlock', onPress: () => router.push('/paywall') }} />
+          <EmptyState
+            icon="lock-outline"
+            family={otherSound.category}
+            title={otherSound.title}
+            message="This is a Premium sound. Unlock it, or choose another."
+            action={{ label: 'Unlock', onPress: () => router.push('/paywall') }}
+          />
         </Card>
       ) : (
         <ComparedSoundCard key={otherSound.id} sound={otherSound} playback={playback} />
@@ -55,7 +97,14 @@ function Comparison({ sound }: Props): ReactElement {
         <Text variant="bodyStrong">{sound.title}</Text>
         <Text>{sound.details.differentiation}</Text>
       </Card>
-      <SoundPickerSheet visible={isPickerOpen} title="Compare with" sounds={candidates} selectedId={otherSound.id} onSelect={({ id }) => chooseSound(id)} onClose={() => setIsPickerOpen(false)} />
+      <SoundPickerSheet
+        visible={isPickerOpen}
+        title="Compare with"
+        sounds={candidates}
+        selectedId={otherSound.id}
+        onSelect={({ id }) => chooseSound(id)}
+        onClose={() => setIsPickerOpen(false)}
+      />
     </StackScreen>
   );
 }

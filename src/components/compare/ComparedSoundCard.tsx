@@ -1,7 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getClipLocation, joinDetails, LabeledWaveform, PlayButton, usePlaybackErrorMessage } from '@/src/components/audio';
+import {
+  getClipLocation,
+  joinDetails,
+  LabeledWaveform,
+  PlayButton,
+  usePlaybackErrorMessage,
+} from '@/src/components/audio';
 import { Card, Text } from '@/src/components/ui';
 import type { Sound } from '@/src/data/api';
 import { getClip } from '@/src/data/sounds/clip';
@@ -31,9 +37,21 @@ export function ComparedSoundCard({ sound, playback }: Props): ReactElement {
             {joinDetails([getClipLocation(sound, sitesById), sourceNames[sound.source]])}
           </Text>
         </View>
-        <PlayButton status={status} title={sound.title} variant={isCurrent ? 'inverse' : 'primary'} family={sound.category} onPress={() => playback.toggle(getClip(sound))} />
+        <PlayButton
+          status={status}
+          title={sound.title}
+          variant={isCurrent ? 'inverse' : 'primary'}
+          family={sound.category}
+          onPress={() => playback.toggle(getClip(sound))}
+        />
       </View>
-      <LabeledWaveform waveform={waveform} category={sound.category} position={isCurrent ? playback.position : undefined} variant={isCurrent ? 'shade' : 'tint'} height={124} />
+      <LabeledWaveform
+        waveform={waveform}
+        category={sound.category}
+        position={isCurrent ? playback.position : undefined}
+        variant={isCurrent ? 'shade' : 'tint'}
+        height={124}
+      />
       <Text variant="caption" tone={tone} role={status === 'error' ? 'alert' : undefined}>
         {status === 'error' ? errorMessage : sound.listenFor}
       </Text>

@@ -8,5 +8,8 @@ import { useSoundCatalog } from '@/src/hooks/useSoundCatalog';
 export function useLookAlikes(sound: Sound): Sound[] {
   const { soundsById } = useSoundCatalog();
   const isLocked = useIsSoundLocked();
-  return sortBy(sound.confusedWith.flatMap((soundId) => soundsById[soundId] ?? []), isLocked);
+  return sortBy(
+    sound.confusedWith.flatMap((soundId) => soundsById[soundId] ?? []),
+    isLocked,
+  );
 }

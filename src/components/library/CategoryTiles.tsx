@@ -23,12 +23,29 @@ function CategoryTile({ category, sounds, isSelected, onPress }: TileProps): Rea
   const heardCount = sounds.filter((sound) => heardSoundIds.has(sound.id)).length;
   const progress = `${heardCount} of ${sounds.length} heard`;
   return (
-    <Card family={category} solid={isSelected} role="checkbox" aria-checked={isSelected} aria-label={`${categoryNames[category]}, ${progress}`} onPress={onPress} style={styles.tile}>
+    <Card
+      family={category}
+      solid={isSelected}
+      role="checkbox"
+      aria-checked={isSelected}
+      aria-label={`${categoryNames[category]}, ${progress}`}
+      onPress={onPress}
+      style={styles.tile}
+    >
       <View onLayout={handleLayout} style={styles.artwork}>
-        <WaveformBars levels={categoryArtwork[category]} width={width} height={ARTWORK_HEIGHT} color={color} />
+        <WaveformBars
+          levels={categoryArtwork[category]}
+          width={width}
+          height={ARTWORK_HEIGHT}
+          color={color}
+        />
       </View>
       <View style={styles.name}>
-        <Text variant="heading" tone={isSelected ? 'onSolid' : 'primary'} maxFontSizeMultiplier={1.5}>
+        <Text
+          variant="heading"
+          tone={isSelected ? 'onSolid' : 'primary'}
+          maxFontSizeMultiplier={1.5}
+        >
           {categoryNames[category]}
         </Text>
         {isSelected && <Icon name="check-circle" size={20} tone="onSolid" />}
@@ -40,7 +57,11 @@ function CategoryTile({ category, sounds, isSelected, onPress }: TileProps): Rea
   );
 }
 
-type Props = { sounds: Sound[]; value: Category | 'all'; onChange: (value: Category | 'all') => void };
+type Props = {
+  sounds: Sound[];
+  value: Category | 'all';
+  onChange: (value: Category | 'all') => void;
+};
 
 /** Pressing the selected tile clears the filter. */
 export function CategoryTiles({ sounds, value, onChange }: Props): ReactElement {
@@ -50,7 +71,13 @@ export function CategoryTiles({ sounds, value, onChange }: Props): ReactElement 
       {chunk(CATEGORIES, columnCount).map((row) => (
         <View key={row[0]} style={styles.row}>
           {row.map((category) => (
-            <CategoryTile key={category} category={category} sounds={sounds.filter((sound) => sound.category === category)} isSelected={category === value} onPress={() => onChange(category === value ? 'all' : category)} />
+            <CategoryTile
+              key={category}
+              category={category}
+              sounds={sounds.filter((sound) => sound.category === category)}
+              isSelected={category === value}
+              onPress={() => onChange(category === value ? 'all' : category)}
+            />
           ))}
         </View>
       ))}

@@ -21,17 +21,39 @@ export function DownloadBar({ sounds }: Props): ReactElement | null {
       </Text>
       {isDownloading && (
         <>
-          <ProgressBar label="Download" fraction={downloadedCount / sounds.length} style={styles.progress} />
+          <ProgressBar
+            label="Download"
+            fraction={downloadedCount / sounds.length}
+            style={styles.progress}
+          />
           <Button label="Stop" variant="plain" compact onPress={cancel} />
         </>
       )}
-      {!isDownloading && downloadedCount < sounds.length && <Button label="Download all" icon="tray-arrow-down" variant="plain" compact disabled={!isOnline} onPress={start} />}
+      {!isDownloading && downloadedCount < sounds.length && (
+        <Button
+          label="Download all"
+          icon="tray-arrow-down"
+          variant="plain"
+          compact
+          disabled={!isOnline}
+          onPress={start}
+        />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', columnGap: spacing.md, marginTop: -spacing.sm, marginBottom: -spacing.md },
+  bar: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+    marginTop: -spacing.sm,
+    marginBottom: -spacing.md,
+  },
   count: { flexShrink: 1 },
   progress: { flex: 1 },
 });

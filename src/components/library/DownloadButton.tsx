@@ -20,9 +20,23 @@ export function DownloadButton({ sound, tone = 'secondary' }: Props): ReactEleme
       </View>
     );
   }
-  return <IconButton icon="tray-arrow-down" label={`Download ${sound.title}`} tone={tone} loading={isDownloading} disabled={!isOnline} onPress={start} />;
+  return (
+    <IconButton
+      icon="tray-arrow-down"
+      label={`Download ${sound.title}`}
+      tone={tone}
+      loading={isDownloading}
+      disabled={!isOnline}
+      onPress={start}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
-  status: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
+  status: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

@@ -35,11 +35,19 @@ export function LibraryList({ items, header, emptyState, query }: Props): ReactE
   }, [isClipListed, stop]);
 
   function renderItem({ item }: { item: LibraryItem }): ReactElement {
-    if (item.type === 'heading') return <SectionLabel style={styles.heading}>{item.title}</SectionLabel>;
+    if (item.type === 'heading')
+      return <SectionLabel style={styles.heading}>{item.title}</SectionLabel>;
     const { sound, isFirst, isLast } = item;
     return (
       <RowGroupItem isFirst={isFirst} isLast={isLast}>
-        <SoundRow sound={sound} location={getClipLocation(sound, sitesById)} isLocked={isLocked(sound)} status={clip?.soundId === sound.id ? status : 'idle'} position={position} toggle={toggle} />
+        <SoundRow
+          sound={sound}
+          location={getClipLocation(sound, sitesById)}
+          isLocked={isLocked(sound)}
+          status={clip?.soundId === sound.id ? status : 'idle'}
+          position={position}
+          toggle={toggle}
+        />
       </RowGroupItem>
     );
   }

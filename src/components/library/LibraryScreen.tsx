@@ -2,7 +2,15 @@ import sortBy from 'lodash/sortBy';
 import { type ReactElement, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ChipRow, EmptyState, ErrorState, type Option, SearchField, SegmentedControl, TabScreen } from '@/src/components/ui';
+import {
+  ChipRow,
+  EmptyState,
+  ErrorState,
+  type Option,
+  SearchField,
+  SegmentedControl,
+  TabScreen,
+} from '@/src/components/ui';
 import { type Category, type SoundSource, useListProgressItemsQuery } from '@/src/data/api';
 import { getErrorMessage } from '@/src/data/errorMessages';
 import { useIsSoundLocked } from '@/src/hooks/useIsSoundLocked';
@@ -16,7 +24,10 @@ import { buildLibraryItems, type LibraryItem } from './libraryItems';
 import { LibraryList } from './LibraryList';
 import { LibrarySkeleton } from './LibrarySkeleton';
 
-const CATEGORY_OPTIONS: Option<Category | 'all'>[] = [{ value: 'all', label: 'Everything' }, ...CATEGORIES.map((value) => ({ value, label: categoryNames[value] }))];
+const CATEGORY_OPTIONS: Option<Category | 'all'>[] = [
+  { value: 'all', label: 'Everything' },
+  ...CATEGORIES.map((value) => ({ value, label: categoryNames[value] })),
+];
 
 const SOURCE_OPTIONS: Option<SoundSource | 'all'>[] = [
   { value: 'all', label: 'All' },
@@ -33,16 +44,38 @@ export function LibraryScreen(): ReactElement {
   const [category, setCategory] = useState<Category | 'all'>('all');
   const [source, setSource] = useState<SoundSource | 'all'>('all');
   const query = useDeferredValue(typedQuery.trim());
-  const matches = useSoundSearch(sounds, query).filter((sound) => (category === 'all' || sound.category === category) && (source === 'all' || sound.source === source));
+  const matches = useSoundSearch(sounds, query).filter(
+    (sound) =>
+      (category === 'all' || sound.category === category) &&
+      (source === 'all' || sound.source === source),
+  );
 
   if (status !== 'ready') {
-    return <TabScreen title="Library">{status === 'loading' ? <LibrarySkeleton /> : <ErrorState title="The Library didn’t load" message={getErrorMessage(error)} onRetry={refetch} />}</TabScreen>;
+    return (
+      <TabScreen title="Library">
+        {status === 'loading' ? (
+          <LibrarySkeleton />
+        ) : (
+          <ErrorState
+            title="The Library didn’t load"
+            message={getErrorMessage(error)}
+            onRetry={refetch}
+          />
+        )}
+      </TabScreen>
+    );
   }
 
   function buildItems(): LibraryItem[] {
-    if (query) return buildLibraryItems(matches, () => `${matches.length} ${matches.length === 1 ? 'result' : 'results'}`);
+    if (query)
+      return buildLibraryItems(
+        matches,
+        () => `${matches.length} ${matches.length === 1 ? 'result' : 'results'}`,
+      );
     if (!sounds.some(isLocked)) return buildLibraryItems(matches, (sound) => sound.group);
-    return buildLibraryItems(sortBy(matches, 'premium'), (sound) => (sound.premium ? sound.group : 'Free sounds'));
+    return buildLibraryItems(sortBy(matches, 'premium'), (sound) =>
+      sound.premium ? sound.group : 'Free sounds',
+    );
   }
 
   function clearFilters(): void {
@@ -53,8 +86,22 @@ export function LibraryScreen(): ReactElement {
 
   const header = (
     <View style={styles.header}>
-      {query ? <ChipRow label="Category" options={CATEGORY_OPTIONS} value={category} onChange={setCategory} /> : <CategoryTiles sounds={sounds} value={category} onChange={setCategory} />}
-      <SegmentedControl label="Source" options={SOURCE_OPTIONS} value={source} onChange={setSource} />
+      {query ? (
+        <ChipRow
+          label="Category"
+          options={CATEGORY_OPTIONS}
+          value={category}
+          onChange={setCategory}
+        />
+      ) : (
+        <CategoryTiles sounds={sounds} value={category} onChange={setCategory} />
+      )}
+      <SegmentedControl
+        label="Source"
+        options={SOURCE_OPTIONS}
+        value={source}
+        onChange={setSource}
+      />
       {!query && <DownloadBar sounds={matches.filter((sound) => !isLocked(sound))} />}
     </View>
   );
@@ -63,14 +110,22 @@ export function LibraryScreen(): ReactElement {
     <EmptyState
       icon={query ? 'magnify' : 'waveform'}
       title={query ? 'No sounds found' : 'No recordings here yet'}
-      message={query ? 'Try another name for the finding, such as “rales” or “MR”.' : 'The simulated sounds cover every category.'}
+      message={
+        query
+          ? 'Try another name for the finding, such as “rales” or “MR”.'
+          : 'The simulated sounds cover every category.'
+      }
       action={{ label: 'Show all sounds', onPress: clearFilters }}
     />
   );
 
   return (
     <TabScreen title="Library" scroll={false}>
-      <SearchField placeholder="Search sounds and findings" value={typedQuery} onChangeText={setTypedQuery} />
+      <SearchField
+        placeholder="Search sounds and findings"
+        value={typedQuery}
+        onChangeText={setTypedQuery}
+      />
       <LibraryList items={buildItems()} header={header} emptyState={emptyState} query={query} />
     </TabScreen>
   );

@@ -2,7 +2,12 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { CompactWaveform, joinDetails, PlayButton, usePlaybackErrorMessage } from '@/src/components/audio';
+import {
+  CompactWaveform,
+  joinDetails,
+  PlayButton,
+  usePlaybackErrorMessage,
+} from '@/src/components/audio';
 import { Icon, ListRow, Text } from '@/src/components/ui';
 import type { Sound } from '@/src/data/api';
 import { getClip } from '@/src/data/sounds/clip';
@@ -15,13 +20,32 @@ import { spacing } from '@/src/theme';
 
 import { DownloadButton } from './DownloadButton';
 
-type Props = Pick<Playback, 'status' | 'position' | 'toggle'> & { sound: Sound; location: string | undefined; isLocked: boolean };
+type Props = Pick<Playback, 'status' | 'position' | 'toggle'> & {
+  sound: Sound;
+  location: string | undefined;
+  isLocked: boolean;
+};
 
 function RowWaveform({ sound, position }: Pick<Props, 'sound' | 'position'>): ReactElement {
-  return <CompactWaveform waveform={useWaveform(sound.waveformUrl)} category={sound.category} position={position} height={28} style={styles.waveform} />;
+  return (
+    <CompactWaveform
+      waveform={useWaveform(sound.waveformUrl)}
+      category={sound.category}
+      position={position}
+      height={28}
+      style={styles.waveform}
+    />
+  );
 }
 
-export function SoundRow({ sound, location, isLocked, status, position, toggle }: Props): ReactElement {
+export function SoundRow({
+  sound,
+  location,
+  isLocked,
+  status,
+  position,
+  toggle,
+}: Props): ReactElement {
   const isHeard = useAppSelector((state) => selectHeardSoundIds(state).includes(sound.id));
   const errorMessage = usePlaybackErrorMessage();
   const detail = joinDetails([location, sourceNames[sound.source]]);
@@ -31,10 +55,26 @@ export function SoundRow({ sound, location, isLocked, status, position, toggle }
       testID="sound-row"
       title={sound.title}
       detail={detail}
-      accessibilityLabel={[sound.title, detail, isHeard && 'heard', isLocked && 'locked'].filter(Boolean).join(', ')}
+      accessibilityLabel={[sound.title, detail, isHeard && 'heard', isLocked && 'locked']
+        .filter(Boolean)
+        .join(', ')}
       onPress={openSound}
-      leadingAction={<PlayButton status={status} title={sound.title} variant={status === 'playing' ? 'primary' : 'secondary'} family={sound.category} onPress={isLocked ? openSound : () => toggle(getClip(sound))} />}
-      trailing={isLocked ? <Icon name="lock-outline" size={22} tone="secondary" /> : isHeard && <Icon name="check-circle" size={22} tone="success" />}
+      leadingAction={
+        <PlayButton
+          status={status}
+          title={sound.title}
+          variant={status === 'playing' ? 'primary' : 'secondary'}
+          family={sound.category}
+          onPress={isLocked ? openSound : () => toggle(getClip(sound))}
+        />
+      }
+      trailing={
+        isLocked ? (
+          <Icon name="lock-outline" size={22} tone="secondary" />
+        ) : (
+          isHeard && <Icon name="check-circle" size={22} tone="success" />
+        )
+      }
       // The key resets the button's download state when the list recycles this row.
       trailingAction={!isLocked && <DownloadButton key={sound.id} sound={sound} />}
     >

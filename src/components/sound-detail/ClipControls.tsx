@@ -2,7 +2,18 @@ import random from 'lodash/random';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Card, Icon, type Option, OptionSheet, SegmentedControl, Sheet, Slider, Text, Touchable } from '@/src/components/ui';
+import {
+  Button,
+  Card,
+  Icon,
+  type Option,
+  OptionSheet,
+  SegmentedControl,
+  Sheet,
+  Slider,
+  Text,
+  Touchable,
+} from '@/src/components/ui';
 import type { Chestpiece, Maneuver, Sound } from '@/src/data/api';
 import type { ClipParameters } from '@/src/data/sounds/clip';
 import { chestpieceNames, maneuverNames } from '@/src/data/sounds/soundNames';
@@ -20,7 +31,10 @@ type Props = {
 
 const MAX_SEED = 999_999;
 
-const CHESTPIECE_OPTIONS: Option<Chestpiece>[] = (['diaphragm', 'bell'] as const).map((value) => ({ value, label: chestpieceNames[value] }));
+const CHESTPIECE_OPTIONS: Option<Chestpiece>[] = (['diaphragm', 'bell'] as const).map((value) => ({
+  value,
+  label: chestpieceNames[value],
+}));
 
 /** The controls that change what is heard. Each appears only if it applies to `sound`. */
 export function ClipControls({ sound, parameters, onChange }: Props): ReactElement | null {
@@ -31,13 +45,27 @@ export function ClipControls({ sound, parameters, onChange }: Props): ReactEleme
 
   if (!sound.simulation) {
     if (siteOptions.length < 2) return null;
-    const shortOptions = siteOptions.map(({ value, label }) => ({ value, label: label.replace(/ area$/, '') }));
-    return <SegmentedControl label="Site" options={shortOptions} value={parameters.siteId} onChange={(siteId) => onChange({ siteId })} solidFamily={sound.category} />;
+    const shortOptions = siteOptions.map(({ value, label }) => ({
+      value,
+      label: label.replace(/ area$/, ''),
+    }));
+    return (
+      <SegmentedControl
+        label="Site"
+        options={shortOptions}
+        value={parameters.siteId}
+        onChange={(siteId) => onChange({ siteId })}
+        solidFamily={sound.category}
+      />
+    );
   }
 
   const rate = getRateControl(sound);
   const { maneuvers } = sound.simulation;
-  const maneuverOptions: Option<Maneuver | 'none'>[] = [{ value: 'none', label: 'At rest' }, ...maneuvers.map((value) => ({ value, label: maneuverNames[value] }))];
+  const maneuverOptions: Option<Maneuver | 'none'>[] = [
+    { value: 'none', label: 'At rest' },
+    ...maneuvers.map((value) => ({ value, label: maneuverNames[value] })),
+  ];
 
   const renderButton = (icon: IconName, label: string, onPress: () => void): ReactElement => (
     <Touchable aria-label={label} onPress={onPress} style={[styles.button, { backgroundColor }]}>
@@ -50,21 +78,60 @@ export function ClipControls({ sound, parameters, onChange }: Props): ReactEleme
 
   return (
     <View style={styles.controls}>
-      <SegmentedControl label="Chestpiece" options={CHESTPIECE_OPTIONS} value={parameters.chestpiece} onChange={(chestpiece) => onChange({ chestpiece })} solidFamily={sound.category} />
+      <SegmentedControl
+        label="Chestpiece"
+        options={CHESTPIECE_OPTIONS}
+        value={parameters.chestpiece}
+        onChange={(chestpiece) => onChange({ chestpiece })}
+        solidFamily={sound.category}
+      />
       <View style={styles.buttons}>
         {renderButton('target', 'Site', () => setOpenSheet('site'))}
-        {maneuvers.length > 0 && renderButton('human-handsup', 'Maneuver', () => setOpenSheet('maneuver'))}
-        {rate && rate.min < rate.max && renderButton('speedometer', 'Rate', () => setOpenSheet('rate'))}
-        {renderButton('account-switch-outline', 'Another patient', () => onChange({ seed: random(1, MAX_SEED) }))}
+        {maneuvers.length > 0 &&
+          renderButton('human-handsup', 'Maneuver', () => setOpenSheet('maneuver'))}
+        {rate &&
+          rate.min < rate.max &&
+          renderButton('speedometer', 'Rate', () => setOpenSheet('rate'))}
+        {renderButton('account-switch-outline', 'Another patient', () =>
+          onChange({ seed: random(1, MAX_SEED) }),
+        )}
       </View>
-      <OptionSheet visible={openSheet === 'site'} onClose={closeSheet} label="Listening site" options={siteOptions} value={parameters.siteId} onChange={(siteId) => onChange({ siteId })} />
-      <OptionSheet visible={openSheet === 'maneuver'} onClose={closeSheet} label="Maneuver" options={maneuverOptions} value={parameters.maneuver ?? 'none'} onChange={(value) => onChange({ maneuver: value === 'none' ? undefined : value })} />
+      <OptionSheet
+        visible={openSheet === 'site'}
+        onClose={closeSheet}
+        label="Listening site"
+        options={siteOptions}
+        value={parameters.siteId}
+        onChange={(siteId) => onChange({ siteId })}
+      />
+      <OptionSheet
+        visible={openSheet === 'maneuver'}
+        onClose={closeSheet}
+        label="Maneuver"
+        options={maneuverOptions}
+        value={parameters.maneuver ?? 'none'}
+        onChange={(value) => onChange({ maneuver: value === 'none' ? undefined : value })}
+      />
       {rate && (
         <Sheet visible={openSheet === 'rate'} onClose={closeSheet} title="Rate">
           <Card>
-            <Slider label={rate.label} value={parameters[rate.parameter] ?? rate.default} min={rate.min} max={rate.max} family={sound.category} formatValue={(value) => `${value} a minute`} onChange={(value) => onChange({ [rate.parameter]: value })} />
+            <Slider
+              label={rate.label}
+              value={parameters[rate.parameter] ?? rate.default}
+              min={rate.min}
+              max={rate.max}
+              family={sound.category}
+              formatValue={(value) => `${value} a minute`}
+              onChange={(value) => onChange({ [rate.parameter]: value })}
+            />
           </Card>
-          <Button label={`Reset to ${rate.default}`} variant="secondary" family={sound.category} disabled={parameters[rate.parameter] === rate.default} onPress={() => onChange({ [rate.parameter]: undefined })} />
+          <Button
+            label={`Reset to ${rate.default}`}
+            variant="secondary"
+            family={sound.category}
+            disabled={parameters[rate.parameter] === rate.default}
+            onPress={() => onChange({ [rate.parameter]: undefined })}
+          />
         </Sheet>
       )}
     </View>
@@ -74,5 +141,14 @@ export function ClipControls({ sound, parameters, onChange }: Props): ReactEleme
 const styles = StyleSheet.create({
   controls: { gap: spacing.sm },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1, minWidth: 48, minHeight: 52, alignItems: 'center', justifyContent: 'center', gap: 2, padding: spacing.xs, borderRadius: radii.control },
+  button: {
+    flexGrow: 1,
+    minWidth: 48,
+    minHeight: 52,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    padding: spacing.xs,
+    borderRadius: radii.control,
+  },
 });

@@ -1,18 +1,37 @@
 import { type ReactElement, useState } from 'react';
 import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { clamp, type SharedValue, useAnimatedReaction, useAnimatedStyle, useDerivedValue, useSharedValue } from 'react-native-reanimated';
+import Animated, {
+  clamp,
+  type SharedValue,
+  useAnimatedReaction,
+  useAnimatedStyle,
+  useDerivedValue,
+  useSharedValue,
+} from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { formatClockTime, PositionBar } from '@/src/components/audio';
 import { Text, useLayoutWidth } from '@/src/components/ui';
 import { type FamilyName, MIN_TOUCH_SIZE, radii, spacing, useTheme } from '@/src/theme';
 
-type Props = { position: SharedValue<number>; durationSec: number; family: FamilyName; onSeek: (positionSec: number) => void };
+type Props = {
+  position: SharedValue<number>;
+  durationSec: number;
+  family: FamilyName;
+  onSeek: (positionSec: number) => void;
+};
 
 const THUMB_SIZE = 16;
 const DRAG_THRESHOLD = 4;
-const STEPS_SEC: Partial<Record<string, number>> = { increment: 1, ArrowRight: 1, ArrowUp: 1, decrement: -1, ArrowLeft: -1, ArrowDown: -1 };
+const STEPS_SEC: Partial<Record<string, number>> = {
+  increment: 1,
+  ArrowRight: 1,
+  ArrowUp: 1,
+  decrement: -1,
+  ArrowLeft: -1,
+  ArrowDown: -1,
+};
 
 /** A seek bar for use on a family's solid color. Renders once a second, for the elapsed time. */
 export function Scrubber({ position, durationSec, family, onSeek }: Props): ReactElement {
@@ -40,7 +59,9 @@ export function Scrubber({ position, durationSec, family, onSeek }: Props): Reac
     .onFinalize(() => draggedSec.set(null));
   const tap = Gesture.Tap().onEnd(({ x }) => scheduleOnRN(onSeek, x * secPerPoint));
 
-  const thumbStyle = useAnimatedStyle(() => ({ transform: [{ translateX: secPerPoint > 0 ? displayedSec.get() / secPerPoint : 0 }] }));
+  const thumbStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: secPerPoint > 0 ? displayedSec.get() / secPerPoint : 0 }],
+  }));
 
   function seekByStep(actionName: string): void {
     const stepSec = STEPS_SEC[actionName];
@@ -48,7 +69,8 @@ export function Scrubber({ position, durationSec, family, onSeek }: Props): Reac
   }
   // React Native's types omit `onKeyDown`, which react-native-web supports.
   const stepHandlers = {
-    onAccessibilityAction: (event: AccessibilityActionEvent) => seekByStep(event.nativeEvent.actionName),
+    onAccessibilityAction: (event: AccessibilityActionEvent) =>
+      seekByStep(event.nativeEvent.actionName),
     onKeyDown: (event: { key: string }) => seekByStep(event.key),
   };
 
@@ -87,6 +109,17 @@ export function Scrubber({ position, durationSec, family, onSeek }: Props): Reac
 
 const styles = StyleSheet.create({
   track: { height: MIN_TOUCH_SIZE, justifyContent: 'center' },
-  thumb: { position: 'absolute', left: -THUMB_SIZE / 2, width: THUMB_SIZE, height: THUMB_SIZE, borderRadius: radii.pill },
-  times: { flexDirection: 'row', justifyContent: 'space-between', marginTop: -spacing.sm, pointerEvents: 'none' },
+  thumb: {
+    position: 'absolute',
+    left: -THUMB_SIZE / 2,
+    width: THUMB_SIZE,
+    height: THUMB_SIZE,
+    borderRadius: radii.pill,
+  },
+  times: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    marginTop: -spacing.sm,
+    pointerEvents: 'none',
+  },
 });

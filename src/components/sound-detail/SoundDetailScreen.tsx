@@ -30,7 +30,16 @@ function SoundDetail({ sound }: Props): ReactElement {
 
   // The player keeps its position in the tree, so that a rotation does not interrupt playback.
   return (
-    <View style={[styles.screen, { backgroundColor: families[sound.category].solid, paddingTop: insets.top, paddingLeft: insets.left }]}>
+    <View
+      style={[
+        styles.screen,
+        {
+          backgroundColor: families[sound.category].solid,
+          paddingTop: insets.top,
+          paddingLeft: insets.left,
+        },
+      ]}
+    >
       {isFocused && <StatusBar style="light" />}
       <View style={styles.pane}>
         <View style={styles.header}>
@@ -41,10 +50,18 @@ function SoundDetail({ sound }: Props): ReactElement {
           <Column style={styles.player}>
             <SoundPlayer sound={sound} waveformHeight={isWide ? WIDE_WAVEFORM_HEIGHT : undefined} />
           </Column>
-          {!isWide && <View style={[styles.sheet, { backgroundColor: colors.page }]}>{information}</View>}
+          {!isWide && (
+            <View style={[styles.sheet, { backgroundColor: colors.page }]}>{information}</View>
+          )}
         </ScrollView>
       </View>
-      {isWide && <ScrollView style={[styles.pane, { backgroundColor: colors.page, paddingRight: insets.right }]}>{information}</ScrollView>}
+      {isWide && (
+        <ScrollView
+          style={[styles.pane, { backgroundColor: colors.page, paddingRight: insets.right }]}
+        >
+          {information}
+        </ScrollView>
+      )}
     </View>
   );
 }
@@ -56,7 +73,12 @@ export function SoundDetailScreen(): ReactElement {
 const styles = StyleSheet.create({
   screen: { flex: 1, flexDirection: 'row' },
   pane: { flex: 1 },
-  header: { flexDirection: 'row', justifyContent: 'space-between', paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
+  header: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+  },
   scrollContent: { flexGrow: 1 },
   centered: { justifyContent: 'center', paddingHorizontal: spacing.sm, paddingBottom: spacing.xxl },
   player: { paddingBottom: spacing.lg },

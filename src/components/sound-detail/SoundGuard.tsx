@@ -27,8 +27,23 @@ export function SoundGuard({ children }: Props): ReactElement {
         </>
       )}
       {status === 'error' && <ErrorState message={getErrorMessage(error)} onRetry={refetch} />}
-      {status === 'ready' && !sound && <EmptyState icon="magnify" title="Sound not found" message="This link doesn’t match a sound in the Library." action={{ label: 'Open the Library', onPress: () => router.dismissTo('/') }} />}
-      {status === 'ready' && sound && <EmptyState icon="lock-outline" family={sound.category} title="This is a Premium sound" message="Subscribe, join a class or enter a license code to hear it." action={{ label: 'Unlock', onPress: () => router.push('/paywall') }} />}
+      {status === 'ready' && !sound && (
+        <EmptyState
+          icon="magnify"
+          title="Sound not found"
+          message="This link doesn’t match a sound in the Library."
+          action={{ label: 'Open the Library', onPress: () => router.dismissTo('/') }}
+        />
+      )}
+      {status === 'ready' && sound && (
+        <EmptyState
+          icon="lock-outline"
+          family={sound.category}
+          title="This is a Premium sound"
+          message="Subscribe, join a class or enter a license code to hear it."
+          action={{ label: 'Unlock', onPress: () => router.push('/paywall') }}
+        />
+      )}
     </StackScreen>
   );
 }

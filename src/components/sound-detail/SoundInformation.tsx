@@ -4,7 +4,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { AnatomyDiagram } from '@/src/components/anatomy/AnatomyDiagram';
 import { useLookAlikes } from '@/src/components/compare/useLookAlikes';
-import { Card, ListRow, RowGroup, ScreenBannerContext, SectionLabel, Text } from '@/src/components/ui';
+import {
+  Card,
+  ListRow,
+  RowGroup,
+  ScreenBannerContext,
+  SectionLabel,
+  Text,
+} from '@/src/components/ui';
 import type { Sound, SoundDetails } from '@/src/data/api';
 import { spacing } from '@/src/theme';
 
@@ -34,8 +41,21 @@ export function SoundInformation({ sound }: Props): ReactElement {
         <Text>{sound.listenFor}</Text>
       </Card>
       <RowGroup>
-        {sound.siteIds.length > 0 && <ListRow title="Show on manikin" trailingIcon="stethoscope" family={family} onPress={() => router.dismissTo(`/manikin?soundId=${sound.id}`)} />}
-        <ListRow title="Compare" detail={lookAlike && `With ${lookAlike.title}`} trailingIcon="compare-horizontal" family={family} onPress={() => router.push(`/sounds/${sound.id}/compare`)} />
+        {sound.siteIds.length > 0 && (
+          <ListRow
+            title="Show on manikin"
+            trailingIcon="stethoscope"
+            family={family}
+            onPress={() => router.dismissTo(`/manikin?soundId=${sound.id}`)}
+          />
+        )}
+        <ListRow
+          title="Compare"
+          detail={lookAlike && `With ${lookAlike.title}`}
+          trailingIcon="compare-horizontal"
+          family={family}
+          onPress={() => router.push(`/sounds/${sound.id}/compare`)}
+        />
       </RowGroup>
       <SectionLabel>About this sound</SectionLabel>
       <Card style={styles.details}>

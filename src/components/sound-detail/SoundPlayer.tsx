@@ -1,7 +1,12 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getClipLocation, joinDetails, LabeledWaveform, usePlaybackErrorMessage } from '@/src/components/audio';
+import {
+  getClipLocation,
+  joinDetails,
+  LabeledWaveform,
+  usePlaybackErrorMessage,
+} from '@/src/components/audio';
 import { Banner, Text } from '@/src/components/ui';
 import type { Sound } from '@/src/data/api';
 import { type ClipParameters, getClip, resolveClipParameters } from '@/src/data/sounds/clip';
@@ -30,16 +35,24 @@ export function SoundPlayer({ sound, waveformHeight }: Props): ReactElement {
   const clip = getClip(sound, parameters);
   const { audioUrl, soundId } = clip;
   const waveform = useWaveform(clip.waveformUrl, status === 'error');
-  useEffect(() => select({ audioUrl, soundId }, { keepPosition: true }), [select, audioUrl, soundId]);
+  useEffect(
+    () => select({ audioUrl, soundId }, { keepPosition: true }),
+    [select, audioUrl, soundId],
+  );
 
   const rate = getRateControl(sound);
   const subtitle = joinDetails([
     getClipLocation(sound, sitesById, parameters),
     // A maneuver changes the rate by an amount that only the server knows.
-    parameters.maneuver ? maneuverNames[parameters.maneuver] : rate && `${parameters[rate.parameter]} ${rate.unit}`,
+    parameters.maneuver
+      ? maneuverNames[parameters.maneuver]
+      : rate && `${parameters[rate.parameter]} ${rate.unit}`,
     sound.recording?.patient,
   ]);
-  const errorAction = audioUrl === sound.audioUrl ? { label: 'Retry', onPress: () => play(clip) } : { label: 'Reset', onPress: () => setChosenParameters({}) };
+  const errorAction =
+    audioUrl === sound.audioUrl
+      ? { label: 'Retry', onPress: () => play(clip) }
+      : { label: 'Reset', onPress: () => setChosenParameters({}) };
 
   return (
     <View style={styles.player}>
@@ -55,12 +68,32 @@ export function SoundPlayer({ sound, waveformHeight }: Props): ReactElement {
         </Text>
       </View>
       <View>
-        <LabeledWaveform waveform={waveform} category={sound.category} position={position} height={waveformHeight} />
-        <Scrubber position={position} durationSec={durationSec || sound.durationSec} family={sound.category} onSeek={seek} />
-        <TransportControls family={sound.category} status={status} onToggle={() => toggle(clip)} settings={settings} onSettingsChange={setSettings} />
+        <LabeledWaveform
+          waveform={waveform}
+          category={sound.category}
+          position={position}
+          height={waveformHeight}
+        />
+        <Scrubber
+          position={position}
+          durationSec={durationSec || sound.durationSec}
+          family={sound.category}
+          onSeek={seek}
+        />
+        <TransportControls
+          family={sound.category}
+          status={status}
+          onToggle={() => toggle(clip)}
+          settings={settings}
+          onSettingsChange={setSettings}
+        />
       </View>
       {status === 'error' && <Banner family="error" message={errorMessage} action={errorAction} />}
-      <ClipControls sound={sound} parameters={parameters} onChange={(changes) => setChosenParameters({ ...chosenParameters, ...changes })} />
+      <ClipControls
+        sound={sound}
+        parameters={parameters}
+        onChange={(changes) => setChosenParameters({ ...chosenParameters, ...changes })}
+      />
     </View>
   );
 }

@@ -8,7 +8,8 @@ import { spacing } from '@/src/theme';
 
 type Props = { sound: Sound };
 
-const SIMULATION_NOTE = 'Simulated by Bellside. Simulated sounds are checked by measurement of their timing and pitch.';
+const SIMULATION_NOTE =
+  'Simulated by Bellside. Simulated sounds are checked by measurement of their timing and pitch.';
 const REVIEW_NOTE = 'No clinician has reviewed this content. It is for education, not diagnosis.';
 
 export function SourceCard({ sound }: Props): ReactElement {
@@ -23,8 +24,24 @@ export function SourceCard({ sound }: Props): ReactElement {
           {REVIEW_NOTE}
         </Text>
       </View>
-      {credit && <ListRow title="Data set" detail={credit.source} trailingIcon="open-in-new" family={sound.category} onPress={() => openURL(credit.sourceUrl)} />}
-      {credit && <ListRow title="License" detail={credit.license} trailingIcon="open-in-new" family={sound.category} onPress={() => openURL(credit.licenseUrl)} />}
+      {credit && (
+        <ListRow
+          title="Data set"
+          detail={credit.source}
+          trailingIcon="open-in-new"
+          family={sound.category}
+          onPress={() => openURL(credit.sourceUrl)}
+        />
+      )}
+      {credit && (
+        <ListRow
+          title="License"
+          detail={credit.license}
+          trailingIcon="open-in-new"
+          family={sound.category}
+          onPress={() => openURL(credit.licenseUrl)}
+        />
+      )}
     </RowGroup>
   );
 }

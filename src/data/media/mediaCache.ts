@@ -19,7 +19,9 @@ function downloadMedia(url: string): AppThunk<Promise<string>> {
   return async (dispatch, getState) => {
     const token = selectToken(getState());
     const fileName = createFileName(url);
-    const sizeBytes = await downloadMediaFile(fileName, `${API_URL}${url}`, { Authorization: `Bearer ${token}` });
+    const sizeBytes = await downloadMediaFile(fileName, `${API_URL}${url}`, {
+      Authorization: `Bearer ${token}`,
+    });
     const uri = await getMediaFileUri(fileName);
     if (uri === undefined || selectToken(getState()) !== token) {
       await deleteMediaFile(fileName);
@@ -42,7 +44,9 @@ export function cacheMedia(url: string): AppThunk<Promise<string>> {
       if (uri) return uri;
       dispatch(mediaRemoved([url]));
     }
-    const download = pendingDownloads.get(url) ?? dispatch(downloadMedia(url)).finally(() => pendingDownloads.delete(url));
+    const download =
+      pendingDownloads.get(url) ??
+      dispatch(downloadMedia(url)).finally(() => pendingDownloads.delete(url));
     pendingDownloads.set(url, download);
     return download;
   };
@@ -54,6 +58,8 @@ export function removeCachedMedia(urls?: string[]): AppThunk<Promise<void>> {
     const files = selectCachedFiles(getState());
     const removedUrls = urls ?? Object.keys(files);
     dispatch(mediaRemoved(removedUrls));
-    await Promise.all(removedUrls.flatMap((url) => files[url]?.fileName ?? []).map(deleteMediaFile));
+    await Promise.all(
+      removedUrls.flatMap((url) => files[url]?.fileName ?? []).map(deleteMediaFile),
+    );
   };
 }

@@ -29,7 +29,8 @@ const mediaCacheSlice = createSlice({
 });
 
 export const { mediaCached, mediaRemoved } = mediaCacheSlice.actions;
-export const { selectCachedFiles, selectIsMediaCached, selectCachedMediaSize } = mediaCacheSlice.selectors;
+export const { selectCachedFiles, selectIsMediaCached, selectCachedMediaSize } =
+  mediaCacheSlice.selectors;
 
 export const mediaCacheReducer = persistSlice(mediaCacheSlice, {
   schema: z.object({ files: z.record(z.string(), cachedFileSchema) }),

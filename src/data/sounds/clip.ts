@@ -12,7 +12,10 @@ export type ClipParameters = Omit<ClipReference, 'soundId'>;
 export type SoundClip = Required<Clip>;
 
 /** Returns each parameter's value in `parameters`, or else the sound's default. */
-export function resolveClipParameters({ siteIds, simulation }: Sound, parameters: ClipParameters = {}): ClipParameters {
+export function resolveClipParameters(
+  { siteIds, simulation }: Sound,
+  parameters: ClipParameters = {},
+): ClipParameters {
   return {
     siteId: parameters.siteId ?? siteIds[0],
     chestpiece: parameters.chestpiece ?? simulation?.chestpiece,
@@ -26,7 +29,8 @@ export function resolveClipParameters({ siteIds, simulation }: Sound, parameters
 /** Default values are left out of the URLs, so that equal clips share one cached file. */
 export function getClip(sound: Sound, parameters: ClipParameters = {}): SoundClip {
   if (sound.recording) {
-    const { audioUrl, waveformUrl } = sound.recording.clips.find((clip) => clip.siteId === parameters.siteId) ?? sound;
+    const { audioUrl, waveformUrl } =
+      sound.recording.clips.find((clip) => clip.siteId === parameters.siteId) ?? sound;
     return { soundId: sound.id, audioUrl, waveformUrl };
   }
   const defaults: Record<string, unknown> = resolveClipParameters(sound);
@@ -34,7 +38,11 @@ export function getClip(sound: Sound, parameters: ClipParameters = {}): SoundCli
     .filter(([name, value]) => value !== defaults[name])
     .map(([name, value]) => `&${name}=${value}`)
     .join('');
-  return { soundId: sound.id, audioUrl: sound.audioUrl + query, waveformUrl: sound.waveformUrl + query };
+  return {
+    soundId: sound.id,
+    audioUrl: sound.audioUrl + query,
+    waveformUrl: sound.waveformUrl + query,
+  };
 }
 
 /** Returns the URLs that a download of `sound` stores: the default clip, or every recorded site. */

@@ -23,7 +23,10 @@ const listeningSlice = createSlice({
     builder.addMatcher(api.endpoints.listProgressItems.matchFulfilled, (state, { payload }) => {
       const completedSounds = payload.filter((item) => item.itemType === 'sound' && item.completed);
       // The union keeps sounds whose progress is still in the offline queue.
-      state.heardSoundIds = union(state.heardSoundIds, completedSounds.map((item) => item.itemId));
+      state.heardSoundIds = union(
+        state.heardSoundIds,
+        completedSounds.map((item) => item.itemId),
+      );
     });
   },
   selectors: {

@@ -28,10 +28,16 @@ const soundCatalogSlice = createSlice({
 
 export const { selectSounds, selectSites } = soundCatalogSlice.selectors;
 
-export const selectSoundsById = createSelector([selectSounds], (sounds): Partial<Record<string, Sound>> => keyBy(sounds, 'id'));
+export const selectSoundsById = createSelector(
+  [selectSounds],
+  (sounds): Partial<Record<string, Sound>> => keyBy(sounds, 'id'),
+);
 
 /** Both manikins have the same site IDs, names and landmarks; use `selectSites` for coordinates. */
-export const selectSitesById = createSelector([selectSites], (sites): Partial<Record<string, AuscultationSite>> => keyBy(sites, 'id'));
+export const selectSitesById = createSelector(
+  [selectSites],
+  (sites): Partial<Record<string, AuscultationSite>> => keyBy(sites, 'id'),
+);
 
 // The lists are copies of server responses: when their type changes, add a migration that drops them.
 const recordSchema = z.object({ id: z.string() });

@@ -1,6 +1,9 @@
 import type { Chestpiece, Maneuver, SoundSource } from '../api';
 
-export const sourceNames: Record<SoundSource, string> = { simulated: 'Simulated', real: 'Real patient' };
+export const sourceNames: Record<SoundSource, string> = {
+  simulated: 'Simulated',
+  real: 'Real patient',
+};
 
 export const chestpieceNames: Record<Chestpiece, string> = { diaphragm: 'Diaphragm', bell: 'Bell' };
 

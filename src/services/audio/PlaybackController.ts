@@ -120,7 +120,9 @@ export class PlaybackController {
       const player = await loadPlayer(await this.dependencies.getLocalUri(clip.audioUrl));
       if (this.pendingLoad !== load) return releasePlayer(player);
 
-      const startSec = options?.keepPosition ? (this.player?.currentTime ?? 0) % player.duration : 0;
+      const startSec = options?.keepPosition
+        ? (this.player?.currentTime ?? 0) % player.duration
+        : 0;
       this.replacePlayer(player);
       this.playhead.stopAt(startSec);
       this.trackListening(clip.soundId, startSec);
@@ -141,7 +143,9 @@ export class PlaybackController {
     this.statusSubscription?.remove();
     if (this.player) releasePlayer(this.player);
     this.player = player;
-    this.statusSubscription = player?.addListener('playbackStatusUpdate', (status) => this.handleStatus(player, status));
+    this.statusSubscription = player?.addListener('playbackStatusUpdate', (status) =>
+      this.handleStatus(player, status),
+    );
     this.configure(this.settings);
   }
 
@@ -152,7 +156,9 @@ export class PlaybackController {
 
   private trackListening(soundId: string | undefined, startSec: number): void {
     if (this.listening?.soundId !== soundId) {
-      this.listening = soundId ? { soundId, coverage: new PlayedCoverage(), isReported: false } : undefined;
+      this.listening = soundId
+        ? { soundId, coverage: new PlayedCoverage(), isReported: false }
+        : undefined;
     }
     this.listening?.coverage.recordSeek(startSec);
   }

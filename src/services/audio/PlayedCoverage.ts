@@ -15,7 +15,8 @@ export class PlayedCoverage {
   /** Reports a position that playback reached. */
   recordPosition(positionSec: number): void {
     const stepSec = positionSec - this.lastPositionSec;
-    if (stepSec > 0 && stepSec <= this.maxStepSec) this.addInterval(this.lastPositionSec, positionSec);
+    if (stepSec > 0 && stepSec <= this.maxStepSec)
+      this.addInterval(this.lastPositionSec, positionSec);
     this.lastPositionSec = positionSec;
   }
 

@@ -1,4 +1,10 @@
-import { Easing, makeMutable, ReduceMotion, type SharedValue, withTiming } from 'react-native-reanimated';
+import {
+  Easing,
+  makeMutable,
+  ReduceMotion,
+  type SharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 
 /** Smaller differences are the latency of status events; correcting them would cause jitter. */
 const MAX_DRIFT_SEC = 0.03;

@@ -17,7 +17,10 @@ export function releasePlayer(player: AudioPlayer): void {
 export async function loadPlayer(uri: string): Promise<AudioPlayer> {
   await configureAudioMode();
   // By default, pausing one player on iOS deactivates the session that its successor needs.
-  const player = createAudioPlayer({ uri }, { updateInterval: STATUS_INTERVAL_MS, keepAudioSessionActive: true });
+  const player = createAudioPlayer(
+    { uri },
+    { updateInterval: STATUS_INTERVAL_MS, keepAudioSessionActive: true },
+  );
   // The player reports no load error, and on the web `isLoaded` is true before loading.
   const deadline = Date.now() + LOAD_TIMEOUT_MS;
   while (!(player.duration > 0)) {

@@ -1,0 +1,1 @@
+export { SoundDetailScreen as default } from '@/src/components/sound-detail/SoundDetailScreen';
