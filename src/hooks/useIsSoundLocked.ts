@@ -4,6 +4,7 @@ import { useEntitlement } from './useEntitlement';
 
 /** Returns a predicate that is true for a premium sound while the user has no entitlement. */
 export function useIsSoundLocked(): (sound: Sound) => boolean {
-  const { isPremium } = useEntitlement();
-  return (sound) => sound.premium && !isPremium;
+  const { hasPremium, isLoading } = useEntitlement();
+  // A subscriber who has just signed in must not see locks while the entitlement loads.
+  return (sound) => sound.premium && !hasPremium && !isLoading;
 }

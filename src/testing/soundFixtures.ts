@@ -138,6 +138,7 @@ export const waveform: Waveform = {
 export const catalogRoutes = {
   'GET /sounds': [aorticStenosis, mitralRegurgitation, fineCrackles, recordedMurmur],
   'GET /sites': [buildSite('mitral', 'Mitral area'), buildSite('aortic', 'Aortic area')],
+  'GET /me/entitlement': { premium: true, licenses: [], subscription: null },
   'GET /progress/items': [],
   'PUT /progress': null,
 };

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Banner, Skeleton } from '@/src/components/ui';
-import type { ClipReference } from '@/src/data/api';
-import { getClip, resolveClipParameters } from '@/src/data/sounds/clip';
+import { type ClipParameters, getClip, resolveClipParameters } from '@/src/data/sounds/clip';
 import { chestpieceNames, maneuverNames, sourceNames } from '@/src/data/sounds/soundNames';
 import { useSoundCatalog } from '@/src/hooks/useSoundCatalog';
 import { radii } from '@/src/theme';
@@ -11,7 +10,7 @@ import { ClipPlayer, type ClipPlayerProps } from './ClipPlayer';
 import { getClipLocation, joinDetails } from './describeClip';
 
 type Props = Omit<ClipPlayerProps, 'clip' | 'category'> & {
-  reference: ClipReference;
+  reference: ClipParameters & { soundId: string };
   /** Shows nothing that identifies the sound: no title, site, category color or waveform. */
   anonymous?: boolean;
 };

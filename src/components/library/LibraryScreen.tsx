@@ -11,7 +11,7 @@ import {
   SegmentedControl,
   TabScreen,
 } from '@/src/components/ui';
-import { type Category, type SoundSource, useListProgressItemsQuery } from '@/src/data/api';
+import { type Category, type SoundSource, useListCompletedItemsQuery } from '@/src/data/api';
 import { getErrorMessage } from '@/src/data/errorMessages';
 import { useIsSoundLocked } from '@/src/hooks/useIsSoundLocked';
 import { useSoundCatalog } from '@/src/hooks/useSoundCatalog';
@@ -38,7 +38,7 @@ const SOURCE_OPTIONS: Option<SoundSource | 'all'>[] = [
 export function LibraryScreen(): ReactElement {
   const { sounds, status, error, refetch } = useSoundCatalog();
   // The listening slice stores the response.
-  useListProgressItemsQuery();
+  useListCompletedItemsQuery();
   const isLocked = useIsSoundLocked();
   const [typedQuery, setTypedQuery] = useState('');
   const [category, setCategory] = useState<Category | 'all'>('all');

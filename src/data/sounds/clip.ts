@@ -1,4 +1,4 @@
-import type { ClipReference, Sound } from '../api';
+import type { GetSoundAudioApiArg, Sound } from '../api';
 
 /** Something to play. URLs are relative to the API's base URL. */
 export type Clip = {
@@ -8,7 +8,10 @@ export type Clip = {
   soundId?: string;
 };
 
-export type ClipParameters = Omit<ClipReference, 'soundId'>;
+export type ClipParameters = Pick<
+  GetSoundAudioApiArg,
+  'siteId' | 'chestpiece' | 'maneuver' | 'heartRate' | 'respRate' | 'seed'
+>;
 export type SoundClip = Required<Clip>;
 
 /** Returns each parameter's value in `parameters`, or else the sound's default. */

@@ -20,8 +20,8 @@ const listeningSlice = createSlice({
     },
   },
   extraReducers: (builder) => {
-    builder.addMatcher(api.endpoints.listProgressItems.matchFulfilled, (state, { payload }) => {
-      const completedSounds = payload.filter((item) => item.itemType === 'sound' && item.completed);
+    builder.addMatcher(api.endpoints.listCompletedItems.matchFulfilled, (state, { payload }) => {
+      const completedSounds = payload.filter((item) => item.itemType === 'sound');
       // The union keeps sounds whose progress is still in the offline queue.
       state.heardSoundIds = union(
         state.heardSoundIds,
@@ -45,8 +45,8 @@ export function markSoundHeard(soundId: string): AppThunk {
     dispatch(listeningSlice.actions.soundHeard(soundId));
     dispatch(
       enqueueSubmission({
-        endpoint: 'updateProgress',
-        args: { progressUpdate: { itemType: 'sound', itemId: soundId, completed: true } },
+        endpoint: 'completeItem',
+        args: { progressItem: { itemType: 'sound', itemId: soundId } },
         title: `Listened to ${sound.title}`,
         key: `sound:${soundId}`,
       }),
