@@ -95,3 +95,7 @@ export const expoAudio = {
     return player;
   },
 };
+
+export function listAudibleUrls(): (string | undefined)[] {
+  return getAudiblePlayers().map((player) => player.url?.replace(/^.*\/api(?=\/)/, ''));
+}

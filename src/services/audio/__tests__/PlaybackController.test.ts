@@ -1,7 +1,7 @@
 import { setAudioModeAsync } from 'expo-audio';
 import { Platform } from 'react-native';
 
-import { fakePlayers, getAudiblePlayers } from '@/src/testing/fakeAudio';
+import { fakePlayers, getAudiblePlayers, listAudibleUrls } from '@/src/testing/fakeAudio';
 import { fakeFiles } from '@/src/testing/fakeFileSystem';
 
 import { PlaybackController } from '../PlaybackController';
@@ -10,7 +10,6 @@ const firstClip = { audioUrl: '/first.wav', soundId: 'first' };
 const secondClip = { audioUrl: '/second.wav', soundId: 'second' };
 
 const flushPromises = () => jest.advanceTimersByTimeAsync(0);
-const listAudibleUrls = () => getAudiblePlayers().map((player) => player.url);
 
 function createController() {
   const onSoundHeard = jest.fn();

@@ -1,0 +1,24 @@
+import { screen } from 'expo-router/testing-library';
+
+import { listAudibleUrls } from '@/src/testing/fakeAudio';
+import { pressControl } from '@/src/testing/interactions';
+import { renderScreen } from '@/src/testing/renderScreen';
+import { catalogRoutes } from '@/src/testing/soundFixtures';
+
+import { CompareScreen } from '../CompareScreen';
+
+const renderComparison = () => renderScreen(<CompareScreen />, { path: 'sounds/[soundId]/compare', url: '/sounds/mitral-regurgitation/compare', routes: catalogRoutes });
+
+test('one press switches to the closest look-alike', async () => {
+  await renderComparison();
+  await pressControl('Start listening');
+  await pressControl('Switch sound');
+  expect(listAudibleUrls()).toEqual(['/sounds/aortic-stenosis/audio.wav?v=1']);
+});
+
+test('another sound can be chosen', async () => {
+  await renderComparison();
+  await pressControl('Choose another sound');
+  await pressControl(/^Holosystolic murmur/);
+  expect(screen.getByRole('heading', { name: 'Holosystolic murmur' })).toBeOnTheScreen();
+});

@@ -1,0 +1,107 @@
+import { router } from 'expo-router';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+
+import { networkError } from '@/src/testing/fakeApi';
+import { getAudiblePlayers, listAudibleUrls } from '@/src/testing/fakeAudio';
+import { fakeDownload } from '@/src/testing/fakeFileSystem';
+import { pressControl } from '@/src/testing/interactions';
+import { renderScreen } from '@/src/testing/renderScreen';
+import { catalogRoutes } from '@/src/testing/soundFixtures';
+
+import { LibraryScreen } from '../LibraryScreen';
+
+const freeEntitlement = { 'GET /me/entitlement': { premium: false, licenses: [], subscription: null } };
+
+const renderLibrary = (routes = {}) => renderScreen(<LibraryScreen />, { routes: { ...catalogRoutes, ...routes } });
+
+const listTitles = () => screen.queryAllByRole('button', { name: /^Play / }).map((button) => button.props.accessibilityLabel.replace('Play ', ''));
+
+test('a category tile filters the list', async () => {
+  await renderLibrary();
+  await pressControl(/^Lungs/, 'checkbox');
+  expect(listTitles()).toEqual(['Fine crackles']);
+});
+
+test('the source filter lists real patients', async () => {
+  await renderLibrary();
+  await pressControl('Real patients', 'radio');
+  expect(listTitles()).toEqual(['Holosystolic murmur']);
+});
+
+test('search finds a sound by its synonym', async () => {
+  await renderLibrary();
+  fireEvent.changeText(screen.getByLabelText('Search sounds and findings'), 'rales');
+  expect(listTitles()).toEqual(['Fine crackles']);
+});
+
+test('an empty result offers to show all sounds', async () => {
+  await renderLibrary();
+  fireEvent.changeText(screen.getByLabelText('Search sounds and findings'), 'zzz');
+  await pressControl('Show all sounds');
+  expect(listTitles()).toHaveLength(4);
+});
+
+test('playing a locked sound opens the Paywall', async () => {
+  await renderLibrary(freeEntitlement);
+  await pressControl('Play Aortic stenosis');
+  expect(screen).toHavePathname('/paywall');
+  expect(fakeDownload).not.toHaveBeenCalled();
+});
+
+test('playing a second row replaces the first', async () => {
+  await renderLibrary();
+  await pressControl('Play Aortic stenosis');
+  await pressControl('Play Fine crackles');
+  expect(listAudibleUrls()).toEqual(['/sounds/fine-crackles/audio.wav?v=1']);
+});
+
+test('leaving the screen stops the sound', async () => {
+  await renderLibrary();
+  await pressControl('Play Aortic stenosis');
+  act(() => router.push('/account'));
+  expect(listAudibleUrls()).toEqual([]);
+});
+
+test('playing 80% marks the sound as heard and reports it', async () => {
+  const { fakeApi } = await renderLibrary();
+  await pressControl('Play Fine crackles');
+  act(() => getAudiblePlayers()[0].advance(8));
+  await act(() => jest.advanceTimersByTimeAsync(100));
+  expect(screen.getByRole('checkbox', { name: 'Lungs, 1 of 1 heard' })).toBeOnTheScreen();
+  expect(fakeApi.getRequests('PUT /progress')).toMatchObject([{ body: { itemType: 'sound', itemId: 'fine-crackles' } }]);
+});
+
+test('Download all skips locked sounds', async () => {
+  await renderLibrary(freeEntitlement);
+  await pressControl('Download all');
+  expect(screen.getByText('3 of 3 downloaded')).toBeOnTheScreen();
+  expect(fakeDownload).not.toHaveBeenCalledWith(expect.stringContaining('aortic-stenosis'), expect.anything());
+});
+
+test('a failed download says so', async () => {
+  await renderLibrary();
+  fakeDownload.mockRejectedValue(new Error('Connection reset'));
+  await pressControl('Download all');
+  expect(screen.getByText(/The download stopped/)).toBeOnTheScreen();
+  expect(screen.getByText('0 of 4 downloaded')).toBeOnTheScreen();
+});
+
+test('after an offline restart, a sound that was played still plays', async () => {
+  const { persistor } = await renderLibrary();
+  await pressControl('Play Fine crackles');
+  await persistor.flush();
+  screen.unmount();
+  fakeDownload.mockRejectedValue(new Error('Network request failed'));
+
+  await renderScreen(<LibraryScreen />, { user: null, isOnline: false, routes: { 'GET /sounds': networkError } });
+  await pressControl('Play Fine crackles');
+
+  expect(listAudibleUrls()).toEqual(['/sounds/fine-crackles/audio.wav?v=1']);
+});
+
+test('Retry loads the catalog after a failure', async () => {
+  const { fakeApi } = await renderLibrary({ 'GET /sounds': networkError });
+  Object.assign(fakeApi.routes, catalogRoutes);
+  await pressControl('Retry');
+  expect(await screen.findByText('Mitral regurgitation')).toBeOnTheScreen();
+});

@@ -1,0 +1,97 @@
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+
+import { getAudiblePlayers, listAudibleUrls } from '@/src/testing/fakeAudio';
+import { fakeDownload } from '@/src/testing/fakeFileSystem';
+import { pressControl } from '@/src/testing/interactions';
+import { renderScreen } from '@/src/testing/renderScreen';
+import { catalogRoutes } from '@/src/testing/soundFixtures';
+
+import { SoundDetailScreen } from '../SoundDetailScreen';
+
+const renderSound = (soundId = 'mitral-regurgitation', routes = {}) =>
+  renderScreen(<SoundDetailScreen />, { path: 'sounds/[soundId]', url: `/sounds/${soundId}`, routes: { ...catalogRoutes, ...routes } });
+
+async function playSound(soundId?: string) {
+  await renderSound(soundId);
+  await pressControl('Play');
+}
+
+test('switching to the bell keeps the position', async () => {
+  await playSound();
+  act(() => getAudiblePlayers()[0].advance(2));
+  await pressControl('Bell', 'radio');
+  expect(getAudiblePlayers()).toMatchObject([{ url: expect.stringMatching(/&chestpiece=bell$/), currentTime: 2 }]);
+});
+
+test.each([
+  ['Site', /Aortic area/, '&siteId=aortic'],
+  ['Maneuver', 'Handgrip', '&maneuver=handgrip'],
+])('the %s sheet changes the clip', async (buttonName, optionName, expectedQuery) => {
+  await playSound();
+  await pressControl(buttonName);
+  await pressControl(optionName, 'radio');
+  expect(listAudibleUrls()).toEqual([`/sounds/mitral-regurgitation/audio.wav?v=1${expectedQuery}`]);
+});
+
+test('the rate control changes the heart rate', async () => {
+  await playSound();
+  await pressControl('Rate');
+  await pressControl('Increase heart rate');
+  expect(listAudibleUrls()[0]).toMatch(/&heartRate=73$/);
+});
+
+test('Another patient plays a new seed', async () => {
+  await playSound();
+  await pressControl('Another patient');
+  expect(listAudibleUrls()[0]).toMatch(/&seed=\d+$/);
+});
+
+test('the speed control sets the playback rate', async () => {
+  await playSound();
+  await pressControl('Speed, 1×');
+  await pressControl('0.5×', 'radio');
+  expect(getAudiblePlayers()[0].playbackRate).toBe(0.5);
+});
+
+test('a screen reader can seek', async () => {
+  await playSound();
+  fireEvent(screen.getByRole('slider', { name: 'Position' }), 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+  expect(getAudiblePlayers()[0].currentTime).toBe(1);
+});
+
+test('a recording shows its credit and no simulation control', async () => {
+  await renderSound('real-murmur');
+  expect(screen.getByText('Recorded by the Example Hospital.')).toBeOnTheScreen();
+  expect(screen.queryByRole('radio', { name: 'Bell' })).toBeNull();
+});
+
+test('a simulated sound says how it was checked', async () => {
+  await renderSound();
+  expect(screen.getByText(/checked by measurement/)).toBeOnTheScreen();
+  expect(screen.getByText(/No clinician has reviewed/)).toBeOnTheScreen();
+});
+
+test('the speaker hint can be dismissed', async () => {
+  await renderSound();
+  await pressControl('Dismiss');
+  expect(screen.queryByText('Use headphones')).toBeNull();
+});
+
+test('Retry plays a sound whose download failed', async () => {
+  fakeDownload.mockRejectedValue(new Error('Connection reset'));
+  await renderSound();
+  fakeDownload.mockImplementation(async () => 'null');
+  await pressControl('Retry');
+  expect(listAudibleUrls()).toHaveLength(1);
+});
+
+test('a link to a locked sound leads to the Paywall', async () => {
+  await renderSound('aortic-stenosis', { 'GET /me/entitlement': { premium: false, licenses: [], subscription: null } });
+  await pressControl('Unlock');
+  expect(screen).toHavePathname('/paywall');
+});
+
+test('an unknown sound ID says that the sound was not found', async () => {
+  await renderSound('unknown');
+  expect(screen.getByText('Sound not found')).toBeOnTheScreen();
+});

@@ -1,0 +1,7 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+/** Presses a control and lets the promises that it starts settle. Requires fake timers. */
+export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await act(() => jest.advanceTimersByTimeAsync(0));
+}
