@@ -14,6 +14,13 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
+// Jest has no layout, and FlashList renders only the rows that fit its measured size.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 400, height: 900 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 50 }),
+}));
 jest.mock('expo-audio', () => require('@/src/testing/fakeAudio').expoAudio);
 jest.mock('expo-file-system', () => require('@/src/testing/fakeFileSystem').expoFileSystem);
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));

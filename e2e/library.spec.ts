@@ -5,11 +5,15 @@ import type { ProgressItem, Sound } from '@/src/data/api';
 import { callApi, createLearner, createSubscriber, expect, openSignedIn, test } from './support';
 
 const getSlider = (page: Page) => page.getByRole('slider', { name: 'Position' });
-const getElapsedSec = async (page: Page) => Number(await getSlider(page).getAttribute('aria-valuenow'));
+const getElapsedSec = async (page: Page) =>
+  Number(await getSlider(page).getAttribute('aria-valuenow'));
 
 async function openSound(page: Page, title: string) {
   await page.getByRole('searchbox').fill(title);
-  await page.getByRole('button', { name: new RegExp(`^${title},`) }).first().click();
+  await page
+    .getByRole('button', { name: new RegExp(`^${title},`) })
+    .first()
+    .click();
 }
 
 async function expectPlaybackToAdvance(page: Page) {
@@ -17,7 +21,9 @@ async function expectPlaybackToAdvance(page: Page) {
   await expect.poll(() => getElapsedSec(page)).toBeGreaterThanOrEqual(2);
 }
 
-test('without an entitlement, a premium sound opens the Paywall and a free sound plays', async ({ page }) => {
+test('without an entitlement, a premium sound opens the Paywall and a free sound plays', async ({
+  page,
+}) => {
   await openSignedIn(page, await createLearner());
 
   await openSound(page, 'Mitral stenosis');
@@ -32,7 +38,9 @@ test('without an entitlement, a premium sound opens the Paywall and a free sound
 test('the Bowel tile lists only bowel sounds', async ({ page }) => {
   const session = await createSubscriber();
   const sounds = await callApi<Sound[]>(session, 'GET', '/sounds');
-  const expectedTitles = sounds.filter((sound) => sound.category === 'bowel').map((sound) => sound.title);
+  const expectedTitles = sounds
+    .filter((sound) => sound.category === 'bowel')
+    .map((sound) => sound.title);
   // The list renders only the rows in view.
   await page.setViewportSize({ width: 390, height: 1600 });
   await openSignedIn(page, session);
@@ -41,7 +49,8 @@ test('the Bowel tile lists only bowel sounds', async ({ page }) => {
 
   const rows = page.getByTestId('sound-row');
   await expect(rows).toHaveCount(expectedTitles.length);
-  for (const title of expectedTitles) await expect(rows.getByText(title, { exact: true })).toBeVisible();
+  for (const title of expectedTitles)
+    await expect(rows.getByText(title, { exact: true })).toBeVisible();
 });
 
 test('the scrubber seeks by pointer and by keyboard', async ({ page }) => {
@@ -62,15 +71,23 @@ test('a sound that was played to its end is recorded as heard', async ({ page })
 
   await page.getByRole('button', { name: 'Play Normal heart sounds' }).click();
 
-  await expect(page.getByRole('checkbox', { name: /^Heart, 1 of/ })).toBeVisible({ timeout: 40_000 });
-  await expect.poll(() => callApi<ProgressItem[]>(session, 'GET', '/progress/items')).toEqual([{ itemType: 'sound', itemId: 'normal-heart' }]);
+  await expect(page.getByRole('checkbox', { name: /^Heart, 1 of/ })).toBeVisible({
+    timeout: 40_000,
+  });
+  await expect
+    .poll(() => callApi<ProgressItem[]>(session, 'GET', '/progress/items'))
+    .toEqual([{ itemType: 'sound', itemId: 'normal-heart' }]);
 });
 
-test('after a restart without the server, downloaded sounds play and others say why not', async ({ page }) => {
+test('after a restart without the server, downloaded sounds play and others say why not', async ({
+  page,
+}) => {
   await openSignedIn(page, await createLearner());
   await page.getByRole('button', { name: 'Download Normal heart sounds' }).click();
   await expect(page.getByRole('img', { name: 'Normal heart sounds is downloaded' })).toBeVisible();
-  await page.waitForFunction(() => localStorage.getItem('bellside.mediaCache')?.match(/sizeBytes/g)?.length === 2);
+  await page.waitForFunction(
+    () => localStorage.getItem('bellside.mediaCache')?.match(/sizeBytes/g)?.length === 2,
+  );
 
   // Only the API is blocked, because a browser must fetch the app itself.
   await page.route('**/api/**', (route) => route.abort('internetdisconnected'));

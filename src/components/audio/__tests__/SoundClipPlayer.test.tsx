@@ -17,8 +17,12 @@ test('plays the referenced clip', async () => {
 });
 
 test('an anonymous player names nothing and loads no waveform', async () => {
-  await renderScreen(<SoundClipPlayer reference={reference} anonymous />, { routes: catalogRoutes });
+  await renderScreen(<SoundClipPlayer reference={reference} anonymous />, {
+    routes: catalogRoutes,
+  });
   await pressControl('Play sound');
   expect(screen.queryByText(/Mitral/)).toBeNull();
-  expect(fakeDownload.mock.calls.map(([url]) => url)).toEqual([expect.stringContaining('audio.wav')]);
+  expect(fakeDownload.mock.calls.map(([url]) => url)).toEqual([
+    expect.stringContaining('audio.wav'),
+  ]);
 });

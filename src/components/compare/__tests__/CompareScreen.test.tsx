@@ -7,7 +7,12 @@ import { catalogRoutes } from '@/src/testing/soundFixtures';
 
 import { CompareScreen } from '../CompareScreen';
 
-const renderComparison = () => renderScreen(<CompareScreen />, { path: 'sounds/[soundId]/compare', url: '/sounds/mitral-regurgitation/compare', routes: catalogRoutes });
+const renderComparison = () =>
+  renderScreen(<CompareScreen />, {
+    path: 'sounds/[soundId]/compare',
+    url: '/sounds/mitral-regurgitation/compare',
+    routes: catalogRoutes,
+  });
 
 test('one press switches to the closest look-alike', async () => {
   await renderComparison();

@@ -10,11 +10,17 @@ import { catalogRoutes } from '@/src/testing/soundFixtures';
 
 import { LibraryScreen } from '../LibraryScreen';
 
-const freeEntitlement = { 'GET /me/entitlement': { premium: false, licenses: [], subscription: null } };
+const freeEntitlement = {
+  'GET /me/entitlement': { premium: false, licenses: [], subscription: null },
+};
 
-const renderLibrary = (routes = {}) => renderScreen(<LibraryScreen />, { routes: { ...catalogRoutes, ...routes } });
+const renderLibrary = (routes = {}) =>
+  renderScreen(<LibraryScreen />, { routes: { ...catalogRoutes, ...routes } });
 
-const listTitles = () => screen.queryAllByRole('button', { name: /^Play / }).map((button) => button.props.accessibilityLabel.replace('Play ', ''));
+const listTitles = () =>
+  screen
+    .queryAllByRole('button', { name: /^Play / })
+    .map((button) => button.props.accessibilityLabel.replace('Play ', ''));
 
 test('a category tile filters the list', async () => {
   await renderLibrary();
@@ -68,14 +74,19 @@ test('playing 80% marks the sound as heard and reports it', async () => {
   act(() => getAudiblePlayers()[0].advance(8));
   await act(() => jest.advanceTimersByTimeAsync(100));
   expect(screen.getByRole('checkbox', { name: 'Lungs, 1 of 1 heard' })).toBeOnTheScreen();
-  expect(fakeApi.getRequests('PUT /progress')).toMatchObject([{ body: { itemType: 'sound', itemId: 'fine-crackles' } }]);
+  expect(fakeApi.getRequests('PUT /progress')).toMatchObject([
+    { body: { itemType: 'sound', itemId: 'fine-crackles' } },
+  ]);
 });
 
 test('Download all skips locked sounds', async () => {
   await renderLibrary(freeEntitlement);
   await pressControl('Download all');
   expect(screen.getByText('3 of 3 downloaded')).toBeOnTheScreen();
-  expect(fakeDownload).not.toHaveBeenCalledWith(expect.stringContaining('aortic-stenosis'), expect.anything());
+  expect(fakeDownload).not.toHaveBeenCalledWith(
+    expect.stringContaining('aortic-stenosis'),
+    expect.anything(),
+  );
 });
 
 test('a failed download says so', async () => {
@@ -93,7 +104,11 @@ test('after an offline restart, a sound that was played still plays', async () =
   screen.unmount();
   fakeDownload.mockRejectedValue(new Error('Network request failed'));
 
-  await renderScreen(<LibraryScreen />, { user: null, isOnline: false, routes: { 'GET /sounds': networkError } });
+  await renderScreen(<LibraryScreen />, {
+    user: null,
+    isOnline: false,
+    routes: { 'GET /sounds': networkError },
+  });
   await pressControl('Play Fine crackles');
 
   expect(listAudibleUrls()).toEqual(['/sounds/fine-crackles/audio.wav?v=1']);

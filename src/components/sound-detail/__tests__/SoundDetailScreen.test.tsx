@@ -9,7 +9,11 @@ import { catalogRoutes } from '@/src/testing/soundFixtures';
 import { SoundDetailScreen } from '../SoundDetailScreen';
 
 const renderSound = (soundId = 'mitral-regurgitation', routes = {}) =>
-  renderScreen(<SoundDetailScreen />, { path: 'sounds/[soundId]', url: `/sounds/${soundId}`, routes: { ...catalogRoutes, ...routes } });
+  renderScreen(<SoundDetailScreen />, {
+    path: 'sounds/[soundId]',
+    url: `/sounds/${soundId}`,
+    routes: { ...catalogRoutes, ...routes },
+  });
 
 async function playSound(soundId?: string) {
   await renderSound(soundId);
@@ -20,7 +24,9 @@ test('switching to the bell keeps the position', async () => {
   await playSound();
   act(() => getAudiblePlayers()[0].advance(2));
   await pressControl('Bell', 'radio');
-  expect(getAudiblePlayers()).toMatchObject([{ url: expect.stringMatching(/&chestpiece=bell$/), currentTime: 2 }]);
+  expect(getAudiblePlayers()).toMatchObject([
+    { url: expect.stringMatching(/&chestpiece=bell$/), currentTime: 2 },
+  ]);
 });
 
 test.each([
@@ -55,7 +61,9 @@ test('the speed control sets the playback rate', async () => {
 
 test('a screen reader can seek', async () => {
   await playSound();
-  fireEvent(screen.getByRole('slider', { name: 'Position' }), 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+  fireEvent(screen.getByRole('slider', { name: 'Position' }), 'accessibilityAction', {
+    nativeEvent: { actionName: 'increment' },
+  });
   expect(getAudiblePlayers()[0].currentTime).toBe(1);
 });
 
@@ -86,7 +94,9 @@ test('Retry plays a sound whose download failed', async () => {
 });
 
 test('a link to a locked sound leads to the Paywall', async () => {
-  await renderSound('aortic-stenosis', { 'GET /me/entitlement': { premium: false, licenses: [], subscription: null } });
+  await renderSound('aortic-stenosis', {
+    'GET /me/entitlement': { premium: false, licenses: [], subscription: null },
+  });
   await pressControl('Unlock');
   expect(screen).toHavePathname('/paywall');
 });
