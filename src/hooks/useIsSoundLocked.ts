@@ -1,10 +1,9 @@
-import type { Sound } from '@/src/data/api';
+import { type Sound, useGetEntitlementQuery } from '@/src/data/api';
 
-import { useEntitlement } from './useEntitlement';
 
 /** Returns a predicate that is true for a premium sound while the user has no entitlement. */
 export function useIsSoundLocked(): (sound: Sound) => boolean {
-  const { hasPremium, isLoading } = useEntitlement();
+  const { data, isLoading } = useGetEntitlementQuery();
   // A subscriber who has just signed in must not see locks while the entitlement loads.
-  return (sound) => sound.premium && !hasPremium && !isLoading;
+  return (sound) => sound.premium && !data?.premium && !isLoading;
 }
