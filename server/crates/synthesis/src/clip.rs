@@ -3,6 +3,7 @@ use std::io::Cursor;
 use hound::{SampleFormat, WavSpec, WavWriter};
 
 use crate::Annotation;
+use crate::signal::measure_peak;
 
 /// Mono audio that loops without a discontinuity.
 #[derive(Clone, Debug, PartialEq)]
@@ -46,9 +47,7 @@ pub fn compute_waveform_peaks(samples: &[f32], bucket_count: usize) -> Vec<f32> 
     let get_boundary = |bucket_index: usize| bucket_index * samples.len() / bucket_count;
     (0..bucket_count)
         .map(|bucket_index| {
-            samples[get_boundary(bucket_index)..get_boundary(bucket_index + 1)]
-                .iter()
-                .fold(0.0, |peak, sample| sample.abs().max(peak))
+            measure_peak(&samples[get_boundary(bucket_index)..get_boundary(bucket_index + 1)])
         })
         .collect()
 }
