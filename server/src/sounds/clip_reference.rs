@@ -111,6 +111,7 @@ impl ClipReference {
             heart_rate: self.heart_rate,
             respiratory_rate: self.resp_rate,
             seed: self.seed.unwrap_or_default().into(),
+            ..RenderParameters::default()
         }
     }
 

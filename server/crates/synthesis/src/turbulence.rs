@@ -7,8 +7,8 @@ use serde::Deserialize;
 
 use crate::schedule::{Beat, CycleTime};
 use crate::signal::{
-    Band, Random, TonePoint, add_wrapped, generate_drift, generate_flow_noise, generate_tone,
-    get_fade_gain, iterate_progress, smoothstep, to_amplitude, to_seconds,
+    Band, Filter, Random, TonePoint, add_wrapped, generate_drift, generate_flow_noise,
+    generate_tone, get_fade_gain, iterate_progress, smoothstep, to_amplitude, to_seconds,
 };
 
 const RAMP_S: f32 = 0.008;
@@ -111,7 +111,9 @@ pub enum Quality {
 impl Quality {
     /// Generates a loop whose RMS follows `curve`.
     pub fn synthesize(self, curve: &[f32], band: Band, random: &mut Random) -> Vec<f32> {
-        let noise = generate_flow_noise(curve, band, &[], random);
+        // Recorded murmurs have most of their power in the lower half of their band.
+        let tilt = Filter::first_order_low_pass(band.get_frequency_hz(0.4));
+        let noise = generate_flow_noise(curve, band, &[tilt], random);
         match self {
             Self::Blowing | Self::Flow => noise,
             Self::Harsh => modulate_amplitude(noise, 0.6, 45.0, random),

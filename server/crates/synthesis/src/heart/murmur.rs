@@ -10,7 +10,7 @@ use crate::turbulence::{Envelope, Quality};
 use crate::{AnnotationKind, Maneuver};
 
 /// The level of grades 1 to 6, relative to grade 3.
-const GRADE_GAINS_DB: [f32; 6] = [-12.0, -6.0, 0.0, 5.0, 9.0, 13.0];
+const GRADE_GAINS_DB: [f32; 6] = [-10.0, -5.0, 0.0, 3.0, 6.0, 9.0];
 /// A pause lets the ventricle fill, and the next ejection is stronger.
 const EJECTION_GAIN_AFTER_PAUSE_DB: f32 = 4.0;
 
@@ -116,9 +116,9 @@ impl Murmur {
 /// The ear is less sensitive to low frequencies, so a low murmur needs more power for its grade.
 fn get_grade_3_gain_db(quality: Quality) -> f32 {
     match quality {
-        Quality::Blowing => -10.0,
-        Quality::Harsh => -7.0,
-        Quality::Flow => -5.0,
-        Quality::Rumbling | Quality::Musical => -3.0,
+        Quality::Blowing => -12.0,
+        Quality::Harsh => -8.0,
+        Quality::Flow => -7.0,
+        Quality::Rumbling | Quality::Musical => -4.0,
     }
 }

@@ -55,10 +55,10 @@ struct Character {
 impl BreathKind {
     fn get_character(self) -> Character {
         let (band_hz, inspiration_gain_db, expiration_gain_db, expiration_ratio) = match self {
-            Self::Vesicular => ([90.0, 220.0], 0.0, -9.0, 0.4),
+            Self::Vesicular => ([90.0, 235.0], 0.0, -9.0, 0.4),
             Self::Puerile => ([90.0, 300.0], 3.0, -3.0, 0.55),
             Self::Bronchovesicular => ([100.0, 420.0], 2.0, 0.0, 1.0),
-            Self::Bronchial => ([190.0, 800.0], 3.0, 5.0, 1.4),
+            Self::Bronchial => ([190.0, 700.0], 3.0, 5.0, 1.4),
             Self::Tracheal => ([110.0, 1_100.0], 5.0, 6.0, 1.15),
             Self::Amphoric => ([150.0, 750.0], 3.0, 5.0, 1.4),
             Self::Obstructed => ([90.0, 240.0], 0.0, -3.0, 2.5),

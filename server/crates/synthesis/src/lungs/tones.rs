@@ -8,8 +8,8 @@ use crate::signal::{
     get_fade_gain, iterate_progress, to_amplitude,
 };
 
-const WHEEZE_HARMONICS_DB: [f32; 3] = [0.0, -14.0, -24.0];
-const RHONCHUS_HARMONICS_DB: [f32; 5] = [0.0, -6.0, -12.0, -18.0, -26.0];
+const WHEEZE_HARMONICS_DB: [f32; 3] = [0.0, -17.0, -32.0];
+const RHONCHUS_HARMONICS_DB: [f32; 5] = [0.0, -8.0, -15.0, -23.0, -32.0];
 const STRIDOR_HARMONICS_DB: [f32; 4] = [0.0, -7.0, -14.0, -22.0];
 const SQUAWK_HARMONICS_DB: [f32; 3] = [0.0, -10.0, -20.0];
 const GRUNT_HARMONICS_DB: [f32; 6] = [0.0, -4.0, -10.0, -16.0, -22.0, -28.0];

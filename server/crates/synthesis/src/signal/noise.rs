@@ -37,13 +37,15 @@ impl Band {
         self.get_frequency_hz(random.draw_between(0.0, 1.0))
     }
 
-    /// 24 dB per octave below the band and 18 above it, the gentler slope of tissue.
-    pub fn create_filters(self) -> [Filter; 4] {
+    /// 24 dB per octave below the band. Above it the slope starts at 18 and steepens, as tissue
+    /// absorbs more of each octave.
+    pub fn create_filters(self) -> [Filter; 5] {
         [
             Filter::high_pass(self.low_hz),
             Filter::high_pass(self.low_hz * 0.7),
             Filter::low_pass(self.high_hz),
             Filter::first_order_low_pass(self.high_hz),
+            Filter::low_pass(self.high_hz * 2.0),
         ]
     }
 }
@@ -62,12 +64,12 @@ pub fn generate_noise(sample_count: usize, filters: &[Filter], random: &mut Rand
 pub fn generate_flow_noise(
     envelope: &[f32],
     band: Band,
-    resonances: &[Filter],
+    extra_filters: &[Filter],
     random: &mut Random,
 ) -> Vec<f32> {
     let slow_band = Band::new(band.low_hz, band.high_hz * SLOW_FLOW_EDGE_RATIO);
     let [fast_noise, slow_noise] = [band, slow_band].map(|band| {
-        let filters = [&band.create_filters(), resonances].concat();
+        let filters = [&band.create_filters(), extra_filters].concat();
         generate_noise(envelope.len(), &filters, random)
     });
     let noises = fast_noise.iter().zip(slow_noise);
