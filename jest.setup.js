@@ -24,6 +24,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 jest.mock('expo-audio', () => require('@/src/testing/fakeAudio').expoAudio);
 jest.mock('expo-file-system', () => require('@/src/testing/fakeFileSystem').expoFileSystem);
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+// The root layout loads the fonts. Without it, each icon would load its font and render again.
+jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
 jest.mock('expo-secure-store', () => {
   const storage = require('@react-native-async-storage/async-storage');
   return {

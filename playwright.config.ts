@@ -12,7 +12,8 @@ const COLD_BUILD_TIMEOUT_MS = 20 * 60_000;
 const databaseUrl = new URL(requireDatabaseUrl());
 databaseUrl.pathname = `bellside_e2e_${SERVER_PORT}`;
 
-const startServer = 'cd server && cargo run --bin bellside-dev -- --reset-database';
+const startServer =
+  'cd server && cargo run --bin bellside-dev -- --reset-database --skip-recordings';
 const reuseExistingServer = METRO_URL !== undefined;
 
 export default defineConfig({

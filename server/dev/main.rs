@@ -34,6 +34,14 @@ struct DevConfig {
     /// Directory of local copies of the real recordings; any file absent from it is downloaded
     #[arg(long, env, default_value = "../../shared/recordings")]
     recordings_directory: PathBuf,
+
+    /// Import no recordings, so that neither their files nor a network is needed
+    #[arg(long)]
+    skip_recordings: bool,
+
+    /// Drop the database first
+    #[arg(long)]
+    reset_database: bool,
 }
 
 #[tokio::main]
@@ -52,12 +60,16 @@ async fn run_server() -> anyhow::Result<()> {
     let DevConfig {
         config,
         recordings_directory,
+        skip_recordings,
+        reset_database,
     } = parse_config()?;
-    database::create_database_if_absent(&config.database.database_url).await?;
+    database::prepare_database(&config.database.database_url, reset_database).await?;
     let pool = open_pool(&config.database).await?;
     let state = AppState::new(config, pool, Some(Box::new(FakeReceiptVerifier))).await?;
     demo_accounts::seed_demo_accounts(&state).await?;
-    recordings::spawn_import(state.clone(), recordings_directory)?;
+    if !skip_recordings {
+        recordings::spawn_import(state.clone(), recordings_directory)?;
+    }
     serve(state).await
 }
 

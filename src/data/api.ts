@@ -4,7 +4,7 @@ export * from './generated/api';
 
 /**
  * A query provides its OpenAPI tags, and a mutation invalidates its own. An entry here replaces
- * that default: list every tag that a mutation affects, or `addTagTypes` when it changes access.
+ * that default: list every tag that a mutation affects, with `entitlement` if it changes access.
  */
 export const api = generatedApi.enhanceEndpoints({
   endpoints: {},

@@ -3,6 +3,7 @@ import { combineReducers } from '@reduxjs/toolkit';
 import { api } from './api';
 import { connectivityReducer } from './connectivitySlice';
 import { mediaCacheReducer } from './media/mediaCacheSlice';
+import { entitlementReducer } from './entitlementSlice';
 import { serverClockReducer } from './serverClockSlice';
 import { pendingLinkReducer } from './session/pendingLinkSlice';
 import { sessionReducer } from './session/sessionSlice';
@@ -16,6 +17,7 @@ export const rootReducer = combineReducers({
   connectivity: connectivityReducer,
   listening: listeningReducer,
   mediaCache: mediaCacheReducer,
+  entitlement: entitlementReducer,
   pendingLink: pendingLinkReducer,
   serverClock: serverClockReducer,
   session: sessionReducer,

@@ -10,7 +10,8 @@ import { persistStore, type Persistor } from 'redux-persist';
 
 import { deleteAllMediaFiles } from '@/src/storage/mediaFiles';
 
-import { api } from './api';
+import { addTagTypes, api } from './api';
+import { selectEntitlement } from './entitlementSlice';
 import { rootReducer } from './rootReducer';
 import { signedOut } from './session/signedOut';
 
@@ -21,14 +22,25 @@ export type AppStore = EnhancedStore<RootState> & { dispatch: AppDispatch };
 
 export type RestoredStore = { store: AppStore; persistor: Persistor };
 
+function hasAccessChanged(state: RootState, previousState: RootState): boolean {
+  const current = selectEntitlement(state);
+  const previous = selectEntitlement(previousState);
+  return current !== null && previous !== null && current.premium !== previous.premium;
+}
+
 function createStore(): AppStore {
-  const listeners = createListenerMiddleware();
+  const listeners = createListenerMiddleware<RootState>();
   // The reset also aborts requests in flight, so no late response refills a cleared slice.
   listeners.startListening({
     actionCreator: signedOut,
     effect: (_action, { dispatch }) => void dispatch(api.util.resetApiState()),
   });
   listeners.startListening({ actionCreator: signedOut, effect: deleteAllMediaFiles });
+  // What the server returns depends on the entitlement, so a change makes every query stale.
+  listeners.startListening({
+    predicate: (_action, state, previousState) => hasAccessChanged(state, previousState),
+    effect: (_action, { dispatch }) => void dispatch(api.util.invalidateTags([...addTagTypes])),
+  });
 
   return configureStore({
     reducer: rootReducer,

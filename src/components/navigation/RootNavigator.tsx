@@ -5,6 +5,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useGetMeQuery } from '@/src/data/api';
 import { selectIsSignedIn } from '@/src/data/session/sessionSlice';
 import { useAppSelector } from '@/src/hooks/useStore';
+import { useSubscriptionRenewal } from '@/src/hooks/useSubscriptionRenewal';
 
 import { usePendingLink } from './usePendingLink';
 
@@ -15,6 +16,7 @@ export function RootNavigator({ linkUrl }: Props): ReactElement {
   const isSignedIn = useAppSelector(selectIsSignedIn);
   // Keeps the stored user current, and finds out at launch that a session was revoked.
   useGetMeQuery(undefined, { skip: !isSignedIn });
+  useSubscriptionRenewal();
   usePendingLink(linkUrl);
   useEffect(() => hideSplashScreen(), []);
 
