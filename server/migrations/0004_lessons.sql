@@ -32,7 +32,7 @@ CREATE TABLE lesson_versions (
     pass_mark integer NOT NULL CHECK (pass_mark BETWEEN 0 AND 100),
     time_limit_min integer,
     step_count integer NOT NULL,
-    question_count integer NOT NULL,
+    question_ids text[] NOT NULL,
     created_at timestamptz NOT NULL DEFAULT now()
 );
 CREATE INDEX ON lesson_versions (lesson_id);

@@ -9,8 +9,6 @@ CREATE TABLE attempts (
     assignment_id uuid REFERENCES assignments,
     status attempt_status NOT NULL DEFAULT 'in_progress',
     started_at timestamptz NOT NULL,
-    -- The start plus the time limit and any extra time. NULL without a time limit.
-    time_limit_at timestamptz,
     submitted_at timestamptz,
     -- When the submission reached the server: later than `submitted_at` for offline work.
     received_at timestamptz,
@@ -19,7 +17,8 @@ CREATE TABLE attempts (
     CONSTRAINT attempts_submitted_have_time CHECK ((status = 'submitted') = (submitted_at IS NOT NULL))
 );
 CREATE INDEX ON attempts (user_id, started_at DESC, id DESC);
-CREATE INDEX ON attempts (user_id, lesson_id) INCLUDE (status, score);
+CREATE INDEX ON attempts (user_id, lesson_id) INCLUDE (score);
+CREATE INDEX ON attempts (user_id, lesson_id) WHERE status = 'in_progress';
 CREATE INDEX ON attempts (assignment_id, user_id) WHERE assignment_id IS NOT NULL;
 
 CREATE TABLE answers (
@@ -31,3 +30,33 @@ CREATE TABLE answers (
     selected_indexes integer[] NOT NULL,
     PRIMARY KEY (attempt_id, block_id, late)
 );
+
+-- Deadlines are derived, so that a changed due date or accommodation reaches open attempts.
+CREATE VIEW attempt_deadlines AS
+SELECT
+    attempts.id AS attempt_id,
+    attempts.started_at
+        + make_interval(mins => lesson_versions.time_limit_min + coalesce(assignment.extra_time_min, 0))
+        AS time_limit_at,
+    assignment.due_at
+FROM attempts
+JOIN lesson_versions ON lesson_versions.id = attempts.lesson_version_id
+LEFT JOIN student_assignments AS assignment
+    ON assignment.assignment_id = attempts.assignment_id AND assignment.user_id = attempts.user_id;
+
+-- The lessons that a user can see: curated ones, their own, and those assigned to them.
+CREATE FUNCTION visible_lesson_ids(viewer_id uuid) RETURNS TABLE (id text) LANGUAGE sql STABLE AS $$
+    SELECT id FROM lessons
+    WHERE (institution_id IS NULL OR owner_id = viewer_id) AND archived_at IS NULL
+    UNION
+    SELECT lesson_id FROM student_assignments
+    WHERE user_id = viewer_id AND opens_at <= now() AND NOT archived
+$$;
+
+-- The late answers that would change something. The others are replays of counted answers.
+CREATE VIEW late_answers AS
+SELECT attempt_id, block_id, sequence, selected_indexes FROM answers
+WHERE late AND NOT EXISTS (
+    SELECT FROM answers AS counted
+    WHERE counted.attempt_id = answers.attempt_id AND counted.block_id = answers.block_id
+      AND NOT counted.late AND counted.sequence >= answers.sequence);

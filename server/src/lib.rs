@@ -1,6 +1,7 @@
 //! Bellside's HTTP API and background jobs. Each domain has its routes, its queries and a file
 //! for each set of rules.
 
+pub mod attempts;
 pub mod auth;
 pub mod cli;
 pub mod codes;
@@ -11,6 +12,7 @@ pub mod entitlement;
 pub mod error;
 pub mod http;
 pub mod jobs;
+pub mod lessons;
 pub mod licenses;
 pub mod mail;
 pub mod media_access;

@@ -8,6 +8,8 @@ use sqlx::PgPool;
 use crate::auth::passwords::PasswordHasher;
 use crate::auth::tokens::TokenKeys;
 use crate::config::Config;
+use crate::lessons::VersionStore;
+use crate::lessons::curated::{read_curated_lessons, store_curated_lessons};
 use crate::mail::Mailer;
 use crate::recordings::RecordingStorage;
 use crate::sounds::queries::sync_sounds;
@@ -26,6 +28,7 @@ pub struct Services {
     pub receipt_verifier: Option<Box<dyn ReceiptVerifier>>,
     pub catalog: Arc<Catalog>,
     pub clips: ClipStore,
+    pub lesson_versions: VersionStore,
     pub recording_storage: RecordingStorage,
     pub sound_listing: SoundListing,
 }
@@ -39,6 +42,7 @@ impl AppState {
     ) -> anyhow::Result<Self> {
         let catalog = Arc::new(Catalog::load(&config.content_directory)?);
         sync_sounds(&pool, &catalog).await?;
+        store_curated_lessons(&pool, &read_curated_lessons(&config.content_directory)?).await?;
         let recording_storage = RecordingStorage::new(&config.media_directory);
         Ok(Self(Arc::new(Services {
             mailer: Mailer::new(&config.mail)?,
@@ -47,6 +51,7 @@ impl AppState {
             receipt_verifier,
             clips: ClipStore::new(catalog.clone(), recording_storage.clone()),
             catalog,
+            lesson_versions: VersionStore::default(),
             recording_storage,
             sound_listing: SoundListing::default(),
             config,

@@ -21,12 +21,16 @@ const MAX_ATTEMPTS: usize = 1000;
 #[derive(Clone, Debug, Serialize, Deserialize)]
 #[serde(tag = "kind", rename_all = "snake_case")]
 pub enum Job {
+    EnforceDeadline { attempt_id: Uuid },
     SendMail { mail_id: Uuid },
 }
 
 impl Job {
     pub async fn run(self, state: &AppState) -> anyhow::Result<()> {
         match self {
+            Self::EnforceDeadline { attempt_id } => {
+                Ok(crate::attempts::deadlines::enforce_deadline(state, attempt_id).await?)
+            }
             Self::SendMail { mail_id } => crate::mail::send_queued_mail(state, mail_id).await,
         }
     }

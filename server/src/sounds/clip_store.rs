@@ -24,10 +24,13 @@ use crate::recordings::RecordingStorage;
 const CACHE_CAPACITY_BYTES: u64 = 256 * 1024 * 1024;
 
 /// A simulated sound and the sites where one patient has it.
-#[derive(Clone, Debug, PartialEq, Eq, Hash, Serialize, Deserialize)]
-#[serde(deny_unknown_fields)]
+#[derive(Clone, Debug, PartialEq, Eq, Hash, Serialize, Deserialize, utoipa::ToSchema)]
+#[serde(rename_all = "camelCase", deny_unknown_fields)]
 pub struct PatientFinding {
+    #[serde(alias = "sound_id")]
     pub sound_id: String,
+    #[serde(alias = "site_ids")]
+    #[schema(value_type = Vec<String>)]
     pub site_ids: Vec<Site>,
 }
 

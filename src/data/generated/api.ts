@@ -1,8 +1,12 @@
 import { baseApi as api } from '../baseApi';
 export const addTagTypes = [
+  'attempts',
+  'answers',
+  'media',
   'auth',
   'sounds',
   'health',
+  'lessons',
   'account',
   'entitlement',
   'mediaTokens',
@@ -14,6 +18,51 @@ const injectedRtkApi = api
   })
   .injectEndpoints({
     endpoints: (build) => ({
+      listAttempts: build.query<ListAttemptsApiResponse, ListAttemptsApiArg>({
+        query: (queryArg) => ({
+          url: `/attempts`,
+          params: {
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ['attempts'],
+      }),
+      submitAttempt: build.mutation<SubmitAttemptApiResponse, SubmitAttemptApiArg>({
+        query: (queryArg) => ({
+          url: `/attempts`,
+          method: 'POST',
+          body: queryArg.submitAttemptRequest,
+        }),
+        invalidatesTags: ['attempts'],
+      }),
+      startAttempt: build.mutation<StartAttemptApiResponse, StartAttemptApiArg>({
+        query: (queryArg) => ({
+          url: `/attempts/start`,
+          method: 'POST',
+          body: queryArg.startAttemptRequest,
+        }),
+        invalidatesTags: ['attempts'],
+      }),
+      getAttempt: build.query<GetAttemptApiResponse, GetAttemptApiArg>({
+        query: (queryArg) => ({
+          url: `/attempts/${encodeURIComponent(String(queryArg.attemptId))}`,
+        }),
+        providesTags: ['attempts'],
+      }),
+      saveAnswer: build.mutation<SaveAnswerApiResponse, SaveAnswerApiArg>({
+        query: (queryArg) => ({
+          url: `/attempts/${encodeURIComponent(String(queryArg.attemptId))}/answers`,
+          method: 'PUT',
+          body: queryArg.answer,
+        }),
+        invalidatesTags: ['answers'],
+      }),
+      getAttemptAudio: build.query<GetAttemptAudioApiResponse, GetAttemptAudioApiArg>({
+        query: (queryArg) => ({
+          url: `/attempts/${encodeURIComponent(String(queryArg.attemptId))}/blocks/${encodeURIComponent(String(queryArg.blockIndex))}/clips/${encodeURIComponent(String(queryArg.clipIndex))}/audio.wav`,
+        }),
+        providesTags: ['media'],
+      }),
       signIn: build.mutation<SignInApiResponse, SignInApiArg>({
         query: (queryArg) => ({
           url: `/auth/signin`,
@@ -50,9 +99,43 @@ const injectedRtkApi = api
         query: () => ({ url: `/health` }),
         providesTags: ['health'],
       }),
+      getPatientAudio: build.query<GetPatientAudioApiResponse, GetPatientAudioApiArg>({
+        query: (queryArg) => ({
+          url: `/lesson-versions/${encodeURIComponent(String(queryArg.versionId))}/patient/audio.wav`,
+          params: {
+            siteId: queryArg.siteId,
+            chestpiece: queryArg.chestpiece,
+          },
+        }),
+        providesTags: ['media'],
+      }),
+      getPatientWaveform: build.query<GetPatientWaveformApiResponse, GetPatientWaveformApiArg>({
+        query: (queryArg) => ({
+          url: `/lesson-versions/${encodeURIComponent(String(queryArg.versionId))}/patient/waveform.json`,
+          params: {
+            siteId: queryArg.siteId,
+            chestpiece: queryArg.chestpiece,
+          },
+        }),
+        providesTags: ['media'],
+      }),
+      listLessons: build.query<ListLessonsApiResponse, ListLessonsApiArg>({
+        query: () => ({ url: `/lessons` }),
+        providesTags: ['lessons'],
+      }),
+      getLesson: build.query<GetLessonApiResponse, GetLessonApiArg>({
+        query: (queryArg) => ({
+          url: `/lessons/${encodeURIComponent(String(queryArg.lessonId))}`,
+        }),
+        providesTags: ['lessons'],
+      }),
       getMe: build.query<GetMeApiResponse, GetMeApiArg>({
         query: () => ({ url: `/me` }),
         providesTags: ['account'],
+      }),
+      listMyAssignments: build.query<ListMyAssignmentsApiResponse, ListMyAssignmentsApiArg>({
+        query: () => ({ url: `/me/assignments` }),
+        providesTags: ['attempts'],
       }),
       getEntitlement: build.query<GetEntitlementApiResponse, GetEntitlementApiArg>({
         query: () => ({ url: `/me/entitlement` }),
@@ -130,6 +213,34 @@ const injectedRtkApi = api
     overrideExisting: false,
   });
 export { injectedRtkApi as generatedApi };
+export type ListAttemptsApiResponse = /** status 200 undefined */ AttemptPage;
+export type ListAttemptsApiArg = {
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+};
+export type SubmitAttemptApiResponse = /** status 200 undefined */ Attempt;
+export type SubmitAttemptApiArg = {
+  submitAttemptRequest: SubmitAttemptRequest;
+};
+export type StartAttemptApiResponse = /** status 200 undefined */ AttemptDetail;
+export type StartAttemptApiArg = {
+  startAttemptRequest: StartAttemptRequest;
+};
+export type GetAttemptApiResponse = /** status 200 undefined */ AttemptDetail;
+export type GetAttemptApiArg = {
+  attemptId: string;
+};
+export type SaveAnswerApiResponse = unknown;
+export type SaveAnswerApiArg = {
+  attemptId: string;
+  answer: Answer;
+};
+export type GetAttemptAudioApiResponse = /** status 200 undefined */ Blob;
+export type GetAttemptAudioApiArg = {
+  attemptId: string;
+  blockIndex: number;
+  clipIndex: number;
+};
 export type SignInApiResponse = /** status 200 undefined */ Session;
 export type SignInApiArg = {
   signInRequest: SignInRequest;
@@ -151,8 +262,28 @@ export type GetEchoLoopVideoApiArg = {
 };
 export type GetHealthApiResponse = unknown;
 export type GetHealthApiArg = void;
+export type GetPatientAudioApiResponse = /** status 200 undefined */ Blob;
+export type GetPatientAudioApiArg = {
+  versionId: string;
+  siteId: string;
+  chestpiece?: Chestpiece;
+};
+export type GetPatientWaveformApiResponse = /** status 200 undefined */ Waveform;
+export type GetPatientWaveformApiArg = {
+  versionId: string;
+  siteId: string;
+  chestpiece?: Chestpiece;
+};
+export type ListLessonsApiResponse = /** status 200 undefined */ LessonSummary[];
+export type ListLessonsApiArg = void;
+export type GetLessonApiResponse = /** status 200 undefined */ Lesson;
+export type GetLessonApiArg = {
+  lessonId: string;
+};
 export type GetMeApiResponse = /** status 200 undefined */ User;
 export type GetMeApiArg = void;
+export type ListMyAssignmentsApiResponse = /** status 200 undefined */ StudentAssignment[];
+export type ListMyAssignmentsApiArg = void;
 export type GetEntitlementApiResponse = /** status 200 undefined */ Entitlement;
 export type GetEntitlementApiArg = void;
 export type CreateMediaTokenApiResponse = /** status 200 undefined */ MediaToken;
@@ -200,6 +331,211 @@ export type CreateSubscriptionApiResponse = /** status 200 undefined */ Entitlem
 export type CreateSubscriptionApiArg = {
   subscriptionRequest: SubscriptionRequest;
 };
+export type LessonType = 'lesson' | 'quiz' | 'case' | 'assessment';
+export type AttemptStatus = 'in_progress' | 'submitted' | 'expired';
+export type Attempt = {
+  assignmentId: string | null;
+  /** The assignment's due time for this student. */
+  dueAt: string | null;
+  id: string;
+  lessonId: string;
+  lessonTitle: string;
+  lessonType: LessonType;
+  lessonVersionId: string;
+  passMark: number;
+  /** When the submission reached the server. */
+  receivedAt: string | null;
+  score: number | null;
+  startedAt: string;
+  status: AttemptStatus;
+  submittedAt: string | null;
+  userId: string;
+};
+export type AttemptPage = {
+  items: Attempt[];
+  nextCursor: string | null;
+};
+export type ErrorBody = {
+  code: string;
+  fieldErrors?: {
+    [key: string]: string;
+  };
+  message: string;
+};
+export type Answer = {
+  blockId: string;
+  selectedIndexes: number[];
+  /** Grows with each change, so that a retried old answer never replaces a newer one. */
+  sequence: number;
+};
+export type SubmitAttemptRequest = {
+  answers: Answer[];
+  assignmentId?: string | null;
+  /** Generated by the app, or returned by the start. */
+  id: string;
+  lessonVersionId: string;
+  startedAt: string;
+  /** The device's time, corrected by the last known server offset. An assessment ignores it. */
+  submittedAt: string;
+};
+export type Diagram = 'heart-section' | 'airways' | 'bowel' | 'artery-stenosis';
+export type Anatomy = {
+  caption: string;
+  diagram: Diagram;
+  structureIds: string[];
+};
+export type BlockKind = 'text' | 'sound' | 'image' | 'video' | 'question' | 'file';
+export type MediaReference = {
+  id: string;
+  mime: string;
+  url: string;
+};
+export type QuestionType = 'single_choice' | 'multiple_choice' | 'identify_sound';
+export type AssessmentQuestion = {
+  choices: string[];
+  prompt: string;
+  type: QuestionType;
+};
+export type AssessmentBlock = {
+  anatomy?: Anatomy;
+  /** The block's library sounds. They have no waveform. */
+  audioUrls: string[];
+  body: string;
+  heading: string;
+  id: string;
+  kind: BlockKind;
+  media?: MediaReference;
+  question?: AssessmentQuestion;
+  siteIds: string[];
+};
+export type Chestpiece = 'bell' | 'diaphragm';
+export type Maneuver =
+  | 'inspiration'
+  | 'valsalva'
+  | 'standing'
+  | 'squatting'
+  | 'handgrip'
+  | 'left_lateral'
+  | 'sitting_forward';
+export type ClipReference = {
+  chestpiece?: Chestpiece;
+  heartRate?: number;
+  maneuver?: Maneuver;
+  respRate?: number;
+  /** Each seed is another patient with the same finding. */
+  seed?: number;
+  siteId?: string;
+  soundId: string;
+};
+export type LabeledClip = ClipReference & {
+  /** Shown instead of the sound's title. */
+  label?: string;
+};
+export type Question = {
+  /** The sound of each choice of an `identify_sound` question, or empty. */
+  choiceSoundIds: string[];
+  choices: string[];
+  /** The sound that the learner hears. */
+  clip?: ClipReference;
+  correctIndexes: number[];
+  explanation: string;
+  prompt: string;
+  type: QuestionType;
+};
+export type Block = {
+  /** An image block's diagram. */
+  anatomy?: Anatomy;
+  /** Paragraphs, `- ` bullets and `**bold**`. */
+  body: string;
+  /** A sound block's clip, or two for a contrast pair. */
+  clips: LabeledClip[];
+  heading: string;
+  /** Unique in its lesson. Content files omit it, and their loader numbers the blocks. */
+  id: string;
+  kind: BlockKind;
+  /** An educator's upload: the block's content, or a question's audio. */
+  media?: MediaReference;
+  question?: Question;
+  /** A video block's video in the library. */
+  refId?: string;
+  /** The sites that an image block marks on the manikin. */
+  siteIds: string[];
+};
+export type Category = 'cardiac' | 'pulmonary' | 'bowel' | 'bruit';
+export type PatientFinding = {
+  siteIds: string[];
+  soundId: string;
+};
+export type ManikinSex = 'male' | 'female';
+export type Vitals = {
+  /** In mmHg. */
+  diastolic: number;
+  heartRate: number;
+  irregular: boolean;
+  /** In percent, on room air. */
+  oxygenSaturation: number;
+  respRate: number;
+  /** In mmHg. */
+  systolic: number;
+  /** In degrees Celsius. */
+  temperature: number;
+};
+export type Patient = {
+  /** With its unit, such as "7 weeks". */
+  age: string;
+  debrief: string;
+  diagnosis: string;
+  echoVideoId: string | null;
+  findings: PatientFinding[];
+  history: string;
+  pediatric: boolean;
+  /** The history in one line. */
+  presentation: string;
+  sex: ManikinSex;
+  teachingPoint: string;
+  videoId: string;
+  vitals: Vitals;
+};
+export type LessonContent = {
+  /** In the order in which they are shown. */
+  blocks: Block[];
+  category: Category | null;
+  durationMin: number;
+  nursingTrack: boolean;
+  passMark: number;
+  /** Only a curated case has one. */
+  patient?: Patient;
+  summary: string;
+  /** Only an assessment has one. */
+  timeLimitMin: number | null;
+  title: string;
+  type: LessonType;
+};
+export type PatientClip = {
+  audioUrl: string;
+  waveformUrl: string;
+};
+export type Lesson = LessonContent & {
+  id: string;
+  patientClip: PatientClip | null;
+  versionId: string;
+};
+export type AttemptDetail = {
+  answers: Answer[];
+  /** Empty unless the attempt is an assessment in progress. */
+  assessmentBlocks: AssessmentBlock[];
+  attempt: Attempt;
+  lesson: Lesson | null;
+  /** The time left when the response was written. Null unless `assessmentBlocks` are sent. */
+  remainingMs: number | null;
+};
+export type StartAttemptRequest = {
+  /** Without it, the server chooses the lesson's open assignment, if there is one. */
+  assignmentId?: string | null;
+  /** Generated by the app. */
+  id: string;
+  lessonId: string;
+};
 export type Role = 'learner' | 'educator' | 'admin';
 export type User = {
   createdAt: string;
@@ -216,13 +552,6 @@ export type Session = {
   token: string;
   user: User;
 };
-export type ErrorBody = {
-  code: string;
-  fieldErrors?: {
-    [key: string]: string;
-  };
-  message: string;
-};
 export type SignInRequest = {
   email: string;
   password: string;
@@ -232,7 +561,78 @@ export type SignUpRequest = {
   email: string;
   password: string;
 };
-export type Diagram = 'heart-section' | 'airways' | 'bowel' | 'artery-stenosis';
+export type AnnotationKind =
+  | 's1'
+  | 's2'
+  | 'extra_sound'
+  | 'murmur'
+  | 'rub'
+  | 'inspiration'
+  | 'expiration'
+  | 'breath'
+  | 'crackles'
+  | 'wheeze'
+  | 'rhonchi'
+  | 'stridor'
+  | 'upper_airway'
+  | 'bowel_sound'
+  | 'bruit'
+  | 'hum';
+export type Annotation = {
+  endMs: number;
+  kind: AnnotationKind;
+  /** The text that users see, such as "S1" or "Opening snap". */
+  label: string;
+  startMs: number;
+};
+export type Waveform = {
+  /** Ordered by start time. Empty for a recording without annotations. */
+  annotations: Annotation[];
+  durationMs: number;
+  /** The largest amplitude of each interval, from 0 (silence) to 255 (full scale). */
+  peaks: number[];
+  peaksPerSec: number;
+};
+export type LessonSummary = {
+  bestScore: number | null;
+  category: Category | null;
+  completed: boolean;
+  /** False for an educator's lesson. */
+  curated: boolean;
+  durationMin: number;
+  id: string;
+  nursingTrack: boolean;
+  /** The user's attempt that is in progress, on any device. */
+  openAttemptId: string | null;
+  passMark: number;
+  premium: boolean;
+  questionCount: number;
+  stepCount: number;
+  summary: string;
+  timeLimitMin: number | null;
+  title: string;
+  type: LessonType;
+  versionId: string;
+};
+export type StudentAssignment = {
+  /** An archived assignment takes no new attempt, and its results stay. */
+  archived: boolean;
+  bestScore: number | null;
+  className: string;
+  dueAt: string;
+  /** Submitted and expired attempts. Both count toward `maxAttempts`. */
+  endedCount: number;
+  id: string;
+  lessonId: string;
+  lessonTitle: string;
+  lessonType: LessonType;
+  maxAttempts: number;
+  opensAt: string;
+  passMark: number;
+  submittedCount: number;
+  /** Includes the student's extra time. */
+  timeLimitMin: number | null;
+};
 export type LicenseSeat = {
   active: boolean;
   endsAt: string;
@@ -258,7 +658,6 @@ export type PlacementResult = {
   correct: boolean;
   id: string;
 };
-export type ManikinSex = 'male' | 'female';
 export type PlacementRequest = {
   answeredAt: string;
   /** Generated by the app, so that a replay records nothing new. */
@@ -273,7 +672,6 @@ export type ProgressItem = {
   itemId: string;
   itemType: ItemType;
 };
-export type Category = 'cardiac' | 'pulmonary' | 'bowel' | 'bruit';
 export type ManikinView = 'anterior' | 'posterior';
 export type AuscultationSite = {
   categories: Category[];
@@ -291,11 +689,6 @@ export type AuscultationSite = {
   x: number;
   /** From 0 at the image's top edge to 1 at its bottom edge. */
   y: number;
-};
-export type Anatomy = {
-  caption: string;
-  diagram: Diagram;
-  structureIds: string[];
 };
 export type SoundDetails = {
   /** What you hear. */
@@ -340,20 +733,11 @@ export type SoundRecording = {
   findingIds: string[];
   patient: string;
 };
-export type Chestpiece = 'bell' | 'diaphragm';
 export type AdjustableRate = {
   default: number;
   max: number;
   min: number;
 };
-export type Maneuver =
-  | 'inspiration'
-  | 'valsalva'
-  | 'standing'
-  | 'squatting'
-  | 'handgrip'
-  | 'left_lateral'
-  | 'sitting_forward';
 export type SoundSimulation = {
   chestpiece: Chestpiece;
   heartRate: AdjustableRate;
@@ -392,42 +776,19 @@ export type Sound = {
   title: string;
   waveformUrl: string;
 };
-export type AnnotationKind =
-  | 's1'
-  | 's2'
-  | 'extra_sound'
-  | 'murmur'
-  | 'rub'
-  | 'inspiration'
-  | 'expiration'
-  | 'breath'
-  | 'crackles'
-  | 'wheeze'
-  | 'rhonchi'
-  | 'stridor'
-  | 'upper_airway'
-  | 'bowel_sound'
-  | 'bruit'
-  | 'hum';
-export type Annotation = {
-  endMs: number;
-  kind: AnnotationKind;
-  /** The text that users see, such as "S1" or "Opening snap". */
-  label: string;
-  startMs: number;
-};
-export type Waveform = {
-  /** Ordered by start time. Empty for a recording without annotations. */
-  annotations: Annotation[];
-  durationMs: number;
-  /** The largest amplitude of each interval, from 0 (silence) to 255 (full scale). */
-  peaks: number[];
-  peaksPerSec: number;
-};
 export type SubscriptionRequest = {
   receipt: string;
 };
 export const {
+  useListAttemptsQuery,
+  useLazyListAttemptsQuery,
+  useSubmitAttemptMutation,
+  useStartAttemptMutation,
+  useGetAttemptQuery,
+  useLazyGetAttemptQuery,
+  useSaveAnswerMutation,
+  useGetAttemptAudioQuery,
+  useLazyGetAttemptAudioQuery,
   useSignInMutation,
   useSignOutMutation,
   useSignUpMutation,
@@ -437,8 +798,18 @@ export const {
   useLazyGetEchoLoopVideoQuery,
   useGetHealthQuery,
   useLazyGetHealthQuery,
+  useGetPatientAudioQuery,
+  useLazyGetPatientAudioQuery,
+  useGetPatientWaveformQuery,
+  useLazyGetPatientWaveformQuery,
+  useListLessonsQuery,
+  useLazyListLessonsQuery,
+  useGetLessonQuery,
+  useLazyGetLessonQuery,
   useGetMeQuery,
   useLazyGetMeQuery,
+  useListMyAssignmentsQuery,
+  useLazyListMyAssignmentsQuery,
   useGetEntitlementQuery,
   useLazyGetEntitlementQuery,
   useCreateMediaTokenMutation,

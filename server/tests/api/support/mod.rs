@@ -4,6 +4,7 @@
 mod accounts;
 mod app;
 mod assertions;
+pub mod lessons;
 mod mail;
 mod receipts;
 mod smtp;

@@ -1,0 +1,124 @@
+//! Stored answers. An answer that misses its attempt's end is kept, marked as late.
+
+use garde::Validate;
+use serde::{Deserialize, Serialize};
+use sqlx::PgExecutor;
+use sqlx::types::Json;
+use utoipa::ToSchema;
+use uuid::Uuid;
+
+use super::deadlines::GRACE_PERIOD;
+use crate::error::{ApiError, ApiResult};
+use crate::lessons::content::{MAX_BLOCK_ID_LENGTH, MAX_CHOICE_COUNT};
+
+#[derive(Clone, Debug, Serialize, Deserialize, Validate, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct Answer {
+    #[garde(length(max = MAX_BLOCK_ID_LENGTH))]
+    pub block_id: String,
+    /// Grows with each change, so that a retried old answer never replaces a newer one.
+    #[garde(range(min = 0))]
+    pub sequence: i32,
+    #[garde(length(max = MAX_CHOICE_COUNT), inner(range(min = 0, max = MAX_CHOICE_COUNT as i32 - 1)))]
+    pub selected_indexes: Vec<i32>,
+}
+
+/// Saves one answer in one statement: this is the busiest write of an exam.
+pub async fn save_answer(
+    executor: impl PgExecutor<'_>,
+    user_id: Uuid,
+    attempt_id: Uuid,
+    answer: &Answer,
+) -> ApiResult<()> {
+    // The share lock makes a concurrent submission either score this answer or make it late.
+    let is_known_question = sqlx::query_scalar!(
+        r#"WITH attempt AS (
+               SELECT attempts.id, $3 = ANY(question_ids) AS is_known_question,
+                      status <> 'in_progress' OR coalesce(
+                          type = 'assessment' AND now() - make_interval(secs => $6) > least(time_limit_at, due_at),
+                          false) AS late
+               FROM attempts
+               JOIN lesson_versions ON lesson_versions.id = lesson_version_id
+               JOIN attempt_deadlines ON attempt_id = attempts.id
+               WHERE attempts.id = $1 AND user_id = $2
+               FOR SHARE OF attempts),
+           saved AS (
+               INSERT INTO answers (attempt_id, block_id, late, sequence, selected_indexes)
+               SELECT id, $3, late, $4, $5 FROM attempt WHERE is_known_question
+               ON CONFLICT (attempt_id, block_id, late) DO UPDATE
+               SET sequence = $4, selected_indexes = $5 WHERE answers.sequence < $4)
+           SELECT is_known_question AS "is_known_question!" FROM attempt"#,
+        attempt_id,
+        user_id,
+        answer.block_id,
+        answer.sequence,
+        &answer.selected_indexes,
+        GRACE_PERIOD.as_seconds_f64(),
+    )
+    .fetch_optional(executor)
+    .await?
+    .ok_or(ApiError::NotFound)?;
+    if !is_known_question {
+        return Err(ApiError::invalid_field(
+            "blockId",
+            "This is not a question of the attempt.",
+        ));
+    }
+    Ok(())
+}
+
+/// Saves the answers of a submission, whose attempt the caller has locked.
+pub(super) async fn save_answers(
+    executor: impl PgExecutor<'_>,
+    attempt_id: Uuid,
+    answers: &[Answer],
+    late: bool,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        r#"INSERT INTO answers (attempt_id, block_id, late, sequence, selected_indexes)
+           SELECT DISTINCT ON ("blockId") $1::uuid, "blockId", $3::boolean, sequence, "selectedIndexes"
+           FROM jsonb_to_recordset($2) AS answer("blockId" text, sequence integer, "selectedIndexes" integer[])
+           WHERE NOT EXISTS (
+               SELECT FROM answers
+               WHERE attempt_id = $1 AND block_id = "blockId" AND late = $3 AND sequence >= answer.sequence)
+           ORDER BY "blockId", sequence DESC
+           ON CONFLICT (attempt_id, block_id, late) DO UPDATE
+           SET sequence = excluded.sequence, selected_indexes = excluded.selected_indexes"#,
+        attempt_id,
+        Json(answers) as _,
+        late,
+    )
+    .execute(executor)
+    .await?;
+    Ok(())
+}
+
+/// Lists the answers that count toward the score.
+pub async fn list_answers(
+    executor: impl PgExecutor<'_>,
+    attempt_id: Uuid,
+) -> sqlx::Result<Vec<Answer>> {
+    sqlx::query_as!(
+        Answer,
+        "SELECT block_id, sequence, selected_indexes FROM answers
+         WHERE attempt_id = $1 AND NOT late ORDER BY sequence, block_id",
+        attempt_id,
+    )
+    .fetch_all(executor)
+    .await
+}
+
+/// Lists the late answers that are newer than the counted ones. The rest are replays.
+pub async fn list_late_answers(
+    executor: impl PgExecutor<'_>,
+    attempt_id: Uuid,
+) -> sqlx::Result<Vec<Answer>> {
+    sqlx::query_as!(
+        Answer,
+        r#"SELECT block_id AS "block_id!", sequence AS "sequence!", selected_indexes AS "selected_indexes!"
+           FROM late_answers WHERE attempt_id = $1 ORDER BY sequence, block_id"#,
+        attempt_id,
+    )
+    .fetch_all(executor)
+    .await
+}

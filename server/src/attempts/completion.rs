@@ -1,0 +1,71 @@
+//! The ways in which an attempt ends. Each function expects the attempt to be locked.
+
+use chrono::{DateTime, Utc};
+use sqlx::PgTransaction;
+
+use super::Attempt;
+use super::answers::{list_answers, list_late_answers, save_answers};
+use super::scoring::{completes_item, compute_score};
+use crate::error::ApiResult;
+use crate::state::AppState;
+
+/// Scores the stored answers, marks the attempt submitted and records the user's progress.
+pub(super) async fn complete_attempt(
+    state: &AppState,
+    transaction: &mut PgTransaction<'_>,
+    attempt: &Attempt,
+    submitted_at: DateTime<Utc>,
+) -> ApiResult<()> {
+    let version = state
+        .lesson_versions
+        .load_version(&mut **transaction, attempt.lesson_version_id)
+        .await?;
+    let answers = list_answers(&mut **transaction, attempt.id).await?;
+    let score = compute_score(&version.content, &answers);
+    sqlx::query!(
+        "WITH attempt AS (
+             UPDATE attempts
+             SET status = 'submitted', submitted_at = $2, received_at = coalesce(received_at, now()), score = $3
+             WHERE id = $1 RETURNING user_id, lesson_id)
+         INSERT INTO progress (user_id, item_type, item_id)
+         SELECT user_id, 'lesson', lesson_id FROM attempt WHERE $4
+         ON CONFLICT DO NOTHING",
+        attempt.id,
+        submitted_at,
+        score,
+        completes_item(&version.content, score),
+    )
+    .execute(&mut **transaction)
+    .await?;
+    Ok(())
+}
+
+pub(super) async fn expire_attempt(
+    transaction: &mut PgTransaction<'_>,
+    attempt: &Attempt,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "UPDATE attempts SET status = 'expired' WHERE id = $1",
+        attempt.id
+    )
+    .execute(&mut **transaction)
+    .await?;
+    Ok(())
+}
+
+/// An educator's decision: counts an ended attempt's late answers, and scores it even if it expired.
+pub async fn accept_late_work(
+    state: &AppState,
+    transaction: &mut PgTransaction<'_>,
+    attempt: &Attempt,
+) -> ApiResult<()> {
+    let late_answers = list_late_answers(&mut **transaction, attempt.id).await?;
+    save_answers(&mut **transaction, attempt.id, &late_answers, false).await?;
+    complete_attempt(
+        state,
+        transaction,
+        attempt,
+        attempt.submitted_at.unwrap_or_else(Utc::now),
+    )
+    .await
+}

@@ -1,0 +1,92 @@
+//! Ends attempts at their time limit or due time, whether or not the app is open.
+
+use chrono::{DateTime, TimeDelta, Utc};
+use sqlx::{PgConnection, PgTransaction};
+use uuid::Uuid;
+
+use super::completion::{complete_attempt, expire_attempt};
+use super::queries::{get_attempt, lock_attempt};
+use super::{Attempt, AttemptStatus};
+use crate::error::ApiResult;
+use crate::jobs::{Job, enqueue_jobs};
+use crate::state::AppState;
+
+/// How long after the deadline answers in flight still count.
+pub const GRACE_PERIOD: TimeDelta = TimeDelta::seconds(10);
+/// The job queue stores whole seconds, and rounds down.
+const JOB_MARGIN: TimeDelta = TimeDelta::seconds(1);
+
+impl Attempt {
+    /// The earlier of the time limit and the due time.
+    pub fn get_deadline(&self) -> Option<DateTime<Utc>> {
+        self.time_limit_at.into_iter().chain(self.due_at).min()
+    }
+
+    pub fn is_overdue(&self) -> bool {
+        self.status == AttemptStatus::InProgress
+            && self
+                .get_deadline()
+                .is_some_and(|deadline| Utc::now() > deadline + GRACE_PERIOD)
+    }
+}
+
+/// Submits a locked attempt that has passed its time limit, and expires one that has passed its
+/// due time first. Returns the attempt as it then is.
+pub(super) async fn end_if_overdue(
+    state: &AppState,
+    transaction: &mut PgTransaction<'_>,
+    attempt: Attempt,
+) -> ApiResult<Attempt> {
+    if !attempt.is_overdue() {
+        return Ok(attempt);
+    }
+    match attempt.time_limit_at {
+        Some(time_limit_at) if attempt.get_deadline() == Some(time_limit_at) => {
+            complete_attempt(state, transaction, &attempt, time_limit_at).await?;
+        }
+        _ => expire_attempt(transaction, &attempt).await?,
+    }
+    Ok(get_attempt(&mut **transaction, attempt.id).await?)
+}
+
+pub(super) async fn schedule_deadline_job(
+    connection: &mut PgConnection,
+    attempt: &Attempt,
+) -> anyhow::Result<()> {
+    let Some(deadline) = attempt.get_deadline() else {
+        return Ok(());
+    };
+    let job = Job::EnforceDeadline {
+        attempt_id: attempt.id,
+    };
+    enqueue_jobs(connection, [job], deadline + GRACE_PERIOD + JOB_MARGIN).await
+}
+
+/// Call when an assignment's due time may have moved earlier. A later one needs no call.
+pub async fn reschedule_deadlines(
+    connection: &mut PgConnection,
+    assignment_id: Uuid,
+) -> anyhow::Result<()> {
+    let attempt_ids = sqlx::query_scalar!(
+        "SELECT id FROM attempts WHERE assignment_id = $1 AND status = 'in_progress'",
+        assignment_id,
+    )
+    .fetch_all(&mut *connection)
+    .await?;
+    let jobs = attempt_ids
+        .into_iter()
+        .map(|attempt_id| Job::EnforceDeadline { attempt_id });
+    enqueue_jobs(connection, jobs, Utc::now()).await
+}
+
+/// Ends the attempt if it is overdue. If its deadline has moved later, schedules another check.
+pub async fn enforce_deadline(state: &AppState, attempt_id: Uuid) -> ApiResult<()> {
+    let mut transaction = state.pool.begin().await?;
+    if let Some(attempt) = lock_attempt(&mut transaction, attempt_id).await? {
+        let attempt = end_if_overdue(state, &mut transaction, attempt).await?;
+        if attempt.status == AttemptStatus::InProgress {
+            schedule_deadline_job(&mut transaction, &attempt).await?;
+        }
+    }
+    Ok(transaction.commit().await?)
+}

@@ -1,0 +1,179 @@
+use chrono::{DateTime, Utc};
+use serde::Serialize;
+use sqlx::{PgExecutor, PgTransaction};
+use utoipa::ToSchema;
+use uuid::Uuid;
+
+use crate::lessons::{LessonType, LessonVersion};
+
+#[derive(Clone, Copy, Debug, PartialEq, Serialize, ToSchema, sqlx::Type)]
+#[serde(rename_all = "snake_case")]
+#[sqlx(type_name = "attempt_status", rename_all = "snake_case")]
+pub enum AttemptStatus {
+    InProgress,
+    Submitted,
+    Expired,
+}
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct Attempt {
+    pub id: Uuid,
+    pub user_id: Uuid,
+    pub lesson_id: String,
+    pub lesson_version_id: Uuid,
+    pub lesson_title: String,
+    pub lesson_type: LessonType,
+    pub pass_mark: i32,
+    #[schema(required)]
+    pub assignment_id: Option<Uuid>,
+    pub status: AttemptStatus,
+    pub started_at: DateTime<Utc>,
+    #[schema(required)]
+    pub submitted_at: Option<DateTime<Utc>>,
+    /// When the submission reached the server.
+    #[schema(required)]
+    pub received_at: Option<DateTime<Utc>>,
+    #[schema(required)]
+    pub score: Option<i32>,
+    #[serde(skip)]
+    pub time_limit_at: Option<DateTime<Utc>>,
+    /// The assignment's due time for this student.
+    #[schema(required)]
+    pub due_at: Option<DateTime<Utc>>,
+}
+
+/// Lists attempts by ID, the latest start first.
+pub async fn list_attempts_by_id(
+    executor: impl PgExecutor<'_>,
+    ids: &[Uuid],
+) -> sqlx::Result<Vec<Attempt>> {
+    sqlx::query_as!(
+        Attempt,
+        r#"SELECT attempts.id, user_id, attempts.lesson_id, lesson_version_id, title AS lesson_title,
+                  type AS "lesson_type: LessonType", pass_mark, assignment_id,
+                  status AS "status: AttemptStatus", started_at, submitted_at, received_at, score,
+                  time_limit_at, due_at AS "due_at?"
+           FROM attempts
+           JOIN lesson_versions ON lesson_versions.id = lesson_version_id
+           JOIN attempt_deadlines ON attempt_id = attempts.id
+           WHERE attempts.id = ANY($1)
+           ORDER BY started_at DESC, attempts.id DESC"#,
+        ids,
+    )
+    .fetch_all(executor)
+    .await
+}
+
+pub async fn find_attempt(
+    executor: impl PgExecutor<'_>,
+    id: Uuid,
+) -> sqlx::Result<Option<Attempt>> {
+    Ok(list_attempts_by_id(executor, &[id]).await?.pop())
+}
+
+pub async fn get_attempt(executor: impl PgExecutor<'_>, id: Uuid) -> sqlx::Result<Attempt> {
+    find_attempt(executor, id)
+        .await?
+        .ok_or(sqlx::Error::RowNotFound)
+}
+
+/// Reads an attempt and locks it against answers and other submissions until `transaction` ends.
+pub async fn lock_attempt(
+    transaction: &mut PgTransaction<'_>,
+    id: Uuid,
+) -> sqlx::Result<Option<Attempt>> {
+    sqlx::query!("SELECT id FROM attempts WHERE id = $1 FOR UPDATE", id)
+        .fetch_optional(&mut **transaction)
+        .await?;
+    find_attempt(&mut **transaction, id).await
+}
+
+/// Serializes one user's starts and submissions, so that two devices cannot pass an attempts limit.
+pub(super) async fn lock_user_attempts(
+    transaction: &mut PgTransaction<'_>,
+    user_id: Uuid,
+) -> sqlx::Result<()> {
+    let lock_key = user_id.as_u64_pair().0.cast_signed();
+    sqlx::query!("SELECT FROM pg_advisory_xact_lock($1)", lock_key)
+        .execute(&mut **transaction)
+        .await?;
+    Ok(())
+}
+
+pub(super) async fn list_open_attempt_ids(
+    executor: impl PgExecutor<'_>,
+    user_id: Uuid,
+    lesson_id: &str,
+) -> sqlx::Result<Vec<Uuid>> {
+    sqlx::query_scalar!(
+        "SELECT id FROM attempts WHERE user_id = $1 AND lesson_id = $2 AND status = 'in_progress'
+         ORDER BY id",
+        user_id,
+        lesson_id,
+    )
+    .fetch_all(executor)
+    .await
+}
+
+/// Lists the IDs of a user's attempts that started before the attempt `before_id`, the latest first.
+pub(super) async fn list_attempt_ids(
+    executor: impl PgExecutor<'_>,
+    user_id: Uuid,
+    before_id: Option<Uuid>,
+    limit: i64,
+) -> sqlx::Result<Vec<Uuid>> {
+    sqlx::query_scalar!(
+        "SELECT id FROM attempts
+         WHERE user_id = $1 AND (started_at, id) < (
+             coalesce((SELECT started_at FROM attempts WHERE id = $2 AND user_id = $1), 'infinity'), $2)
+         ORDER BY started_at DESC, id DESC LIMIT $3",
+        user_id,
+        before_id.unwrap_or_default(),
+        limit,
+    )
+    .fetch_all(executor)
+    .await
+}
+
+pub(super) struct NewAttempt<'a> {
+    pub id: Uuid,
+    pub user_id: Uuid,
+    pub version: &'a LessonVersion,
+    pub assignment_id: Option<Uuid>,
+    pub started_at: DateTime<Utc>,
+}
+
+pub(super) async fn insert_attempt(
+    transaction: &mut PgTransaction<'_>,
+    attempt: NewAttempt<'_>,
+) -> sqlx::Result<Attempt> {
+    sqlx::query!(
+        "INSERT INTO attempts (id, user_id, lesson_id, lesson_version_id, assignment_id, started_at)
+         VALUES ($1, $2, $3, $4, $5, $6)",
+        attempt.id,
+        attempt.user_id,
+        attempt.version.lesson_id,
+        attempt.version.id,
+        attempt.assignment_id,
+        attempt.started_at,
+    )
+    .execute(&mut **transaction)
+    .await?;
+    get_attempt(&mut **transaction, attempt.id).await
+}
+
+/// Returns the lesson version of the user's attempt, if that attempt is in progress.
+pub(super) async fn find_open_version_id(
+    executor: impl PgExecutor<'_>,
+    user_id: Uuid,
+    attempt_id: Uuid,
+) -> sqlx::Result<Option<Uuid>> {
+    sqlx::query_scalar!(
+        "SELECT lesson_version_id FROM attempts WHERE id = $1 AND user_id = $2 AND status = 'in_progress'",
+        attempt_id,
+        user_id,
+    )
+    .fetch_optional(executor)
+    .await
+}

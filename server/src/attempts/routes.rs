@@ -1,0 +1,215 @@
+use axum::extract::State;
+use axum::http::HeaderMap;
+use axum::http::StatusCode;
+use axum::response::Response;
+use chrono::Utc;
+use garde::Validate;
+use serde::{Deserialize, Serialize};
+use utoipa::{IntoParams, ToSchema};
+use utoipa_axum::routes;
+use uuid::Uuid;
+
+use super::assessment::{AssessmentBlock, build_assessment_blocks, choose_clip_variant};
+use super::assignments::{StudentAssignment, list_student_assignments};
+use super::deadlines::enforce_deadline;
+use super::start::{StartAttemptRequest, start_or_resume};
+use super::submission::{SubmitAttemptRequest, submit};
+use super::{Answer, Attempt, AttemptStatus, answers, queries};
+use crate::auth::CurrentUser;
+use crate::error::{ApiError, ApiResult};
+use crate::http::ApiRouter;
+use crate::http::extract::{Json, Path, Query};
+use crate::lessons::queries::require_lesson_access;
+use crate::lessons::routes::Lesson;
+use crate::media_access::MediaUser;
+use crate::state::AppState;
+
+const PAGE_SIZE: usize = 20;
+
+pub fn build_router() -> ApiRouter {
+    ApiRouter::new()
+        .routes(routes!(list_attempts, submit_attempt))
+        .routes(routes!(start_attempt))
+        .routes(routes!(get_attempt))
+        .routes(routes!(save_answer))
+        .routes(routes!(get_attempt_audio))
+        .routes(routes!(list_my_assignments))
+}
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+struct AttemptDetail {
+    attempt: Attempt,
+    /// The version that the attempt began on. Null when the user can no longer open the lesson.
+    #[schema(required)]
+    lesson: Option<Lesson>,
+    answers: Vec<Answer>,
+    /// Empty unless the attempt is an assessment in progress.
+    assessment_blocks: Vec<AssessmentBlock>,
+    /// The time left when the response was written. Null unless `assessmentBlocks` are sent.
+    #[schema(required)]
+    remaining_ms: Option<i64>,
+}
+
+async fn build_attempt_detail(
+    state: &AppState,
+    mut attempt: Attempt,
+    can_open_lesson: bool,
+) -> ApiResult<AttemptDetail> {
+    // The job ends it too, but a learner who reopens the app must not wait for the job.
+    if attempt.is_overdue() {
+        enforce_deadline(state, attempt.id).await?;
+        attempt = queries::get_attempt(&state.pool, attempt.id).await?;
+    }
+    let version = state
+        .lesson_versions
+        .load_version(&state.pool, attempt.lesson_version_id)
+        .await?;
+    let is_open_assessment = version.is_assessment() && attempt.status == AttemptStatus::InProgress;
+    let deadline = attempt.get_deadline().filter(|_| is_open_assessment);
+    Ok(AttemptDetail {
+        lesson: (can_open_lesson || is_open_assessment)
+            .then(|| Lesson::for_learner(&version, &state.catalog)),
+        answers: answers::list_answers(&state.pool, attempt.id).await?,
+        assessment_blocks: if is_open_assessment {
+            build_assessment_blocks(attempt.id, &version.content)
+        } else {
+            Vec::new()
+        },
+        remaining_ms: deadline.map(|deadline| (deadline - Utc::now()).num_milliseconds().max(0)),
+        attempt,
+    })
+}
+
+/// Starts an attempt. If one is already open, on any device, returns that one with its own ID.
+#[utoipa::path(post, path = "/attempts/start", tag = "attempts", responses((status = 200, body = AttemptDetail)))]
+async fn start_attempt(
+    State(state): State<AppState>,
+    user: CurrentUser,
+    Json(request): Json<StartAttemptRequest>,
+) -> ApiResult<Json<AttemptDetail>> {
+    let attempt = start_or_resume(&state, user.id, request).await?;
+    Ok(Json(build_attempt_detail(&state, attempt, true).await?))
+}
+
+#[utoipa::path(get, path = "/attempts/{attemptId}", tag = "attempts", params(("attemptId" = Uuid, Path)), responses((status = 200, body = AttemptDetail)))]
+async fn get_attempt(
+    State(state): State<AppState>,
+    user: CurrentUser,
+    Path(attempt_id): Path<Uuid>,
+) -> ApiResult<Json<AttemptDetail>> {
+    let attempt = queries::find_attempt(&state.pool, attempt_id).await?;
+    let attempt = attempt
+        .filter(|attempt| attempt.user_id == user.id)
+        .ok_or(ApiError::NotFound)?;
+    let can_open_lesson =
+        match require_lesson_access(&state.pool, user.id, &attempt.lesson_id).await {
+            Ok(_) => true,
+            Err(ApiError::NotFound | ApiError::PremiumRequired) => false,
+            Err(error) => return Err(error),
+        };
+    Ok(Json(
+        build_attempt_detail(&state, attempt, can_open_lesson).await?,
+    ))
+}
+
+/// Saves one answer of a started attempt.
+#[utoipa::path(put, path = "/attempts/{attemptId}/answers", tag = "answers", params(("attemptId" = Uuid, Path)), responses((status = 204)))]
+async fn save_answer(
+    State(state): State<AppState>,
+    user: CurrentUser,
+    Path(attempt_id): Path<Uuid>,
+    Json(answer): Json<Answer>,
+) -> ApiResult<StatusCode> {
+    answers::save_answer(&state.pool, user.id, attempt_id, &answer).await?;
+    Ok(StatusCode::NO_CONTENT)
+}
+
+/// Submits and scores an attempt. Only an assessment needs a start first. A replay is harmless.
+#[utoipa::path(post, path = "/attempts", tag = "attempts", responses((status = 200, body = Attempt)))]
+async fn submit_attempt(
+    State(state): State<AppState>,
+    user: CurrentUser,
+    Json(request): Json<SubmitAttemptRequest>,
+) -> ApiResult<Json<Attempt>> {
+    Ok(Json(submit(&state, user.id, request).await?))
+}
+
+#[derive(Deserialize, Validate, IntoParams)]
+#[into_params(parameter_in = Query)]
+#[garde(allow_unvalidated)]
+struct PageQuery {
+    /// The `nextCursor` of the previous page.
+    cursor: Option<Uuid>,
+}
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+struct AttemptPage {
+    items: Vec<Attempt>,
+    #[schema(required)]
+    next_cursor: Option<Uuid>,
+}
+
+/// Lists the user's attempts, the latest first.
+#[utoipa::path(get, path = "/attempts", tag = "attempts", params(PageQuery), responses((status = 200, body = AttemptPage)))]
+async fn list_attempts(
+    State(state): State<AppState>,
+    user: CurrentUser,
+    Query(query): Query<PageQuery>,
+) -> ApiResult<Json<AttemptPage>> {
+    let mut ids =
+        queries::list_attempt_ids(&state.pool, user.id, query.cursor, PAGE_SIZE as i64 + 1).await?;
+    let has_next_page = ids.len() > PAGE_SIZE;
+    ids.truncate(PAGE_SIZE);
+    Ok(Json(AttemptPage {
+        items: queries::list_attempts_by_id(&state.pool, &ids).await?,
+        next_cursor: ids.last().copied().filter(|_| has_next_page),
+    }))
+}
+
+/// Lists the user's assignments that have opened, the earliest due first.
+#[utoipa::path(get, path = "/me/assignments", tag = "attempts", responses((status = 200, body = [StudentAssignment])))]
+async fn list_my_assignments(
+    State(state): State<AppState>,
+    user: CurrentUser,
+) -> ApiResult<Json<Vec<StudentAssignment>>> {
+    let mut assignments = list_student_assignments(&state.pool, user.id, None).await?;
+    assignments.retain(StudentAssignment::is_listed);
+    Ok(Json(assignments))
+}
+
+/// Serves a clip of an assessment in progress, under a URL that does not identify the sound.
+#[utoipa::path(
+    get,
+    path = "/attempts/{attemptId}/blocks/{blockIndex}/clips/{clipIndex}/audio.wav",
+    tag = "media",
+    params(("attemptId" = Uuid, Path), ("blockIndex" = usize, Path), ("clipIndex" = usize, Path)),
+    responses((status = 200, content_type = "audio/wav"))
+)]
+async fn get_attempt_audio(
+    State(state): State<AppState>,
+    MediaUser(user): MediaUser,
+    Path((attempt_id, block_index, clip_index)): Path<(Uuid, usize, usize)>,
+    headers: HeaderMap,
+) -> ApiResult<Response> {
+    let version_id = queries::find_open_version_id(&state.pool, user.id, attempt_id).await?;
+    let version = state
+        .lesson_versions
+        .load_version(&state.pool, version_id.ok_or(ApiError::NotFound)?)
+        .await?;
+    let block = version
+        .content
+        .blocks
+        .get(block_index)
+        .filter(|_| version.is_assessment());
+    let clip = block
+        .and_then(|block| block.iter_clips().nth(clip_index))
+        .ok_or(ApiError::NotFound)?;
+    let variant = choose_clip_variant(clip, attempt_id, block_index, &state.catalog);
+    Ok(state
+        .clips
+        .load_clip(&variant)
+        .await?
+        .to_audio_response(&headers))
+}

@@ -1,0 +1,87 @@
+use serde::Serialize;
+use sqlx::PgExecutor;
+use synthesis::Category;
+use utoipa::ToSchema;
+use uuid::Uuid;
+
+use super::LessonType;
+use crate::error::{ApiError, ApiResult};
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct LessonSummary {
+    id: String,
+    version_id: Uuid,
+    #[serde(rename = "type")]
+    lesson_type: LessonType,
+    title: String,
+    summary: String,
+    #[schema(required, value_type = Option<Category>)]
+    category: Option<String>,
+    premium: bool,
+    /// False for an educator's lesson.
+    curated: bool,
+    duration_min: i32,
+    nursing_track: bool,
+    pass_mark: i32,
+    #[schema(required)]
+    time_limit_min: Option<i32>,
+    step_count: i32,
+    question_count: i32,
+    completed: bool,
+    #[schema(required)]
+    best_score: Option<i32>,
+    /// The user's attempt that is in progress, on any device.
+    #[schema(required)]
+    open_attempt_id: Option<Uuid>,
+}
+
+pub async fn list_visible_lessons(
+    executor: impl PgExecutor<'_>,
+    user_id: Uuid,
+) -> sqlx::Result<Vec<LessonSummary>> {
+    sqlx::query_as!(
+        LessonSummary,
+        r#"SELECT lessons.id, version.id AS version_id, version.type AS "lesson_type: LessonType",
+                  title, summary, category, premium, institution_id IS NULL AS "curated!",
+                  duration_min, nursing_track, pass_mark, time_limit_min, step_count,
+                  cardinality(question_ids) AS "question_count!",
+                  EXISTS (SELECT FROM progress
+                          WHERE user_id = $1 AND item_type = 'lesson' AND item_id = lessons.id) AS "completed!",
+                  (SELECT max(score) FROM attempts
+                   WHERE user_id = $1 AND lesson_id = lessons.id) AS best_score,
+                  (SELECT id FROM attempts
+                   WHERE user_id = $1 AND lesson_id = lessons.id AND status = 'in_progress'
+                   ORDER BY id LIMIT 1) AS open_attempt_id
+           FROM lessons JOIN lesson_versions AS version ON version.id = published_version_id
+           WHERE lessons.id IN (SELECT id FROM visible_lesson_ids($1))
+           ORDER BY institution_id NULLS FIRST, version.type, position, title, lessons.id"#,
+        user_id,
+    )
+    .fetch_all(executor)
+    .await
+}
+
+/// Returns the ID of the lesson's published version, if the user can open the lesson now.
+pub async fn require_lesson_access(
+    executor: impl PgExecutor<'_>,
+    user_id: Uuid,
+    lesson_id: &str,
+) -> ApiResult<Uuid> {
+    let lesson = sqlx::query!(
+        r#"SELECT published_version_id AS "version_id!",
+                  premium AND NOT EXISTS (SELECT FROM premium_users WHERE user_id = $1) AS "is_locked!"
+           FROM lessons
+           WHERE id = $2 AND published_version_id IS NOT NULL
+             AND id IN (SELECT id FROM visible_lesson_ids($1))"#,
+        user_id,
+        lesson_id,
+    )
+    .fetch_optional(executor)
+    .await?
+    .ok_or(ApiError::NotFound)?;
+    if lesson.is_locked {
+        return Err(ApiError::PremiumRequired);
+    }
+    Ok(lesson.version_id)
+}

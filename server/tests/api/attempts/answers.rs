@@ -1,0 +1,100 @@
+use axum::http::StatusCode;
+use serde_json::json;
+use sqlx::PgPool;
+
+use crate::support::lessons::build_answer;
+use crate::support::{ResponseExt, TestApp};
+
+#[sqlx::test]
+async fn saved_answers_resume_on_another_device(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let assessment = app.create_assigned_lesson("assessment").await;
+    let attempt_id = assessment.start_attempt().await;
+    assessment
+        .save_answer(attempt_id, build_answer(0, 1, 1))
+        .await;
+
+    let resumed = assessment.send_start().await.expect_json();
+
+    assert_eq!(resumed["attempt"]["id"], json!(attempt_id));
+    assert_eq!(resumed["answers"], json!([build_answer(0, 1, 1)]));
+}
+
+#[sqlx::test]
+async fn retried_old_answer_does_not_replace_a_newer_one(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let assessment = app.create_assigned_lesson("assessment").await;
+    let attempt_id = assessment.start_attempt().await;
+    assessment
+        .save_answer(attempt_id, build_answer(0, 2, 0))
+        .await;
+
+    assessment
+        .save_answer(attempt_id, build_answer(0, 1, 1))
+        .await
+        .assert_status_success();
+
+    assert_eq!(
+        assessment.get_detail(attempt_id).await["answers"],
+        json!([build_answer(0, 2, 0)])
+    );
+}
+
+#[sqlx::test]
+async fn submission_scores_saved_answers_that_it_does_not_repeat(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let assessment = app.create_assigned_lesson("assessment").await;
+    let attempt_id = assessment.start_attempt().await;
+    assessment
+        .save_answer(attempt_id, build_answer(4, 9, 0))
+        .await;
+
+    let attempt = assessment.submit_now(attempt_id, 2).await.expect_json();
+
+    assert_eq!(attempt["score"], 60);
+}
+
+#[sqlx::test]
+async fn replay_after_submission_is_not_a_late_answer(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let assessment = app.create_assigned_lesson("assessment").await;
+    let attempt_id = assessment.start_attempt().await;
+    assessment.submit_now(attempt_id, 1).await;
+
+    assessment
+        .save_answer(attempt_id, build_answer(0, 1, 0))
+        .await
+        .assert_status_success();
+
+    assert_eq!(app.count_rows("late_answers").await, 0);
+}
+
+#[sqlx::test]
+async fn answer_to_an_unknown_question_is_refused(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let assessment = app.create_assigned_lesson("assessment").await;
+    let attempt_id = assessment.start_attempt().await;
+
+    assessment
+        .save_answer(attempt_id, build_answer(9, 1, 0))
+        .await
+        .assert_field_error("blockId");
+}
+
+#[sqlx::test]
+async fn another_learner_cannot_answer(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let attempt_id = app
+        .create_assigned_lesson("assessment")
+        .await
+        .start_attempt()
+        .await;
+    let stranger = app.create_subscriber().await;
+
+    let response = stranger
+        .put(&format!("/attempts/{attempt_id}/answers"))
+        .json(&build_answer(0, 1, 0))
+        .await;
+
+    response.assert_error(StatusCode::NOT_FOUND, "not_found");
+}

@@ -1,0 +1,5 @@
+mod answers;
+mod assessment_secrecy;
+mod assignments;
+mod deadlines;
+mod submission;

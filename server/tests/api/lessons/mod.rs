@@ -1,0 +1,3 @@
+mod curriculum;
+mod problems;
+mod routes;
