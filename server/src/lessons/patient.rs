@@ -53,6 +53,7 @@ impl Patient {
         RenderParameters {
             heart_rate: Some(self.vitals.heart_rate),
             respiratory_rate: Some(self.vitals.resp_rate),
+            is_pediatric: self.pediatric,
             ..RenderParameters::default()
         }
     }

@@ -5,7 +5,7 @@ use axum::http::HeaderMap;
 use axum::response::Response;
 use garde::Validate;
 use serde::{Deserialize, Serialize};
-use synthesis::{Chestpiece, RENDERER_VERSION, RenderParameters, Site};
+use synthesis::{Category, Chestpiece, RENDERER_VERSION, RenderParameters, Site};
 use utoipa::{IntoParams, ToSchema};
 use utoipa_axum::routes;
 use uuid::Uuid;
@@ -25,7 +25,7 @@ pub fn build_router() -> ApiRouter {
         .routes(routes!(get_patient_waveform))
 }
 
-/// Append `&siteId=` and `&chestpiece=` to either URL.
+/// Append `&siteId=`, `&category=` and `&chestpiece=` to either URL.
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct PatientClip {
@@ -61,6 +61,8 @@ impl PatientClip {
 struct PatientClipQuery {
     #[param(value_type = String)]
     site_id: Site,
+    /// The body system that is examined, for a site that serves two.
+    category: Option<Category>,
     chestpiece: Option<Chestpiece>,
 }
 
@@ -78,6 +80,7 @@ async fn load_patient_clip(
     let patient = version.content.patient.as_ref().ok_or(ApiError::NotFound)?;
     let parameters = RenderParameters {
         site: Some(query.site_id),
+        body_system: query.category,
         chestpiece: query.chestpiece,
         ..patient.to_render_parameters()
     };

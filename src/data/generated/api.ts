@@ -104,6 +104,7 @@ const injectedRtkApi = api
           url: `/lesson-versions/${encodeURIComponent(String(queryArg.versionId))}/patient/audio.wav`,
           params: {
             siteId: queryArg.siteId,
+            category: queryArg.category,
             chestpiece: queryArg.chestpiece,
           },
         }),
@@ -114,6 +115,7 @@ const injectedRtkApi = api
           url: `/lesson-versions/${encodeURIComponent(String(queryArg.versionId))}/patient/waveform.json`,
           params: {
             siteId: queryArg.siteId,
+            category: queryArg.category,
             chestpiece: queryArg.chestpiece,
           },
         }),
@@ -266,12 +268,16 @@ export type GetPatientAudioApiResponse = /** status 200 undefined */ Blob;
 export type GetPatientAudioApiArg = {
   versionId: string;
   siteId: string;
+  /** The body system that is examined, for a site that serves two. */
+  category?: Category;
   chestpiece?: Chestpiece;
 };
 export type GetPatientWaveformApiResponse = /** status 200 undefined */ Waveform;
 export type GetPatientWaveformApiArg = {
   versionId: string;
   siteId: string;
+  /** The body system that is examined, for a site that serves two. */
+  category?: Category;
   chestpiece?: Chestpiece;
 };
 export type ListLessonsApiResponse = /** status 200 undefined */ LessonSummary[];
