@@ -2,6 +2,7 @@ import { combineReducers } from '@reduxjs/toolkit';
 
 import { api } from './api';
 import { connectivityReducer } from './connectivitySlice';
+import { manikinReducer } from './manikinSlice';
 import { mediaCacheReducer } from './media/mediaCacheSlice';
 import { entitlementReducer } from './entitlementSlice';
 import { serverClockReducer } from './serverClockSlice';
@@ -16,6 +17,7 @@ export const rootReducer = combineReducers({
   api: api.reducer,
   connectivity: connectivityReducer,
   listening: listeningReducer,
+  manikin: manikinReducer,
   mediaCache: mediaCacheReducer,
   entitlement: entitlementReducer,
   pendingLink: pendingLinkReducer,

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 
 import { EmptyState, Icon, ListRow, RowGroupItem, SearchField, Sheet } from '@/src/components/ui';
 import type { Sound } from '@/src/data/api';
@@ -20,7 +20,14 @@ type ListProps = {
   onSelect: (sound: Sound) => void;
 };
 
-type Props = ListProps & { visible: boolean; title: string; onClose: () => void };
+type Props = ListProps & {
+  visible: boolean;
+  title: string;
+  onClose: () => void;
+  /** Shown above the search field. */
+  header?: ReactNode;
+  footer?: ReactNode;
+};
 
 function SoundPickerList({ sounds, selectedId, onSelect }: ListProps): ReactElement {
   const [query, setQuery] = useState('');
@@ -90,10 +97,13 @@ export function SoundPickerSheet({
   title,
   onClose,
   onSelect,
+  header,
+  footer,
   ...listProps
 }: Props): ReactElement {
   return (
-    <Sheet visible={visible} title={title} onClose={onClose} scroll={false}>
+    <Sheet visible={visible} title={title} onClose={onClose} scroll={false} footer={footer}>
+      {header}
       <SoundPickerList
         {...listProps}
         onSelect={(sound) => {

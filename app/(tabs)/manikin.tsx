@@ -1,0 +1,1 @@
+export { ManikinScreen as default } from '@/src/components/manikin/ManikinScreen';

@@ -1,0 +1,49 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button, ErrorState, TabScreen } from '@/src/components/ui';
+import { useSoundCatalog } from '@/src/hooks/useSoundCatalog';
+import { radii, spacing } from '@/src/theme';
+
+import { CatalogFallback } from './CatalogFallback';
+import { FreeExamination } from './explore/FreeExamination';
+import { findNormalSounds } from './explore/patient';
+
+export function ManikinScreen(): ReactElement {
+  const catalog = useSoundCatalog();
+  const normalSounds = findNormalSounds(catalog.soundsById);
+
+  function renderContent(): ReactElement {
+    if (catalog.status !== 'ready') return <CatalogFallback catalog={catalog} />;
+    if (!normalSounds)
+      return (
+        <ErrorState message="The manikin’s normal sounds are missing." onRetry={catalog.refetch} />
+      );
+    return <FreeExamination catalog={catalog} normalSounds={normalSounds} />;
+  }
+
+  return (
+    <TabScreen
+      title="Manikin"
+      width="wide"
+      contentStyle={styles.content}
+      action={
+        <Button
+          label="Practice"
+          accessibilityLabel="Practice placement"
+          compact
+          onPress={() => router.push('/placement')}
+          style={styles.practiceButton}
+        />
+      }
+    >
+      {renderContent()}
+    </TabScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: spacing.md },
+  practiceButton: { paddingHorizontal: spacing.lg, borderRadius: radii.pill },
+});

@@ -1,0 +1,25 @@
+import { screen } from 'expo-router/testing-library';
+
+import { manikinRoutes } from '@/src/testing/manikinFixtures';
+import { renderScreen } from '@/src/testing/renderScreen';
+
+import { SiteFigure } from '../SiteFigure';
+
+test('names each site and its landmark', async () => {
+  await renderScreen(<SiteFigure siteIds={['mitral']} />, { routes: manikinRoutes });
+
+  expect(screen.getByText('Mitral area')).toBeOnTheScreen();
+  expect(screen.getByText('Fifth left intercostal space')).toBeOnTheScreen();
+});
+
+test('draws one picture for each view', async () => {
+  await renderScreen(
+    <SiteFigure sex="female" siteIds={['lung-posterior-base-right', 'mitral']} />,
+    { routes: manikinRoutes },
+  );
+
+  expect(screen.getAllByRole('img').map(({ props }) => props['aria-label'])).toEqual([
+    'Female manikin, front',
+    'Female manikin, back',
+  ]);
+});

@@ -1,0 +1,20 @@
+import type { ManikinSex } from '@/src/data/api';
+import type { Clip } from '@/src/data/sounds/clip';
+
+import type { Position } from '../examination/position';
+
+export type ExaminedPatient = {
+  sex: ManikinSex;
+  pediatric: boolean;
+  audioUrl: string;
+  waveformUrl: string;
+};
+export type ExaminedFinding = { soundId: string; siteIds: string[] };
+
+export function getPatientClip(
+  patient: ExaminedPatient,
+  { siteId, category, chestpiece }: Position,
+): Clip {
+  const query = `&siteId=${siteId}&category=${category}&chestpiece=${chestpiece}`;
+  return { audioUrl: patient.audioUrl + query, waveformUrl: patient.waveformUrl + query };
+}

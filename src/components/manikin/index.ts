@@ -1,0 +1,4 @@
+export * from './PatientExamination';
+export * from './SiteFigure';
+export * from './view/ZoomableManikin';
+export { getSitePoint } from './view/geometry';

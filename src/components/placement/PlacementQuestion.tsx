@@ -1,0 +1,130 @@
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ZoomableManikin } from '@/src/components/manikin';
+import { BodyToggles } from '@/src/components/manikin/BodyToggles';
+import { ManikinLayout } from '@/src/components/manikin/ManikinLayout';
+import { ManikinTools } from '@/src/components/manikin/ManikinTools';
+import { listFramedSites, listSystemSites } from '@/src/components/manikin/siteGroups';
+import { SiteList } from '@/src/components/manikin/SiteList';
+import { useManikinPreferences } from '@/src/components/manikin/useManikinPreferences';
+import { SwitchRow, Text } from '@/src/components/ui';
+import type { AuscultationSite, ManikinView, Sound } from '@/src/data/api';
+import { getClip } from '@/src/data/sounds/clip';
+import { usePlayback } from '@/src/hooks/usePlayback';
+import { spacing, useIsWideLayout } from '@/src/theme';
+
+import { FeedbackPanel } from './FeedbackPanel';
+import { listAnswerMarkers, listHintMarkers } from './placementMarkers';
+import { type Answer, gradeTap, type Tap } from './round';
+
+type Props = {
+  sound: Sound;
+  /** Every site of both manikins. */
+  allSites: AuscultationSite[];
+  answer: Answer | undefined;
+  isLast: boolean;
+  onAnswer: (answer: Answer) => void;
+  onNext: () => void;
+};
+
+/** One sound of a round. It opens on the front, so that the view gives nothing away. */
+export function PlacementQuestion({
+  sound,
+  allSites,
+  answer,
+  isLast,
+  onAnswer,
+  onNext,
+}: Props): ReactElement {
+  const [{ sex, showsAnatomy, showsPlacementHints }, updatePreferences] = useManikinPreferences();
+  const [view, setView] = useState<ManikinView>('anterior');
+  const playback = usePlayback({ loop: true });
+  const isWide = useIsWideLayout();
+
+  const sites = listSystemSites(allSites, sex, sound.category);
+  const viewSites = sites.filter((site) => site.view === view);
+  const primarySite = sites.find(({ id }) => id === sound.siteIds[0]) ?? sites[0];
+  const getBestSite = ({ tap, isCorrect }: Answer): AuscultationSite =>
+    (isCorrect && tap.site) || primarySite;
+
+  function handleTap(tap: Tap): void {
+    if (answer) return;
+    const newAnswer = gradeTap(sound, tap);
+    const bestSite = getBestSite(newAnswer);
+    void notificationAsync(
+      newAnswer.isCorrect ? NotificationFeedbackType.Success : NotificationFeedbackType.Error,
+    );
+    playback.play(getClip(sound, { siteId: bestSite.id }));
+    setView(bestSite.view);
+    onAnswer(newAnswer);
+  }
+
+  const siteList = answer
+    ? undefined
+    : { sites, onSitePress: (site: AuscultationSite) => handleTap({ site }) };
+  const hintMarkers = showsPlacementHints ? listHintMarkers(viewSites) : [];
+
+  return (
+    <ManikinLayout
+      controls={
+        <>
+          <View accessible role="heading" aria-level={2} style={styles.prompt}>
+            <Text tone="secondary">Where is this heard best?</Text>
+            <Text variant="heading" testID="placement-sound">
+              {sound.title}
+            </Text>
+          </View>
+          <BodyToggles sites={sites} view={view} onViewChange={setView} />
+        </>
+      }
+      manikin={
+        <ZoomableManikin
+          sex={sex}
+          view={view}
+          family="brand"
+          overlays={{
+            skeleton: showsAnatomy,
+            organs: showsAnatomy && answer ? sound.category : undefined,
+          }}
+          sites={viewSites}
+          framedSites={listFramedSites(viewSites, sound.category, primarySite)}
+          frameKey={answer ? 'answered' : 'open'}
+          markers={answer ? listAnswerMarkers(answer, getBestSite(answer), viewSites) : hintMarkers}
+          onSitePress={(site) => handleTap({ site })}
+          onMiss={(point) => handleTap({ miss: { view, point } })}
+        >
+          <ManikinTools family="brand" siteList={isWide ? undefined : siteList} />
+        </ZoomableManikin>
+      }
+      panel={
+        answer ? (
+          <FeedbackPanel
+            answer={answer}
+            bestSite={getBestSite(answer)}
+            playback={playback}
+            isLast={isLast}
+            onNext={onNext}
+          />
+        ) : (
+          <View style={styles.hintRow}>
+            <SwitchRow
+              title="Show hints"
+              detail="Tap the manikin. Your first tap counts."
+              value={showsPlacementHints}
+              onChange={(value) => updatePreferences({ showsPlacementHints: value })}
+            />
+          </View>
+        )
+      }
+      sidebar={siteList && <SiteList {...siteList} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  prompt: { paddingBottom: spacing.xs },
+  // The row brings its own padding.
+  hintRow: { margin: -spacing.md },
+});

@@ -1,0 +1,87 @@
+import { randomUUID } from 'expo-crypto';
+import { type ReactElement, useState } from 'react';
+
+import { useManikinPreferences } from '@/src/components/manikin/useManikinPreferences';
+import { ProgressBar, StackScreen, Text } from '@/src/components/ui';
+import type { ManikinSex, Sound } from '@/src/data/api';
+import { getServerTime } from '@/src/data/serverClockSlice';
+import type { AppThunk } from '@/src/data/store';
+import { enqueueSubmission } from '@/src/data/submissions/enqueueSubmission';
+import type { SoundCatalog } from '@/src/hooks/useSoundCatalog';
+import { useAppDispatch } from '@/src/hooks/useStore';
+
+import { PlacementQuestion } from './PlacementQuestion';
+import { type Answer, createRound } from './round';
+import { RoundSummary } from './RoundSummary';
+
+type Props = {
+  /** The sounds to draw from; at least one. */
+  sounds: Sound[];
+  firstSoundId: string | undefined;
+  catalog: SoundCatalog;
+};
+
+function recordPlacement({ sound, tap }: Answer, manikinSex: ManikinSex): AppThunk {
+  return (dispatch, getState) => {
+    const placementRequest = {
+      id: randomUUID(),
+      soundId: sound.id,
+      manikinSex,
+      siteId: tap.site?.id ?? null,
+      answeredAt: getServerTime(getState()).toISOString(),
+    };
+    dispatch(
+      enqueueSubmission({
+        endpoint: 'createPlacement',
+        args: { placementRequest },
+        title: `Placement: ${sound.title}`,
+      }),
+    );
+  };
+}
+
+/** Each answer is queued at once, so leaving a round loses nothing. */
+export function PlacementRound({ sounds, firstSoundId, catalog }: Props): ReactElement {
+  const dispatch = useAppDispatch();
+  const [{ sex }] = useManikinPreferences();
+  const [round, setRound] = useState(() => createRound(sounds, firstSoundId));
+  const [answers, setAnswers] = useState<Answer[]>([]);
+  const [index, setIndex] = useState(0);
+
+  function handleAnswer(answer: Answer): void {
+    setAnswers([...answers, answer]);
+    dispatch(recordPlacement(answer, sex));
+  }
+
+  function restartRound(): void {
+    setRound(createRound(sounds));
+    setAnswers([]);
+    setIndex(0);
+  }
+
+  if (index === round.length)
+    return (
+      <RoundSummary answers={answers} sitesById={catalog.sitesById} onRestart={restartRound} />
+    );
+  return (
+    <StackScreen
+      title="Placement"
+      modal
+      width="wide"
+      action={
+        <Text variant="caption" tone="secondary" tabular>{`${index + 1} of ${round.length}`}</Text>
+      }
+      subheader={<ProgressBar label="Round progress" fraction={answers.length / round.length} />}
+    >
+      <PlacementQuestion
+        key={index}
+        sound={round[index]}
+        allSites={catalog.sites}
+        answer={answers.at(index)}
+        isLast={index === round.length - 1}
+        onAnswer={handleAnswer}
+        onNext={() => setIndex(index + 1)}
+      />
+    </StackScreen>
+  );
+}

@@ -1,0 +1,83 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { UnsyncedResults } from '@/src/components/submissions/UnsyncedResults';
+import {
+  Button,
+  Card,
+  Icon,
+  ListRow,
+  navigateBack,
+  RowGroup,
+  SectionLabel,
+  StackScreen,
+  Text,
+} from '@/src/components/ui';
+import type { SoundCatalog } from '@/src/hooks/useSoundCatalog';
+import { spacing } from '@/src/theme';
+
+import type { Answer } from './round';
+
+type Props = { answers: Answer[]; sitesById: SoundCatalog['sitesById']; onRestart: () => void };
+
+function getAdvice(missCount: number): string {
+  if (missCount === 0) return 'Every site on the first tap.';
+  return `Open ${missCount === 1 ? 'the one' : 'the sounds that'} you missed to hear where ${missCount === 1 ? 'it is' : 'they are'} loudest.`;
+}
+
+export function RoundSummary({ answers, sitesById, onRestart }: Props): ReactElement {
+  const correctCount = answers.filter(({ isCorrect }) => isCorrect).length;
+
+  function describeAnswer({ sound, tap, isCorrect }: Answer): string | undefined {
+    if (isCorrect) return tap.site?.shortName;
+    const bestSiteName = sitesById[sound.siteIds[0]]?.shortName;
+    return `Best: ${bestSiteName} · Your tap: ${tap.site?.shortName ?? 'no site'}`;
+  }
+
+  return (
+    <StackScreen
+      title="Placement"
+      modal
+      footer={
+        <>
+          <Button label="Practice again" onPress={onRestart} />
+          <Button label="Done" variant="plain" compact onPress={navigateBack} />
+        </>
+      }
+    >
+      <Card family="brand" style={styles.score}>
+        <Text variant="overline" tone="brand">
+          Round complete
+        </Text>
+        <Text variant="display" tabular>{`${correctCount} of ${answers.length}`}</Text>
+        <Text align="center">{getAdvice(answers.length - correctCount)}</Text>
+      </Card>
+      <UnsyncedResults />
+      <SectionLabel>This round</SectionLabel>
+      <RowGroup>
+        {answers.map((answer, index) => (
+          <ListRow
+            key={index}
+            title={answer.sound.title}
+            detail={describeAnswer(answer)}
+            leading={
+              answer.isCorrect ? (
+                <Icon name="check-circle" tone="success" label="Correct" />
+              ) : (
+                <Icon name="close-circle" tone="error" label="Incorrect" />
+              )
+            }
+            onPress={() =>
+              router.dismissTo({ pathname: '/manikin', params: { soundId: answer.sound.id } })
+            }
+          />
+        ))}
+      </RowGroup>
+    </StackScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  score: { alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.xl },
+});
