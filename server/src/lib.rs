@@ -24,6 +24,7 @@ pub mod sounds;
 pub mod state;
 pub mod subscriptions;
 pub mod throttle;
+pub mod videos;
 
 // With glibc's allocator, 300 password hashes leave 2.5 GB resident.
 #[global_allocator]

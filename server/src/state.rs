@@ -15,6 +15,8 @@ use crate::recordings::RecordingStorage;
 use crate::sounds::queries::sync_sounds;
 use crate::sounds::{Catalog, ClipStore, SoundListing};
 use crate::subscriptions::ReceiptVerifier;
+use crate::videos::VideoCatalog;
+use crate::videos::queries::sync_videos;
 
 #[derive(Clone)]
 pub struct AppState(Arc<Services>);
@@ -31,6 +33,7 @@ pub struct Services {
     pub lesson_versions: VersionStore,
     pub recording_storage: RecordingStorage,
     pub sound_listing: SoundListing,
+    pub video_catalog: VideoCatalog,
 }
 
 impl AppState {
@@ -43,6 +46,8 @@ impl AppState {
         let catalog = Arc::new(Catalog::load(&config.content_directory)?);
         sync_sounds(&pool, &catalog).await?;
         store_curated_lessons(&pool, &read_curated_lessons(&config.content_directory)?).await?;
+        let video_catalog = VideoCatalog::load(&config.content_directory)?;
+        sync_videos(&pool, &video_catalog, &catalog).await?;
         let recording_storage = RecordingStorage::new(&config.media_directory);
         Ok(Self(Arc::new(Services {
             mailer: Mailer::new(&config.mail)?,
@@ -54,6 +59,7 @@ impl AppState {
             lesson_versions: VersionStore::default(),
             recording_storage,
             sound_listing: SoundListing::default(),
+            video_catalog,
             config,
             pool,
         })))

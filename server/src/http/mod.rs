@@ -26,6 +26,7 @@ fn build_api_router() -> ApiRouter {
         .merge(crate::progress::items::build_router())
         .merge(crate::sounds::routes::build_router())
         .merge(crate::subscriptions::routes::build_router())
+        .merge(crate::videos::routes::build_router())
         .merge(health::build_router())
         // Routes merged below this layer have no deadline, for requests with a long body.
         .layer(axum::middleware::from_fn(middleware::enforce_timeout))

@@ -18,6 +18,7 @@ use super::source_files::SourceFiles;
 use super::storage::RecordingStorage;
 use crate::sounds::queries::upsert_sounds;
 use crate::sounds::{Catalog, CatalogSound, EncodedClip};
+use crate::videos::queries::insert_echo_loop;
 
 /// Increase it whenever the same manifest would be stored differently.
 pub const IMPORTER_VERSION: u32 = 1;
@@ -86,7 +87,7 @@ impl Importer {
             }
         }
         for (id, manifest) in &catalog.echo_loops {
-            let import = self.import_echo_loop(manifest);
+            let import = self.import_echo_loop(id, manifest);
             imports.push(import.map(|result| result.context(id.clone())).boxed());
         }
 
@@ -128,7 +129,11 @@ impl Importer {
         Ok(outcome)
     }
 
-    async fn import_echo_loop(&self, manifest: &EchoLoopManifest) -> Result<Outcome> {
+    async fn import_echo_loop(
+        &self,
+        loop_id: &str,
+        manifest: &EchoLoopManifest,
+    ) -> Result<Outcome> {
         let path = self.storage.get_echo_loop_path(manifest);
         let outcome = if path.exists() {
             Outcome::Unchanged
@@ -140,7 +145,10 @@ impl Importer {
             self.storage.write_atomically(&path, &bytes).await?;
             Outcome::Imported
         };
-        insert_imported_version(&self.pool, manifest.get_version()).await?;
+        let mut transaction = self.pool.begin().await?;
+        insert_echo_loop(&mut *transaction, loop_id).await?;
+        insert_imported_version(&mut *transaction, manifest.get_version()).await?;
+        transaction.commit().await?;
         Ok(outcome)
     }
 

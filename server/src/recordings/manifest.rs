@@ -109,4 +109,8 @@ impl EchoLoopManifest {
     pub fn get_version(&self) -> &str {
         &self.file.sha256
     }
+
+    pub fn build_video_url(&self, loop_id: &str) -> String {
+        format!("/echo-loops/{loop_id}/video.mp4?v={}", self.get_version())
+    }
 }

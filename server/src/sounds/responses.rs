@@ -185,7 +185,7 @@ impl EchoLoop {
             id: id.to_owned(),
             title: manifest.title.clone(),
             view: manifest.view.clone(),
-            url: format!("/echo-loops/{id}/video.mp4?v={}", manifest.get_version()),
+            url: manifest.build_video_url(id),
             duration_sec: manifest.duration_sec,
             credit: manifest.credit.clone(),
         }
