@@ -23,6 +23,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 }));
 jest.mock('expo-audio', () => require('@/src/testing/fakeAudio').expoAudio);
 jest.mock('expo-file-system', () => require('@/src/testing/fakeFileSystem').expoFileSystem);
+jest.mock('expo-video', () => require('@/src/testing/fakeVideo').expoVideo);
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 // The root layout loads the fonts. Without it, each icon would load its font and render again.
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
@@ -40,4 +41,5 @@ globalThis.TextDecoder = require('node:util').TextDecoder;
 
 beforeEach(() => require('@react-native-async-storage/async-storage').clear());
 beforeEach(() => require('@/src/testing/fakeAudio').resetFakeAudio());
+beforeEach(() => require('@/src/testing/fakeVideo').resetFakeVideo());
 beforeEach(() => require('@/src/testing/fakeFileSystem').resetFakeFileSystem());

@@ -11,6 +11,7 @@ import { sessionReducer } from './session/sessionSlice';
 import { listeningReducer } from './sounds/listeningSlice';
 import { soundCatalogReducer } from './sounds/soundCatalogSlice';
 import { submissionsReducer } from './submissions/submissionsSlice';
+import { videoLibraryReducer } from './videos/videoLibrarySlice';
 
 /** Each key equals its slice's `name`, which the slice's selectors rely on. */
 export const rootReducer = combineReducers({
@@ -25,4 +26,5 @@ export const rootReducer = combineReducers({
   session: sessionReducer,
   soundCatalog: soundCatalogReducer,
   submissions: submissionsReducer,
+  videoLibrary: videoLibraryReducer,
 });

@@ -141,4 +141,5 @@ export const catalogRoutes = {
   'GET /me/entitlement': { premium: true, licenses: [], subscription: null },
   'GET /progress/items': [],
   'PUT /progress': null,
+  'GET /videos': [],
 };

@@ -33,6 +33,7 @@ const lightColors = {
   textSecondary: '#59636E',
   onSolid: '#FFFFFF',
   onSolidSecondary: 'rgba(255, 255, 255, 0.9)',
+  videoBackground: '#000000',
   highlight: '#FFD43B',
   highlightOutline: '#4A3500',
   scrim: 'rgba(8, 10, 12, 0.5)',

@@ -12,6 +12,7 @@ import {
   SectionLabel,
   Text,
 } from '@/src/components/ui';
+import { EchoRows } from '@/src/components/video/EchoRows';
 import type { Sound, SoundDetails } from '@/src/data/api';
 import { spacing } from '@/src/theme';
 
@@ -19,6 +20,9 @@ import { SourceCard } from './SourceCard';
 import { SpeakerHint } from './SpeakerHint';
 
 type Props = { sound: Sound };
+
+const SIMULATION_NOTE =
+  'Simulated by Bellside. Simulated sounds are checked by measurement of their timing and pitch.';
 
 const DETAIL_SECTIONS: [keyof SoundDetails, string][] = [
   ['character', 'What you hear'],
@@ -57,6 +61,7 @@ export function SoundInformation({ sound }: Props): ReactElement {
           onPress={() => router.push(`/sounds/${sound.id}/compare`)}
         />
       </RowGroup>
+      <EchoRows soundIds={sound.recording?.findingIds ?? [sound.id]} />
       <SectionLabel>About this sound</SectionLabel>
       <Card style={styles.details}>
         {DETAIL_SECTIONS.map(([field, title]) => (
@@ -73,7 +78,11 @@ export function SoundInformation({ sound }: Props): ReactElement {
         <AnatomyDiagram anatomy={sound.anatomy} />
       </Card>
       <SectionLabel>Source</SectionLabel>
-      <SourceCard sound={sound} />
+      <SourceCard
+        credit={sound.recording?.credit}
+        simulationNote={SIMULATION_NOTE}
+        family={family}
+      />
     </>
   );
 }

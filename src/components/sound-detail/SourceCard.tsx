@@ -3,22 +3,24 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ListRow, RowGroup, Text } from '@/src/components/ui';
-import type { Sound } from '@/src/data/api';
-import { spacing } from '@/src/theme';
+import type { Credit } from '@/src/data/api';
+import { type FamilyName, spacing } from '@/src/theme';
 
-type Props = { sound: Sound };
+type Props = {
+  credit: Credit | null | undefined;
+  /** Shown when there is no `credit`. */
+  simulationNote: string;
+  family: FamilyName;
+};
 
-const SIMULATION_NOTE =
-  'Simulated by Bellside. Simulated sounds are checked by measurement of their timing and pitch.';
 const REVIEW_NOTE = 'No clinician has reviewed this content. It is for education, not diagnosis.';
 
-export function SourceCard({ sound }: Props): ReactElement {
-  const credit = sound.recording?.credit;
+export function SourceCard({ credit, simulationNote, family }: Props): ReactElement {
   return (
     <RowGroup>
       <View style={styles.notes}>
         <Text variant="caption" tone="secondary">
-          {credit?.text ?? SIMULATION_NOTE}
+          {credit?.text ?? simulationNote}
         </Text>
         <Text variant="caption" tone="secondary">
           {REVIEW_NOTE}
@@ -26,10 +28,10 @@ export function SourceCard({ sound }: Props): ReactElement {
       </View>
       {credit && (
         <ListRow
-          title="Data set"
+          title="Published by"
           detail={credit.source}
           trailingIcon="open-in-new"
-          family={sound.category}
+          family={family}
           onPress={() => openURL(credit.sourceUrl)}
         />
       )}
@@ -38,7 +40,7 @@ export function SourceCard({ sound }: Props): ReactElement {
           title="License"
           detail={credit.license}
           trailingIcon="open-in-new"
-          family={sound.category}
+          family={family}
           onPress={() => openURL(credit.licenseUrl)}
         />
       )}

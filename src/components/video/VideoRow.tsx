@@ -1,0 +1,82 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { formatClockTime } from '@/src/components/audio';
+import { Icon, ListRow, Text } from '@/src/components/ui';
+import type { Video } from '@/src/data/api';
+import { selectWatchedVideoIds } from '@/src/data/videos/videoLibrarySlice';
+import { useIsSoundLocked } from '@/src/hooks/useIsSoundLocked';
+import { useAppSelector } from '@/src/hooks/useStore';
+import { radii, spacing, useTheme } from '@/src/theme';
+
+import { describeVideo } from './describeVideo';
+import { VideoPoster } from './VideoPoster';
+
+type Props = { video: Video };
+
+const MAX_THUMBNAIL_WIDTH = 112;
+const THUMBNAIL_WINDOW_FRACTION = 0.25;
+
+function Thumbnail({ video }: Props): ReactElement {
+  const { colors } = useTheme();
+  const width = Math.min(
+    MAX_THUMBNAIL_WIDTH,
+    useWindowDimensions().width * THUMBNAIL_WINDOW_FRACTION,
+  );
+  return (
+    <View style={[styles.thumbnail, { width, backgroundColor: colors.videoBackground }]}>
+      {video.posterUrl ? (
+        <VideoPoster url={video.posterUrl} contentFit="cover" />
+      ) : (
+        <Icon name="heart-pulse" size={28} tone="onSolid" />
+      )}
+      <View style={[styles.duration, { backgroundColor: colors.videoBackground }]}>
+        <Text variant="captionStrong" tone="onSolid" tabular maxFontSizeMultiplier={1}>
+          {video.source === 'real' ? 'Loop' : formatClockTime(video.durationSec)}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+export function VideoRow({ video }: Props): ReactElement {
+  const isLocked = useIsSoundLocked()(video);
+  const isWatched = useAppSelector((state) => selectWatchedVideoIds(state).includes(video.id));
+  const detail = describeVideo(video);
+  const labelParts = [video.title, detail, isWatched && 'watched', isLocked && 'locked'];
+  return (
+    <ListRow
+      testID="video-row"
+      title={video.title}
+      detail={detail}
+      accessibilityLabel={labelParts.filter(Boolean).join(', ')}
+      leading={<Thumbnail video={video} />}
+      trailing={
+        isLocked ? (
+          <Icon name="lock-outline" size={22} tone="secondary" />
+        ) : (
+          isWatched && <Icon name="check-circle" size={22} tone="success" />
+        )
+      }
+      onPress={() => router.push(isLocked ? '/paywall' : `/videos/${video.id}`)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  thumbnail: {
+    aspectRatio: 4 / 3,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.small,
+    overflow: 'hidden',
+  },
+  duration: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    paddingHorizontal: spacing.xs + 2,
+    borderTopLeftRadius: radii.small,
+  },
+});

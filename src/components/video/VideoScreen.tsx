@@ -1,0 +1,20 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { StackScreen } from '@/src/components/ui';
+import { useVideoCatalog } from '@/src/hooks/useVideoCatalog';
+
+import { VideoInformation } from './VideoInformation';
+import { VideoPlayer } from './VideoPlayer';
+
+export function VideoScreen(): ReactElement {
+  const { id: videoId } = useLocalSearchParams<{ id: string }>();
+  const { videos, watchedVideoIds } = useVideoCatalog();
+  const video = videos.find(({ id }) => id === videoId);
+  return (
+    <StackScreen title={video?.title ?? 'Video'}>
+      <VideoPlayer videoId={videoId} />
+      {video && <VideoInformation video={video} isWatched={watchedVideoIds.includes(videoId)} />}
+    </StackScreen>
+  );
+}

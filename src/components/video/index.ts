@@ -1,0 +1,4 @@
+export * from './EchoRows';
+export * from './UploadedVideoPlayer';
+export * from './VideoLibrary';
+export * from './VideoPlayer';

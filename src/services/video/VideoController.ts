@@ -1,0 +1,171 @@
+import { createVideoPlayer, type VideoPlayer, type VideoPlayerStatus } from 'expo-video';
+import { makeMutable } from 'react-native-reanimated';
+
+import { claimAudioFocus, releaseAudioFocus } from '../audio/audioFocus';
+import { PlayedCoverage } from '../audio/PlayedCoverage';
+
+export type VideoState = {
+  /** Null until the video's URI is known. */
+  player: VideoPlayer | null;
+  status: 'loading' | 'paused' | 'playing' | 'error';
+  /** False until the first play or seek. */
+  hasStarted: boolean;
+  /** Zero until the file has loaded. */
+  durationSec: number;
+  loop: boolean;
+  speed: number;
+};
+
+export type VideoOptions = {
+  getUri: () => Promise<string>;
+  /** Called when 80% of the video has been played. */
+  onWatched?: () => void;
+  loop?: boolean;
+  /** Plays as soon as it loads, muted: browsers refuse to start sound without a tap. */
+  isSilentPreview?: boolean;
+};
+
+const TIME_UPDATE_INTERVAL_SEC = 0.1;
+
+/** Owns one expo-video player: loading, audio focus and the measure of what was watched. */
+export class VideoController {
+  /** In seconds. */
+  readonly position = makeMutable(0);
+  private state: VideoState;
+  private readonly listeners = new Set<() => void>();
+  private readonly coverage = new PlayedCoverage();
+  private loadCount = 0;
+  private hasEnded = false;
+  private hasReportedWatched = false;
+
+  constructor(private readonly options: VideoOptions) {
+    const loop = options.loop ?? false;
+    this.state = {
+      player: null,
+      status: 'loading',
+      hasStarted: false,
+      durationSec: 0,
+      loop,
+      speed: 1,
+    };
+  }
+
+  getState = (): VideoState => this.state;
+
+  subscribe = (listener: () => void): (() => void) => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
+
+  /** After a failure, loads again and returns to the same position. */
+  load = async (): Promise<void> => {
+    this.release();
+    const loadNumber = this.loadCount;
+    const uri = await this.options.getUri().catch(() => undefined);
+    if (loadNumber !== this.loadCount) return;
+    this.update(uri ? { player: this.createPlayer(uri), status: 'paused' } : { status: 'error' });
+  };
+
+  release = (): void => {
+    const { player } = this.state;
+    this.loadCount += 1;
+    releaseAudioFocus(this);
+    this.update({ player: null, status: 'loading', durationSec: 0 });
+    if (!player) return;
+    // The web player's update timer outlives `release`.
+    player.timeUpdateEventInterval = 0;
+    player.pause();
+    player.release();
+  };
+
+  pause = (): void => this.state.player?.pause();
+
+  toggle = (): void => {
+    const { player } = this.state;
+    if (player?.playing) return this.pause();
+    if (this.hasEnded) this.seek(0);
+    player?.play();
+  };
+
+  seek = (positionSec: number): void => {
+    const { player, durationSec } = this.state;
+    if (!player) return;
+    const clampedSec = Math.max(0, Math.min(positionSec, durationSec || positionSec));
+    player.currentTime = clampedSec;
+    this.hasEnded = false;
+    this.coverage.recordSeek(clampedSec);
+    this.position.set(clampedSec);
+    this.update({ hasStarted: true });
+  };
+
+  configure = (settings: Partial<Pick<VideoState, 'loop' | 'speed'>>): void => {
+    this.update(settings);
+    if (this.state.player) this.applySettings(this.state.player);
+  };
+
+  private applySettings(player: VideoPlayer): void {
+    player.loop = this.state.loop;
+    player.playbackRate = this.state.speed;
+  }
+
+  private createPlayer(uri: string): VideoPlayer {
+    const player = createVideoPlayer({ uri });
+    this.applySettings(player);
+    player.muted = this.options.isSilentPreview ?? false;
+    // Otherwise a slowed heart sound falls below hearing on Android.
+    player.preservesPitch = true;
+    player.timeUpdateEventInterval = TIME_UPDATE_INTERVAL_SEC;
+    const whileCurrent =
+      <Event>(handle: (event: Event) => void) =>
+      (event: Event): void => {
+        if (this.state.player === player) handle(event);
+      };
+    player.addListener(
+      'statusChange',
+      whileCurrent(({ status }) => this.handleStatus(player, status)),
+    );
+    player.addListener(
+      'playingChange',
+      whileCurrent(({ isPlaying }) => this.handlePlayingChange(isPlaying)),
+    );
+    player.addListener(
+      'timeUpdate',
+      whileCurrent(({ currentTime }) => this.handleTimeUpdate(currentTime)),
+    );
+    player.addListener('playToEnd', () => {
+      this.hasEnded = !this.state.loop;
+    });
+    return player;
+  }
+
+  private handleStatus(player: VideoPlayer, status: VideoPlayerStatus): void {
+    if (status === 'error') return this.update({ status: 'error' });
+    if (status !== 'readyToPlay' || this.state.durationSec > 0) return;
+    this.update({ durationSec: player.duration });
+    if (this.position.get() > 0) this.seek(this.position.get());
+    if (this.options.isSilentPreview) player.play();
+  }
+
+  // Also reports the system's full-screen controls, which bypass `toggle`.
+  private handlePlayingChange(isPlaying: boolean): void {
+    if (this.state.status === 'error') return;
+    if (isPlaying && !this.options.isSilentPreview) claimAudioFocus(this);
+    this.update(isPlaying ? { status: 'playing', hasStarted: true } : { status: 'paused' });
+  }
+
+  private handleTimeUpdate(positionSec: number): void {
+    const { status, durationSec } = this.state;
+    if (durationSec === 0 || status === 'error') return;
+    this.position.set(positionSec);
+    if (status !== 'playing') return this.coverage.recordSeek(positionSec);
+    this.coverage.recordPosition(positionSec);
+    if (this.hasReportedWatched || !this.coverage.isComplete(durationSec)) return;
+    this.hasReportedWatched = true;
+    this.options.onWatched?.();
+  }
+
+  private update(changes: Partial<VideoState>): void {
+    this.state = { ...this.state, ...changes };
+    this.listeners.forEach((listener) => listener());
+  }
+}
