@@ -11,6 +11,7 @@ export const addTagTypes = [
   'entitlement',
   'mediaTokens',
   'progress',
+  'videos',
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -211,6 +212,22 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['entitlement'],
       }),
+      listVideos: build.query<ListVideosApiResponse, ListVideosApiArg>({
+        query: () => ({ url: `/videos` }),
+        providesTags: ['videos'],
+      }),
+      getVideoPoster: build.query<GetVideoPosterApiResponse, GetVideoPosterApiArg>({
+        query: (queryArg) => ({
+          url: `/videos/${encodeURIComponent(String(queryArg.videoId))}/poster.jpg`,
+        }),
+        providesTags: ['videos'],
+      }),
+      getVideoFile: build.query<GetVideoFileApiResponse, GetVideoFileApiArg>({
+        query: (queryArg) => ({
+          url: `/videos/${encodeURIComponent(String(queryArg.videoId))}/video.mp4`,
+        }),
+        providesTags: ['videos'],
+      }),
     }),
     overrideExisting: false,
   });
@@ -336,6 +353,17 @@ export type GetSoundWaveformApiArg = {
 export type CreateSubscriptionApiResponse = /** status 200 undefined */ Entitlement;
 export type CreateSubscriptionApiArg = {
   subscriptionRequest: SubscriptionRequest;
+};
+export type ListVideosApiResponse = /** status 200 undefined */ Video[];
+export type ListVideosApiArg = void;
+export type GetVideoPosterApiResponse = /** status 200 undefined */ Blob;
+export type GetVideoPosterApiArg = {
+  videoId: string;
+};
+export type GetVideoFileApiResponse =
+  /** status 200 undefined */ Blob | /** status 206 undefined */ Blob;
+export type GetVideoFileApiArg = {
+  videoId: string;
 };
 export type LessonType = 'lesson' | 'quiz' | 'case' | 'assessment';
 export type AttemptStatus = 'in_progress' | 'submitted' | 'expired';
@@ -785,6 +813,26 @@ export type Sound = {
 export type SubscriptionRequest = {
   receipt: string;
 };
+export type VideoKind = 'echo' | 'case';
+export type Video = {
+  /** Width divided by height. */
+  aspectRatio: number;
+  category: Category;
+  credit: Credit | null;
+  durationSec: number;
+  id: string;
+  kind: VideoKind;
+  /** `null` for a real loop, which is stored unchanged. */
+  posterUrl: string | null;
+  premium: boolean;
+  soundIds: string[];
+  source: SoundSource;
+  summary: string;
+  title: string;
+  /** Paragraphs with `**bold**` markup. Empty for a real loop, and while the video is locked. */
+  transcript: string[];
+  url: string;
+};
 export const {
   useListAttemptsQuery,
   useLazyListAttemptsQuery,
@@ -832,4 +880,10 @@ export const {
   useGetSoundWaveformQuery,
   useLazyGetSoundWaveformQuery,
   useCreateSubscriptionMutation,
+  useListVideosQuery,
+  useLazyListVideosQuery,
+  useGetVideoPosterQuery,
+  useLazyGetVideoPosterQuery,
+  useGetVideoFileQuery,
+  useLazyGetVideoFileQuery,
 } = injectedRtkApi;
