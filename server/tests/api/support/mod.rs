@@ -7,7 +7,9 @@ mod assertions;
 pub mod lessons;
 mod mail;
 mod receipts;
+pub mod recordings;
 mod smtp;
+mod sounds;
 mod worker;
 
 pub use accounts::TestUser;
