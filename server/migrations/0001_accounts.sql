@@ -46,3 +46,31 @@ CREATE TABLE mails (
     created_at timestamptz NOT NULL DEFAULT now()
 );
 CREATE INDEX ON mails (recipient);
+
+CREATE TYPE token_purpose AS ENUM ('email_verification', 'password_reset', 'federated_login');
+
+CREATE TABLE one_time_tokens (
+    token_hash bytea PRIMARY KEY,
+    user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+    purpose token_purpose NOT NULL,
+    expires_at timestamptz NOT NULL
+);
+CREATE INDEX ON one_time_tokens (user_id);
+
+CREATE TABLE federated_identities (
+    -- A subject is unique only within its provider, which the operator can replace.
+    provider_host text NOT NULL,
+    subject text NOT NULL,
+    user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+    PRIMARY KEY (provider_host, subject)
+);
+CREATE INDEX ON federated_identities (user_id);
+
+-- Logins that are at the provider now.
+CREATE TABLE federated_requests (
+    state_hash bytea PRIMARY KEY,
+    pkce_verifier text NOT NULL,
+    login_secret_hash bytea NOT NULL,
+    return_url text NOT NULL,
+    expires_at timestamptz NOT NULL
+);

@@ -2,7 +2,8 @@
 
 use clap::Parser;
 
-use crate::config::Config;
+use crate::config::{Config, DatabaseConfig};
+use crate::licenses::cli::LicenseCommand;
 use crate::recordings::command::ImportRecordings;
 use crate::state::AppState;
 use crate::{database, http, server};
@@ -14,6 +15,13 @@ pub enum Command {
     Serve(Box<Config>),
     /// Import the real patients' recordings and echo loops; safe to run again
     ImportRecordings(ImportRecordings),
+    /// Manage institutions and their licenses
+    License {
+        #[command(flatten)]
+        database: DatabaseConfig,
+        #[command(subcommand)]
+        command: Box<LicenseCommand>,
+    },
     /// Print the OpenAPI document
     Openapi,
 }
@@ -26,6 +34,11 @@ impl Command {
                 server::serve(AppState::new(*config, pool, None).await?).await
             }
             Self::ImportRecordings(command) => command.run().await,
+            Self::License { database, command } => {
+                let pool = database::open_pool(&database).await?;
+                print!("{}", command.run(&pool).await?);
+                Ok(())
+            }
             Self::Openapi => {
                 println!("{}", http::build_openapi().to_pretty_json()?);
                 Ok(())

@@ -5,6 +5,7 @@ use sha2::{Digest, Sha256};
 
 /// Has no 0, 1, I, L or O, which look like each other.
 const CODE_ALPHABET: &[u8] = b"23456789ABCDEFGHJKMNPQRSTUVWXYZ";
+const CODE_GROUP_LENGTH: usize = 4;
 const TOKEN_BYTES: usize = 32;
 
 pub fn generate_code(length: usize) -> String {
@@ -20,6 +21,15 @@ pub fn normalize_code(code: &str) -> String {
         "",
     )
     .to_uppercase()
+}
+
+/// Separates groups of four characters with hyphens, for reading.
+pub fn format_code(code: &str) -> String {
+    let groups = code
+        .as_bytes()
+        .chunks(CODE_GROUP_LENGTH)
+        .map(String::from_utf8_lossy);
+    groups.collect::<Vec<_>>().join("-")
 }
 
 pub fn generate_token() -> String {

@@ -7,6 +7,8 @@ use clap::{Args, Parser};
 use lettre::message::Mailbox;
 use url::Url;
 
+use crate::auth::federated::OAuthConfig;
+
 const MIN_SECRET_LENGTH: usize = 32;
 
 #[derive(Parser, Clone)]
@@ -16,6 +18,9 @@ pub struct Config {
 
     #[command(flatten)]
     pub mail: MailConfig,
+
+    #[command(flatten)]
+    pub oauth: Option<OAuthConfig>,
 
     /// Address to listen on
     #[arg(long, env, default_value = "0.0.0.0")]

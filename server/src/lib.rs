@@ -1,6 +1,7 @@
 //! Bellside's HTTP API and background jobs. Each domain has its routes, its queries and a file
 //! for each set of rules.
 
+pub mod account;
 pub mod attempts;
 pub mod auth;
 pub mod cli;

@@ -5,6 +5,7 @@ use std::sync::Arc;
 
 use sqlx::PgPool;
 
+use crate::auth::federated::Provider;
 use crate::auth::passwords::PasswordHasher;
 use crate::auth::tokens::TokenKeys;
 use crate::config::Config;
@@ -25,6 +26,7 @@ pub struct Services {
     pub config: Config,
     pub pool: PgPool,
     pub mailer: Mailer,
+    pub oauth_provider: Option<Provider>,
     pub password_hasher: PasswordHasher,
     pub token_keys: TokenKeys,
     pub receipt_verifier: Option<Box<dyn ReceiptVerifier>>,
@@ -51,6 +53,7 @@ impl AppState {
         let recording_storage = RecordingStorage::new(&config.media_directory);
         Ok(Self(Arc::new(Services {
             mailer: Mailer::new(&config.mail)?,
+            oauth_provider: config.oauth.clone().map(Provider::new).transpose()?,
             password_hasher: PasswordHasher::default(),
             token_keys: TokenKeys::new(&config.token_secret)?,
             receipt_verifier,

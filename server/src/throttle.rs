@@ -46,6 +46,13 @@ impl Throttle {
         Ok(())
     }
 
+    pub async fn clear_attempts(&self, pool: &PgPool) -> ApiResult<()> {
+        sqlx::query!("DELETE FROM throttles WHERE key_hash = $1", self.key_hash)
+            .execute(pool)
+            .await?;
+        Ok(())
+    }
+
     /// Takes back the count of an attempt that succeeded.
     pub async fn refund_attempt(&self, pool: &PgPool) -> ApiResult<()> {
         sqlx::query!(

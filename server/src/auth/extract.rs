@@ -54,3 +54,21 @@ impl FromRequestParts<AppState> for Educator {
         }
     }
 }
+
+/// The admin of an institution.
+#[derive(Clone, Copy)]
+pub struct Admin {
+    pub institution_id: Uuid,
+}
+
+impl FromRequestParts<AppState> for Admin {
+    type Rejection = ApiError;
+
+    async fn from_request_parts(parts: &mut Parts, state: &AppState) -> ApiResult<Self> {
+        let user = CurrentUser::from_request_parts(parts, state).await?;
+        match (user.role, user.institution_id) {
+            (Role::Admin, Some(institution_id)) => Ok(Self { institution_id }),
+            _ => Err(ApiError::Forbidden),
+        }
+    }
+}

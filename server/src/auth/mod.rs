@@ -1,6 +1,10 @@
 //! Accounts, passwords and sessions.
 
+pub mod credentials;
 pub mod extract;
+pub mod federated;
+pub mod one_time_tokens;
+mod password_reset;
 pub mod passwords;
 pub mod routes;
 pub mod sessions;
@@ -8,5 +12,5 @@ pub mod tokens;
 pub mod users;
 pub mod verification;
 
-pub use extract::{CurrentUser, Educator};
+pub use extract::{Admin, CurrentUser, Educator};
 pub use users::{Role, User};

@@ -1,4 +1,4 @@
-//! Argon2 password hashing, off the async threads.
+//! Password rules, and Argon2 hashing off the async threads.
 
 use std::sync::Arc;
 
@@ -6,7 +6,15 @@ use argon2::Argon2;
 use argon2::password_hash::phc::PasswordHash;
 use argon2::password_hash::{PasswordHasher as _, PasswordVerifier};
 use tokio::sync::Semaphore;
+use uuid::Uuid;
 
+use super::users::find_credentials;
+use crate::error::ApiResult;
+use crate::state::AppState;
+use crate::throttle::Throttle;
+
+const MIN_PASSWORD_LENGTH: usize = 8;
+pub const MAX_PASSWORD_LENGTH: usize = 128;
 /// A hash takes 19 MiB and a whole core, so the default of 512 blocking threads is far too many.
 const MAX_CONCURRENT_HASHES: usize = 2;
 
@@ -63,4 +71,42 @@ impl PasswordHasher {
         })
         .await?
     }
+}
+
+/// For `#[garde(custom(..))]`.
+pub fn validate_new_password(password: &str, (): &()) -> garde::Result {
+    if (MIN_PASSWORD_LENGTH..=MAX_PASSWORD_LENGTH).contains(&password.chars().count()) {
+        return Ok(());
+    }
+    Err(garde::Error::new(format!(
+        "Use {MIN_PASSWORD_LENGTH} to {MAX_PASSWORD_LENGTH} characters."
+    )))
+}
+
+pub fn build_password_throttle(email: &str) -> Throttle {
+    Throttle::new("password", email)
+}
+
+/// Returns the ID of the account that has `email` and `password`. Wrong guesses are throttled.
+pub async fn check_password(
+    state: &AppState,
+    email: &str,
+    password: String,
+) -> ApiResult<Option<Uuid>> {
+    let throttle = build_password_throttle(email);
+    throttle.count_attempt(&state.pool).await?;
+
+    let credentials = find_credentials(&state.pool, email).await?;
+    let (user_id, hash) = credentials
+        .map(|found| (found.user_id, found.password_hash))
+        .unzip();
+    if !state
+        .password_hasher
+        .verify_password(password, hash.flatten())
+        .await?
+    {
+        return Ok(None);
+    }
+    throttle.refund_attempt(&state.pool).await?;
+    Ok(user_id)
 }

@@ -5,15 +5,16 @@ use serde::Deserialize;
 use utoipa::ToSchema;
 use utoipa_axum::routes;
 
+use super::passwords::{MAX_PASSWORD_LENGTH, check_password, validate_new_password};
 use super::sessions::{Session, create_session, delete_session};
-use super::users::{find_credentials, get_user, insert_user};
-use super::{CurrentUser, User};
+use super::users::{MAX_DISPLAY_NAME_LENGTH, insert_user};
+use super::verification::queue_verification_mail;
+use super::{CurrentUser, federated, password_reset, verification};
 use crate::error::{ApiError, ApiResult, violates_constraint};
 use crate::http::ApiRouter;
 use crate::http::extract::Json;
 use crate::http::validation::{deserialize_email, deserialize_trimmed};
 use crate::state::AppState;
-use crate::throttle::Throttle;
 
 const INVALID_CREDENTIALS: ApiError = ApiError::refused(
     StatusCode::UNAUTHORIZED,
@@ -26,7 +27,9 @@ pub fn build_router() -> ApiRouter {
         .routes(routes!(sign_up))
         .routes(routes!(sign_in))
         .routes(routes!(sign_out))
-        .routes(routes!(get_me))
+        .merge(federated::routes::build_router())
+        .merge(password_reset::build_router())
+        .merge(verification::build_router())
 }
 
 #[derive(Deserialize, Validate, ToSchema)]
@@ -35,14 +38,14 @@ struct SignUpRequest {
     #[serde(deserialize_with = "deserialize_email")]
     #[garde(email, length(max = 254))]
     email: String,
-    #[garde(length(chars, min = 8, max = 128))]
+    #[garde(custom(validate_new_password))]
     password: String,
     #[serde(deserialize_with = "deserialize_trimmed")]
-    #[garde(length(chars, min = 1, max = 100))]
+    #[garde(length(chars, min = 1, max = MAX_DISPLAY_NAME_LENGTH))]
     display_name: String,
 }
 
-/// Creates a learner account.
+/// Creates a learner account, which works before its address is verified.
 #[utoipa::path(post, path = "/auth/signup", tag = "auth", security(()), responses((status = 200, body = Session)))]
 async fn sign_up(
     State(state): State<AppState>,
@@ -52,8 +55,9 @@ async fn sign_up(
         .password_hasher
         .hash_password(request.password)
         .await?;
+    let mut transaction = state.pool.begin().await?;
     let user_id = insert_user(
-        &state.pool,
+        &mut *transaction,
         &request.email,
         &request.display_name,
         Some(&password_hash),
@@ -66,6 +70,14 @@ async fn sign_up(
             error.into()
         }
     })?;
+    queue_verification_mail(
+        &mut transaction,
+        &state.config.public_url,
+        user_id,
+        &request.email,
+    )
+    .await?;
+    transaction.commit().await?;
     Ok(Json(create_session(&state, user_id).await?))
 }
 
@@ -74,7 +86,7 @@ struct SignInRequest {
     #[serde(deserialize_with = "deserialize_email")]
     #[garde(length(max = 254))]
     email: String,
-    #[garde(length(chars, max = 128))]
+    #[garde(length(chars, max = MAX_PASSWORD_LENGTH))]
     password: String,
 }
 
@@ -83,23 +95,10 @@ async fn sign_in(
     State(state): State<AppState>,
     Json(request): Json<SignInRequest>,
 ) -> ApiResult<Json<Session>> {
-    let throttle = Throttle::new("password", &request.email);
-    throttle.count_attempt(&state.pool).await?;
-
-    let credentials = find_credentials(&state.pool, &request.email).await?;
-    let password_hash = credentials
-        .as_ref()
-        .and_then(|found| found.password_hash.clone());
-    let is_match = state
-        .password_hasher
-        .verify_password(request.password, password_hash)
-        .await?;
-    let credentials = credentials
-        .filter(|_| is_match)
+    let user_id = check_password(&state, &request.email, request.password)
+        .await?
         .ok_or(INVALID_CREDENTIALS)?;
-
-    throttle.refund_attempt(&state.pool).await?;
-    Ok(Json(create_session(&state, credentials.user_id).await?))
+    Ok(Json(create_session(&state, user_id).await?))
 }
 
 /// Revokes the session of this request.
@@ -107,9 +106,4 @@ async fn sign_in(
 async fn sign_out(State(state): State<AppState>, user: CurrentUser) -> ApiResult<StatusCode> {
     delete_session(&state.pool, user.session_id).await?;
     Ok(StatusCode::NO_CONTENT)
-}
-
-#[utoipa::path(get, path = "/me", tag = "account", responses((status = 200, body = User)))]
-async fn get_me(State(state): State<AppState>, user: CurrentUser) -> ApiResult<Json<User>> {
-    Ok(Json(get_user(&state.pool, user.id).await?))
 }

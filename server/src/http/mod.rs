@@ -18,9 +18,11 @@ pub type ApiRouter = OpenApiRouter<AppState>;
 
 fn build_api_router() -> ApiRouter {
     ApiRouter::new()
+        .merge(crate::account::routes::build_router())
         .merge(crate::attempts::routes::build_router())
         .merge(crate::auth::routes::build_router())
         .merge(crate::lessons::routes::build_router())
+        .merge(crate::licenses::build_router())
         .merge(crate::media_access::routes::build_router())
         .merge(crate::placements::routes::build_router())
         .merge(crate::progress::items::build_router())

@@ -22,6 +22,7 @@ const MAX_ATTEMPTS: usize = 1000;
 #[serde(tag = "kind", rename_all = "snake_case")]
 pub enum Job {
     EnforceDeadline { attempt_id: Uuid },
+    EraseDeletedAccounts,
     SendMail { mail_id: Uuid },
 }
 
@@ -30,6 +31,9 @@ impl Job {
         match self {
             Self::EnforceDeadline { attempt_id } => {
                 Ok(crate::attempts::deadlines::enforce_deadline(state, attempt_id).await?)
+            }
+            Self::EraseDeletedAccounts => {
+                crate::account::deletion::erase_deleted_accounts(state).await
             }
             Self::SendMail { mail_id } => crate::mail::send_queued_mail(state, mail_id).await,
         }

@@ -11,6 +11,7 @@ use tokio_util::sync::CancellationToken;
 use uuid::Uuid;
 
 use super::{Job, MAX_ATTEMPTS, QUEUE};
+use crate::auth::one_time_tokens::delete_expired_tokens;
 use crate::auth::sessions::delete_expired_sessions;
 use crate::mail::delete_expired_mails;
 use crate::state::AppState;
@@ -101,5 +102,6 @@ async fn delete_expired_rows(pool: &PgPool) -> sqlx::Result<()> {
         .await?;
     delete_expired_mails(pool).await?;
     delete_expired_sessions(pool).await?;
+    delete_expired_tokens(pool).await?;
     delete_expired_throttles(pool).await
 }

@@ -1,0 +1,72 @@
+//! Deletion in two steps: the request disables the account, and a job erases its data.
+
+use chrono::{DateTime, Utc};
+use sqlx::PgTransaction;
+use uuid::Uuid;
+
+use crate::auth::credentials::revoke_credentials;
+use crate::jobs::{Job, enqueue_jobs};
+use crate::licenses::ownership::pass_work_to_institution;
+use crate::state::AppState;
+
+struct DeletedUser {
+    id: Uuid,
+    email: String,
+    deleted_at: DateTime<Utc>,
+}
+
+/// Ends all access, and frees the email address and the seats.
+pub async fn disable_account(
+    transaction: &mut PgTransaction<'_>,
+    user_id: Uuid,
+) -> anyhow::Result<()> {
+    sqlx::query!(
+        "WITH seats AS (DELETE FROM seats WHERE user_id = $1),
+              tokens AS (DELETE FROM one_time_tokens WHERE user_id = $1)
+         UPDATE users SET deleted_at = now(), role = 'learner', institution_id = NULL WHERE id = $1",
+        user_id,
+    )
+    .execute(&mut **transaction)
+    .await?;
+    revoke_credentials(transaction, user_id).await?;
+    pass_work_to_institution(transaction, user_id).await?;
+    enqueue_jobs(transaction, [Job::EraseDeletedAccounts], Utc::now()).await
+}
+
+/// The job names no account, so that its own row holds no user ID afterwards.
+pub async fn erase_deleted_accounts(state: &AppState) -> anyhow::Result<()> {
+    let users = sqlx::query_as!(
+        DeletedUser,
+        r#"SELECT id, email, deleted_at AS "deleted_at!" FROM users
+           WHERE deleted_at IS NOT NULL ORDER BY deleted_at"#,
+    )
+    .fetch_all(&state.pool)
+    .await?;
+    for user in users {
+        erase_account(state, &user).await?;
+    }
+    Ok(())
+}
+
+/// Deletes the user's row last, so that a retry finds an interrupted erasure. Every other table
+/// that names the user cascades from that row.
+async fn erase_account(state: &AppState, user: &DeletedUser) -> anyhow::Result<()> {
+    // The address is free again, so rows newer than the deletion belong to its next account.
+    sqlx::query!(
+        "WITH invitations AS (DELETE FROM staff_invitations WHERE email = $1 AND created_at <= $2)
+         DELETE FROM mails WHERE recipient = $1 AND created_at <= $2",
+        user.email,
+        user.deleted_at,
+    )
+    .execute(&state.pool)
+    .await?;
+
+    sqlx::query!(
+        "WITH drafts AS (DELETE FROM lessons WHERE owner_id = $1 AND published_version_id IS NULL)
+         DELETE FROM users WHERE id = $1",
+        user.id,
+    )
+    .execute(&state.pool)
+    .await?;
+    Ok(())
+}
