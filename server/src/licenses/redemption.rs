@@ -1,15 +1,12 @@
-//! The licenses that a user holds a seat on, and taking a seat with a license code.
+//! Taking a seat with a license code.
 
 use axum::extract::State;
 use axum::http::StatusCode;
-use chrono::{DateTime, Utc};
 use garde::Validate;
-use serde::{Deserialize, Serialize};
+use serde::Deserialize;
 use utoipa::ToSchema;
 use utoipa_axum::routes;
-use uuid::Uuid;
 
-use super::license::{LicenseState, get_license};
 use super::seats::{SeatClaim, SeatSource, claim_seat};
 use crate::auth::CurrentUser;
 use crate::codes::normalize_code;
@@ -17,6 +14,7 @@ use crate::error::{ApiError, ApiResult};
 use crate::http::ApiRouter;
 use crate::http::extract::Json;
 use crate::state::AppState;
+use crate::subscriptions::queries::{Entitlement, get_entitlement};
 use crate::throttle::Throttle;
 
 const UNKNOWN_CODE: ApiError = ApiError::refused(
@@ -36,7 +34,7 @@ const LICENSE_ENDED: ApiError = ApiError::refused(
 );
 
 pub fn build_router() -> ApiRouter {
-    ApiRouter::new().routes(routes!(list_my_licenses, redeem_license_code))
+    ApiRouter::new().routes(routes!(redeem_license_code))
 }
 
 pub fn require_seat(claim: SeatClaim) -> ApiResult<()> {
@@ -47,34 +45,6 @@ pub fn require_seat(claim: SeatClaim) -> ApiResult<()> {
     }
 }
 
-#[derive(Serialize, ToSchema)]
-#[serde(rename_all = "camelCase")]
-struct HeldLicense {
-    id: Uuid,
-    institution_name: String,
-    state: LicenseState,
-    ends_at: DateTime<Utc>,
-}
-
-/// Includes licenses that have ended.
-#[utoipa::path(get, path = "/me/licenses", tag = "account", responses((status = 200, body = Vec<HeldLicense>)))]
-async fn list_my_licenses(
-    State(state): State<AppState>,
-    user: CurrentUser,
-) -> ApiResult<Json<Vec<HeldLicense>>> {
-    let licenses = sqlx::query_as!(
-        HeldLicense,
-        r#"SELECT id AS "id!", institution_name AS "institution_name!",
-                  state AS "state!: LicenseState", ends_at AS "ends_at!"
-           FROM license_summaries JOIN seats USING (institution_id)
-           WHERE user_id = $1 ORDER BY ends_at DESC"#,
-        user.id,
-    )
-    .fetch_all(&state.pool)
-    .await?;
-    Ok(Json(licenses))
-}
-
 #[derive(Deserialize, Validate, ToSchema)]
 struct RedeemLicenseCodeRequest {
     #[garde(length(max = 100))]
@@ -82,12 +52,12 @@ struct RedeemLicenseCodeRequest {
 }
 
 /// Gives a learner's seat, never a role.
-#[utoipa::path(post, path = "/me/licenses", tag = "account", responses((status = 200, body = HeldLicense)))]
+#[utoipa::path(post, path = "/seats", tag = "entitlement", responses((status = 200, body = Entitlement)))]
 async fn redeem_license_code(
     State(state): State<AppState>,
     user: CurrentUser,
     Json(request): Json<RedeemLicenseCodeRequest>,
-) -> ApiResult<Json<HeldLicense>> {
+) -> ApiResult<Json<Entitlement>> {
     let throttle = Throttle::new("license_code", user.id);
     throttle.count_attempt(&state.pool).await?;
     let institution_id = sqlx::query_scalar!(
@@ -111,11 +81,5 @@ async fn redeem_license_code(
     )?;
     transaction.commit().await?;
 
-    let license = get_license(&state.pool, institution_id).await?;
-    Ok(Json(HeldLicense {
-        id: license.id,
-        institution_name: license.institution_name,
-        state: license.state,
-        ends_at: license.ends_at,
-    }))
+    Ok(Json(get_entitlement(&state.pool, user.id).await?))
 }

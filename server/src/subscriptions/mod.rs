@@ -1,6 +1,6 @@
 //! Store subscriptions, and the entitlement that a user sees.
 
-mod queries;
+pub mod queries;
 pub mod routes;
 mod verifier;
 

@@ -1,29 +1,15 @@
 use axum::http::StatusCode;
-use axum_test::TestResponse;
+use futures_util::future::join_all;
 use serde_json::json;
 use sqlx::PgPool;
 
-use crate::support::{ResponseExt, TestApp};
-
-const PASSWORD: &str = "correct horse";
-
-async fn sign_up(app: &TestApp, email: &str, password: &str) -> TestResponse {
-    let body = json!({ "email": email, "password": password, "displayName": "Ana" });
-    app.server.post("/api/auth/signup").json(&body).await
-}
-
-async fn sign_in(app: &TestApp, email: &str, password: &str) -> TestResponse {
-    let body = json!({ "email": email, "password": password });
-    app.server.post("/api/auth/signin").json(&body).await
-}
+use crate::support::{PASSWORD, ResponseExt, TestApp};
 
 #[sqlx::test]
 async fn sign_up_returns_a_working_token(pool: PgPool) {
     let app = TestApp::new(pool).await;
 
-    let session = sign_up(&app, "ana@example.edu", PASSWORD)
-        .await
-        .expect_json();
+    let session = app.sign_up("ana@example.edu", PASSWORD).await.expect_json();
 
     let token = session["token"].as_str().unwrap();
     let user = app
@@ -57,7 +43,7 @@ async fn sign_up_rejects_a_taken_email_in_another_case(pool: PgPool) {
     let app = TestApp::new(pool).await;
     app.create_learner_with_email("ana@example.edu").await;
 
-    sign_up(&app, "ANA@example.edu", PASSWORD)
+    app.sign_up("ANA@example.edu", PASSWORD)
         .await
         .assert_field_error("email");
 }
@@ -66,7 +52,7 @@ async fn sign_up_rejects_a_taken_email_in_another_case(pool: PgPool) {
 async fn sign_up_rejects_a_seven_character_password(pool: PgPool) {
     let app = TestApp::new(pool).await;
 
-    sign_up(&app, "ana@example.edu", "1234567")
+    app.sign_up("ana@example.edu", "1234567")
         .await
         .assert_field_error("password");
 }
@@ -74,9 +60,9 @@ async fn sign_up_rejects_a_seven_character_password(pool: PgPool) {
 #[sqlx::test]
 async fn sign_in_ignores_case_and_spaces_in_the_email(pool: PgPool) {
     let app = TestApp::new(pool).await;
-    sign_up(&app, "ana@example.edu", PASSWORD).await;
+    app.sign_up("ana@example.edu", PASSWORD).await;
 
-    sign_in(&app, " Ana@Example.edu ", PASSWORD)
+    app.sign_in(" Ana@Example.edu ", PASSWORD)
         .await
         .assert_status_ok();
 }
@@ -84,9 +70,9 @@ async fn sign_in_ignores_case_and_spaces_in_the_email(pool: PgPool) {
 #[sqlx::test]
 async fn sign_in_rejects_a_wrong_password(pool: PgPool) {
     let app = TestApp::new(pool).await;
-    sign_up(&app, "ana@example.edu", PASSWORD).await;
+    app.sign_up("ana@example.edu", PASSWORD).await;
 
-    let response = sign_in(&app, "ana@example.edu", "wrong password").await;
+    let response = app.sign_in("ana@example.edu", "wrong password").await;
 
     response.assert_error(StatusCode::UNAUTHORIZED, "invalid_credentials");
 }
@@ -95,7 +81,7 @@ async fn sign_in_rejects_a_wrong_password(pool: PgPool) {
 async fn sign_in_answers_an_unknown_email_like_a_wrong_password(pool: PgPool) {
     let app = TestApp::new(pool).await;
 
-    let response = sign_in(&app, "nobody@example.edu", PASSWORD).await;
+    let response = app.sign_in("nobody@example.edu", PASSWORD).await;
 
     response.assert_error(StatusCode::UNAUTHORIZED, "invalid_credentials");
 }
@@ -103,12 +89,10 @@ async fn sign_in_answers_an_unknown_email_like_a_wrong_password(pool: PgPool) {
 #[sqlx::test]
 async fn sign_in_is_throttled_after_ten_wrong_passwords(pool: PgPool) {
     let app = TestApp::new(pool).await;
-    sign_up(&app, "ana@example.edu", PASSWORD).await;
-    for _ in 0..10 {
-        sign_in(&app, "ana@example.edu", "wrong password").await;
-    }
+    app.sign_up("ana@example.edu", PASSWORD).await;
+    app.exhaust_password_attempts("ana@example.edu").await;
 
-    let response = sign_in(&app, "ana@example.edu", PASSWORD).await;
+    let response = app.sign_in("ana@example.edu", PASSWORD).await;
 
     response.assert_error(StatusCode::TOO_MANY_REQUESTS, "throttled");
 }
@@ -116,10 +100,10 @@ async fn sign_in_is_throttled_after_ten_wrong_passwords(pool: PgPool) {
 #[sqlx::test]
 async fn successful_sign_ins_are_not_throttled(pool: PgPool) {
     let app = TestApp::new(pool).await;
-    sign_up(&app, "ana@example.edu", PASSWORD).await;
+    app.sign_up("ana@example.edu", PASSWORD).await;
 
     for _ in 0..11 {
-        sign_in(&app, "ana@example.edu", PASSWORD)
+        app.sign_in("ana@example.edu", PASSWORD)
             .await
             .assert_status_ok();
     }
@@ -163,4 +147,39 @@ async fn use_extends_a_session(pool: PgPool) {
     app.execute_sql(advance_60_days).await;
 
     learner.get("/me").await.assert_status_ok();
+}
+
+#[sqlx::test]
+async fn three_hundred_sign_ups_from_one_address_all_succeed(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let emails: Vec<_> = (0..300)
+        .map(|index| format!("student{index}@example.edu"))
+        .collect();
+
+    for batch in emails.chunks(30) {
+        join_all(batch.iter().map(|email| app.sign_up(email, PASSWORD))).await;
+    }
+
+    assert_eq!(app.count_rows("sessions").await, 300);
+}
+
+#[sqlx::test]
+async fn guessing_at_one_account_does_not_throttle_another(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    app.sign_up("ben@example.edu", PASSWORD).await;
+
+    app.exhaust_password_attempts("ana@example.edu").await;
+
+    app.sign_in("ben@example.edu", PASSWORD)
+        .await
+        .assert_status_ok();
+}
+
+#[sqlx::test]
+async fn sign_up_rejects_a_129_character_password(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+
+    app.sign_up("ana@example.edu", &"x".repeat(129))
+        .await
+        .assert_field_error("password");
 }

@@ -56,10 +56,15 @@ impl TestApp {
         let id = insert_user(&self.pool, email, "Test User", None)
             .await
             .unwrap();
+        self.start_session(id).await
+    }
+
+    pub async fn start_session(&self, user_id: Uuid) -> TestUser {
+        let session = create_session(&self.state, user_id).await.unwrap();
         TestUser {
-            id,
-            email: email.to_owned(),
-            token: create_session(&self.state, id).await.unwrap().token,
+            id: user_id,
+            email: session.user.email,
+            token: session.token,
             server: self.server.clone(),
         }
     }
