@@ -15,13 +15,14 @@ struct DeletedUser {
     deleted_at: DateTime<Utc>,
 }
 
-/// Ends all access, and frees the email address and the seats.
+/// Ends all access, leaves every class, and frees the email address and the seats.
 pub async fn disable_account(
     transaction: &mut PgTransaction<'_>,
     user_id: Uuid,
 ) -> anyhow::Result<()> {
     sqlx::query!(
         "WITH seats AS (DELETE FROM seats WHERE user_id = $1),
+              memberships AS (DELETE FROM memberships WHERE user_id = $1),
               tokens AS (DELETE FROM one_time_tokens WHERE user_id = $1)
          UPDATE users SET deleted_at = now(), role = 'learner', institution_id = NULL WHERE id = $1",
         user_id,

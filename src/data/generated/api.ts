@@ -4,13 +4,16 @@ export const addTagTypes = [
   'answers',
   'media',
   'auth',
+  'signInOptions',
+  'account',
   'sounds',
   'health',
   'lessons',
-  'account',
+  'license',
   'entitlement',
   'mediaTokens',
   'progress',
+  'staffInvitation',
   'videos',
 ] as const;
 const injectedRtkApi = api
@@ -64,6 +67,51 @@ const injectedRtkApi = api
         }),
         providesTags: ['media'],
       }),
+      finishFederatedLogin: build.mutation<
+        FinishFederatedLoginApiResponse,
+        FinishFederatedLoginApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/federated/finish`,
+          method: 'POST',
+          body: queryArg.finishFederatedLoginRequest,
+        }),
+        invalidatesTags: ['auth'],
+      }),
+      startFederatedLogin: build.mutation<
+        StartFederatedLoginApiResponse,
+        StartFederatedLoginApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/federated/start`,
+          method: 'POST',
+          body: queryArg.startFederatedLoginRequest,
+        }),
+        invalidatesTags: ['auth'],
+      }),
+      getSignInOptions: build.query<GetSignInOptionsApiResponse, GetSignInOptionsApiArg>({
+        query: () => ({ url: `/auth/options` }),
+        providesTags: ['signInOptions'],
+      }),
+      requestPasswordReset: build.mutation<
+        RequestPasswordResetApiResponse,
+        RequestPasswordResetApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/reset-codes`,
+          method: 'POST',
+          body: queryArg.resetCodeRequest,
+        }),
+        invalidatesTags: ['auth'],
+      }),
+      resetPassword: build.mutation<ResetPasswordApiResponse, ResetPasswordApiArg>({
+        query: (queryArg) => ({
+          url: `/auth/reset-password`,
+          method: 'POST',
+          body: queryArg.resetPasswordRequest,
+        }),
+        invalidatesTags: ['auth'],
+      }),
       signIn: build.mutation<SignInApiResponse, SignInApiArg>({
         query: (queryArg) => ({
           url: `/auth/signin`,
@@ -83,6 +131,14 @@ const injectedRtkApi = api
           body: queryArg.signUpRequest,
         }),
         invalidatesTags: ['auth'],
+      }),
+      verifyEmail: build.mutation<VerifyEmailApiResponse, VerifyEmailApiArg>({
+        query: (queryArg) => ({
+          url: `/auth/verify-email`,
+          method: 'POST',
+          body: queryArg.verifyEmailRequest,
+        }),
+        invalidatesTags: ['account'],
       }),
       getDiagramImage: build.query<GetDiagramImageApiResponse, GetDiagramImageApiArg>({
         query: (queryArg) => ({
@@ -132,9 +188,82 @@ const injectedRtkApi = api
         }),
         providesTags: ['lessons'],
       }),
+      getLicenseOverview: build.query<GetLicenseOverviewApiResponse, GetLicenseOverviewApiArg>({
+        query: () => ({ url: `/license` }),
+        providesTags: ['license'],
+      }),
+      regenerateLicenseCode: build.mutation<
+        RegenerateLicenseCodeApiResponse,
+        RegenerateLicenseCodeApiArg
+      >({
+        query: () => ({ url: `/license/code`, method: 'POST' }),
+        invalidatesTags: ['license'],
+      }),
+      removeEducator: build.mutation<RemoveEducatorApiResponse, RemoveEducatorApiArg>({
+        query: (queryArg) => ({
+          url: `/license/educators/${encodeURIComponent(String(queryArg.userId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['license'],
+      }),
+      inviteEducator: build.mutation<InviteEducatorApiResponse, InviteEducatorApiArg>({
+        query: (queryArg) => ({
+          url: `/license/invitations`,
+          method: 'POST',
+          body: queryArg.inviteEducatorRequest,
+        }),
+        invalidatesTags: ['license'],
+      }),
+      withdrawStaffInvitation: build.mutation<
+        WithdrawStaffInvitationApiResponse,
+        WithdrawStaffInvitationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/license/invitations/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['license'],
+      }),
+      listSeatHolders: build.query<ListSeatHoldersApiResponse, ListSeatHoldersApiArg>({
+        query: (queryArg) => ({
+          url: `/license/seats`,
+          params: {
+            search: queryArg.search,
+            pageIndex: queryArg.pageIndex,
+          },
+        }),
+        providesTags: ['license'],
+      }),
+      freeSeat: build.mutation<FreeSeatApiResponse, FreeSeatApiArg>({
+        query: (queryArg) => ({
+          url: `/license/seats/${encodeURIComponent(String(queryArg.userId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['license'],
+      }),
+      transferWork: build.mutation<TransferWorkApiResponse, TransferWorkApiArg>({
+        query: (queryArg) => ({
+          url: `/license/transfers`,
+          method: 'POST',
+          body: queryArg.transferWorkRequest,
+        }),
+        invalidatesTags: ['license'],
+      }),
       getMe: build.query<GetMeApiResponse, GetMeApiArg>({
         query: () => ({ url: `/me` }),
         providesTags: ['account'],
+      }),
+      deleteMe: build.mutation<DeleteMeApiResponse, DeleteMeApiArg>({
+        query: () => ({ url: `/me`, method: 'DELETE' }),
+        invalidatesTags: ['auth'],
+      }),
+      updateMe: build.mutation<UpdateMeApiResponse, UpdateMeApiArg>({
+        query: (queryArg) => ({
+          url: `/me`,
+          method: 'PATCH',
+          body: queryArg.updateMeRequest,
+        }),
+        invalidatesTags: ['account'],
       }),
       listMyAssignments: build.query<ListMyAssignmentsApiResponse, ListMyAssignmentsApiArg>({
         query: () => ({ url: `/me/assignments` }),
@@ -143,6 +272,28 @@ const injectedRtkApi = api
       getEntitlement: build.query<GetEntitlementApiResponse, GetEntitlementApiArg>({
         query: () => ({ url: `/me/entitlement` }),
         providesTags: ['entitlement'],
+      }),
+      changePassword: build.mutation<ChangePasswordApiResponse, ChangePasswordApiArg>({
+        query: (queryArg) => ({
+          url: `/me/password`,
+          method: 'PUT',
+          body: queryArg.changePasswordRequest,
+        }),
+        invalidatesTags: ['auth'],
+      }),
+      listMyStaffInvitations: build.query<
+        ListMyStaffInvitationsApiResponse,
+        ListMyStaffInvitationsApiArg
+      >({
+        query: () => ({ url: `/me/staff-invitations` }),
+        providesTags: ['account'],
+      }),
+      resendVerificationMail: build.mutation<
+        ResendVerificationMailApiResponse,
+        ResendVerificationMailApiArg
+      >({
+        query: () => ({ url: `/me/verification-mail`, method: 'POST' }),
+        invalidatesTags: ['account'],
       }),
       createMediaToken: build.mutation<CreateMediaTokenApiResponse, CreateMediaTokenApiArg>({
         query: () => ({ url: `/media-tokens`, method: 'POST' }),
@@ -167,6 +318,14 @@ const injectedRtkApi = api
       listCompletedItems: build.query<ListCompletedItemsApiResponse, ListCompletedItemsApiArg>({
         query: () => ({ url: `/progress/items` }),
         providesTags: ['progress'],
+      }),
+      redeemLicenseCode: build.mutation<RedeemLicenseCodeApiResponse, RedeemLicenseCodeApiArg>({
+        query: (queryArg) => ({
+          url: `/seats`,
+          method: 'POST',
+          body: queryArg.redeemLicenseCodeRequest,
+        }),
+        invalidatesTags: ['entitlement'],
       }),
       listSites: build.query<ListSitesApiResponse, ListSitesApiArg>({
         query: () => ({ url: `/sites` }),
@@ -203,6 +362,26 @@ const injectedRtkApi = api
           },
         }),
         providesTags: ['sounds'],
+      }),
+      getStaffInvitation: build.query<GetStaffInvitationApiResponse, GetStaffInvitationApiArg>({
+        query: (queryArg) => ({
+          url: `/staff-invitations`,
+          params: {
+            token: queryArg.token,
+          },
+        }),
+        providesTags: ['staffInvitation'],
+      }),
+      acceptStaffInvitation: build.mutation<
+        AcceptStaffInvitationApiResponse,
+        AcceptStaffInvitationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff-invitations/${encodeURIComponent(String(queryArg.id))}/accept`,
+          method: 'POST',
+          body: queryArg.acceptStaffInvitationRequest,
+        }),
+        invalidatesTags: ['account'],
       }),
       createSubscription: build.mutation<CreateSubscriptionApiResponse, CreateSubscriptionApiArg>({
         query: (queryArg) => ({
@@ -260,6 +439,24 @@ export type GetAttemptAudioApiArg = {
   blockIndex: number;
   clipIndex: number;
 };
+export type FinishFederatedLoginApiResponse = /** status 200 undefined */ Session;
+export type FinishFederatedLoginApiArg = {
+  finishFederatedLoginRequest: FinishFederatedLoginRequest;
+};
+export type StartFederatedLoginApiResponse = /** status 200 undefined */ FederatedLogin;
+export type StartFederatedLoginApiArg = {
+  startFederatedLoginRequest: StartFederatedLoginRequest;
+};
+export type GetSignInOptionsApiResponse = /** status 200 undefined */ SignInOptions;
+export type GetSignInOptionsApiArg = void;
+export type RequestPasswordResetApiResponse = unknown;
+export type RequestPasswordResetApiArg = {
+  resetCodeRequest: ResetCodeRequest;
+};
+export type ResetPasswordApiResponse = /** status 200 undefined */ Session;
+export type ResetPasswordApiArg = {
+  resetPasswordRequest: ResetPasswordRequest;
+};
 export type SignInApiResponse = /** status 200 undefined */ Session;
 export type SignInApiArg = {
   signInRequest: SignInRequest;
@@ -269,6 +466,10 @@ export type SignOutApiArg = void;
 export type SignUpApiResponse = /** status 200 undefined */ Session;
 export type SignUpApiArg = {
   signUpRequest: SignUpRequest;
+};
+export type VerifyEmailApiResponse = unknown;
+export type VerifyEmailApiArg = {
+  verifyEmailRequest: VerifyEmailRequest;
 };
 export type GetDiagramImageApiResponse = /** status 200 undefined */ Blob;
 export type GetDiagramImageApiArg = {
@@ -303,12 +504,56 @@ export type GetLessonApiResponse = /** status 200 undefined */ Lesson;
 export type GetLessonApiArg = {
   lessonId: string;
 };
+export type GetLicenseOverviewApiResponse = /** status 200 undefined */ LicenseOverview;
+export type GetLicenseOverviewApiArg = void;
+export type RegenerateLicenseCodeApiResponse = unknown;
+export type RegenerateLicenseCodeApiArg = void;
+export type RemoveEducatorApiResponse = unknown;
+export type RemoveEducatorApiArg = {
+  userId: string;
+};
+export type InviteEducatorApiResponse = unknown;
+export type InviteEducatorApiArg = {
+  inviteEducatorRequest: InviteEducatorRequest;
+};
+export type WithdrawStaffInvitationApiResponse = unknown;
+export type WithdrawStaffInvitationApiArg = {
+  id: string;
+};
+export type ListSeatHoldersApiResponse = /** status 200 undefined */ SeatHolderPage;
+export type ListSeatHoldersApiArg = {
+  /** Part of a name or an email address. */
+  search?: string;
+  pageIndex?: number;
+};
+export type FreeSeatApiResponse = unknown;
+export type FreeSeatApiArg = {
+  userId: string;
+};
+export type TransferWorkApiResponse = unknown;
+export type TransferWorkApiArg = {
+  transferWorkRequest: TransferWorkRequest;
+};
 export type GetMeApiResponse = /** status 200 undefined */ User;
 export type GetMeApiArg = void;
+export type DeleteMeApiResponse = unknown;
+export type DeleteMeApiArg = void;
+export type UpdateMeApiResponse = /** status 200 undefined */ User;
+export type UpdateMeApiArg = {
+  updateMeRequest: UpdateMeRequest;
+};
 export type ListMyAssignmentsApiResponse = /** status 200 undefined */ StudentAssignment[];
 export type ListMyAssignmentsApiArg = void;
 export type GetEntitlementApiResponse = /** status 200 undefined */ Entitlement;
 export type GetEntitlementApiArg = void;
+export type ChangePasswordApiResponse = /** status 200 undefined */ Session;
+export type ChangePasswordApiArg = {
+  changePasswordRequest: ChangePasswordRequest;
+};
+export type ListMyStaffInvitationsApiResponse = /** status 200 undefined */ StaffInvitation[];
+export type ListMyStaffInvitationsApiArg = void;
+export type ResendVerificationMailApiResponse = unknown;
+export type ResendVerificationMailApiArg = void;
 export type CreateMediaTokenApiResponse = /** status 200 undefined */ MediaToken;
 export type CreateMediaTokenApiArg = void;
 export type CreatePlacementApiResponse = /** status 200 undefined */ PlacementResult;
@@ -321,6 +566,10 @@ export type CompleteItemApiArg = {
 };
 export type ListCompletedItemsApiResponse = /** status 200 undefined */ ProgressItem[];
 export type ListCompletedItemsApiArg = void;
+export type RedeemLicenseCodeApiResponse = /** status 200 undefined */ Entitlement;
+export type RedeemLicenseCodeApiArg = {
+  redeemLicenseCodeRequest: RedeemLicenseCodeRequest;
+};
 export type ListSitesApiResponse = /** status 200 undefined */ AuscultationSite[];
 export type ListSitesApiArg = void;
 export type ListSoundsApiResponse = /** status 200 undefined */ Sound[];
@@ -349,6 +598,15 @@ export type GetSoundWaveformApiArg = {
   respRate?: number;
   /** Below 1,000,000. Each seed is another patient with the same finding. */
   seed?: number;
+};
+export type GetStaffInvitationApiResponse = /** status 200 undefined */ StaffInvitation;
+export type GetStaffInvitationApiArg = {
+  token: string;
+};
+export type AcceptStaffInvitationApiResponse = /** status 200 undefined */ User;
+export type AcceptStaffInvitationApiArg = {
+  id: string;
+  acceptStaffInvitationRequest: AcceptStaffInvitationRequest;
 };
 export type CreateSubscriptionApiResponse = /** status 200 undefined */ Entitlement;
 export type CreateSubscriptionApiArg = {
@@ -586,6 +844,34 @@ export type Session = {
   token: string;
   user: User;
 };
+export type FinishFederatedLoginRequest = {
+  code: string;
+  loginSecret: string;
+};
+export type FederatedLogin = {
+  authorizationUrl: string;
+  loginSecret: string;
+  /** Receives the query `code` and `isNewAccount`, or `error`: `canceled`, `expired`,
+    `email_unverified` or `failed`. */
+  returnUrl: string;
+};
+export type AppPlatform = 'web' | 'native';
+export type StartFederatedLoginRequest = {
+  /** Selects one of two fixed return addresses. */
+  platform: AppPlatform;
+};
+export type SignInOptions = {
+  /** Null when the operator has configured no provider. */
+  providerName: string | null;
+};
+export type ResetCodeRequest = {
+  email: string;
+};
+export type ResetPasswordRequest = {
+  code: string;
+  email: string;
+  password: string;
+};
 export type SignInRequest = {
   email: string;
   password: string;
@@ -594,6 +880,9 @@ export type SignUpRequest = {
   displayName: string;
   email: string;
   password: string;
+};
+export type VerifyEmailRequest = {
+  token: string;
 };
 export type AnnotationKind =
   | 's1'
@@ -648,6 +937,71 @@ export type LessonSummary = {
   type: LessonType;
   versionId: string;
 };
+export type LicenseState = 'trial' | 'active' | 'expired';
+export type License = {
+  code: string;
+  endsAt: string;
+  id: string;
+  institutionId: string;
+  institutionName: string;
+  seats: number;
+  /** `expired` once `endsAt` has passed. */
+  state: LicenseState;
+  usedSeats: number;
+};
+export type StaffMember = {
+  classCount: number;
+  displayName: string;
+  email: string;
+  id: string;
+  role: Role;
+};
+export type PendingInvitation = {
+  email: string;
+  /** In the past for an invitation that must be sent again. */
+  expiresAt: string;
+  id: string;
+  role: Role;
+};
+export type UnownedClass = {
+  id: string;
+  name: string;
+};
+export type UnownedLesson = {
+  id: string;
+  title: string;
+};
+export type UnownedWork = {
+  classes: UnownedClass[];
+  lessons: UnownedLesson[];
+};
+export type LicenseOverview = License & {
+  /** Admins first, then educators. */
+  educators: StaffMember[];
+  invitations: PendingInvitation[];
+  unownedWork: UnownedWork;
+};
+export type InviteEducatorRequest = {
+  email: string;
+};
+export type SeatHolder = {
+  classCount: number;
+  displayName: string;
+  email: string;
+  id: string;
+};
+export type SeatHolderPage = {
+  hasNextPage: boolean;
+  items: SeatHolder[];
+};
+export type TransferWorkRequest = {
+  classIds: string[];
+  educatorId: string;
+  lessonIds: string[];
+};
+export type UpdateMeRequest = {
+  displayName: string;
+};
 export type StudentAssignment = {
   /** An archived assignment takes no new attempt, and its results stay. */
   archived: boolean;
@@ -684,6 +1038,17 @@ export type Entitlement = {
   premium: boolean;
   subscription: Subscription | null;
 };
+export type ChangePasswordRequest = {
+  /** Ignored for an account that has no password yet. */
+  currentPassword: string;
+  newPassword: string;
+};
+export type StaffInvitation = {
+  email: string;
+  id: string;
+  institutionName: string;
+  role: Role;
+};
 export type MediaToken = {
   expiresInSec: number;
   token: string;
@@ -705,6 +1070,9 @@ export type ItemType = 'sound' | 'lesson' | 'video';
 export type ProgressItem = {
   itemId: string;
   itemType: ItemType;
+};
+export type RedeemLicenseCodeRequest = {
+  code: string;
 };
 export type ManikinView = 'anterior' | 'posterior';
 export type AuscultationSite = {
@@ -810,6 +1178,10 @@ export type Sound = {
   title: string;
   waveformUrl: string;
 };
+export type AcceptStaffInvitationRequest = {
+  /** Not needed by an account that has verified the invited address. */
+  token?: string | null;
+};
 export type SubscriptionRequest = {
   receipt: string;
 };
@@ -843,9 +1215,16 @@ export const {
   useSaveAnswerMutation,
   useGetAttemptAudioQuery,
   useLazyGetAttemptAudioQuery,
+  useFinishFederatedLoginMutation,
+  useStartFederatedLoginMutation,
+  useGetSignInOptionsQuery,
+  useLazyGetSignInOptionsQuery,
+  useRequestPasswordResetMutation,
+  useResetPasswordMutation,
   useSignInMutation,
   useSignOutMutation,
   useSignUpMutation,
+  useVerifyEmailMutation,
   useGetDiagramImageQuery,
   useLazyGetDiagramImageQuery,
   useGetEchoLoopVideoQuery,
@@ -860,17 +1239,34 @@ export const {
   useLazyListLessonsQuery,
   useGetLessonQuery,
   useLazyGetLessonQuery,
+  useGetLicenseOverviewQuery,
+  useLazyGetLicenseOverviewQuery,
+  useRegenerateLicenseCodeMutation,
+  useRemoveEducatorMutation,
+  useInviteEducatorMutation,
+  useWithdrawStaffInvitationMutation,
+  useListSeatHoldersQuery,
+  useLazyListSeatHoldersQuery,
+  useFreeSeatMutation,
+  useTransferWorkMutation,
   useGetMeQuery,
   useLazyGetMeQuery,
+  useDeleteMeMutation,
+  useUpdateMeMutation,
   useListMyAssignmentsQuery,
   useLazyListMyAssignmentsQuery,
   useGetEntitlementQuery,
   useLazyGetEntitlementQuery,
+  useChangePasswordMutation,
+  useListMyStaffInvitationsQuery,
+  useLazyListMyStaffInvitationsQuery,
+  useResendVerificationMailMutation,
   useCreateMediaTokenMutation,
   useCreatePlacementMutation,
   useCompleteItemMutation,
   useListCompletedItemsQuery,
   useLazyListCompletedItemsQuery,
+  useRedeemLicenseCodeMutation,
   useListSitesQuery,
   useLazyListSitesQuery,
   useListSoundsQuery,
@@ -879,6 +1275,9 @@ export const {
   useLazyGetSoundAudioQuery,
   useGetSoundWaveformQuery,
   useLazyGetSoundWaveformQuery,
+  useGetStaffInvitationQuery,
+  useLazyGetStaffInvitationQuery,
+  useAcceptStaffInvitationMutation,
   useCreateSubscriptionMutation,
   useListVideosQuery,
   useLazyListVideosQuery,

@@ -4,9 +4,9 @@
 mod accounts;
 mod app;
 mod assertions;
-pub mod lessons;
 mod credentials;
 mod institutions;
+pub mod lessons;
 mod mail;
 mod oauth;
 mod receipts;
