@@ -84,10 +84,10 @@ async fn load_patient_clip(
         chestpiece: query.chestpiece,
         ..patient.to_render_parameters()
     };
-    Ok(state
+    state
         .clips
         .load_patient_clip(&patient.findings, parameters)
-        .await?)
+        .await
 }
 
 #[utoipa::path(
