@@ -33,4 +33,4 @@ pub use site::Site;
 pub const SAMPLE_RATE_HZ: u32 = 8_000;
 
 /// Increases whenever the same recipe and parameters render differently. Part of cache keys.
-pub const RENDERER_VERSION: u32 = 2;
+pub const RENDERER_VERSION: u32 = 3;

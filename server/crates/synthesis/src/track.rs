@@ -58,9 +58,10 @@ impl Track {
         }
         let duration_s = to_seconds(self.samples.len());
         let duration_ms = (self.samples.len() * 1_000 / to_sample_count(1.0)) as u32;
-        let start_ms = (span_s.start.rem_euclid(duration_s) * 1_000.0) as u32;
-        let length_ms = ((span_s.end - span_s.start).max(MIN_SPAN_S) * 1_000.0).round() as u32;
-        let end_ms = start_ms + length_ms;
+        let start_s = span_s.start.rem_euclid(duration_s);
+        let end_s = start_s + (span_s.end - span_s.start).max(MIN_SPAN_S);
+        // Rounding outward lets adjacent spans merge.
+        let (start_ms, end_ms) = ((start_s * 1_000.0) as u32, (end_s * 1_000.0).ceil() as u32);
         let spans = [
             (start_ms, end_ms.min(duration_ms)),
             (0, end_ms.saturating_sub(duration_ms)),

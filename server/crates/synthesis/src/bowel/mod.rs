@@ -13,7 +13,7 @@ use crate::track::Track;
 use event::EventKind;
 
 /// The level of an average normal event: 0 dB in a bowel recipe.
-const REFERENCE_LEVEL_DBFS: f32 = -23.0;
+const REFERENCE_LEVEL_DBFS: f32 = -21.0;
 const EVENT_DEVIATION_DB: f32 = 4.0;
 const EVENT_COUNT_DEVIATION: f32 = 0.1;
 const QUADRANTS: [Site; 4] = [
@@ -25,7 +25,7 @@ const QUADRANTS: [Site; 4] = [
 /// Each event arises in one quadrant and is this much softer in the others.
 const OTHER_QUADRANT_GAIN_DB: f32 = -3.0;
 /// Over the abdominal arteries, the bowel is only a background.
-const BACKGROUND_GAIN_DB: f32 = -17.0;
+const BACKGROUND_GAIN_DB: f32 = -19.0;
 
 #[derive(Clone, Debug, Deserialize)]
 #[serde(deny_unknown_fields)]
@@ -159,7 +159,7 @@ fn draw_start_times_s(lengths_s: &[f32], duration_s: f32, random: &mut Random) -
     let free_s = (duration_s - time_s - lengths_s.iter().sum::<f32>()).max(0.0);
     let gap_weights: Vec<f32> = lengths_s
         .iter()
-        .map(|_| 0.25 + random.draw_exponential())
+        .map(|_| 0.6 + random.draw_exponential())
         .collect();
     let total_weight: f32 = gap_weights.iter().sum();
     let mut start_times_s = Vec::new();

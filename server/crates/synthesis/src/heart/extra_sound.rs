@@ -32,6 +32,8 @@ pub struct ExtraSound {
 enum Kind {
     S3,
     S4,
+    /// S3 and S4 fused. Rendered apart, their waves would cancel in some patients.
+    SummationGallop,
     EjectionClick,
     ProlapseClick,
     OpeningSnap,
@@ -53,6 +55,7 @@ impl Kind {
         let (label, timbre, frequency_hz, duration_ms, gain_db) = match self {
             Self::S3 => ("S3", THUD_TIMBRE, 48.0, 75.0, -4.0),
             Self::S4 => ("S4", THUD_TIMBRE, 45.0, 65.0, -5.0),
+            Self::SummationGallop => ("S3 + S4", THUD_TIMBRE, 50.0, 85.0, -1.0),
             Self::EjectionClick => ("Ejection click", CLICK_TIMBRE, 180.0, 18.0, -6.0),
             Self::ProlapseClick => ("Click", CLICK_TIMBRE, 220.0, 15.0, -8.0),
             Self::OpeningSnap => ("Opening snap", CLICK_TIMBRE, 160.0, 20.0, -8.0),

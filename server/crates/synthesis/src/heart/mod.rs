@@ -24,7 +24,7 @@ use radiation::{Path, Radiation};
 use valves::{ValveSound, render_valve_sounds};
 
 /// The level of a normal mitral closure at the apex: 0 dB in a cardiac recipe.
-const REFERENCE_LEVEL_DBFS: f32 = -17.0;
+const REFERENCE_LEVEL_DBFS: f32 = -14.0;
 const BEAT_DEVIATION_DB: f32 = 1.0;
 
 #[derive(Clone, Debug, Default, Deserialize)]

@@ -101,14 +101,14 @@ impl Path {
         let (table_site, gain_db) = match site {
             Site::Thyroid | Site::SupraclavicularRight => (Site::CarotidRight, -3.0),
             Site::SupraclavicularLeft => (Site::CarotidLeft, -3.0),
-            Site::Trachea => (Site::CarotidRight, -20.0),
-            Site::LungAnteriorUpperRight => (Site::Aortic, -28.0),
-            Site::LungAnteriorUpperLeft => (Site::LeftInfraclavicular, -19.0),
-            Site::LungAnteriorMiddleRight => (Site::Tricuspid, -26.0),
-            Site::LungAnteriorMiddleLeft => (Site::Mitral, -16.0),
-            Site::LungAnteriorLowerRight => (Site::Tricuspid, -30.0),
-            Site::LungAnteriorLowerLeft => (Site::LeftAxilla, -18.0),
-            _ if site.is_interscapular() && body_system == Category::Pulmonary => (site, -10.0),
+            Site::Trachea => (Site::CarotidRight, -23.0),
+            Site::LungAnteriorUpperRight => (Site::Aortic, -31.0),
+            Site::LungAnteriorUpperLeft => (Site::LeftInfraclavicular, -22.0),
+            Site::LungAnteriorMiddleRight => (Site::Tricuspid, -29.0),
+            Site::LungAnteriorMiddleLeft => (Site::Mitral, -19.0),
+            Site::LungAnteriorLowerRight => (Site::Tricuspid, -33.0),
+            Site::LungAnteriorLowerLeft => (Site::LeftAxilla, -21.0),
+            _ if site.is_interscapular() && body_system == Category::Pulmonary => (site, -13.0),
             _ => (site, 0.0),
         };
         let is_in_neck = table_site.is_carotid();

@@ -10,7 +10,7 @@ use crate::track::{Label, Track, is_audible};
 const PEDIATRIC_PITCH_RATIO: f32 = 1.15;
 /// Two components are heard as two only this far apart and this close in level.
 const MIN_AUDIBLE_SPLIT_S: f32 = 0.03;
-const MAX_SPLIT_LEVEL_DIFFERENCE_DB: f32 = 12.0;
+const MAX_SPLIT_LEVEL_DIFFERENCE_DB: f32 = 10.0;
 
 const S1_LABELS: [Label; 2] = [
     Label(AnnotationKind::S1, "S1"),

@@ -18,6 +18,8 @@ const EXPIRATION_LABEL: Label = Label(AnnotationKind::Expiration, "Expiration");
 /// The silence between the phases of a tubular sound, and its limit as a share of inspiration.
 const GAP_S: f32 = 0.17;
 const MAX_GAP_SHARE: f32 = 0.2;
+/// Without a gap, inspiration runs on into expiration by this share of its length.
+const OVERLAP_SHARE: f32 = 0.06;
 const EXPIRATION_PEAK_PROGRESS: f32 = 0.2;
 /// Airflow is never perfectly even.
 const FLOW_UNEVENNESS: f32 = 0.15;
@@ -93,7 +95,7 @@ impl BreathKind {
             Self::Bronchial | Self::Tracheal | Self::Amphoric => {
                 GAP_S.min(MAX_GAP_SHARE * inspiration_s)
             }
-            _ => 0.0,
+            _ => -OVERLAP_SHARE * inspiration_s,
         };
         let audible_s = self.get_character().expiration_ratio * (inspiration_s - gap_s);
         let end_s = (breath.expiration_start_s + audible_s).min(breath.expiration_end_s);
@@ -119,8 +121,9 @@ impl BreathSound {
         let inspiration_dbfs = level_dbfs + character.inspiration_gain_db;
         track.add_samples(0.0, &self.synthesize(patient, random), inspiration_dbfs);
         for breath in &patient.schedule.breaths {
-            let [inspiration_s, expiration_s] = self.kind.get_spans_s(breath);
-            // A breath's own depth counts only where it sets it apart, as in periodic breathing.
+            let [mut inspiration_s, expiration_s] = self.kind.get_spans_s(breath);
+            inspiration_s.end = inspiration_s.end.min(expiration_s.start);
+            // Truncation drops the variation of under 1 dB, which would make labels come and go.
             let depth_db = breath.gain_db.trunc();
             track.annotate(
                 INSPIRATION_LABEL,

@@ -20,7 +20,7 @@ pub use crackles::CrackleSize;
 /// The level of a normal vesicular inspiration: 0 dB in a pulmonary recipe.
 const REFERENCE_LEVEL_DBFS: f32 = -25.0;
 /// Quiet breathing over the heart, enough to tell inspiration from expiration.
-const PRECORDIAL_BREATH_GAIN_DB: f32 = -20.0;
+const PRECORDIAL_BREATH_GAIN_DB: f32 = -19.0;
 const HALF_POWER_DB: f32 = -3.0;
 const NECK_TO_CHEST_GAIN_DB: f32 = -13.0;
 /// Long enough to hear crackles clear and stay away.

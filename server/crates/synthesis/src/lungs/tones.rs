@@ -80,7 +80,7 @@ fn synthesize_chord(
         let end_s = occurrence.duration_s * (1.0 - random.draw_between(0.0, max_trim));
         let center_hz =
             frequency_hz * occurrence.pitch_ratio * random.draw_ratio(BREATH_PITCH_DEVIATION);
-        let tone_glide = glide * random.draw_ratio(0.5);
+        let tone_glide = glide * random.draw_ratio(0.8);
         let arch = glide * random.draw_between(-0.3, 0.5);
         let tone = generate_tone(end_s - start_s, harmonics_db, random, |progress| {
             let contour =
