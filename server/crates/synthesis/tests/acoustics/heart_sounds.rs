@@ -157,7 +157,8 @@ fn split_of_40_ms_has_two_peaks_with_a_dip_between_them() {
             let envelope_db = audio.slice(start_s..start_s + 0.14).measure_envelope_db(10);
 
             let first_index = find_max_index(&envelope_db[..split_ms / 2]);
-            let lower_peak_db = envelope_db[first_index].min(get_max(envelope_db[split_ms..].to_vec()));
+            let lower_peak_db =
+                envelope_db[first_index].min(get_max(envelope_db[split_ms..].to_vec()));
             let dip_db = get_min(envelope_db[first_index..split_ms].to_vec());
             assert_within(&sound, lower_peak_db - dip_db, 6.0..);
         }
