@@ -2,6 +2,7 @@ import { combineReducers } from '@reduxjs/toolkit';
 
 import { api } from './api';
 import { connectivityReducer } from './connectivitySlice';
+import { lessonCatalogReducer } from './lessons/lessonCatalogSlice';
 import { manikinReducer } from './manikinSlice';
 import { mediaCacheReducer } from './media/mediaCacheSlice';
 import { entitlementReducer } from './entitlementSlice';
@@ -17,6 +18,7 @@ import { videoLibraryReducer } from './videos/videoLibrarySlice';
 export const rootReducer = combineReducers({
   api: api.reducer,
   connectivity: connectivityReducer,
+  lessonCatalog: lessonCatalogReducer,
   listening: listeningReducer,
   manikin: manikinReducer,
   mediaCache: mediaCacheReducer,

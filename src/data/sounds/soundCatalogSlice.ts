@@ -4,6 +4,7 @@ import { z } from 'zod';
 
 import { api, type AuscultationSite, type Sound } from '../api';
 import { persistSlice } from '../persistSlice';
+import { createResponseSchema } from '../responseSchema';
 
 /** A list is null until its first response. */
 type SoundCatalogState = { sounds: Sound[] | null; sites: AuscultationSite[] | null };
@@ -39,13 +40,9 @@ export const selectSitesById = createSelector(
   (sites): Partial<Record<string, AuscultationSite>> => keyBy(sites, 'id'),
 );
 
-// The lists are copies of server responses: when their type changes, add a migration that drops them.
-const recordSchema = z.object({ id: z.string() });
-const isRecord = (value: unknown): boolean => recordSchema.safeParse(value).success;
-
 export const soundCatalogReducer = persistSlice(soundCatalogSlice, {
   schema: z.object({
-    sounds: z.array(z.custom<Sound>(isRecord)).nullable(),
-    sites: z.array(z.custom<AuscultationSite>(isRecord)).nullable(),
+    sounds: z.array(createResponseSchema<Sound>()).nullable(),
+    sites: z.array(createResponseSchema<AuscultationSite>()).nullable(),
   }),
 });

@@ -4,6 +4,7 @@ import { z } from 'zod';
 
 import { api, type Video } from '../api';
 import { persistSlice } from '../persistSlice';
+import { createResponseSchema } from '../responseSchema';
 import type { AppThunk } from '../store';
 import { enqueueSubmission } from '../submissions/enqueueSubmission';
 
@@ -54,14 +55,9 @@ export function markVideoWatched(videoId: string, title: string): AppThunk {
   };
 }
 
-// `videos` is a copy of a server response: when its type changes, add a migration that drops it.
-const videoSchema = z.custom<Video>(
-  (value) => z.object({ id: z.string() }).safeParse(value).success,
-);
-
 export const videoLibraryReducer = persistSlice(videoLibrarySlice, {
   schema: z.object({
-    videos: z.array(videoSchema).nullable(),
+    videos: z.array(createResponseSchema<Video>()).nullable(),
     watchedVideoIds: z.array(z.string()),
   }),
 });

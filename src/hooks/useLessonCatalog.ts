@@ -1,0 +1,42 @@
+import {
+  type LessonSummary,
+  type StudentAssignment,
+  useListLessonsQuery,
+  useListMyAssignmentsQuery,
+} from '@/src/data/api';
+import { selectAssignments, selectLessons } from '@/src/data/lessons/lessonCatalogSlice';
+
+import { useAppSelector } from './useStore';
+
+export type LessonCatalog = {
+  lessons: LessonSummary[];
+  /** Every assignment that has opened, the earliest due first. */
+  assignments: StudentAssignment[];
+  /** `ready` whenever the device has a copy, even if the last refresh failed. */
+  status: 'loading' | 'error' | 'ready';
+  isFetching: boolean;
+  error: unknown;
+  /** Resolves when both requests have ended. */
+  refetch: () => Promise<unknown>;
+};
+
+const EMPTY_LIST: never[] = [];
+
+/** Returns the stored lessons and assignments, and refreshes them from the server. */
+export function useLessonCatalog(): LessonCatalog {
+  const lessonsQuery = useListLessonsQuery();
+  const assignmentsQuery = useListMyAssignmentsQuery();
+  const lessons = useAppSelector(selectLessons);
+  const assignments = useAppSelector(selectAssignments);
+  const error = lessonsQuery.error ?? assignmentsQuery.error;
+  const isFetching = lessonsQuery.isFetching || assignmentsQuery.isFetching;
+  const hasFailed = error !== undefined && !isFetching;
+  return {
+    lessons: lessons ?? EMPTY_LIST,
+    assignments: assignments ?? EMPTY_LIST,
+    status: lessons && assignments ? 'ready' : hasFailed ? 'error' : 'loading',
+    isFetching,
+    error,
+    refetch: () => Promise.all([lessonsQuery.refetch(), assignmentsQuery.refetch()]),
+  };
+}
