@@ -5,9 +5,9 @@ import { Card, Icon, Text } from '@/src/components/ui';
 import { spacing, type IconName } from '@/src/theme';
 
 const BENEFITS: { icon: IconName; text: string }[] = [
-  { icon: 'waveform', text: 'More than 100 heart, lung, bowel and vascular sounds' },
-  { icon: 'stethoscope', text: 'Real patient recordings and manikin practice' },
-  { icon: 'school-outline', text: 'Every lesson, quiz, case and echo video' },
+  { icon: 'waveform', text: '100+ real and simulated sounds' },
+  { icon: 'stethoscope', text: 'Every finding on the manikin' },
+  { icon: 'school-outline', text: 'All lessons, cases and videos' },
 ];
 
 export function PremiumBenefits(): ReactElement {
@@ -29,7 +29,7 @@ export function PremiumBenefits(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.md, padding: spacing.xl },
+  card: { gap: spacing.md, paddingVertical: spacing.xl },
   benefit: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1 },
 });
