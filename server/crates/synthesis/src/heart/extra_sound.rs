@@ -4,10 +4,10 @@ use super::Context;
 use super::maneuver_response::{ManeuverResponse, Response};
 use super::radiation::Radiation;
 use super::transient::{CLICK_TIMBRE, METAL_TIMBRE, THUD_TIMBRE, Timbre, Transient, VALVE_TIMBRE};
+use crate::AnnotationKind;
 use crate::schedule::CycleTime;
 use crate::signal::Random;
 use crate::track::{Label, Track};
-use crate::{AnnotationKind, Maneuver};
 
 /// A mobile tumor strikes at a different time and with a different force on each beat.
 const PLOP_ONSET_DEVIATION_S: f32 = 0.015;
@@ -74,11 +74,7 @@ impl Kind {
 }
 
 impl ExtraSound {
-    pub fn responds_to(&self, maneuver: Maneuver) -> bool {
-        self.get_response().is_changed_by(maneuver)
-    }
-
-    fn get_response(&self) -> Response {
+    pub fn get_response(&self) -> Response {
         self.maneuver_response
             .with_inspiration_gain(self.inspiration_gain_db)
     }

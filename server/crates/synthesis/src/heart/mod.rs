@@ -58,16 +58,15 @@ impl Heart {
     pub fn responds_to(&self, maneuver: Maneuver) -> bool {
         let changes_split = maneuver == Maneuver::Inspiration && self.s2_split.is_some();
         // Where there is a murmur, it is the finding, and an extra sound only accompanies it.
-        let changes_finding = if self.murmurs.is_empty() {
-            self.extra_sounds
+        let mut responses: Vec<_> = self.murmurs.iter().map(Murmur::get_response).collect();
+        if responses.is_empty() {
+            responses.extend(self.extra_sounds.iter().map(ExtraSound::get_response));
+        }
+        responses.extend(self.rubs.iter().map(Rub::get_response));
+        changes_split
+            || responses
                 .iter()
-                .any(|sound| sound.responds_to(maneuver))
-        } else {
-            self.murmurs
-                .iter()
-                .any(|murmur| murmur.responds_to(maneuver))
-        };
-        changes_split || changes_finding || self.rubs.iter().any(|rub| rub.responds_to(maneuver))
+                .any(|response| response.is_changed_by(maneuver))
     }
 }
 

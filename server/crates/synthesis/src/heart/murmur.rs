@@ -50,11 +50,7 @@ impl TryFrom<usize> for Grade {
 }
 
 impl Murmur {
-    pub fn responds_to(&self, maneuver: Maneuver) -> bool {
-        self.get_response().is_changed_by(maneuver)
-    }
-
-    fn get_response(&self) -> Response {
+    pub fn get_response(&self) -> Response {
         self.maneuver_response
             .with_inspiration_gain(self.inspiration_gain_db)
     }

@@ -5,6 +5,7 @@ use serde::Deserialize;
 use super::Context;
 use super::maneuver_response::{ManeuverResponse, Response};
 use super::radiation::Radiation;
+use crate::AnnotationKind;
 use crate::lungs::CrackleSize;
 use crate::schedule::CycleTime;
 use crate::signal::{
@@ -12,7 +13,6 @@ use crate::signal::{
     normalize_short_term_rms,
 };
 use crate::track::{Label, Track};
-use crate::{AnnotationKind, Maneuver};
 
 const RUB_BAND: Band = Band::new(150.0, 900.0);
 const RUB_GAIN_DB: f32 = -8.0;
@@ -40,8 +40,8 @@ pub struct Crunch {
 }
 
 impl Rub {
-    pub fn responds_to(&self, maneuver: Maneuver) -> bool {
-        get_rub_response().is_changed_by(maneuver)
+    pub fn get_response(&self) -> Response {
+        ManeuverResponse::PericardialRub.with_inspiration_gain(None)
     }
 
     pub fn render(&self, track: &mut Track, context: &Context, random: &mut Random) {
@@ -55,7 +55,7 @@ impl Rub {
             let band = RUB_BAND.transpose(patient.pitch_ratio);
             let samples = synthesize_scratch(span_s.end - span_s.start, band, random);
             let level_dbfs =
-                base_level_dbfs + get_rub_response().get_gain_db(beat, patient.maneuver);
+                base_level_dbfs + self.get_response().get_gain_db(beat, patient.maneuver);
             let variation_db = random.draw_offset(RUB_BEAT_DEVIATION_DB);
             track.add_samples(span_s.start, &samples, level_dbfs + variation_db);
             track.annotate(Label(AnnotationKind::Rub, "Rub"), span_s, level_dbfs);
@@ -80,10 +80,6 @@ impl Crunch {
             track.add_event(label, span_s.start, &samples, level_dbfs);
         }
     }
-}
-
-fn get_rub_response() -> Response {
-    ManeuverResponse::PericardialRub.with_inspiration_gain(None)
 }
 
 /// Surfaces that stick and slip: noise gated into irregular grains of 3 to 10 ms.
