@@ -1,8 +1,10 @@
-import { type Sound, useGetEntitlementQuery } from '@/src/data/api';
+import type { Sound } from '@/src/data/api';
+
+import { useEntitlement } from './useEntitlement';
 
 /** Returns a predicate that is true for a premium sound or video while the user has no entitlement. */
 export function useIsSoundLocked(): (item: Pick<Sound, 'premium'>) => boolean {
-  const { data, isLoading } = useGetEntitlementQuery();
+  const { hasPremium, isLoading } = useEntitlement();
   // A subscriber who has just signed in must not see locks while the entitlement loads.
-  return (item) => item.premium && !data?.premium && !isLoading;
+  return (item) => item.premium && !hasPremium && !isLoading;
 }

@@ -1,5 +1,7 @@
 import type { Annotation, AuscultationSite, Sound, Waveform } from '@/src/data/api';
 
+import { premiumEntitlement } from './entitlements';
+
 export function buildSound(id: string, overrides: Partial<Sound> = {}): Sound {
   return {
     id,
@@ -138,7 +140,7 @@ export const waveform: Waveform = {
 export const catalogRoutes = {
   'GET /sounds': [aorticStenosis, mitralRegurgitation, fineCrackles, recordedMurmur],
   'GET /sites': [buildSite('mitral', 'Mitral area'), buildSite('aortic', 'Aortic area')],
-  'GET /me/entitlement': { premium: true, licenses: [], subscription: null },
+  'GET /me/entitlement': premiumEntitlement,
   'GET /progress/items': [],
   'PUT /progress': null,
   'GET /videos': [],

@@ -32,7 +32,7 @@ export function LabeledWaveform({
   category,
   position,
   variant = 'shade',
-  height = 156,
+  height = 168,
 }: Props): ReactElement {
   const { colors, families } = useTheme();
   const [width, handleLayout] = useLayoutWidth();

@@ -26,7 +26,23 @@ const CYCLE_KINDS: Record<Category, AnnotationKind[]> = {
 
 /** The part of a window that precedes its first cycle. */
 const LEAD_FRACTION = 0.06;
-const MAX_PEAK = 255;
+/** The peak, out of 255, below which a clip is not scaled up further, so that quiet looks quiet. */
+const MIN_FULL_SCALE_PEAK = 24;
+/** Peaks above this quantile are clipped, so that one knock does not flatten a recording. */
+const FULL_SCALE_QUANTILE = 0.998;
+
+const fullScalePeaks = new WeakMap<number[], number>();
+
+function getFullScalePeak(peaks: number[]): number {
+  const fullScalePeak =
+    fullScalePeaks.get(peaks) ??
+    Math.max(
+      MIN_FULL_SCALE_PEAK,
+      Uint8Array.from(peaks).sort()[Math.floor(peaks.length * FULL_SCALE_QUANTILE)] ?? 0,
+    );
+  fullScalePeaks.set(peaks, fullScalePeak);
+  return fullScalePeak;
+}
 
 /** Splits a clip into pages of equal scale, each starting just before a beat or breath if it can. */
 export function paginateWaveform(
@@ -74,6 +90,7 @@ export function computeBarLevels(
   window: TimeWindow,
   barCount: number,
 ): number[] {
+  const fullScalePeak = getFullScalePeak(peaks);
   const peaksPerBar = (window.durationSec * peaksPerSec) / barCount;
   return range(barCount).map((barIndex) => {
     const start = window.startSec * peaksPerSec + barIndex * peaksPerBar;
@@ -81,7 +98,7 @@ export function computeBarLevels(
       Math.max(0, Math.floor(start)),
       Math.max(0, Math.ceil(start + peaksPerBar)),
     );
-    return Math.max(0, ...barPeaks) / MAX_PEAK;
+    return Math.min(1, Math.max(0, ...barPeaks) / fullScalePeak);
   });
 }
 

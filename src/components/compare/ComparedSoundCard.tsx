@@ -50,7 +50,7 @@ export function ComparedSoundCard({ sound, playback }: Props): ReactElement {
         category={sound.category}
         position={isCurrent ? playback.position : undefined}
         variant={isCurrent ? 'shade' : 'tint'}
-        height={124}
+        height={136}
       />
       <Text variant="caption" tone={tone} role={status === 'error' ? 'alert' : undefined}>
         {status === 'error' ? errorMessage : sound.listenFor}

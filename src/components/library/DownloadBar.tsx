@@ -36,6 +36,7 @@ export function DownloadBar({ sounds }: Props): ReactElement | null {
           variant="plain"
           compact
           disabled={!isOnline}
+          style={styles.action}
           onPress={start}
         />
       )}
@@ -55,5 +56,6 @@ const styles = StyleSheet.create({
     marginBottom: -spacing.md,
   },
   count: { flexShrink: 1 },
+  action: { paddingHorizontal: 0 },
   progress: { flex: 1 },
 });

@@ -58,7 +58,8 @@ export function LibraryList({ items, header, emptyState, query }: Props): ReactE
       data={items}
       renderItem={renderItem}
       keyExtractor={(item) => item.key}
-      getItemType={(item) => item.type}
+      // After the data shrinks, FlashList may still ask for the type at a removed index.
+      getItemType={(item: LibraryItem | undefined) => item?.type}
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
       maintainVisibleContentPosition={{ disabled: true }}

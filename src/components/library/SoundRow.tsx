@@ -48,7 +48,7 @@ export function SoundRow({
 }: Props): ReactElement {
   const isHeard = useAppSelector((state) => selectHeardSoundIds(state).includes(sound.id));
   const errorMessage = usePlaybackErrorMessage();
-  const detail = joinDetails([location, sourceNames[sound.source]]);
+  const detail = joinDetails([sound.siteIds.length > 0 && location, sourceNames[sound.source]]);
   const openSound = (): void => router.push(isLocked ? '/paywall' : `/sounds/${sound.id}`);
   return (
     <ListRow

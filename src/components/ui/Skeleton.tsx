@@ -1,12 +1,7 @@
 import range from 'lodash/range';
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { type DimensionValue, StyleSheet, View } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { type CSSAnimationProperties, useReducedMotion } from 'react-native-reanimated';
 
 import { radii, spacing, useTheme } from '@/src/theme';
 
@@ -14,7 +9,12 @@ import { RowGroup } from './RowGroup';
 
 type SkeletonProps = { width?: DimensionValue; height?: number; radius?: number };
 
-const PULSE_DURATION_MS = 800;
+const PULSE_ANIMATION: CSSAnimationProperties = {
+  animationName: { to: { opacity: 0.5 } },
+  animationDuration: 800,
+  animationDirection: 'alternate',
+  animationIterationCount: 'infinite',
+};
 
 export function Skeleton({
   width = '100%',
@@ -22,11 +22,7 @@ export function Skeleton({
   radius = radii.small,
 }: SkeletonProps): ReactElement {
   const backgroundColor = useTheme().colors.track;
-  const opacity = useSharedValue(1);
-  useEffect(() => {
-    opacity.set(withRepeat(withTiming(0.5, { duration: PULSE_DURATION_MS }), -1, true));
-  }, [opacity]);
-  const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  const pulseStyle = useReducedMotion() ? undefined : PULSE_ANIMATION;
   return (
     <Animated.View style={[{ width, height, borderRadius: radius, backgroundColor }, pulseStyle]} />
   );

@@ -28,6 +28,13 @@ test('a bar shows the loudest peak of its interval', () => {
   expect(computeBarLevels(waveform, oneSecond, 5)).toEqual([0, 1, 0, 0, 0]);
 });
 
+test.each([
+  ['a clip of ordinary loudness fills the height', 48, 1],
+  ['a nearly silent clip stays low', 3, 0.125],
+])('%s', (_description, peak, expectedLevel) => {
+  expect(computeBarLevels({ ...waveform, peaks: [peak] }, oneSecond, 1)).toEqual([expectedLevel]);
+});
+
 test('bars outside the clip are silent', () => {
   expect(computeBarLevels(waveform, { startSec: -1, durationSec: 1 }, 2)).toEqual([0, 0]);
 });

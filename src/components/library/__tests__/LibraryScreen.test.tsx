@@ -1,17 +1,18 @@
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
+import { freeEntitlement } from '@/src/testing/entitlements';
 import { networkError } from '@/src/testing/fakeApi';
 import { getAudiblePlayers, listAudibleUrls } from '@/src/testing/fakeAudio';
 import { fakeDownload } from '@/src/testing/fakeFileSystem';
-import { pressControl } from '@/src/testing/interactions';
+import { flushUpdates, pressControl } from '@/src/testing/interactions';
 import { renderScreen } from '@/src/testing/renderScreen';
 import { catalogRoutes } from '@/src/testing/soundFixtures';
 
 import { LibraryScreen } from '../LibraryScreen';
 
-const freeEntitlement = {
-  'GET /me/entitlement': { premium: false, licenses: [], subscription: null },
+const freeRoutes = {
+  'GET /me/entitlement': freeEntitlement,
 };
 
 const renderLibrary = (routes = {}) =>
@@ -48,7 +49,7 @@ test('an empty result offers to show all sounds', async () => {
 });
 
 test('playing a locked sound opens the Paywall', async () => {
-  await renderLibrary(freeEntitlement);
+  await renderLibrary(freeRoutes);
   await pressControl('Play Aortic stenosis');
   expect(screen).toHavePathname('/paywall');
   expect(fakeDownload).not.toHaveBeenCalled();
@@ -72,7 +73,7 @@ test('playing 80% marks the sound as heard and reports it', async () => {
   const { fakeApi } = await renderLibrary();
   await pressControl('Play Fine crackles');
   act(() => getAudiblePlayers()[0].advance(8));
-  await act(() => jest.advanceTimersByTimeAsync(100));
+  await flushUpdates();
   expect(screen.getByRole('checkbox', { name: 'Lungs, 1 of 1 heard' })).toBeOnTheScreen();
   expect(fakeApi.getRequests('PUT /progress')).toMatchObject([
     { body: { itemType: 'sound', itemId: 'fine-crackles' } },
@@ -80,7 +81,7 @@ test('playing 80% marks the sound as heard and reports it', async () => {
 });
 
 test('Download all skips locked sounds', async () => {
-  await renderLibrary(freeEntitlement);
+  await renderLibrary(freeRoutes);
   await pressControl('Download all');
   expect(screen.getByText('3 of 3 downloaded')).toBeOnTheScreen();
   expect(fakeDownload).not.toHaveBeenCalledWith(

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
+import { freeEntitlement } from '@/src/testing/entitlements';
 import { getAudiblePlayers, listAudibleUrls } from '@/src/testing/fakeAudio';
 import { fakeDownload } from '@/src/testing/fakeFileSystem';
 import { pressControl } from '@/src/testing/interactions';
@@ -95,7 +96,7 @@ test('Retry plays a sound whose download failed', async () => {
 
 test('a link to a locked sound leads to the Paywall', async () => {
   await renderSound('aortic-stenosis', {
-    'GET /me/entitlement': { premium: false, licenses: [], subscription: null },
+    'GET /me/entitlement': freeEntitlement,
   });
   await pressControl('Unlock');
   expect(screen).toHavePathname('/paywall');
