@@ -10,23 +10,39 @@ type StandIn = {
 export const LOOPBACK_ADDRESS = '127.0.0.1';
 
 /** Every port derives from the server's, so that several stacks can run on one computer. */
-export function getPorts(serverPort: number): Record<'metro' | 'smtp' | 'inbox', number> {
+export function getPorts(serverPort: number): Record<'metro' | 'smtp' | 'inbox' | 'oauth', number> {
   return {
     metro: serverPort + 1,
     smtp: serverPort + 2,
     inbox: serverPort + 3,
+    oauth: serverPort + 4,
   };
 }
 
 /** Returns the stand-ins that `npm run dev` and the Playwright tests start. */
 export function listStandIns(serverPort: number): StandIn[] {
   const ports = getPorts(serverPort);
+  const providerUrl = `http://${LOOPBACK_ADDRESS}:${ports.oauth}`;
   return [
     {
       name: 'mail',
       command: `maildev --silent --ip ${LOOPBACK_ADDRESS} --smtp ${ports.smtp} --web ${ports.inbox}`,
       port: ports.inbox,
       serverEnvironment: { SMTP_URL: `smtp://${LOOPBACK_ADDRESS}:${ports.smtp}` },
+    },
+    {
+      name: 'oauth',
+      command: `tsx dev/oauth/startProvider.ts ${ports.oauth}`,
+      port: ports.oauth,
+      serverEnvironment: {
+        OAUTH_PROVIDER_NAME: 'Demo School',
+        OAUTH_CLIENT_ID: 'bellside',
+        OAUTH_CLIENT_SECRET: 'development-secret',
+        OAUTH_AUTHORIZATION_URL: `${providerUrl}/login`,
+        OAUTH_TOKEN_URL: `${providerUrl}/token`,
+        OAUTH_USERINFO_URL: `${providerUrl}/userinfo`,
+        OAUTH_REDIRECT_URL: `http://${LOOPBACK_ADDRESS}:${serverPort}/api/auth/federated/callback`,
+      },
     },
   ];
 }

@@ -7,5 +7,7 @@ export * from './generated/api';
  * that default: list every tag that a mutation affects, with `entitlement` if it changes access.
  */
 export const api = generatedApi.enhanceEndpoints({
-  endpoints: {},
+  endpoints: {
+    acceptStaffInvitation: { invalidatesTags: ['account', 'entitlement'] },
+  },
 });

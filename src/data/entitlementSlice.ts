@@ -35,6 +35,7 @@ const entitlementSlice = createSlice({
       isAnyOf(
         api.endpoints.getEntitlement.matchFulfilled,
         api.endpoints.createSubscription.matchFulfilled,
+        api.endpoints.redeemLicenseCode.matchFulfilled,
       ),
       (_state, { payload }) => ({ latest: payload }),
     );

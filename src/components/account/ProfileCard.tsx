@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Badge, Card, IconTile, Text } from '@/src/components/ui';
 import type { User } from '@/src/data/api';
@@ -16,19 +16,23 @@ const ROLE_NAMES: Record<User['role'], string> = {
 export function ProfileCard({ user }: Props): ReactElement {
   return (
     <Card style={styles.card}>
-      <IconTile icon="account" size={72} round />
-      <Text variant="heading" align="center" style={styles.text}>
-        {user.displayName}
-      </Text>
-      <Text tone="secondary" align="center" style={styles.text}>
-        {user.email}
-      </Text>
-      <Badge label={ROLE_NAMES[user.role]} />
+      <IconTile icon="account" size={64} round />
+      <View style={styles.details}>
+        <Text variant="heading">{user.displayName}</Text>
+        <Text variant="caption" tone="secondary" style={styles.email}>
+          {user.email}
+        </Text>
+        <Badge
+          label={ROLE_NAMES[user.role]}
+          family={user.role === 'learner' ? 'neutral' : 'brand'}
+        />
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { alignItems: 'center', paddingVertical: spacing.xl },
-  text: { alignSelf: 'stretch' },
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  details: { flex: 1 },
+  email: { marginBottom: spacing.sm },
 });

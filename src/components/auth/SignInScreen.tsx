@@ -1,21 +1,25 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
 import { Button, FormTextField } from '@/src/components/ui';
 import { useSignInMutation } from '@/src/data/api';
 import { setFormErrors } from '@/src/data/errorMessages';
+import { spacing } from '@/src/theme';
 
 import { AuthLayout } from './AuthLayout';
 import { signInSchema } from './credentialSchemas';
+import { FederatedLoginButton } from './FederatedLoginButton';
 import { emailInputProps, nextFieldProps, passwordInputProps } from './inputProps';
 
 export function SignInScreen(): ReactElement {
+  const { email = '' } = useLocalSearchParams<{ email?: string }>();
   const [signIn] = useSignInMutation();
   const form = useForm({
     resolver: zodResolver(signInSchema),
-    defaultValues: { email: '', password: '' },
+    defaultValues: { email, password: '' },
   });
   const { errors, isSubmitting } = useFormState({ control: form.control });
 
@@ -43,7 +47,17 @@ export function SignInScreen(): ReactElement {
         enterKeyHint="go"
         onSubmitEditing={() => submitForm()}
       />
+      <Button
+        label="Forgot your password?"
+        variant="plain"
+        compact
+        style={styles.forgotButton}
+        onPress={() =>
+          router.push({ pathname: '/forgot-password', params: { email: form.getValues('email') } })
+        }
+      />
       <Button label="Sign in" loading={isSubmitting} onPress={submitForm} />
+      <FederatedLoginButton />
       <Button
         label="Create an account"
         variant="secondary"
@@ -52,3 +66,7 @@ export function SignInScreen(): ReactElement {
     </AuthLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  forgotButton: { alignSelf: 'flex-end', marginVertical: -spacing.md, paddingHorizontal: 0 },
+});

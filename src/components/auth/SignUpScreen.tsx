@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 
@@ -8,14 +8,16 @@ import { useSignUpMutation } from '@/src/data/api';
 import { setFormErrors } from '@/src/data/errorMessages';
 
 import { AuthLayout } from './AuthLayout';
-import { MIN_PASSWORD_LENGTH, signUpSchema } from './credentialSchemas';
-import { emailInputProps, nextFieldProps, passwordInputProps } from './inputProps';
+import { signUpSchema } from './credentialSchemas';
+import { FederatedLoginButton } from './FederatedLoginButton';
+import { emailInputProps, newPasswordFieldProps, nextFieldProps } from './inputProps';
 
 export function SignUpScreen(): ReactElement {
+  const { email = '' } = useLocalSearchParams<{ email?: string }>();
   const [signUp] = useSignUpMutation();
   const form = useForm({
     resolver: zodResolver(signUpSchema),
-    defaultValues: { displayName: '', email: '', password: '' },
+    defaultValues: { displayName: '', email, password: '' },
   });
   const { errors, isSubmitting } = useFormState({ control: form.control });
 
@@ -47,13 +49,11 @@ export function SignUpScreen(): ReactElement {
         control={form.control}
         name="password"
         label="Password"
-        hint={`At least ${MIN_PASSWORD_LENGTH} characters`}
-        {...passwordInputProps}
-        autoComplete="new-password"
-        enterKeyHint="go"
+        {...newPasswordFieldProps}
         onSubmitEditing={() => submitForm()}
       />
       <Button label="Create account" loading={isSubmitting} onPress={submitForm} />
+      <FederatedLoginButton />
       <Button
         label="I already have an account"
         variant="plain"

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 export const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 128;
+const MAX_CODE_LENGTH = 50;
 const MAX_DISPLAY_NAME_LENGTH = 100;
 
 export const emailSchema = z
@@ -25,6 +26,16 @@ export const displayNameSchema = z
   .trim()
   .min(1, 'Enter your name.')
   .max(MAX_DISPLAY_NAME_LENGTH, `Use at most ${MAX_DISPLAY_NAME_LENGTH} characters.`);
+
+export const codeSchema = z
+  .string()
+  .trim()
+  .min(1, 'Enter the code.')
+  .max(MAX_CODE_LENGTH, 'That is too long to be a code.');
+
+export const emailFormSchema = z.object({ email: emailSchema });
+
+export const resetPasswordSchema = z.object({ code: codeSchema, password: newPasswordSchema });
 
 export const signInSchema = z.object({
   email: emailSchema,

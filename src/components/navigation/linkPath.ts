@@ -1,5 +1,14 @@
 /** Routes that open while signed out, and so are not opened again after sign-in. */
-const SIGNED_OUT_PATHS = ['/', '/sign-in', '/sign-up'];
+const SIGNED_OUT_PATHS = [
+  '/',
+  '/federated-login',
+  '/forgot-password',
+  '/invitation',
+  '/reset-password',
+  '/sign-in',
+  '/sign-up',
+  '/verify-email',
+];
 
 const APP_PROTOCOL = 'bellside:';
 

@@ -7,6 +7,8 @@ const mediaTokenApi = api.injectEndpoints({
   endpoints: (build) => ({
     getMediaToken: build.query<MediaToken, void>({
       query: () => ({ url: '/media-tokens', method: 'POST' }),
+      // A password change replaces the session that the token names.
+      providesTags: ['auth'],
     }),
   }),
 });

@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createAction, createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
 import { api } from '../api';
@@ -10,6 +10,9 @@ const WELCOME_PATH = '/paywall?welcome=true';
 
 const initialState: PendingLinkState = { path: null };
 
+/** A federated login has created the account that it is about to sign in to. */
+export const accountCreated = createAction('pendingLink/accountCreated');
+
 /** The path to open once the user has signed in. */
 const pendingLinkSlice = createSlice({
   name: 'pendingLink',
@@ -19,7 +22,7 @@ const pendingLinkSlice = createSlice({
     pendingLinkOpened: () => initialState,
   },
   extraReducers: (builder) => {
-    builder.addMatcher(api.endpoints.signUp.matchFulfilled, (state) => {
+    builder.addMatcher(isAnyOf(accountCreated, api.endpoints.signUp.matchFulfilled), (state) => {
       state.path ??= WELCOME_PATH;
     });
   },

@@ -23,8 +23,17 @@ const userSchema = z.object({
 
 /** Matches every response that starts a session. */
 export const isSessionStarted = isAnyOf(
+  api.endpoints.changePassword.matchFulfilled,
+  api.endpoints.finishFederatedLogin.matchFulfilled,
+  api.endpoints.resetPassword.matchFulfilled,
   api.endpoints.signIn.matchFulfilled,
   api.endpoints.signUp.matchFulfilled,
+);
+
+const isUserReceived = isAnyOf(
+  api.endpoints.acceptStaffInvitation.matchFulfilled,
+  api.endpoints.getMe.matchFulfilled,
+  api.endpoints.updateMe.matchFulfilled,
 );
 
 const sessionSlice = createSlice({
@@ -37,7 +46,7 @@ const sessionSlice = createSlice({
         token: payload.token,
         user: payload.user,
       }))
-      .addMatcher(api.endpoints.getMe.matchFulfilled, (state, { payload }) => {
+      .addMatcher(isUserReceived, (state, { payload }) => {
         state.user = payload;
       });
   },

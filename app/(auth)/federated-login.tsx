@@ -1,0 +1,1 @@
+export { FederatedLoginScreen as default } from '@/src/components/auth/FederatedLoginScreen';

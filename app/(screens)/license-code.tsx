@@ -1,0 +1,1 @@
+export { LicenseCodeScreen as default } from '@/src/components/license/LicenseCodeScreen';

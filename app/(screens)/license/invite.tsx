@@ -1,0 +1,1 @@
+export { InviteEducatorScreen as default } from '@/src/components/license/InviteEducatorScreen';

@@ -1,0 +1,1 @@
+export { SeatHoldersScreen as default } from '@/src/components/license/SeatHoldersScreen';

@@ -1,0 +1,1 @@
+export { InvitationScreen as default } from '@/src/components/mail-links/InvitationScreen';

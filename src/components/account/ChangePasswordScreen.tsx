@@ -1,0 +1,71 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+
+import { newPasswordSchema } from '@/src/components/auth/credentialSchemas';
+import {
+  newPasswordFieldProps,
+  nextFieldProps,
+  passwordInputProps,
+} from '@/src/components/auth/inputProps';
+import { FormTextField, navigateBack, showToast } from '@/src/components/ui';
+import { useChangePasswordMutation } from '@/src/data/api';
+import { setFormErrors } from '@/src/data/errorMessages';
+import { useCurrentUser } from '@/src/hooks/useCurrentUser';
+
+import { FormScreen } from './FormScreen';
+
+const firstPasswordSchema = z.object({
+  currentPassword: z.string(),
+  newPassword: newPasswordSchema,
+});
+const changeSchema = firstPasswordSchema.extend({
+  currentPassword: z.string().min(1, 'Enter your current password.'),
+});
+
+export function ChangePasswordScreen(): ReactElement {
+  // Fixed at mount, so that the form does not change shape as it closes.
+  const [hasPassword] = useState(useCurrentUser()?.hasPassword);
+  const [changePassword] = useChangePasswordMutation();
+  const form = useForm({
+    resolver: zodResolver(hasPassword ? changeSchema : firstPasswordSchema),
+    defaultValues: { currentPassword: '', newPassword: '' },
+  });
+
+  const submitForm = form.handleSubmit(async (changePasswordRequest) => {
+    const { error } = await changePassword({ changePasswordRequest });
+    if (error) return setFormErrors(form, error);
+    showToast('Password saved');
+    navigateBack();
+  });
+
+  return (
+    <FormScreen
+      title={hasPassword ? 'Change password' : 'Set a password'}
+      description="You stay signed in here, and are signed out on your other devices."
+      control={form.control}
+      submitLabel="Save password"
+      onSubmit={submitForm}
+    >
+      {hasPassword && (
+        <FormTextField
+          control={form.control}
+          name="currentPassword"
+          label="Current password"
+          {...passwordInputProps}
+          {...nextFieldProps}
+          autoComplete="current-password"
+          onSubmitEditing={() => form.setFocus('newPassword')}
+        />
+      )}
+      <FormTextField
+        control={form.control}
+        name="newPassword"
+        label="New password"
+        {...newPasswordFieldProps}
+        onSubmitEditing={() => submitForm()}
+      />
+    </FormScreen>
+  );
+}

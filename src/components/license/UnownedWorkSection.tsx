@@ -1,0 +1,85 @@
+import { useState, type ReactElement } from 'react';
+
+import { reportOutcome } from '@/src/components/account/reportOutcome';
+import { Button, ListRow, OptionSheet, RowGroup, SectionLabel } from '@/src/components/ui';
+import {
+  useTransferWorkMutation,
+  type StaffMember,
+  type TransferWorkRequest,
+  type UnownedWork,
+} from '@/src/data/api';
+import { useIsOnline } from '@/src/hooks/useIsOnline';
+
+import { IS_LICENSE_EDITABLE } from './isLicenseEditable';
+
+type Props = { work: UnownedWork; educators: StaffMember[] };
+
+type Item = { id: string; title: string; kind: 'Class' | 'Lesson' };
+
+function buildTransfer({ id, kind }: Item, educatorId: string): TransferWorkRequest {
+  return {
+    educatorId,
+    classIds: kind === 'Class' ? [id] : [],
+    lessonIds: kind === 'Lesson' ? [id] : [],
+  };
+}
+
+/** Classes and lessons whose educator was removed or deleted their account. */
+export function UnownedWorkSection({ work, educators }: Props): ReactElement | null {
+  const isOnline = useIsOnline();
+  const [transferWork] = useTransferWorkMutation();
+  const [selectedItem, setSelectedItem] = useState<Item | null>(null);
+  const items = [
+    ...work.classes.map(({ id, name }): Item => ({ id, title: name, kind: 'Class' })),
+    ...work.lessons.map(({ id, title }): Item => ({ id, title, kind: 'Lesson' })),
+  ];
+  if (items.length === 0) return null;
+
+  function transferItem(item: Item, educatorId: string): void {
+    const transferWorkRequest = buildTransfer(item, educatorId);
+    void reportOutcome(transferWork({ transferWorkRequest }).unwrap(), `${item.kind} handed over`);
+  }
+
+  return (
+    <>
+      <SectionLabel>Needs an educator</SectionLabel>
+      <RowGroup>
+        {items.map((item) => (
+          <ListRow
+            key={item.id}
+            icon={item.kind === 'Class' ? 'account-group-outline' : 'book-open-outline'}
+            family="warning"
+            title={item.title}
+            detail={item.kind}
+            trailingAction={
+              IS_LICENSE_EDITABLE && (
+                <Button
+                  label="Hand over"
+                  accessibilityLabel={`Hand over ${item.title}`}
+                  variant="plain"
+                  compact
+                  disabled={!isOnline}
+                  onPress={() => setSelectedItem(item)}
+                />
+              )
+            }
+          />
+        ))}
+      </RowGroup>
+      {selectedItem && (
+        <OptionSheet
+          visible
+          label={`Who takes over ${selectedItem.title}?`}
+          options={educators.map(({ id, displayName, email }) => ({
+            value: id,
+            label: displayName,
+            detail: email,
+          }))}
+          value=""
+          onChange={(educatorId) => transferItem(selectedItem, educatorId)}
+          onClose={() => setSelectedItem(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,1 @@
+export const IS_LICENSE_EDITABLE: boolean = true;

@@ -1,0 +1,89 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useForm, useFormState } from 'react-hook-form';
+
+import { AuthLayout } from '@/src/components/auth/AuthLayout';
+import { resetPasswordSchema } from '@/src/components/auth/credentialSchemas';
+import {
+  codeInputProps,
+  newPasswordFieldProps,
+  nextFieldProps,
+} from '@/src/components/auth/inputProps';
+import { Button, FormTextField, navigateBack, showToast, Text } from '@/src/components/ui';
+import { useRequestPasswordResetMutation, useResetPasswordMutation } from '@/src/data/api';
+import { setFormErrors } from '@/src/data/errorMessages';
+import { signOut } from '@/src/data/session/signOut';
+import { useCurrentUser } from '@/src/hooks/useCurrentUser';
+import { useAppDispatch } from '@/src/hooks/useStore';
+
+import { OpenInAppButton } from './OpenInAppButton';
+
+/** Opens from the mail's link with its code, or from "Forgot your password?" without one. */
+export function ResetPasswordScreen(): ReactElement {
+  const { email = '', code = '' } = useLocalSearchParams<{ email?: string; code?: string }>();
+  const dispatch = useAppDispatch();
+  const user = useCurrentUser();
+  const [resetPassword, { isSuccess }] = useResetPasswordMutation();
+  const [requestPasswordReset, { isLoading: isResending }] = useRequestPasswordResetMutation();
+  const form = useForm({
+    resolver: zodResolver(resetPasswordSchema),
+    defaultValues: { code, password: '' },
+  });
+  const { errors, isSubmitting } = useFormState({ control: form.control });
+  const isOtherUserSignedIn = user !== null && user.email !== email.toLowerCase();
+
+  const submitForm = form.handleSubmit(async (values) => {
+    // The response starts a session, which must not inherit another account's stored data.
+    if (isOtherUserSignedIn) dispatch(signOut());
+    const { error } = await resetPassword({ resetPasswordRequest: { email, ...values } });
+    if (error) setFormErrors(form, error);
+    else showToast('Your new password is saved');
+  });
+
+  async function resendMail(): Promise<void> {
+    const { error } = await requestPasswordReset({ resetCodeRequest: { email } });
+    if (error) setFormErrors(form, error);
+    else showToast('Check your email for a new code');
+  }
+
+  if (isSuccess || !email) return <Redirect href="/" />;
+  return (
+    <AuthLayout
+      title={code ? 'Choose a new password' : 'Check your email'}
+      error={errors.root?.message}
+      isLongForm
+    >
+      <Text tone="secondary">
+        {code
+          ? `For ${email}. Saving it signs you out on your other devices.`
+          : `If ${email} has an account, an email is on its way. Open its link, or enter its code here.`}
+        {isOtherUserSignedIn && ` ${user.email} will be signed out here.`}
+      </Text>
+      <FormTextField
+        control={form.control}
+        name="code"
+        label="Code"
+        {...codeInputProps}
+        {...nextFieldProps}
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <FormTextField
+        control={form.control}
+        name="password"
+        label="New password"
+        {...newPasswordFieldProps}
+        onSubmitEditing={() => submitForm()}
+      />
+      <Button label="Save and sign in" loading={isSubmitting} onPress={submitForm} />
+      <Button
+        label="Send a new code"
+        variant="secondary"
+        loading={isResending}
+        onPress={resendMail}
+      />
+      {code ? <OpenInAppButton /> : null}
+      <Button label="Cancel" variant="plain" onPress={navigateBack} />
+    </AuthLayout>
+  );
+}

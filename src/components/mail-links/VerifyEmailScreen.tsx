@@ -1,0 +1,47 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { AuthLayout } from '@/src/components/auth/AuthLayout';
+import { Button, Text } from '@/src/components/ui';
+import { useVerifyEmailMutation } from '@/src/data/api';
+import { getErrorMessage } from '@/src/data/errorMessages';
+import { hasErrorCode } from '@/src/data/requestError';
+
+import { LeaveLinkButton } from './LeaveLinkButton';
+
+/** Waits for a press, because mail scanners open links and must not confirm a stranger's sign-up. */
+export function VerifyEmailScreen(): ReactElement {
+  const { token = '' } = useLocalSearchParams<{ token?: string }>();
+  const [verifyEmail, { isLoading, isSuccess, error }] = useVerifyEmailMutation();
+
+  if (isSuccess) {
+    return (
+      <AuthLayout title="Your email is confirmed">
+        <Text tone="secondary">Invitations from your school will now reach your account.</Text>
+        <LeaveLinkButton />
+      </AuthLayout>
+    );
+  }
+  if (hasErrorCode(error, 'invalid_token')) {
+    return (
+      <AuthLayout title="This link no longer works">
+        <Text tone="secondary">
+          It has expired or was already used. If your email still needs confirming, you can send a
+          new link from Account.
+        </Text>
+        <LeaveLinkButton />
+      </AuthLayout>
+    );
+  }
+  return (
+    <AuthLayout title="Confirm your email" error={error && getErrorMessage(error)}>
+      <Text tone="secondary">Confirm only if you created this Bellside account yourself.</Text>
+      <Button
+        label="Confirm my email"
+        loading={isLoading}
+        onPress={() => verifyEmail({ verifyEmailRequest: { token } })}
+      />
+      <LeaveLinkButton variant="plain" />
+    </AuthLayout>
+  );
+}
