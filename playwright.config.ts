@@ -1,15 +1,11 @@
 import path from 'node:path';
 import { defineConfig } from '@playwright/test';
 
-import { requireDatabaseUrl } from './dev/scripts/databaseUrl';
 import { getStandInEnvironment, listStandIns, LOOPBACK_ADDRESS } from './dev/scripts/standIns';
 import { getLaunchOptions } from './e2e/support/chromium';
-import { APP_URL, METRO_URL, SERVER_PORT, SERVER_URL } from './e2e/support/settings';
+import { APP_URL, DATABASE_URL, METRO_URL, SERVER_PORT, SERVER_URL } from './e2e/support/settings';
 
 const COLD_BUILD_TIMEOUT_MS = 20 * 60_000;
-
-const databaseUrl = new URL(requireDatabaseUrl());
-databaseUrl.pathname = `bellside_e2e_${SERVER_PORT}`;
 
 const startServer =
   'cd server && cargo run --bin bellside-dev -- --reset-database --skip-recordings';
@@ -44,7 +40,7 @@ export default defineConfig({
       timeout: COLD_BUILD_TIMEOUT_MS,
       reuseExistingServer,
       env: {
-        DATABASE_URL: databaseUrl.href,
+        DATABASE_URL,
         BIND_ADDRESS: LOOPBACK_ADDRESS,
         PORT: String(SERVER_PORT),
         PUBLIC_URL: APP_URL,

@@ -5,23 +5,10 @@ import {
   createLearner,
   expect,
   openSignedIn,
-  PASSWORD,
+  signIn,
+  signUp,
   test,
 } from './support';
-
-async function signIn(page, email, password = PASSWORD) {
-  await page.getByLabel('Email').fill(email);
-  await page.getByLabel('Password', { exact: true }).fill(password);
-  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
-}
-
-async function signUp(page, email) {
-  await page.getByRole('button', { name: 'Create an account' }).click();
-  await page.getByRole('textbox', { name: 'Name' }).fill('New Learner');
-  await page.getByRole('textbox', { name: 'Email' }).fill(email);
-  await page.getByRole('textbox', { name: 'Password' }).fill(PASSWORD);
-  await page.getByRole('button', { name: 'Create account' }).click();
-}
 
 test('a new user sees the plans, then reaches the Library for free', async ({ page }) => {
   await page.goto('/');

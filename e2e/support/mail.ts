@@ -16,3 +16,9 @@ export async function waitForMail(address: string, subjectPattern = /./): Promis
   }).toPass({ timeout: 30_000 });
   return mail as Mail;
 }
+
+/** Waits for a message like `waitForMail`, and returns the address of its button. */
+export async function waitForMailLink(address: string, subjectPattern: RegExp): Promise<string> {
+  const { text } = await waitForMail(address, subjectPattern);
+  return text.split(/\s/).find((word) => word.startsWith('http')) ?? '';
+}

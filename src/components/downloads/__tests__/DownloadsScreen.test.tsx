@@ -1,0 +1,55 @@
+import { screen } from 'expo-router/testing-library';
+
+import { mediaCached, selectCachedFiles } from '@/src/data/media/mediaCacheSlice';
+import { pressControl } from '@/src/testing/interactions';
+import { renderScreen } from '@/src/testing/renderScreen';
+import { catalogRoutes, fineCrackles, mitralRegurgitation } from '@/src/testing/soundFixtures';
+import { createTestStore } from '@/src/testing/testStore';
+
+import { DownloadsScreen } from '../DownloadsScreen';
+import { formatFileSize } from '../formatFileSize';
+
+async function renderDownloads() {
+  const testStore = await createTestStore({ routes: catalogRoutes });
+  testStore.store.dispatch(
+    mediaCached({
+      [mitralRegurgitation.audioUrl]: { fileName: 'a.wav', sizeBytes: 1_000_000 },
+      [`${mitralRegurgitation.audioUrl}&siteId=aortic`]: { fileName: 'b.wav', sizeBytes: 500_000 },
+      [fineCrackles.audioUrl]: { fileName: 'c.wav', sizeBytes: 300_000 },
+    }),
+  );
+  return renderScreen(<DownloadsScreen />, { testStore });
+}
+
+test('counts the variants of a sound as one sound', async () => {
+  await renderDownloads();
+
+  expect(screen.getByText('1 sound · 1.5 MB')).toBeVisible();
+});
+
+test('removing a category keeps the others', async () => {
+  const { store } = await renderDownloads();
+
+  await pressControl('Remove downloads: Heart');
+  await pressControl('Remove');
+
+  expect(Object.keys(selectCachedFiles(store.getState()))).toEqual([fineCrackles.audioUrl]);
+});
+
+test('removing everything leaves the empty state', async () => {
+  await renderDownloads();
+
+  await pressControl('Remove all downloads');
+  await pressControl('Remove');
+
+  expect(screen.getByText('No downloads yet')).toBeVisible();
+});
+
+test.each([
+  [320_000, '320 KB'],
+  [999_900, '1.0 MB'],
+  [250_000_000, '250 MB'],
+  [1_200_000_000, '1.2 GB'],
+])('%d bytes read as %s', (sizeBytes, expectedText) => {
+  expect(formatFileSize(sizeBytes)).toBe(expectedText);
+});
