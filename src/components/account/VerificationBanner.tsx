@@ -11,7 +11,7 @@ export function VerificationBanner(): ReactElement {
     <Banner
       icon="email-outline"
       title="Confirm your email"
-      message="Open the link we sent, so that invitations from your school reach you."
+      message="Open the link we sent to get invitations from your school."
       action={{
         label: 'Resend',
         onPress: () => reportOutcome(resendVerificationMail().unwrap(), 'We sent you a new link'),

@@ -58,11 +58,7 @@ export function SignInScreen(): ReactElement {
       />
       <Button label="Sign in" loading={isSubmitting} onPress={submitForm} />
       <FederatedLoginButton />
-      <Button
-        label="Create an account"
-        variant="secondary"
-        onPress={() => router.push('/sign-up')}
-      />
+      <Button label="Create an account" variant="plain" onPress={() => router.push('/sign-up')} />
     </AuthLayout>
   );
 }

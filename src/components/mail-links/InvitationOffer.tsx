@@ -47,7 +47,8 @@ export function InvitationOffer({ invitation, token }: Props): ReactElement {
       {user && user.email !== email && (
         <Banner
           family="warning"
-          message={`This was sent to ${email}, and you’re signed in as ${user.email}.`}
+          title={`This was sent to ${email}`}
+          message={`You’re signed in as ${user.email}`}
           action={{ label: 'Sign out', onPress: () => dispatch(signOut()) }}
         />
       )}

@@ -12,7 +12,7 @@ function renderAbout(sounds) {
 test('credits a data set once, however many recordings it gave', async () => {
   await renderAbout([recordedMurmur, { ...recordedMurmur, id: 'another' }]);
 
-  expect(screen.getAllByText('Recorded by the Example Hospital.')).toHaveLength(1);
+  expect(await screen.findAllByText('Recorded by the Example Hospital.')).toHaveLength(1);
 });
 
 test('credits each real echo loop', async () => {
@@ -22,5 +22,5 @@ test('credits each real echo loop', async () => {
     { ...buildSound('murmur'), echoLoops: [{ id: 'loop', title: 'Valve', credit }] },
   ]);
 
-  expect(screen.getByText('Loop by the Example Echo Lab.')).toBeVisible();
+  expect(await screen.findByText('Loop by the Example Echo Lab.')).toBeVisible();
 });

@@ -2,7 +2,7 @@ import { screen } from 'expo-router/testing-library';
 
 import { freeEntitlement, premiumEntitlement } from '@/src/testing/entitlements';
 import { networkError } from '@/src/testing/fakeApi';
-import { pressControl } from '@/src/testing/interactions';
+import { pressControl, pressLoadedControl } from '@/src/testing/interactions';
 import { renderScreen } from '@/src/testing/renderScreen';
 import { educator, learner } from '@/src/testing/testStore';
 
@@ -18,7 +18,7 @@ function renderAccount(routes, user = learner) {
 test('a free account leads to the plans', async () => {
   await renderAccount({});
 
-  await pressControl(/Free plan/);
+  await pressLoadedControl(/Free plan/);
 
   expect(screen).toHavePathname('/paywall');
 });
@@ -26,8 +26,8 @@ test('a free account leads to the plans', async () => {
 test('shows an active subscription', async () => {
   await renderAccount({ 'GET /me/entitlement': premiumEntitlement });
 
-  expect(screen.getByText('Annual subscription')).toBeVisible();
-  expect(screen.getByText('Active')).toBeVisible();
+  expect(await screen.findByText('Annual subscription')).toBeVisible();
+  expect(await screen.findByText('Active')).toBeVisible();
 });
 
 test('shows when a license ended', async () => {
@@ -40,14 +40,14 @@ test('shows when a license ended', async () => {
 
   await renderAccount({ 'GET /me/entitlement': { ...freeEntitlement, licenses: [license] } });
 
-  expect(screen.getByText(/^Ended Jun 1\d, 2020$/)).toBeVisible();
+  expect(await screen.findByText(/^Ended Jun 1\d, 2020$/)).toBeVisible();
 });
 
 test('offers Retry when the access did not load', async () => {
   const { fakeApi } = await renderAccount({ 'GET /me/entitlement': networkError });
   fakeApi.routes['GET /me/entitlement'] = premiumEntitlement;
 
-  await pressControl('Retry');
+  await pressLoadedControl('Retry');
 
   expect(await screen.findByText('Annual subscription')).toBeVisible();
 });
@@ -66,7 +66,7 @@ test('a verified account accepts an invitation without its link', async () => {
     'POST /staff-invitations/i1/accept': { ...educator, id: learner.id },
   });
 
-  await pressControl('Accept');
+  await pressLoadedControl('Accept');
 
   expect(await screen.findByText('Educator')).toBeVisible();
 });

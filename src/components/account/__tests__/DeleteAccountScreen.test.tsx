@@ -21,7 +21,7 @@ async function confirmDeletion(response) {
 test('tells an educator what passes to the institution', async () => {
   await renderScreen(<DeleteAccountScreen />, { user: educator });
 
-  expect(screen.getByText(/They pass to your institution/)).toBeVisible();
+  expect(await screen.findByText(/They pass to your institution/)).toBeVisible();
 });
 
 test('tells a subscriber to cancel in the store', async () => {
@@ -29,7 +29,7 @@ test('tells a subscriber to cancel in the store', async () => {
     routes: { 'GET /me/entitlement': premiumEntitlement },
   });
 
-  expect(screen.getByText(/until you cancel it in your store account/)).toBeVisible();
+  expect(await screen.findByText(/until you cancel it in your store account/)).toBeVisible();
 });
 
 test('sends nothing before the confirmation', async () => {
@@ -50,5 +50,5 @@ test('stays signed in and says so when the request fails', async () => {
   const store = await confirmDeletion(networkError);
 
   expect(selectIsSignedIn(store.getState())).toBe(true);
-  expect(screen.getByText(/Check your connection/)).toBeVisible();
+  expect(await screen.findByText(/Check your connection/)).toBeVisible();
 });

@@ -1,7 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 
 import { mediaCached, selectCachedFiles } from '@/src/data/media/mediaCacheSlice';
-import { pressControl } from '@/src/testing/interactions';
+import { pressControl, pressLoadedControl } from '@/src/testing/interactions';
 import { renderScreen } from '@/src/testing/renderScreen';
 import { catalogRoutes, fineCrackles, mitralRegurgitation } from '@/src/testing/soundFixtures';
 import { createTestStore } from '@/src/testing/testStore';
@@ -24,13 +24,13 @@ async function renderDownloads() {
 test('counts the variants of a sound as one sound', async () => {
   await renderDownloads();
 
-  expect(screen.getByText('1 sound · 1.5 MB')).toBeVisible();
+  expect(await screen.findByText('1 sound · 1.5 MB')).toBeVisible();
 });
 
 test('removing a category keeps the others', async () => {
   const { store } = await renderDownloads();
 
-  await pressControl('Remove downloads: Heart');
+  await pressLoadedControl('Remove downloads: Heart');
   await pressControl('Remove');
 
   expect(Object.keys(selectCachedFiles(store.getState()))).toEqual([fineCrackles.audioUrl]);
@@ -42,7 +42,7 @@ test('removing everything leaves the empty state', async () => {
   await pressControl('Remove all downloads');
   await pressControl('Remove');
 
-  expect(screen.getByText('No downloads yet')).toBeVisible();
+  expect(await screen.findByText('No downloads yet')).toBeVisible();
 });
 
 test.each([

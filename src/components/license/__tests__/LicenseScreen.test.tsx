@@ -28,15 +28,15 @@ function renderLicense(response) {
 test('shows the state, the seats and the code', async () => {
   await renderLicense(license);
 
-  expect(screen.getByText('Trial')).toBeVisible();
-  expect(screen.getByText('12 of 30 seats used')).toBeVisible();
-  expect(screen.getByText('ABCD-2345-EFGH')).toBeVisible();
+  expect(await screen.findByText('Trial')).toBeVisible();
+  expect(await screen.findByText('12 of 30 seats used')).toBeVisible();
+  expect(await screen.findByText('ABCD-2345-EFGH')).toBeVisible();
 });
 
 test('has no control that changes the license on a phone', async () => {
   await renderLicense(license);
 
-  expect(screen.getByText('Eli')).toBeVisible();
+  expect(await screen.findByText('Eli')).toBeVisible();
   expect(
     screen.queryAllByRole('button', { name: /Invite|Remove|New code|Resend|Withdraw|Hand over/ }),
   ).toEqual([]);
@@ -45,11 +45,11 @@ test('has no control that changes the license on a phone', async () => {
 test('warns when every seat is taken', async () => {
   await renderLicense({ ...license, usedSeats: 30 });
 
-  expect(screen.getByText('Every seat is taken')).toBeVisible();
+  expect(await screen.findByText('Every seat is taken')).toBeVisible();
 });
 
 test('tells anyone but an admin who the screen is for', async () => {
   await renderLicense(createErrorResponse(403, 'forbidden'));
 
-  expect(screen.getByText('For institution admins')).toBeVisible();
+  expect(await screen.findByText('For institution admins')).toBeVisible();
 });

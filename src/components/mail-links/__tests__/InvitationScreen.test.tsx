@@ -2,7 +2,7 @@ import { screen } from 'expo-router/testing-library';
 
 import { selectPendingPath } from '@/src/data/session/pendingLinkSlice';
 import { createErrorResponse } from '@/src/testing/fakeApi';
-import { pressControl } from '@/src/testing/interactions';
+import { pressLoadedControl } from '@/src/testing/interactions';
 import { renderScreen } from '@/src/testing/renderScreen';
 
 import { InvitationScreen } from '../InvitationScreen';
@@ -26,7 +26,7 @@ function renderInvitation(routes, options = {}) {
 test('a signed-out visitor signs up with the invited address and returns to the link', async () => {
   const { store } = await renderInvitation({}, { user: null });
 
-  await pressControl('Create an account');
+  await pressLoadedControl('Create an account');
 
   expect(screen).toHavePathname('/sign-up');
   expect(screen).toHaveSearchParams(expect.objectContaining({ email: 'eli@example.edu' }));
@@ -36,14 +36,14 @@ test('a signed-out visitor signs up with the invited address and returns to the 
 test('warns when the signed-in account has another address', async () => {
   await renderInvitation({});
 
-  expect(screen.getByText(/This was sent to eli@example.edu/)).toBeVisible();
+  expect(await screen.findByText(/This was sent to eli@example.edu/)).toBeVisible();
 });
 
 test('shows why the invitation cannot be accepted', async () => {
   const refusal = createErrorResponse(409, 'license_full', 'Every seat is taken.');
   await renderInvitation({ 'POST /staff-invitations/i1/accept': refusal });
 
-  await pressControl('Accept invitation');
+  await pressLoadedControl('Accept invitation');
 
   expect(await screen.findByText('Every seat is taken.')).toBeVisible();
 });
@@ -51,5 +51,5 @@ test('shows why the invitation cannot be accepted', async () => {
 test('says when the link no longer works', async () => {
   await renderInvitation({ 'GET /staff-invitations': createErrorResponse(404, 'invalid_token') });
 
-  expect(screen.getByText('This link no longer works')).toBeVisible();
+  expect(await screen.findByText('This link no longer works')).toBeVisible();
 });
