@@ -3,6 +3,8 @@
 
 mod database;
 mod demo_accounts;
+mod demo_attempts;
+mod demo_class;
 mod fake_receipt_verifier;
 mod recordings;
 
@@ -67,6 +69,7 @@ async fn run_server() -> anyhow::Result<()> {
     let pool = open_pool(&config.database).await?;
     let state = AppState::new(config, pool, Some(Box::new(FakeReceiptVerifier))).await?;
     demo_accounts::seed_demo_accounts(&state).await?;
+    demo_class::seed_demo_class(&state).await?;
     if !skip_recordings {
         recordings::spawn_import(state.clone(), recordings_directory)?;
     }

@@ -1,4 +1,5 @@
-CREATE TYPE membership_status AS ENUM ('invited', 'active', 'removed');
+-- An invited student has no membership yet, only a row in `class_invitations`.
+CREATE TYPE membership_status AS ENUM ('active', 'removed');
 
 CREATE TABLE classes (
     id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -20,10 +21,28 @@ CREATE TABLE memberships (
     status membership_status NOT NULL,
     student_id text,
     group_name text,
+    -- The address of the invitation that this account took up, which can differ from its own.
+    invited_email text,
     joined_at timestamptz,
     PRIMARY KEY (class_id, user_id)
 );
 CREATE INDEX ON memberships (user_id);
+CREATE INDEX ON memberships (invited_email) WHERE invited_email IS NOT NULL;
+
+-- A row lasts until it merges into a membership. It holds no seat.
+CREATE TABLE class_invitations (
+    id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+    class_id uuid NOT NULL REFERENCES classes ON DELETE CASCADE,
+    email text NOT NULL,
+    name text NOT NULL,
+    student_id text,
+    group_name text,
+    token_hash bytea NOT NULL UNIQUE,
+    expires_at timestamptz NOT NULL,
+    created_at timestamptz NOT NULL DEFAULT now(),
+    UNIQUE (class_id, email)
+);
+CREATE INDEX ON class_invitations (email);
 
 CREATE TABLE assignments (
     id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

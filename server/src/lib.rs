@@ -2,12 +2,15 @@
 //! for each set of rules.
 
 pub mod account;
+pub mod assignments;
 pub mod attempts;
 pub mod auth;
+pub mod classes;
 pub mod cli;
 pub mod codes;
 pub mod config;
 pub mod content;
+pub mod dashboard;
 pub mod database;
 pub mod entitlement;
 pub mod error;

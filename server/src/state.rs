@@ -8,6 +8,7 @@ use sqlx::PgPool;
 use crate::auth::federated::Provider;
 use crate::auth::passwords::PasswordHasher;
 use crate::auth::tokens::TokenKeys;
+use crate::classes::changes::ClassChanges;
 use crate::config::Config;
 use crate::lessons::VersionStore;
 use crate::lessons::curated::{read_curated_lessons, store_curated_lessons};
@@ -27,6 +28,7 @@ pub struct Services {
     pub pool: PgPool,
     pub mailer: Mailer,
     pub oauth_provider: Option<Provider>,
+    pub class_changes: ClassChanges,
     pub password_hasher: PasswordHasher,
     pub token_keys: TokenKeys,
     pub receipt_verifier: Option<Box<dyn ReceiptVerifier>>,
@@ -54,6 +56,7 @@ impl AppState {
         Ok(Self(Arc::new(Services {
             mailer: Mailer::new(&config.mail)?,
             oauth_provider: config.oauth.clone().map(Provider::new).transpose()?,
+            class_changes: ClassChanges::default(),
             password_hasher: PasswordHasher::default(),
             token_keys: TokenKeys::new(&config.token_secret)?,
             receipt_verifier,

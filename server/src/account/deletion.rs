@@ -54,7 +54,10 @@ pub async fn erase_deleted_accounts(state: &AppState) -> anyhow::Result<()> {
 async fn erase_account(state: &AppState, user: &DeletedUser) -> anyhow::Result<()> {
     // The address is free again, so rows newer than the deletion belong to its next account.
     sqlx::query!(
-        "WITH invitations AS (DELETE FROM staff_invitations WHERE email = $1 AND created_at <= $2)
+        "WITH invitations AS (DELETE FROM staff_invitations WHERE email = $1 AND created_at <= $2),
+              class_invitations AS (DELETE FROM class_invitations WHERE email = $1 AND created_at <= $2),
+              memberships AS (
+                  UPDATE memberships SET invited_email = NULL WHERE invited_email = $1 AND joined_at <= $2)
          DELETE FROM mails WHERE recipient = $1 AND created_at <= $2",
         user.email,
         user.deleted_at,

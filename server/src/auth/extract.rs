@@ -44,7 +44,14 @@ impl FromRequestParts<AppState> for Educator {
     type Rejection = ApiError;
 
     async fn from_request_parts(parts: &mut Parts, state: &AppState) -> ApiResult<Self> {
-        let user = CurrentUser::from_request_parts(parts, state).await?;
+        Self::try_from(CurrentUser::from_request_parts(parts, state).await?)
+    }
+}
+
+impl TryFrom<CurrentUser> for Educator {
+    type Error = ApiError;
+
+    fn try_from(user: CurrentUser) -> ApiResult<Self> {
         match (user.role, user.institution_id) {
             (Role::Educator | Role::Admin, Some(institution_id)) => Ok(Self {
                 id: user.id,

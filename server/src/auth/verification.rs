@@ -14,6 +14,7 @@ use uuid::Uuid;
 use super::CurrentUser;
 use super::one_time_tokens::{TokenPurpose, redeem_token, store_token};
 use super::users::get_user;
+use crate::classes::invitations::merge_verified_invitations;
 use crate::codes::generate_token;
 use crate::error::{ApiError, ApiResult};
 use crate::http::ApiRouter;
@@ -124,5 +125,6 @@ pub async fn mark_email_verified(
     )
     .execute(&mut **transaction)
     .await?;
+    merge_verified_invitations(transaction, user_id).await?;
     Ok(())
 }

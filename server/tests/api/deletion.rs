@@ -152,5 +152,14 @@ async fn only_tables_that_the_job_erases_have_an_address_column(pool: PgPool) {
     .await
     .unwrap();
 
-    assert_eq!(tables, ["mails", "staff_invitations", "users"]);
+    assert_eq!(
+        tables,
+        [
+            "class_invitations",
+            "mails",
+            "memberships",
+            "staff_invitations",
+            "users"
+        ]
+    );
 }

@@ -3,6 +3,7 @@
 mod account;
 mod attempts;
 mod auth;
+mod classes;
 mod clips;
 mod deletion;
 mod email_verification;

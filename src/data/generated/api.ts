@@ -6,11 +6,14 @@ export const addTagTypes = [
   'auth',
   'signInOptions',
   'account',
+  'classes',
+  'entitlement',
+  'classPreviews',
+  'classChanges',
   'sounds',
   'health',
   'lessons',
   'license',
-  'entitlement',
   'mediaTokens',
   'progress',
   'staffInvitation',
@@ -139,6 +142,215 @@ const injectedRtkApi = api
           body: queryArg.verifyEmailRequest,
         }),
         invalidatesTags: ['account'],
+      }),
+      listClasses: build.query<ListClassesApiResponse, ListClassesApiArg>({
+        query: () => ({ url: `/classes` }),
+        providesTags: ['classes'],
+      }),
+      createClass: build.mutation<CreateClassApiResponse, CreateClassApiArg>({
+        query: (queryArg) => ({
+          url: `/classes`,
+          method: 'POST',
+          body: queryArg.classNameRequest,
+        }),
+        invalidatesTags: ['classes'],
+      }),
+      joinClass: build.mutation<JoinClassApiResponse, JoinClassApiArg>({
+        query: (queryArg) => ({
+          url: `/classes/join`,
+          method: 'POST',
+          body: queryArg.joinRequest,
+        }),
+        invalidatesTags: ['entitlement'],
+      }),
+      previewClass: build.mutation<PreviewClassApiResponse, PreviewClassApiArg>({
+        query: (queryArg) => ({
+          url: `/classes/preview`,
+          method: 'POST',
+          body: queryArg.joinRequest,
+        }),
+        invalidatesTags: ['classPreviews'],
+      }),
+      getClass: build.query<GetClassApiResponse, GetClassApiArg>({
+        query: (queryArg) => ({
+          url: `/classes/${encodeURIComponent(String(queryArg.classId))}`,
+        }),
+        providesTags: ['classes'],
+      }),
+      renameClass: build.mutation<RenameClassApiResponse, RenameClassApiArg>({
+        query: (queryArg) => ({
+          url: `/classes/${encodeURIComponent(String(queryArg.classId))}`,
+          method: 'PATCH',
+          body: queryArg.classNameRequest,
+        }),
+        invalidatesTags: ['classes'],
+      }),
+      archiveClass: build.mutation<ArchiveClassApiResponse, ArchiveClassApiArg>({
+        query: (queryArg) => ({
+          url: `/classes/${encodeURIComponent(String(queryArg.classId))}/archive`,
+          method: 'PUT',
+        }),
+        invalidatesTags: ['classes'],
+      }),
+      restoreClass: build.mutation<RestoreClassApiResponse, RestoreClassApiArg>({
+        query: (queryArg) => ({
+          url: `/classes/${encodeURIComponent(String(queryArg.classId))}/archive`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['classes'],
+      }),
+      listAssignments: build.query<ListAssignmentsApiResponse, ListAssignmentsApiArg>({
+        query: (queryArg) => ({
+          url: `/classes/${encodeURIComponent(String(queryArg.classId))}/assignments`,
+        }),
+        providesTags: ['classes'],
+      }),
+      createAssignment: build.mutation<CreateAssignmentApiResponse, CreateAssignmentApiArg>({
+        query: (queryArg) => ({
+          url: `/classes/${encodeURIComponent(String(queryArg.classId))}/assignments`,
+          method: 'POST',
+          body: queryArg.createAssignmentRequest,
+        }),
+        invalidatesTags: ['classes'],
+      }),
+      updateAssignment: build.mutation<UpdateAssignmentApiResponse, UpdateAssignmentApiArg>({
+        query: (queryArg) => ({
+          url: `/classes/${encodeURIComponent(String(queryArg.classId))}/assignments/${encodeURIComponent(String(queryArg.assignmentId))}`,
+          method: 'PATCH',
+          body: queryArg.updateAssignmentRequest,
+        }),
+        invalidatesTags: ['classes'],
+      }),
+      listAccommodations: build.query<ListAccommodationsApiResponse, ListAccommodationsApiArg>({
+        query: (queryArg) => ({
+          url: `/classes/${encodeURIComponent(String(queryArg.classId))}/assignments/${encodeURIComponent(String(queryArg.assignmentId))}/accommodations`,
+        }),
+        providesTags: ['classes'],
+      }),
+      setAccommodation: build.mutation<SetAccommodationApiResponse, SetAccommodationApiArg>({
+        query: (queryArg) => ({
+          url: `/classes/${encodeURIComponent(String(queryArg.classId))}/assignments/${encodeURIComponent(String(queryArg.assignmentId))}/accommodations/${encodeURIComponent(String(queryArg.userId))}`,
+          method: 'PUT',
+          body: queryArg.accommodationRequest,
+        }),
+        invalidatesTags: ['classes'],
+      }),
+      removeAccommodation: build.mutation<
+        RemoveAccommodationApiResponse,
+        RemoveAccommodationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/classes/${encodeURIComponent(String(queryArg.classId))}/assignments/${encodeURIComponent(String(queryArg.assignmentId))}/accommodations/${encodeURIComponent(String(queryArg.userId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['classes'],
+      }),
+      listQuestionStatistics: build.query<
+        ListQuestionStatisticsApiResponse,
+        ListQuestionStatisticsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/classes/${encodeURIComponent(String(queryArg.classId))}/assignments/${encodeURIComponent(String(queryArg.assignmentId))}/questions`,
+          params: {
+            groupName: queryArg.groupName,
+          },
+        }),
+        providesTags: ['classes'],
+      }),
+      getAttemptReview: build.query<GetAttemptReviewApiResponse, GetAttemptReviewApiArg>({
+        query: (queryArg) => ({
+          url: `/classes/${encodeURIComponent(String(queryArg.classId))}/attempts/${encodeURIComponent(String(queryArg.attemptId))}`,
+        }),
+        providesTags: ['classes'],
+      }),
+      acceptAttempt: build.mutation<AcceptAttemptApiResponse, AcceptAttemptApiArg>({
+        query: (queryArg) => ({
+          url: `/classes/${encodeURIComponent(String(queryArg.classId))}/attempts/${encodeURIComponent(String(queryArg.attemptId))}/accept`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['classes'],
+      }),
+      watchClass: build.query<WatchClassApiResponse, WatchClassApiArg>({
+        query: (queryArg) => ({
+          url: `/classes/${encodeURIComponent(String(queryArg.classId))}/changes`,
+        }),
+        providesTags: ['classChanges'],
+      }),
+      importRoster: build.mutation<ImportRosterApiResponse, ImportRosterApiArg>({
+        query: (queryArg) => ({
+          url: `/classes/${encodeURIComponent(String(queryArg.classId))}/invitations`,
+          method: 'POST',
+          body: queryArg.importRosterRequest,
+        }),
+        invalidatesTags: ['classes'],
+      }),
+      cancelClassInvitation: build.mutation<
+        CancelClassInvitationApiResponse,
+        CancelClassInvitationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/classes/${encodeURIComponent(String(queryArg.classId))}/invitations/${encodeURIComponent(String(queryArg.invitationId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['classes'],
+      }),
+      resendClassInvitation: build.mutation<
+        ResendClassInvitationApiResponse,
+        ResendClassInvitationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/classes/${encodeURIComponent(String(queryArg.classId))}/invitations/${encodeURIComponent(String(queryArg.invitationId))}/resend`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['classes'],
+      }),
+      regenerateJoinCode: build.mutation<RegenerateJoinCodeApiResponse, RegenerateJoinCodeApiArg>({
+        query: (queryArg) => ({
+          url: `/classes/${encodeURIComponent(String(queryArg.classId))}/join-code`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['classes'],
+      }),
+      setClassJoining: build.mutation<SetClassJoiningApiResponse, SetClassJoiningApiArg>({
+        query: (queryArg) => ({
+          url: `/classes/${encodeURIComponent(String(queryArg.classId))}/joining`,
+          method: 'PUT',
+          body: queryArg.joiningRequest,
+        }),
+        invalidatesTags: ['classes'],
+      }),
+      getClassProgress: build.query<GetClassProgressApiResponse, GetClassProgressApiArg>({
+        query: (queryArg) => ({
+          url: `/classes/${encodeURIComponent(String(queryArg.classId))}/progress`,
+        }),
+        providesTags: ['classes'],
+      }),
+      getRoster: build.query<GetRosterApiResponse, GetRosterApiArg>({
+        query: (queryArg) => ({
+          url: `/classes/${encodeURIComponent(String(queryArg.classId))}/roster`,
+        }),
+        providesTags: ['classes'],
+      }),
+      updateStudent: build.mutation<UpdateStudentApiResponse, UpdateStudentApiArg>({
+        query: (queryArg) => ({
+          url: `/classes/${encodeURIComponent(String(queryArg.classId))}/students/${encodeURIComponent(String(queryArg.userId))}`,
+          method: 'PUT',
+          body: queryArg.studentDetails,
+        }),
+        invalidatesTags: ['classes'],
+      }),
+      removeStudent: build.mutation<RemoveStudentApiResponse, RemoveStudentApiArg>({
+        query: (queryArg) => ({
+          url: `/classes/${encodeURIComponent(String(queryArg.classId))}/students/${encodeURIComponent(String(queryArg.userId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['classes'],
+      }),
+      listStudentAttempts: build.query<ListStudentAttemptsApiResponse, ListStudentAttemptsApiArg>({
+        query: (queryArg) => ({
+          url: `/classes/${encodeURIComponent(String(queryArg.classId))}/students/${encodeURIComponent(String(queryArg.userId))}/attempts`,
+        }),
+        providesTags: ['classes'],
       }),
       getDiagramImage: build.query<GetDiagramImageApiResponse, GetDiagramImageApiArg>({
         query: (queryArg) => ({
@@ -470,6 +682,139 @@ export type SignUpApiArg = {
 export type VerifyEmailApiResponse = unknown;
 export type VerifyEmailApiArg = {
   verifyEmailRequest: VerifyEmailRequest;
+};
+export type ListClassesApiResponse = /** status 200 undefined */ Class[];
+export type ListClassesApiArg = void;
+export type CreateClassApiResponse = /** status 200 undefined */ Class;
+export type CreateClassApiArg = {
+  classNameRequest: ClassNameRequest;
+};
+export type JoinClassApiResponse = /** status 200 undefined */ JoinableClass;
+export type JoinClassApiArg = {
+  joinRequest: JoinRequest;
+};
+export type PreviewClassApiResponse = /** status 200 undefined */ JoinableClass;
+export type PreviewClassApiArg = {
+  joinRequest: JoinRequest;
+};
+export type GetClassApiResponse = /** status 200 undefined */ Class;
+export type GetClassApiArg = {
+  classId: string;
+};
+export type RenameClassApiResponse = /** status 200 undefined */ Class;
+export type RenameClassApiArg = {
+  classId: string;
+  classNameRequest: ClassNameRequest;
+};
+export type ArchiveClassApiResponse = unknown;
+export type ArchiveClassApiArg = {
+  classId: string;
+};
+export type RestoreClassApiResponse = unknown;
+export type RestoreClassApiArg = {
+  classId: string;
+};
+export type ListAssignmentsApiResponse = /** status 200 undefined */ Assignment[];
+export type ListAssignmentsApiArg = {
+  classId: string;
+};
+export type CreateAssignmentApiResponse = /** status 200 undefined */ Assignment;
+export type CreateAssignmentApiArg = {
+  classId: string;
+  createAssignmentRequest: CreateAssignmentRequest;
+};
+export type UpdateAssignmentApiResponse = /** status 200 undefined */ Assignment;
+export type UpdateAssignmentApiArg = {
+  classId: string;
+  assignmentId: string;
+  updateAssignmentRequest: UpdateAssignmentRequest;
+};
+export type ListAccommodationsApiResponse = /** status 200 undefined */ Accommodation[];
+export type ListAccommodationsApiArg = {
+  classId: string;
+  assignmentId: string;
+};
+export type SetAccommodationApiResponse = unknown;
+export type SetAccommodationApiArg = {
+  classId: string;
+  assignmentId: string;
+  userId: string;
+  accommodationRequest: AccommodationRequest;
+};
+export type RemoveAccommodationApiResponse = unknown;
+export type RemoveAccommodationApiArg = {
+  classId: string;
+  assignmentId: string;
+  userId: string;
+};
+export type ListQuestionStatisticsApiResponse = /** status 200 undefined */ QuestionStatistics[];
+export type ListQuestionStatisticsApiArg = {
+  classId: string;
+  assignmentId: string;
+  /** Counts only the students of this group. */
+  groupName?: string;
+};
+export type GetAttemptReviewApiResponse = /** status 200 undefined */ AttemptReview;
+export type GetAttemptReviewApiArg = {
+  classId: string;
+  attemptId: string;
+};
+export type AcceptAttemptApiResponse = unknown;
+export type AcceptAttemptApiArg = {
+  classId: string;
+  attemptId: string;
+};
+export type WatchClassApiResponse = unknown;
+export type WatchClassApiArg = {
+  classId: string;
+};
+export type ImportRosterApiResponse = /** status 200 undefined */ RosterImport;
+export type ImportRosterApiArg = {
+  classId: string;
+  importRosterRequest: ImportRosterRequest;
+};
+export type CancelClassInvitationApiResponse = unknown;
+export type CancelClassInvitationApiArg = {
+  classId: string;
+  invitationId: string;
+};
+export type ResendClassInvitationApiResponse = unknown;
+export type ResendClassInvitationApiArg = {
+  classId: string;
+  invitationId: string;
+};
+export type RegenerateJoinCodeApiResponse = /** status 200 undefined */ Class;
+export type RegenerateJoinCodeApiArg = {
+  classId: string;
+};
+export type SetClassJoiningApiResponse = /** status 200 undefined */ Class;
+export type SetClassJoiningApiArg = {
+  classId: string;
+  joiningRequest: JoiningRequest;
+};
+export type GetClassProgressApiResponse = /** status 200 undefined */ ClassProgress;
+export type GetClassProgressApiArg = {
+  classId: string;
+};
+export type GetRosterApiResponse = /** status 200 undefined */ RosterEntry[];
+export type GetRosterApiArg = {
+  classId: string;
+};
+export type UpdateStudentApiResponse = unknown;
+export type UpdateStudentApiArg = {
+  classId: string;
+  userId: string;
+  studentDetails: StudentDetails;
+};
+export type RemoveStudentApiResponse = unknown;
+export type RemoveStudentApiArg = {
+  classId: string;
+  userId: string;
+};
+export type ListStudentAttemptsApiResponse = /** status 200 undefined */ ClassAttempt[];
+export type ListStudentAttemptsApiArg = {
+  classId: string;
+  userId: string;
 };
 export type GetDiagramImageApiResponse = /** status 200 undefined */ Blob;
 export type GetDiagramImageApiArg = {
@@ -884,6 +1229,172 @@ export type SignUpRequest = {
 export type VerifyEmailRequest = {
   token: string;
 };
+export type Class = {
+  archived: boolean;
+  educatorId: string;
+  id: string;
+  institutionId: string;
+  joinCode: string;
+  joinOpen: boolean;
+  /** The link that the QR code holds. */
+  joinUrl: string;
+  /** Joining and premium content stop when the license ends. Results stay readable. */
+  licenseEnded: boolean;
+  name: string;
+  nextDueAt: string | null;
+  openAssignmentCount: number;
+  studentCount: number;
+};
+export type ClassNameRequest = {
+  name: string;
+};
+export type JoinableClass = {
+  /** Whether the user was a member before this request. */
+  alreadyMember: boolean;
+  educatorName: string | null;
+  id: string;
+  institutionId: string;
+  institutionName: string;
+  name: string;
+};
+export type JoinRequest = {
+  /** Case, spaces and hyphens are ignored. */
+  code?: string | null;
+  token?: string | null;
+};
+export type Assignment = {
+  archived: boolean;
+  classId: string;
+  dueAt: string;
+  id: string;
+  lessonId: string;
+  lessonTitle: string;
+  lessonType: LessonType;
+  /** The lesson's published version, which the next three fields and `timeLimitMin` describe. */
+  lessonVersionId: string;
+  maxAttempts: number;
+  opensAt: string;
+  passMark: number;
+  timeLimitMin: number | null;
+};
+export type CreateAssignmentRequest = {
+  dueAt: string;
+  /** A curated lesson, or a published one of the educator's own. */
+  lessonId: string;
+  maxAttempts: number;
+  opensAt: string;
+};
+export type UpdateAssignmentRequest = {
+  archived?: boolean | null;
+  dueAt?: string | null;
+  maxAttempts?: number | null;
+  opensAt?: string | null;
+};
+export type Accommodation = {
+  dueAt: string | null;
+  extraAttempts: number;
+  extraTimeMin: number;
+  studentName: string;
+  userId: string;
+};
+export type AccommodationRequest = {
+  /** Later than the assignment's due time, or null to keep that. */
+  dueAt?: string | null;
+  extraAttempts: number;
+  /** Extends both the time limit and the due time. */
+  extraTimeMin: number;
+};
+export type WrongAnswer = {
+  selectedIndexes: number[];
+  studentCount: number;
+};
+export type QuestionStatistics = {
+  commonestWrongAnswer: WrongAnswer | null;
+  correctCount: number;
+  /** The question's position, from 1. Null if the lesson has since changed or dropped it. */
+  number: number | null;
+  question: Question;
+  /** The students who were asked, whether or not they answered. */
+  studentCount: number;
+};
+export type ClassAttempt = Attempt & {
+  arrivedLate: boolean;
+  hasLateAnswers: boolean;
+};
+export type ReviewedAnswer = {
+  correct: boolean;
+  selectedIndexes: number[];
+};
+export type ReviewedQuestion = {
+  answer: ReviewedAnswer | null;
+  lateAnswer: ReviewedAnswer | null;
+  question: Question;
+};
+export type AttemptReview = {
+  attempt: ClassAttempt;
+  /** The attempt expired, or has late answers. */
+  canAccept: boolean;
+  /** From the lesson version that the attempt began on. */
+  questions: ReviewedQuestion[];
+  /** The score with the late answers counted. */
+  scoreIfAccepted: number | null;
+};
+export type RosterImport = {
+  /** Rows that were invited or had joined before. They get no mail. */
+  existingCount: number;
+  invitedCount: number;
+};
+export type StudentDetails = {
+  groupName?: string | null;
+  /** The institution's own ID of the student. */
+  studentId?: string | null;
+};
+export type RosterRow = StudentDetails & {
+  email: string;
+  /** Can be empty. */
+  name: string;
+};
+export type ImportRosterRequest = {
+  rows: RosterRow[];
+};
+export type JoiningRequest = {
+  joinOpen: boolean;
+};
+export type RosterStatus = 'active' | 'unconfirmed' | 'invited';
+export type RosterEntry = {
+  email: string;
+  groupName: string | null;
+  /** Null for an active student. */
+  invitationId: string | null;
+  name: string;
+  status: RosterStatus;
+  studentId: string | null;
+  /** Null for an invited student. */
+  userId: string | null;
+};
+export type ResultStatus = 'not_started' | 'expired' | 'in_progress' | 'submitted';
+export type AssignmentResult = {
+  /** The attempt that counts reached the server after the student's due time. */
+  arrivedLate?: boolean;
+  /** The student's own due time, if they have an accommodation. */
+  dueAt?: string;
+  /** Answers arrived after their attempt had ended, and the educator can accept them. */
+  hasLateAnswers?: boolean;
+  hasOpenAttempt?: boolean;
+  /** The best submitted score. */
+  score?: number;
+  status: ResultStatus;
+};
+export type StudentProgress = RosterEntry & {
+  /** One for each of `assignments`, in that order. */
+  results: AssignmentResult[];
+};
+export type ClassProgress = {
+  /** Without the archived ones, the earliest due first. */
+  assignments: Assignment[];
+  /** The whole roster, invited students included. */
+  students: StudentProgress[];
+};
 export type AnnotationKind =
   | 's1'
   | 's2'
@@ -1225,6 +1736,44 @@ export const {
   useSignOutMutation,
   useSignUpMutation,
   useVerifyEmailMutation,
+  useListClassesQuery,
+  useLazyListClassesQuery,
+  useCreateClassMutation,
+  useJoinClassMutation,
+  usePreviewClassMutation,
+  useGetClassQuery,
+  useLazyGetClassQuery,
+  useRenameClassMutation,
+  useArchiveClassMutation,
+  useRestoreClassMutation,
+  useListAssignmentsQuery,
+  useLazyListAssignmentsQuery,
+  useCreateAssignmentMutation,
+  useUpdateAssignmentMutation,
+  useListAccommodationsQuery,
+  useLazyListAccommodationsQuery,
+  useSetAccommodationMutation,
+  useRemoveAccommodationMutation,
+  useListQuestionStatisticsQuery,
+  useLazyListQuestionStatisticsQuery,
+  useGetAttemptReviewQuery,
+  useLazyGetAttemptReviewQuery,
+  useAcceptAttemptMutation,
+  useWatchClassQuery,
+  useLazyWatchClassQuery,
+  useImportRosterMutation,
+  useCancelClassInvitationMutation,
+  useResendClassInvitationMutation,
+  useRegenerateJoinCodeMutation,
+  useSetClassJoiningMutation,
+  useGetClassProgressQuery,
+  useLazyGetClassProgressQuery,
+  useGetRosterQuery,
+  useLazyGetRosterQuery,
+  useUpdateStudentMutation,
+  useRemoveStudentMutation,
+  useListStudentAttemptsQuery,
+  useLazyListStudentAttemptsQuery,
   useGetDiagramImageQuery,
   useLazyGetDiagramImageQuery,
   useGetEchoLoopVideoQuery,

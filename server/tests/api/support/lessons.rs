@@ -15,6 +15,7 @@ pub struct AssignedLesson {
     pub educator: TestUser,
     pub lesson_id: String,
     pub version_id: Uuid,
+    pub class_id: Uuid,
     pub assignment_id: Uuid,
 }
 
@@ -61,7 +62,7 @@ impl TestApp {
         let educator = self.create_educator(institution_id).await;
         let student = self.create_learner().await;
         let lesson_id = Uuid::new_v4().to_string();
-        let assignment_id = sqlx::query_scalar(
+        let (assignment_id, class_id) = sqlx::query_as(
             "WITH lesson AS (
                  INSERT INTO lessons (id, institution_id, owner_id, premium) VALUES ($4, $1, $2, true)),
              class AS (
@@ -73,7 +74,7 @@ impl TestApp {
              seat AS (INSERT INTO seats (institution_id, user_id, source) VALUES ($1, $3, 'class'))
              INSERT INTO assignments (class_id, lesson_id, opens_at, due_at, max_attempts)
              SELECT id, $4, now() - interval '1 day', now() + interval '1 day', 1 FROM class
-             RETURNING id",
+             RETURNING id, class_id",
         )
         .bind(institution_id)
         .bind(educator.id)
@@ -90,6 +91,7 @@ impl TestApp {
             educator,
             lesson_id,
             version_id,
+            class_id,
             assignment_id,
         }
     }

@@ -1,0 +1,13 @@
+//! Classes and their rosters: join codes, invitations and live updates.
+
+pub mod access;
+mod archive;
+mod change_socket;
+pub mod changes;
+mod invitation_mail;
+pub mod invitations;
+mod joining;
+pub mod queries;
+pub mod roster;
+mod roster_import;
+pub mod routes;

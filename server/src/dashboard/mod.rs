@@ -1,0 +1,15 @@
+//! What an educator reads about a class's work: the grid, each question, and each attempt.
+
+mod grid;
+mod questions;
+mod results;
+mod review;
+
+use crate::http::ApiRouter;
+
+pub fn build_router() -> ApiRouter {
+    ApiRouter::new()
+        .merge(grid::build_router())
+        .merge(questions::build_router())
+        .merge(review::build_router())
+}
