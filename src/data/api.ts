@@ -9,5 +9,7 @@ export * from './generated/api';
 export const api = generatedApi.enhanceEndpoints({
   endpoints: {
     acceptStaffInvitation: { invalidatesTags: ['account', 'entitlement'] },
+    startAttempt: { invalidatesTags: ['attempts', 'lessons'] },
+    submitAttempt: { invalidatesTags: ['attempts', 'lessons', 'progress'] },
   },
 });

@@ -1,8 +1,10 @@
 import { combineReducers } from '@reduxjs/toolkit';
 
 import { api } from './api';
+import { attemptsReducer } from './attempts/attemptsSlice';
 import { connectivityReducer } from './connectivitySlice';
 import { lessonCatalogReducer } from './lessons/lessonCatalogSlice';
+import { lessonContentReducer } from './lessons/lessonContentSlice';
 import { manikinReducer } from './manikinSlice';
 import { mediaCacheReducer } from './media/mediaCacheSlice';
 import { entitlementReducer } from './entitlementSlice';
@@ -17,8 +19,10 @@ import { videoLibraryReducer } from './videos/videoLibrarySlice';
 /** Each key equals its slice's `name`, which the slice's selectors rely on. */
 export const rootReducer = combineReducers({
   api: api.reducer,
+  attempts: attemptsReducer,
   connectivity: connectivityReducer,
   lessonCatalog: lessonCatalogReducer,
+  lessonContent: lessonContentReducer,
   listening: listeningReducer,
   manikin: manikinReducer,
   mediaCache: mediaCacheReducer,

@@ -11,6 +11,8 @@ import { persistStore, type Persistor } from 'redux-persist';
 import { deleteAllMediaFiles } from '@/src/storage/mediaFiles';
 
 import { addTagTypes, api } from './api';
+import { removeAttemptAudio } from './attempts/attemptActions';
+import { selectLatestResult } from './attempts/attemptsSlice';
 import { selectEntitlement } from './entitlementSlice';
 import { rootReducer } from './rootReducer';
 import { signedOut } from './session/signedOut';
@@ -29,7 +31,7 @@ function hasAccessChanged(state: RootState, previousState: RootState): boolean {
 }
 
 function createStore(): AppStore {
-  const listeners = createListenerMiddleware<RootState>();
+  const listeners = createListenerMiddleware<RootState, AppDispatch>();
   // The reset also aborts requests in flight, so no late response refills a cleared slice.
   listeners.startListening({
     actionCreator: signedOut,
@@ -40,6 +42,11 @@ function createStore(): AppStore {
   listeners.startListening({
     predicate: (_action, state, previousState) => hasAccessChanged(state, previousState),
     effect: (_action, { dispatch }) => void dispatch(api.util.invalidateTags([...addTagTypes])),
+  });
+  listeners.startListening({
+    predicate: (_action, state, previousState) =>
+      selectLatestResult(state)?.id !== selectLatestResult(previousState)?.id,
+    effect: (_action, { dispatch }) => dispatch(removeAttemptAudio()),
   });
 
   return configureStore({

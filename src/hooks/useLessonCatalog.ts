@@ -1,3 +1,5 @@
+import { useCallback } from 'react';
+
 import {
   type LessonSummary,
   type StudentAssignment,
@@ -16,7 +18,7 @@ export type LessonCatalog = {
   status: 'loading' | 'error' | 'ready';
   isFetching: boolean;
   error: unknown;
-  /** Resolves when both requests have ended. */
+  /** Resolves when both requests have ended. The function never changes. */
   refetch: () => Promise<unknown>;
 };
 
@@ -31,12 +33,18 @@ export function useLessonCatalog(): LessonCatalog {
   const error = lessonsQuery.error ?? assignmentsQuery.error;
   const isFetching = lessonsQuery.isFetching || assignmentsQuery.isFetching;
   const hasFailed = error !== undefined && !isFetching;
+  const { refetch: refetchLessons } = lessonsQuery;
+  const { refetch: refetchAssignments } = assignmentsQuery;
+  const refetch = useCallback(
+    () => Promise.all([refetchLessons(), refetchAssignments()]),
+    [refetchLessons, refetchAssignments],
+  );
   return {
     lessons: lessons ?? EMPTY_LIST,
     assignments: assignments ?? EMPTY_LIST,
     status: lessons && assignments ? 'ready' : hasFailed ? 'error' : 'loading',
     isFetching,
     error,
-    refetch: () => Promise.all([lessonsQuery.refetch(), assignmentsQuery.refetch()]),
+    refetch,
   };
 }

@@ -3,9 +3,9 @@ import { type ReactElement, useState } from 'react';
 import { Banner, EmptyState, StackScreen } from '@/src/components/ui';
 import type { Answer } from '@/src/data/api';
 import { createAnswer } from '@/src/data/attempts/answers';
+import type { PlayableLesson } from '@/src/data/lessons/steps';
 
 import { LessonSteps } from './LessonSteps';
-import type { PlayableLesson } from './steps';
 
 type Props = {
   content: PlayableLesson;

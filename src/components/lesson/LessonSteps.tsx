@@ -3,13 +3,13 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { Button } from '@/src/components/ui';
 import type { Answer } from '@/src/data/api';
 import { findSelection } from '@/src/data/attempts/answers';
+import { findCasePatient, listSteps, type PlayableLesson } from '@/src/data/lessons/steps';
 
 import { BlockView } from './blocks/BlockView';
 import { CaseStep } from './case/CaseStep';
 import { PatientScreen } from './case/PatientScreen';
 import { QuestionStep } from './question/QuestionStep';
 import { type StepFrame, StepScreen } from './StepScreen';
-import { findCasePatient, listSteps, type PlayableLesson } from './steps';
 
 type Props = {
   /** Must have at least one step. */

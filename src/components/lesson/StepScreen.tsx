@@ -9,7 +9,7 @@ import {
   StackScreen,
   Text,
 } from '@/src/components/ui';
-import { radii, spacing } from '@/src/theme';
+import { type IconName, radii, spacing } from '@/src/theme';
 
 /** What every step of one lesson shows around its content. */
 export type StepFrame = {
@@ -27,15 +27,37 @@ export type StepFrame = {
 
 type Props = Pick<ScreenContentProps, 'children' | 'scrollRef' | 'width'> & {
   frame: StepFrame;
-  action: { label: string; onPress: () => void; disabled?: boolean };
-  /** Shown between the two buttons of the footer. */
-  footerAction?: ReactNode;
+  action: {
+    label: string;
+    onPress: () => void;
+    disabled?: boolean;
+    variant?: 'primary' | 'secondary';
+  };
+  /** Shows a button that lists all the questions. */
+  onShowOverview?: () => void;
 };
 
-const BUTTON_HEIGHT = 52;
+type FooterButtonProps = { icon: IconName; label: string; onPress: () => void };
+
+function FooterButton(props: FooterButtonProps): ReactElement {
+  return (
+    <IconButton
+      {...props}
+      variant="secondary"
+      family="neutral"
+      size={52}
+      style={styles.footerButton}
+    />
+  );
+}
 
 /** One step of a player: the progress above, the content, and the main action below. */
-export function StepScreen({ frame, action, footerAction, ...contentProps }: Props): ReactElement {
+export function StepScreen({
+  frame,
+  action,
+  onShowOverview,
+  ...contentProps
+}: Props): ReactElement {
   const { title, stepIndex, stepCount, onClose, onPrevious, headerAction, notice } = frame;
   const position = `${stepIndex + 1} of ${stepCount}`;
   return (
@@ -59,18 +81,10 @@ export function StepScreen({ frame, action, footerAction, ...contentProps }: Pro
       contentStyle={styles.content}
       footer={
         <View style={styles.footer}>
-          {onPrevious && (
-            <IconButton
-              icon="chevron-left"
-              label="Previous"
-              variant="secondary"
-              family="neutral"
-              size={BUTTON_HEIGHT}
-              onPress={onPrevious}
-              style={styles.previous}
-            />
+          {onPrevious && <FooterButton icon="chevron-left" label="Previous" onPress={onPrevious} />}
+          {onShowOverview && (
+            <FooterButton icon="view-grid-outline" label="All questions" onPress={onShowOverview} />
           )}
-          {footerAction}
           <Button {...action} style={styles.action} />
         </View>
       }
@@ -82,6 +96,6 @@ export function StepScreen({ frame, action, footerAction, ...contentProps }: Pro
 const styles = StyleSheet.create({
   content: { paddingTop: spacing.sm, paddingBottom: spacing.lg },
   footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  previous: { borderRadius: radii.control },
+  footerButton: { borderRadius: radii.control },
   action: { flex: 1 },
 });

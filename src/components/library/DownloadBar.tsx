@@ -1,61 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { Button, ProgressBar, Text } from '@/src/components/ui';
+import { DownloadSummary } from '@/src/components/downloads/DownloadSummary';
 import type { Sound } from '@/src/data/api';
-import { useIsOnline } from '@/src/hooks/useIsOnline';
-import { MIN_TOUCH_SIZE, spacing } from '@/src/theme';
 
 import { useSoundDownloads } from './useSoundDownloads';
 
 type Props = { sounds: Sound[] };
 
-export function DownloadBar({ sounds }: Props): ReactElement | null {
-  const { downloadedCount, isDownloading, start, cancel } = useSoundDownloads(sounds);
-  const isOnline = useIsOnline();
-  if (sounds.length === 0) return null;
-  return (
-    <View style={styles.bar}>
-      <Text variant="caption" tone="secondary" tabular style={styles.count}>
-        {downloadedCount} of {sounds.length} downloaded
-      </Text>
-      {isDownloading && (
-        <>
-          <ProgressBar
-            label="Download"
-            fraction={downloadedCount / sounds.length}
-            style={styles.progress}
-          />
-          <Button label="Stop" variant="plain" compact onPress={cancel} />
-        </>
-      )}
-      {!isDownloading && downloadedCount < sounds.length && (
-        <Button
-          label="Download all"
-          icon="tray-arrow-down"
-          variant="plain"
-          compact
-          disabled={!isOnline}
-          style={styles.action}
-          onPress={start}
-        />
-      )}
-    </View>
-  );
+export function DownloadBar({ sounds }: Props): ReactElement {
+  return <DownloadSummary downloads={useSoundDownloads(sounds)} />;
 }
-
-const styles = StyleSheet.create({
-  bar: {
-    minHeight: MIN_TOUCH_SIZE,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.md,
-    marginTop: -spacing.sm,
-    marginBottom: -spacing.md,
-  },
-  count: { flexShrink: 1 },
-  action: { paddingHorizontal: 0 },
-  progress: { flex: 1 },
-});

@@ -2,7 +2,7 @@ import orderBy from 'lodash/orderBy';
 import uniqBy from 'lodash/uniqBy';
 import xor from 'lodash/xor';
 
-import type { Answer, Block, Question } from '../api';
+import type { Answer, Question } from '../api';
 
 /** A question is correct only if the selected set equals its answer key. */
 export function isCorrect(
@@ -15,12 +15,6 @@ export function isCorrect(
 /** Returns undefined for a block that has no answer. */
 export function findSelection(answers: Answer[], blockId: string): number[] | undefined {
   return answers.find((answer) => answer.blockId === blockId)?.selectedIndexes;
-}
-
-export function countCorrectAnswers(blocks: Block[], answers: Answer[]): number {
-  return blocks.filter(
-    ({ id, question }) => question && isCorrect(question, findSelection(answers, id) ?? []),
-  ).length;
 }
 
 /** Returns an answer whose `sequence` is greater than that of every one of `answers`. */

@@ -3,6 +3,7 @@ import max from 'lodash/max';
 import { z } from 'zod';
 
 import { api, type Attempt, type LessonSummary, type StudentAssignment } from '../api';
+import { isAssessmentReceived } from '../attempts/assessmentApi';
 import { persistSlice } from '../persistSlice';
 import { createResponseSchema } from '../responseSchema';
 
@@ -15,7 +16,10 @@ type LessonCatalogState = {
 const initialState: LessonCatalogState = { lessons: null, assignments: null };
 
 /** Keeps a row from showing its old state between a submission and the list's refetch. */
-function applyResult(lesson: LessonSummary, { id, status, score, passMark }: Attempt): void {
+function applyResult(state: LessonCatalogState, attempt: Attempt): void {
+  const { id, lessonId, status, score, passMark } = attempt;
+  const lesson = state.lessons?.find((summary) => summary.id === lessonId);
+  if (!lesson || status === 'in_progress') return;
   if (lesson.openAttemptId === id) lesson.openAttemptId = null;
   if (status !== 'submitted') return;
   lesson.bestScore = max([lesson.bestScore, score]) ?? null;
@@ -34,9 +38,11 @@ const lessonCatalogSlice = createSlice({
       .addMatcher(api.endpoints.listMyAssignments.matchFulfilled, (state, { payload }) => {
         state.assignments = payload;
       })
-      .addMatcher(api.endpoints.submitAttempt.matchFulfilled, (state, { payload: attempt }) => {
-        const lesson = state.lessons?.find(({ id }) => id === attempt.lessonId);
-        if (lesson) applyResult(lesson, attempt);
+      .addMatcher(api.endpoints.submitAttempt.matchFulfilled, (state, { payload }) => {
+        applyResult(state, payload);
+      })
+      .addMatcher(isAssessmentReceived, (state, { payload }) => {
+        applyResult(state, payload.attempt);
       });
   },
   selectors: {

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { PatientExamination } from '@/src/components/manikin';
+import type { CasePatient, CaseStage } from '@/src/data/lessons/steps';
 
 import { StepHeading } from '../StepHeading';
 import { type StepFrame, StepScreen } from '../StepScreen';
-import type { CasePatient, CaseStage } from '../steps';
 import { CaseDebrief } from './CaseDebrief';
 import { CaseHistory } from './CaseHistory';
 

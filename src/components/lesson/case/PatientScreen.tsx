@@ -2,9 +2,9 @@ import { type ReactElement, useState } from 'react';
 
 import { PatientExamination } from '@/src/components/manikin';
 import { SegmentedControl } from '@/src/components/ui';
+import type { CasePatient } from '@/src/data/lessons/steps';
 
 import { type StepFrame, StepScreen } from '../StepScreen';
-import type { CasePatient } from '../steps';
 import { CaseHistory } from './CaseHistory';
 
 type Props = { patient: CasePatient; frame: StepFrame; onReturn: () => void };

@@ -1,4 +1,6 @@
-import type { Block, LessonContent, Patient, PatientClip } from '@/src/data/api';
+import findLastIndex from 'lodash/findLastIndex';
+
+import type { Answer, Block, LessonContent, Patient, PatientClip } from '../api';
 
 /** A saved lesson, or a draft, which has no `patientClip`. */
 export type PlayableLesson = LessonContent & { patientClip?: PatientClip | null };
@@ -25,4 +27,16 @@ export function listSteps(lesson: PlayableLesson): Step[] {
     { stage: 'findings', patient },
     { stage: 'debrief', patient },
   ];
+}
+
+/** Returns the index of the step after the last answered one, for an attempt begun on another device. */
+export function findResumeIndex(
+  steps: (Step | { block: { id: string } })[],
+  answers: Answer[],
+): number {
+  const lastAnsweredIndex = findLastIndex(
+    steps,
+    (step) => 'block' in step && answers.some(({ blockId }) => blockId === step.block.id),
+  );
+  return Math.min(lastAnsweredIndex + 1, steps.length - 1);
 }

@@ -1,0 +1,97 @@
+import { type ReactElement, useState } from 'react';
+
+import { type StepFrame, StepScreen } from '@/src/components/lesson';
+import { listUploadUrls } from '@/src/components/lesson/lessonMedia';
+import { ConfirmDialog, navigateBack } from '@/src/components/ui';
+import { findSelection } from '@/src/data/attempts/answers';
+import type { TimedAttempt } from '@/src/data/attempts/assessmentApi';
+import { finishAttempt, recordAnswer } from '@/src/data/attempts/attemptActions';
+import { stepChanged } from '@/src/data/attempts/attemptsSlice';
+import type { OpenAttempt } from '@/src/data/attempts/openAttempt';
+import { usePrefetchedMedia } from '@/src/hooks/usePrefetchedMedia';
+import { useAppDispatch } from '@/src/hooks/useStore';
+
+import { AssessmentBlockView } from './AssessmentBlockView';
+import { AssessmentOverview } from './AssessmentOverview';
+import { Countdown } from './Countdown';
+
+type Props = { detail: TimedAttempt; attempt: OpenAttempt };
+
+export function AssessmentSteps({ detail, attempt }: Props): ReactElement {
+  const dispatch = useAppDispatch();
+  const [isOverviewShown, setIsOverviewShown] = useState(false);
+  const [isLeaving, setIsLeaving] = useState(false);
+  const { assessmentBlocks: blocks, deadlineMs } = detail;
+  const { id: attemptId, stepIndex, answers } = attempt;
+  const block = blocks[stepIndex];
+  const selectedIndexes = findSelection(answers, block.id) ?? [];
+
+  usePrefetchedMedia(
+    [...blocks.slice(stepIndex), ...blocks.slice(0, stepIndex)].flatMap(({ audioUrls, media }) => [
+      ...audioUrls,
+      ...listUploadUrls(media),
+    ]),
+  );
+
+  function showStep(index: number): void {
+    dispatch(stepChanged({ attemptId, stepIndex: index }));
+    setIsOverviewShown(false);
+  }
+
+  function leave(): void {
+    setIsLeaving(false);
+    navigateBack();
+  }
+
+  const frame: StepFrame = {
+    title: attempt.lessonTitle,
+    stepIndex,
+    stepCount: blocks.length,
+    onClose: () => setIsLeaving(true),
+    headerAction: <Countdown deadlineMs={deadlineMs} />,
+  };
+  const isSkipping = block.question !== undefined && selectedIndexes.length === 0;
+  const action =
+    stepIndex === blocks.length - 1
+      ? { label: 'Review', onPress: () => setIsOverviewShown(true) }
+      : { label: isSkipping ? 'Skip' : 'Next', onPress: () => showStep(stepIndex + 1) };
+
+  return (
+    <>
+      {isOverviewShown ? (
+        <StepScreen
+          frame={{ ...frame, onPrevious: () => setIsOverviewShown(false) }}
+          action={{ label: 'Hand in', onPress: () => dispatch(finishAttempt(attemptId)) }}
+        >
+          <AssessmentOverview blocks={blocks} answers={answers} onSelect={showStep} />
+        </StepScreen>
+      ) : (
+        <StepScreen
+          key={stepIndex}
+          frame={{
+            ...frame,
+            onPrevious: stepIndex > 0 ? () => showStep(stepIndex - 1) : undefined,
+          }}
+          action={{ ...action, variant: isSkipping ? 'secondary' : 'primary' }}
+          onShowOverview={() => setIsOverviewShown(true)}
+        >
+          <AssessmentBlockView
+            block={block}
+            questionIds={blocks.filter(({ question }) => question).map(({ id }) => id)}
+            selectedIndexes={selectedIndexes}
+            onChange={(indexes) => dispatch(recordAnswer(attemptId, block.id, indexes))}
+          />
+        </StepScreen>
+      )}
+      <ConfirmDialog
+        visible={isLeaving}
+        title="Leave the assessment?"
+        message="Your answers are saved, but the timer keeps running. You can come back until it runs out."
+        confirmLabel="Leave"
+        cancelLabel="Stay"
+        onConfirm={leave}
+        onCancel={() => setIsLeaving(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,89 @@
+import partition from 'lodash/partition';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Countdown } from '@/src/components/assessment/Countdown';
+import { useAssessment } from '@/src/components/assessment/useAssessment';
+import { openLesson } from '@/src/components/player/navigation';
+import { Card, Icon, ProgressBar, Text } from '@/src/components/ui';
+import type { LessonSummary } from '@/src/data/api';
+import { selectOpenAttempts } from '@/src/data/attempts/attemptsSlice';
+import { hasProgress, type OpenAttempt } from '@/src/data/attempts/openAttempt';
+import { useAppSelector } from '@/src/hooks/useStore';
+import { radii, spacing, useTheme } from '@/src/theme';
+
+import { describePosition } from './describeLesson';
+
+type Props = { lessons: LessonSummary[] };
+
+type CardProps = { attempt: OpenAttempt; lesson: LessonSummary; children?: ReactNode };
+
+function ResumeCard({ attempt, lesson, children }: CardProps): ReactElement {
+  const family = lesson.category ?? 'brand';
+  const backgroundColor = useTheme().families[family].solid;
+  const position = describePosition(attempt);
+  return (
+    <Card
+      aria-label={`Continue ${attempt.lessonTitle}. ${position}`}
+      onPress={() => openLesson(attempt.lessonId)}
+      style={styles.card}
+    >
+      <View style={styles.row}>
+        <View style={styles.text}>
+          <Text variant="overline" tone={family}>
+            {lesson.type === 'assessment' ? 'Timer running' : 'Continue'}
+          </Text>
+          <Text variant="heading">{attempt.lessonTitle}</Text>
+          <Text variant="caption" tone="secondary" tabular>
+            {position}
+          </Text>
+        </View>
+        {children ?? (
+          <View style={[styles.playIcon, { backgroundColor }]}>
+            <Icon name="arrow-right" tone="onSolid" size={26} />
+          </View>
+        )}
+      </View>
+      <ProgressBar
+        label={position}
+        fraction={(attempt.stepIndex + 1) / attempt.stepCount}
+        family={family}
+      />
+    </Card>
+  );
+}
+
+/** Keeps the deadline enforced while the learner is outside the player. */
+function AssessmentCard(props: CardProps): ReactElement {
+  const { detail } = useAssessment(props.attempt.id);
+  return (
+    <ResumeCard {...props}>{detail && <Countdown deadlineMs={detail.deadlineMs} />}</ResumeCard>
+  );
+}
+
+/** Every assessment that is under way, or else the item that the learner left last. */
+export function ResumeCards({ lessons }: Props): ReactElement | ReactElement[] | undefined {
+  const items = useAppSelector(selectOpenAttempts).flatMap((attempt) => {
+    const lesson = lessons.find(({ id }) => id === attempt.lessonId);
+    return lesson && hasProgress(attempt) ? { attempt, lesson } : [];
+  });
+  const [assessments, [latest]] = partition(
+    items,
+    ({ attempt }) => attempt.lessonType === 'assessment',
+  );
+  if (assessments.length === 0) return latest && <ResumeCard {...latest} />;
+  return assessments.map((item) => <AssessmentCard key={item.attempt.id} {...item} />);
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flex: 1, gap: spacing.xs / 2 },
+  playIcon: {
+    width: 52,
+    height: 52,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+  },
+});

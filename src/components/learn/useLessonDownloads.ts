@@ -1,0 +1,50 @@
+import { useState } from 'react';
+
+import { type Downloads, showDownloadError } from '@/src/components/downloads/downloads';
+import { listLessonUrls } from '@/src/components/lesson/lessonMedia';
+import { useMediaCatalog } from '@/src/components/lesson/useMediaCatalog';
+import type { LessonSummary } from '@/src/data/api';
+import { selectOpenAttempts } from '@/src/data/attempts/attemptsSlice';
+import { selectStoredLessons } from '@/src/data/lessons/lessonContentSlice';
+import { loadLesson } from '@/src/data/lessons/loadLesson';
+import { selectCachedFiles } from '@/src/data/media/mediaCacheSlice';
+import { useMediaDownload } from '@/src/hooks/useMediaDownload';
+import { useAppDispatch, useAppSelector } from '@/src/hooks/useStore';
+
+/** A lesson is downloaded when the device has the version that it would play, and all its files. */
+export function useLessonDownloads(summaries: LessonSummary[]): Downloads {
+  const dispatch = useAppDispatch();
+  const catalog = useMediaCatalog();
+  const storedLessons = useAppSelector(selectStoredLessons);
+  const openAttempts = useAppSelector(selectOpenAttempts);
+  const { isDownloading, download, cancel } = useMediaDownload();
+  const [isLoadingLessons, setIsLoadingLessons] = useState(false);
+
+  const urlLists = summaries.flatMap(({ id, versionId }) => {
+    const lesson = storedLessons[id];
+    const isCurrent =
+      lesson?.versionId === versionId || openAttempts.some(({ lessonId }) => lessonId === id);
+    return lesson && catalog && isCurrent ? [listLessonUrls(lesson, catalog)] : [];
+  });
+  const downloadedCount = useAppSelector((state) => {
+    const files = selectCachedFiles(state);
+    return urlLists.filter((urls) => urls.every((url) => url in files)).length;
+  });
+
+  function start(): void {
+    if (!catalog) return showDownloadError();
+    setIsLoadingLessons(true);
+    Promise.all(summaries.map(({ id }) => dispatch(loadLesson(id))))
+      .finally(() => setIsLoadingLessons(false))
+      .then((lessons) => download(lessons.flatMap((lesson) => listLessonUrls(lesson, catalog))))
+      .catch(showDownloadError);
+  }
+
+  return {
+    itemCount: summaries.length,
+    downloadedCount,
+    isDownloading: isLoadingLessons || isDownloading,
+    start,
+    cancel,
+  };
+}

@@ -1,0 +1,85 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { EmptyState, ErrorState, StackScreen } from '@/src/components/ui';
+import { getErrorMessage } from '@/src/data/errorMessages';
+import { toRequestError } from '@/src/data/requestError';
+import { useIsOnline } from '@/src/hooks/useIsOnline';
+
+import { returnToLearn } from './navigation';
+
+type Props = {
+  title?: string;
+  error: unknown;
+  onRetry: () => void;
+  offlineMessage?: string;
+  /** Offered when the assignment has no attempts left. */
+  onReread?: () => void;
+};
+
+const RETURN_ACTION = { label: 'Back to Learn', onPress: returnToLearn };
+
+function Explanation({
+  error,
+  onRetry,
+  offlineMessage = 'This isn’t downloaded yet. Go online to open it, and it will stay on this device.',
+  onReread,
+}: Props): ReactElement {
+  const isOnline = useIsOnline();
+  const { code, status } = toRequestError(error);
+  if (code === 'premium_required') {
+    return (
+      <EmptyState
+        icon="lock-outline"
+        title="This is part of Premium"
+        message="Subscribe, join a class or enter a license code to open it."
+        action={{ label: 'Unlock', onPress: () => router.replace('/paywall') }}
+      />
+    );
+  }
+  if (code === 'attempts_exhausted') {
+    return (
+      <EmptyState
+        icon="flag-checkered"
+        title="No attempts left"
+        message="You’ve used all your attempts for this assignment. Your best result counts."
+        action={onReread ? { label: 'Read it again', onPress: onReread } : RETURN_ACTION}
+      />
+    );
+  }
+  if (status === 404 || status === 409) {
+    return (
+      <EmptyState
+        icon="calendar-remove-outline"
+        title="This isn’t available"
+        message={
+          status === 404
+            ? 'It may have been removed, or it isn’t assigned to you.'
+            : getErrorMessage(error)
+        }
+        action={RETURN_ACTION}
+      />
+    );
+  }
+  if (!isOnline) {
+    return (
+      <EmptyState
+        icon="cloud-off-outline"
+        family="neutral"
+        title="You’re offline"
+        message={offlineMessage}
+        action={{ label: 'Retry', onPress: onRetry }}
+      />
+    );
+  }
+  return <ErrorState message={getErrorMessage(error)} onRetry={onRetry} />;
+}
+
+/** Says why an item cannot be opened, and what to do about it. */
+export function PlayerError(props: Props): ReactElement {
+  return (
+    <StackScreen title={props.title ?? ''} modal>
+      <Explanation {...props} />
+    </StackScreen>
+  );
+}

@@ -1,0 +1,32 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { AssessmentPlayer } from '@/src/components/assessment/AssessmentPlayer';
+import { useIsSoundLocked } from '@/src/hooks/useIsSoundLocked';
+import { useLessonCatalog } from '@/src/hooks/useLessonCatalog';
+
+import { LessonPlayer } from './LessonPlayer';
+import { PlayerError } from './PlayerError';
+import { PlayerSkeleton } from './PlayerSkeleton';
+
+export function PlayerScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { lessons, isFetching, error, refetch } = useLessonCatalog();
+  const isLocked = useIsSoundLocked();
+  const summary = lessons.find((lesson) => lesson.id === id);
+
+  if (!summary) {
+    if (isFetching) return <PlayerSkeleton />;
+    return <PlayerError error={error ?? { status: 404, code: 'not_found' }} onRetry={refetch} />;
+  }
+  // The server lets an assessment that is under way run to its end.
+  if (isLocked(summary) && !(summary.type === 'assessment' && summary.openAttemptId)) {
+    const lockError = { status: 403, code: 'premium_required' };
+    return <PlayerError title={summary.title} error={lockError} onRetry={refetch} />;
+  }
+  return summary.type === 'assessment' ? (
+    <AssessmentPlayer key={id} summary={summary} />
+  ) : (
+    <LessonPlayer key={id} summary={summary} />
+  );
+}
