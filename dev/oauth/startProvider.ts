@@ -2,7 +2,6 @@
 import { readFileSync } from 'node:fs';
 import { createServer } from 'node:http';
 import path from 'node:path';
-
 import { OAuth2Issuer, OAuth2Service } from 'oauth2-mock-server';
 
 import { LOOPBACK_ADDRESS } from '../scripts/standIns';
