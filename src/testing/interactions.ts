@@ -5,9 +5,3 @@ export async function pressControl(name: string | RegExp, role = 'button'): Prom
   fireEvent.press(screen.getByRole(role, { name }));
   await act(() => jest.advanceTimersByTimeAsync(0));
 }
-
-/** Like `pressControl`, for a button that appears when a request settles. */
-export async function pressLoadedControl(name: string | RegExp): Promise<void> {
-  await screen.findByRole('button', { name });
-  await pressControl(name);
-}

@@ -11,8 +11,8 @@ impl TestApp {
              INSERT INTO lessons (id, institution_id, owner_id, premium)
              SELECT unnest(ARRAY['draft', 'published']), institution_id, educator_id, false FROM classes;
              INSERT INTO lesson_versions (lesson_id, content, type, title, summary, duration_min,
-                                          nursing_track, pass_mark, step_count, question_count)
-             VALUES ('published', '{{}}', 'lesson', 'Murmurs', '', 5, false, 70, 0, 0);
+                                          nursing_track, pass_mark, step_count, question_ids)
+             VALUES ('published', '{{}}', 'lesson', 'Murmurs', '', 5, false, 70, 0, '{{}}');
              UPDATE lessons SET published_version_id = lesson_versions.id FROM lesson_versions
              WHERE lessons.id = 'published' AND lesson_id = 'published'",
             educator.id, student.id,

@@ -2,7 +2,7 @@ import { screen } from 'expo-router/testing-library';
 
 import { freeEntitlement, premiumEntitlement } from '@/src/testing/entitlements';
 import { networkError } from '@/src/testing/fakeApi';
-import { pressControl, pressLoadedControl } from '@/src/testing/interactions';
+import { pressControl } from '@/src/testing/interactions';
 import { renderScreen } from '@/src/testing/renderScreen';
 import { educator, learner } from '@/src/testing/testStore';
 
@@ -18,7 +18,7 @@ function renderAccount(routes, user = learner) {
 test('a free account leads to the plans', async () => {
   await renderAccount({});
 
-  await pressLoadedControl(/Free plan/);
+  await pressControl(/Free plan/);
 
   expect(screen).toHavePathname('/paywall');
 });
@@ -47,7 +47,7 @@ test('offers Retry when the access did not load', async () => {
   const { fakeApi } = await renderAccount({ 'GET /me/entitlement': networkError });
   fakeApi.routes['GET /me/entitlement'] = premiumEntitlement;
 
-  await pressLoadedControl('Retry');
+  await pressControl('Retry');
 
   expect(await screen.findByText('Annual subscription')).toBeVisible();
 });
@@ -66,7 +66,7 @@ test('a verified account accepts an invitation without its link', async () => {
     'POST /staff-invitations/i1/accept': { ...educator, id: learner.id },
   });
 
-  await pressLoadedControl('Accept');
+  await pressControl('Accept');
 
   expect(await screen.findByText('Educator')).toBeVisible();
 });

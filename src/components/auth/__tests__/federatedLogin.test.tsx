@@ -3,7 +3,7 @@ import { openAuthSessionAsync } from 'expo-web-browser';
 
 import { selectToken } from '@/src/data/session/sessionSlice';
 import { saveLoginSecret } from '@/src/storage/loginSecret';
-import { pressLoadedControl } from '@/src/testing/interactions';
+import { pressControl } from '@/src/testing/interactions';
 import { renderScreen } from '@/src/testing/renderScreen';
 import { learner } from '@/src/testing/testStore';
 
@@ -38,7 +38,7 @@ test('the code from the sign-in sheet goes to the return screen', async () => {
     .mockResolvedValue({ type: 'success', url: 'bellside://federated-login?code=abc' });
   await renderButton('Northfield');
 
-  await pressLoadedControl('Continue with Northfield');
+  await pressControl('Continue with Northfield');
 
   expect(screen).toHavePathname('/federated-login');
   expect(screen).toHaveSearchParams(expect.objectContaining({ code: 'abc' }));

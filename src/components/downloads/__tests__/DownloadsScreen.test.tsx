@@ -1,7 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 
 import { mediaCached, selectCachedFiles } from '@/src/data/media/mediaCacheSlice';
-import { pressControl, pressLoadedControl } from '@/src/testing/interactions';
+import { pressControl } from '@/src/testing/interactions';
 import { renderScreen } from '@/src/testing/renderScreen';
 import { catalogRoutes, fineCrackles, mitralRegurgitation } from '@/src/testing/soundFixtures';
 import { createTestStore } from '@/src/testing/testStore';
@@ -30,7 +30,7 @@ test('counts the variants of a sound as one sound', async () => {
 test('removing a category keeps the others', async () => {
   const { store } = await renderDownloads();
 
-  await pressLoadedControl('Remove downloads: Heart');
+  await pressControl('Remove downloads: Heart');
   await pressControl('Remove');
 
   expect(Object.keys(selectCachedFiles(store.getState()))).toEqual([fineCrackles.audioUrl]);

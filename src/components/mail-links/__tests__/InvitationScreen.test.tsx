@@ -2,7 +2,7 @@ import { screen } from 'expo-router/testing-library';
 
 import { selectPendingPath } from '@/src/data/session/pendingLinkSlice';
 import { createErrorResponse } from '@/src/testing/fakeApi';
-import { pressLoadedControl } from '@/src/testing/interactions';
+import { pressControl } from '@/src/testing/interactions';
 import { renderScreen } from '@/src/testing/renderScreen';
 
 import { InvitationScreen } from '../InvitationScreen';
@@ -26,7 +26,7 @@ function renderInvitation(routes, options = {}) {
 test('a signed-out visitor signs up with the invited address and returns to the link', async () => {
   const { store } = await renderInvitation({}, { user: null });
 
-  await pressLoadedControl('Create an account');
+  await pressControl('Create an account');
 
   expect(screen).toHavePathname('/sign-up');
   expect(screen).toHaveSearchParams(expect.objectContaining({ email: 'eli@example.edu' }));
@@ -43,7 +43,7 @@ test('shows why the invitation cannot be accepted', async () => {
   const refusal = createErrorResponse(409, 'license_full', 'Every seat is taken.');
   await renderInvitation({ 'POST /staff-invitations/i1/accept': refusal });
 
-  await pressLoadedControl('Accept invitation');
+  await pressControl('Accept invitation');
 
   expect(await screen.findByText('Every seat is taken.')).toBeVisible();
 });
