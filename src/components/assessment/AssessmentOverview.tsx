@@ -1,35 +1,53 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { type StepFrame, StepScreen } from '@/src/components/lesson';
 import { StepHeading } from '@/src/components/lesson/StepHeading';
-import { Icon, Text, Touchable } from '@/src/components/ui';
+import { Button, Icon, Text, Touchable } from '@/src/components/ui';
 import type { Answer, AssessmentBlock } from '@/src/data/api';
 import { findSelection } from '@/src/data/attempts/answers';
 import { formatCount } from '@/src/services/formatText';
 import { radii, spacing, useTheme } from '@/src/theme';
 
 type Props = {
+  frame: StepFrame;
   blocks: AssessmentBlock[];
   answers: Answer[];
   onSelect: (stepIndex: number) => void;
+  onSubmit: () => void;
 };
 
 const COLUMN_COUNT = 5;
 
-export function AssessmentOverview({ blocks, answers, onSelect }: Props): ReactElement {
+export function AssessmentOverview({
+  frame,
+  blocks,
+  answers,
+  onSelect,
+  onSubmit,
+}: Props): ReactElement {
   const { colors, families } = useTheme();
   const questions = blocks.flatMap(({ id, question }, stepIndex) =>
     question ? { stepIndex, isAnswered: Boolean(findSelection(answers, id)?.length) } : [],
   );
   const unansweredCount = questions.filter(({ isAnswered }) => !isAnswered).length;
+  const unansweredIndex = questions.findIndex(({ isAnswered }) => !isAnswered);
+  // With questions left, a second tap on the footer's button must not end the attempt.
+  const action =
+    unansweredCount === 0
+      ? { label: 'Hand in', onPress: onSubmit }
+      : {
+          label: `Answer question ${unansweredIndex + 1}`,
+          onPress: () => onSelect(questions[unansweredIndex].stepIndex),
+        };
   const answeredStyle = { backgroundColor: families.brand.tint, borderColor: families.brand.tint };
   const unansweredStyle = {
     backgroundColor: colors.surface,
-    borderColor: families.warning.foreground,
+    borderColor: colors.controlBorder,
   };
 
   return (
-    <>
+    <StepScreen frame={frame} action={action}>
       <StepHeading>
         {unansweredCount === 0
           ? 'You’ve answered every question'
@@ -47,30 +65,40 @@ export function AssessmentOverview({ blocks, answers, onSelect }: Props): ReactE
               onPress={() => onSelect(stepIndex)}
               style={[styles.tile, isAnswered ? answeredStyle : unansweredStyle]}
             >
-              <Text variant="bodyStrong" tone={isAnswered ? 'brand' : 'warning'} tabular>
+              <Text variant="bodyStrong" tone={isAnswered ? 'brand' : 'primary'} tabular>
                 {index + 1}
               </Text>
               <Icon
                 name={isAnswered ? 'check' : 'minus'}
                 size={16}
-                tone={isAnswered ? 'brand' : 'warning'}
+                tone={isAnswered ? 'brand' : 'secondary'}
               />
             </Touchable>
           </View>
         ))}
       </View>
-    </>
+      {unansweredCount > 0 && (
+        <Button
+          label="Hand in anyway"
+          variant="secondary"
+          family="warning"
+          onPress={onSubmit}
+          style={styles.submit}
+        />
+      )}
+    </StepScreen>
   );
 }
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
+  submit: { marginTop: spacing.sm },
   cell: { width: `${100 / COLUMN_COUNT}%`, padding: spacing.xs },
   tile: {
     minHeight: 60,
     alignItems: 'center',
     justifyContent: 'center',
-    borderWidth: 1.5,
+    borderWidth: 1,
     borderRadius: radii.control,
   },
 });

@@ -59,12 +59,13 @@ export function AssessmentSteps({ detail, attempt }: Props): ReactElement {
   return (
     <>
       {isOverviewShown ? (
-        <StepScreen
+        <AssessmentOverview
           frame={{ ...frame, onPrevious: () => setIsOverviewShown(false) }}
-          action={{ label: 'Hand in', onPress: () => dispatch(finishAttempt(attemptId)) }}
-        >
-          <AssessmentOverview blocks={blocks} answers={answers} onSelect={showStep} />
-        </StepScreen>
+          blocks={blocks}
+          answers={answers}
+          onSelect={showStep}
+          onSubmit={() => dispatch(finishAttempt(attemptId))}
+        />
       ) : (
         <StepScreen
           key={stepIndex}

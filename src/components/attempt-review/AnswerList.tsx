@@ -2,10 +2,11 @@ import { type ReactElement, useState } from 'react';
 
 import { BlockView, QuestionView } from '@/src/components/lesson';
 import { CaseDebrief } from '@/src/components/lesson/case/CaseDebrief';
-import { getVerdict } from '@/src/components/lesson/question/QuestionFeedback';
-import { Icon, ListRow, RowGroup, SectionLabel, Sheet } from '@/src/components/ui';
+import { RowGroup, SectionLabel, Sheet } from '@/src/components/ui';
 import type { Answer, Lesson } from '@/src/data/api';
 import { findSelection, isCorrect } from '@/src/data/attempts/answers';
+
+import { AnswerRow } from './AnswerRow';
 
 type Props = { lesson: Lesson; answers: Answer[] };
 
@@ -16,31 +17,22 @@ export function AnswerList({ lesson, answers }: Props): ReactElement | null {
     const { question } = block;
     if (!question) return [];
     const selectedIndexes = findSelection(answers, block.id) ?? [];
-    return { block, question, selectedIndexes, isCorrect: isCorrect(question, selectedIndexes) };
+    return { block, question, selectedIndexes };
   });
   if (items.length === 0) return null;
 
-  const correctCount = items.filter((item) => item.isCorrect).length;
+  const correctCount = items.filter((item) =>
+    isCorrect(item.question, item.selectedIndexes),
+  ).length;
   return (
     <>
       <SectionLabel>{`${correctCount} of ${items.length} correct`}</SectionLabel>
       <RowGroup>
-        {items.map(({ block, question, selectedIndexes, isCorrect }, index) => (
-          <ListRow
+        {items.map(({ block, question, selectedIndexes }, index) => (
+          <AnswerRow
             key={block.id}
-            title={question.prompt}
-            detail={
-              selectedIndexes.length === 0
-                ? 'Not answered'
-                : `Your answer: ${selectedIndexes.map((choiceIndex) => question.choices[choiceIndex]).join('; ')}`
-            }
-            leading={
-              <Icon
-                name={isCorrect ? 'check-circle' : 'close-circle'}
-                tone={isCorrect ? 'success' : 'error'}
-                label={getVerdict(question, selectedIndexes)}
-              />
-            }
+            question={question}
+            selectedIndexes={selectedIndexes}
             onPress={() => setShownIndex(index)}
           />
         ))}

@@ -1,4 +1,5 @@
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { type ReactElement, useCallback, useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
 
 import { ChipRow, ErrorState, SkeletonRows, TabScreen } from '@/src/components/ui';
@@ -32,9 +33,15 @@ export function LearnScreen(): ReactElement {
   useRefetchOnScreenFocus(refetch);
 
   const resultId = result?.id;
-  useEffect(() => {
-    if (resultId) scrollRef.current?.scrollTo({ y: 0, animated: false });
-  }, [resultId]);
+  const revealedResultId = useRef(resultId);
+  // On focus, because a screen that the player covers cannot scroll.
+  useFocusEffect(
+    useCallback(() => {
+      if (resultId === undefined || resultId === revealedResultId.current) return;
+      revealedResultId.current = resultId;
+      scrollRef.current?.scrollTo({ y: 0, animated: false });
+    }, [resultId]),
+  );
 
   function refresh(): void {
     setIsRefreshing(true);

@@ -1,7 +1,7 @@
 import partition from 'lodash/partition';
 import { type ReactElement, useState } from 'react';
 
-import { EmptyState, RowGroup, SectionLabel, SwitchRow, Text } from '@/src/components/ui';
+import { EmptyState, RowGroup, SectionLabel, SegmentedControl, Text } from '@/src/components/ui';
 import type { LessonSummary, LessonType } from '@/src/data/api';
 import { lessonTypeIcons, lessonTypePluralNames } from '@/src/data/lessons/lessonTypes';
 import { useIsSoundLocked } from '@/src/hooks/useIsSoundLocked';
@@ -11,10 +11,15 @@ import { LessonRow } from './LessonRow';
 
 type Props = { type: LessonType; lessons: LessonSummary[] };
 
+const TRACK_OPTIONS = [
+  { value: 'full', label: 'Full course' },
+  { value: 'nursing', label: 'Nursing track' },
+];
+
 /** The items of one type: the curriculum in its order, then those that educators wrote. */
 export function LessonList({ type, lessons }: Props): ReactElement {
   const isLocked = useIsSoundLocked();
-  const [isNursingTrackOnly, setIsNursingTrackOnly] = useState(false);
+  const [track, setTrack] = useState('full');
   const typeLessons = lessons.filter((lesson) => lesson.type === type);
   if (typeLessons.length === 0) {
     return (
@@ -27,7 +32,7 @@ export function LessonList({ type, lessons }: Props): ReactElement {
   }
 
   const shownLessons = typeLessons.filter(
-    ({ curated, nursingTrack }) => !isNursingTrackOnly || nursingTrack || !curated,
+    ({ curated, nursingTrack }) => track === 'full' || nursingTrack || !curated,
   );
   const [curatedLessons, classLessons] = partition(shownLessons, 'curated');
   const renderRows = (rows: LessonSummary[]): ReactElement => (
@@ -40,6 +45,7 @@ export function LessonList({ type, lessons }: Props): ReactElement {
 
   return (
     <>
+      <SegmentedControl label="Track" options={TRACK_OPTIONS} value={track} onChange={setTrack} />
       {type === 'assessment' ? (
         <Text variant="caption" tone="secondary">
           Timed and scored. You need to be online to start one.
@@ -57,14 +63,6 @@ export function LessonList({ type, lessons }: Props): ReactElement {
           {renderRows(classLessons)}
         </>
       )}
-      <RowGroup>
-        <SwitchRow
-          title="Nursing track only"
-          detail="The essentials for bedside care"
-          value={isNursingTrackOnly}
-          onChange={setIsNursingTrackOnly}
-        />
-      </RowGroup>
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { PatientExamination } from '@/src/components/manikin';
-import { SegmentedControl } from '@/src/components/ui';
+import { Button } from '@/src/components/ui';
 import type { CasePatient } from '@/src/data/lessons/steps';
 
 import { type StepFrame, StepScreen } from '../StepScreen';
@@ -9,27 +9,24 @@ import { CaseHistory } from './CaseHistory';
 
 type Props = { patient: CasePatient; frame: StepFrame; onReturn: () => void };
 
-const SECTION_OPTIONS = [
-  { value: 'examination', label: 'Examination' },
-  { value: 'history', label: 'History' },
-];
-
 /** The patient, revisited from a question. */
 export function PatientScreen({ patient, frame, onReturn }: Props): ReactElement {
-  const [section, setSection] = useState('examination');
+  const [isHistoryShown, setIsHistoryShown] = useState(false);
+  const headerAction = (
+    <Button
+      label={isHistoryShown ? 'Examine' : 'History'}
+      variant="secondary"
+      compact
+      onPress={() => setIsHistoryShown(!isHistoryShown)}
+    />
+  );
   return (
     <StepScreen
-      frame={{ ...frame, onPrevious: undefined }}
+      frame={{ ...frame, onPrevious: undefined, headerAction }}
       action={{ label: 'Back to the question', onPress: onReturn }}
-      width="wide"
+      width={isHistoryShown ? 'regular' : 'wide'}
     >
-      <SegmentedControl
-        label="Patient"
-        options={SECTION_OPTIONS}
-        value={section}
-        onChange={setSection}
-      />
-      {section === 'history' ? (
+      {isHistoryShown ? (
         <CaseHistory patient={patient} />
       ) : (
         <PatientExamination patient={patient} />
