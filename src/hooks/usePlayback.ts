@@ -13,7 +13,7 @@ import {
 import { useAppDispatch } from './useStore';
 
 export type Playback = PlaybackState &
-  Pick<PlaybackController, 'play' | 'select' | 'toggle' | 'pause' | 'seek' | 'stop'> & {
+  Pick<PlaybackController, 'play' | 'select' | 'toggle' | 'preload' | 'pause' | 'seek' | 'stop'> & {
     /** In seconds. Advances on the UI thread without rendering. */
     position: SharedValue<number>;
   };
@@ -37,6 +37,16 @@ export function usePlayback({ loop = false, speed = 1 }: Partial<PlaybackSetting
   useEffect(() => controller.stop, [controller]);
   useFocusEffect(useCallback(() => controller.pause, [controller]));
 
-  const { play, select, toggle, pause, seek, stop, playhead } = controller;
-  return { ...state, play, select, toggle, pause, seek, stop, position: playhead.position };
+  const { play, select, toggle, preload, pause, seek, stop, playhead } = controller;
+  return {
+    ...state,
+    play,
+    select,
+    toggle,
+    preload,
+    pause,
+    seek,
+    stop,
+    position: playhead.position,
+  };
 }

@@ -82,7 +82,7 @@ export const freeManikinRoutes = {
 };
 
 export async function layOutManikin(): Promise<void> {
-  fireEvent(screen.getByTestId('manikin'), 'layout', { nativeEvent: { layout: VIEWPORT } });
+  fireEvent(await screen.findByTestId('manikin'), 'layout', { nativeEvent: { layout: VIEWPORT } });
   await act(() => jest.advanceTimersByTimeAsync(500));
 }
 

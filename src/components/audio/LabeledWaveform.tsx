@@ -20,6 +20,8 @@ type Props = {
   /** `shade` is for use on the category's solid color, `tint` on a card. */
   variant?: 'shade' | 'tint';
   height?: number;
+  /** Trims the padding, for a short panel. */
+  isDense?: boolean;
 };
 
 const BREATH_KINDS: AnnotationKind[] = ['inspiration', 'expiration', 'breath'];
@@ -30,6 +32,7 @@ const STANDARD_WIDTH = 360;
 export function LabeledWaveform({
   waveform,
   category,
+  isDense,
   position,
   variant = 'shade',
   height = 168,
@@ -45,6 +48,7 @@ export function LabeledWaveform({
   const color = variant === 'shade' ? colors.onSolid : families[category].foreground;
   const backgroundColor = families[category][variant];
 
+  const paddingVertical = isDense ? spacing.xs : spacing.md;
   const annotations = waveform?.annotations ?? [];
   const [breaths, findings] = partition(annotations, ({ kind }) => BREATH_KINDS.includes(kind));
   const labelNames = uniq(annotations.map(({ label }) => label)).join(', ');
@@ -70,7 +74,7 @@ export function LabeledWaveform({
       accessible
       role="img"
       aria-label={labelNames ? `Waveform showing ${labelNames}` : 'Waveform'}
-      style={[styles.panel, { backgroundColor }]}
+      style={[styles.panel, { backgroundColor, paddingVertical }]}
     >
       <View onLayout={handleLayout} style={styles.content}>
         {renderLabelRow(findings)}
@@ -79,7 +83,7 @@ export function LabeledWaveform({
           window={window}
           position={position}
           width={width}
-          height={height - 2 * spacing.md - labelRowCount * (LABEL_HEIGHT + spacing.xs)}
+          height={height - 2 * paddingVertical - labelRowCount * (LABEL_HEIGHT + spacing.xs)}
           color={color}
           hasCursor
         />
@@ -90,7 +94,7 @@ export function LabeledWaveform({
 }
 
 const styles = StyleSheet.create({
-  panel: { padding: spacing.md, borderRadius: radii.card, overflow: 'hidden' },
+  panel: { paddingHorizontal: spacing.md, borderRadius: radii.card, overflow: 'hidden' },
   content: { gap: spacing.xs },
   labelRow: { height: LABEL_HEIGHT },
 });

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button, ErrorState, TabScreen } from '@/src/components/ui';
+import { useEntitlement } from '@/src/hooks/useEntitlement';
 import { useSoundCatalog } from '@/src/hooks/useSoundCatalog';
 import { radii, spacing } from '@/src/theme';
 
@@ -12,10 +13,12 @@ import { findNormalSounds } from './explore/patient';
 
 export function ManikinScreen(): ReactElement {
   const catalog = useSoundCatalog();
+  const entitlement = useEntitlement();
   const normalSounds = findNormalSounds(catalog.soundsById);
 
   function renderContent(): ReactElement {
-    if (catalog.status !== 'ready') return <CatalogFallback catalog={catalog} />;
+    if (catalog.status !== 'ready' || entitlement.isLoading)
+      return <CatalogFallback catalog={catalog} />;
     if (!normalSounds)
       return (
         <ErrorState message="The manikin’s normal sounds are missing." onRetry={catalog.refetch} />

@@ -1,17 +1,18 @@
 import type { ReactElement } from 'react';
 
 import { Banner } from '@/src/components/ui';
+import type { PatientFinding } from '@/src/data/api';
 import { useSoundCatalog } from '@/src/hooks/useSoundCatalog';
 
 import { BlindExamination } from './case/BlindExamination';
-import type { ExaminedFinding, ExaminedPatient } from './case/casePatient';
+import type { ExaminedPatient } from './case/casePatient';
 import { DebriefExamination } from './case/DebriefExamination';
 import { CatalogFallback } from './CatalogFallback';
 
 type Props = {
   patient: ExaminedPatient;
   /** Turns the examination into the debrief, which marks these findings and labels their waveforms. */
-  findings?: ExaminedFinding[];
+  findings?: PatientFinding[];
 };
 
 /** A case study's patient on the manikin. It grows to fill a column. */

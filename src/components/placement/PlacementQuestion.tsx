@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { ZoomableManikin } from '@/src/components/manikin';
 import { BodyToggles } from '@/src/components/manikin/BodyToggles';
 import { ManikinLayout } from '@/src/components/manikin/ManikinLayout';
+import { ManikinNote } from '@/src/components/manikin/ManikinNote';
 import { ManikinTools } from '@/src/components/manikin/ManikinTools';
 import { listFramedSites, listSystemSites } from '@/src/components/manikin/siteGroups';
 import { SiteList } from '@/src/components/manikin/SiteList';
@@ -29,7 +30,7 @@ type Props = {
   onNext: () => void;
 };
 
-/** One sound of a round. It opens on the front, so that the view gives nothing away. */
+/** The current sound of a round. Each opens on the front, so that the view gives nothing away. */
 export function PlacementQuestion({
   sound,
   allSites,
@@ -59,6 +60,12 @@ export function PlacementQuestion({
     playback.play(getClip(sound, { siteId: bestSite.id }));
     setView(bestSite.view);
     onAnswer(newAnswer);
+  }
+
+  function handleNext(): void {
+    playback.stop();
+    setView('anterior');
+    onNext();
   }
 
   const siteList = answer
@@ -96,6 +103,7 @@ export function PlacementQuestion({
           onMiss={(point) => handleTap({ miss: { view, point } })}
         >
           <ManikinTools family="brand" siteList={isWide ? undefined : siteList} />
+          {!answer && <ManikinNote text="Your first tap counts" family="brand" />}
         </ZoomableManikin>
       }
       panel={
@@ -105,13 +113,13 @@ export function PlacementQuestion({
             bestSite={getBestSite(answer)}
             playback={playback}
             isLast={isLast}
-            onNext={onNext}
+            onNext={handleNext}
           />
         ) : (
           <View style={styles.hintRow}>
             <SwitchRow
               title="Show hints"
-              detail="Tap the manikin. Your first tap counts."
+              detail="Mark every listening site"
               value={showsPlacementHints}
               onChange={(value) => updatePreferences({ showsPlacementHints: value })}
             />
@@ -124,7 +132,7 @@ export function PlacementQuestion({
 }
 
 const styles = StyleSheet.create({
-  prompt: { paddingBottom: spacing.xs },
+  prompt: { paddingVertical: spacing.xs },
   // The row brings its own padding.
   hintRow: { margin: -spacing.md },
 });

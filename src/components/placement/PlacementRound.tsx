@@ -74,7 +74,6 @@ export function PlacementRound({ sounds, firstSoundId, catalog }: Props): ReactE
       subheader={<ProgressBar label="Round progress" fraction={answers.length / round.length} />}
     >
       <PlacementQuestion
-        key={index}
         sound={round[index]}
         allSites={catalog.sites}
         answer={answers.at(index)}

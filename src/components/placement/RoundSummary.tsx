@@ -22,8 +22,9 @@ import type { Answer } from './round';
 type Props = { answers: Answer[]; sitesById: SoundCatalog['sitesById']; onRestart: () => void };
 
 function getAdvice(missCount: number): string {
-  if (missCount === 0) return 'Every site on the first tap.';
-  return `Open ${missCount === 1 ? 'the one' : 'the sounds that'} you missed to hear where ${missCount === 1 ? 'it is' : 'they are'} loudest.`;
+  return missCount === 0
+    ? 'Every site on the first tap.'
+    : 'Open a sound that you missed to review it.';
 }
 
 export function RoundSummary({ answers, sitesById, onRestart }: Props): ReactElement {
@@ -32,7 +33,7 @@ export function RoundSummary({ answers, sitesById, onRestart }: Props): ReactEle
   function describeAnswer({ sound, tap, isCorrect }: Answer): string | undefined {
     if (isCorrect) return tap.site?.shortName;
     const bestSiteName = sitesById[sound.siteIds[0]]?.shortName;
-    return `Best: ${bestSiteName} · Your tap: ${tap.site?.shortName ?? 'no site'}`;
+    return `Best site: ${bestSiteName}\nYour tap: ${tap.site?.shortName ?? 'No site'}`;
   }
 
   return (
@@ -68,9 +69,7 @@ export function RoundSummary({ answers, sitesById, onRestart }: Props): ReactEle
                 <Icon name="close-circle" tone="error" label="Incorrect" />
               )
             }
-            onPress={() =>
-              router.dismissTo({ pathname: '/manikin', params: { soundId: answer.sound.id } })
-            }
+            onPress={() => router.push(`/sounds/${answer.sound.id}`)}
           />
         ))}
       </RowGroup>

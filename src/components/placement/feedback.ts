@@ -7,6 +7,7 @@ import type { Answer } from './round';
 export type Feedback = { title: string; message: string };
 
 const AORTIC_ROOT_NOTE = 'A murmur that is loudest on the right suggests a dilated aortic root.';
+const BREAST_NOTE = 'Ask her to lift the breast, and listen beneath it.';
 
 /** Returns the site's name as it reads inside a sentence. */
 function getSitePhrase(site: AuscultationSite): string {
@@ -15,23 +16,23 @@ function getSitePhrase(site: AuscultationSite): string {
     : `the ${lowerFirst(site.name.replace(/ \(.*\)$/, ''))}`;
 }
 
+function getTitle({ tap, isCorrect }: Answer): string {
+  if (!tap.site) return 'That is not a listening site';
+  return `${isCorrect ? 'Correct:' : 'That was'} ${getSitePhrase(tap.site)}`;
+}
+
+function describeBestSite({ sound, tap, isCorrect }: Answer, bestSite: AuscultationSite): string {
+  if (isCorrect) return `${bestSite.landmark}.`;
+  const isRadiationSite = tap.site && sound.radiationSiteIds.includes(tap.site.id);
+  const opening = isRadiationSite ? 'You can hear it here, but it is loudest at' : 'Listen at';
+  return `${opening} ${getSitePhrase(bestSite)}: ${lowerFirst(bestSite.landmark)}.`;
+}
+
 /** `bestSite` is the correct site to describe: for a correct answer, the tapped one. */
-export function getFeedback(
-  { sound, tap, isCorrect }: Answer,
-  bestSite: AuscultationSite,
-): Feedback {
-  if (isCorrect)
-    return { title: `Correct: ${getSitePhrase(bestSite)}`, message: `${bestSite.landmark}.` };
-
-  const location = `${getSitePhrase(bestSite)}: ${lowerFirst(bestSite.landmark)}.`;
-  if (!tap.site) return { title: 'That is not a listening site', message: `Listen at ${location}` };
-
-  const sentences = [
-    sound.radiationSiteIds.includes(tap.site.id)
-      ? `You can hear it here, but it is loudest at ${location}`
-      : `Listen at ${location}`,
-  ];
-  if (sound.id === 'aortic-regurgitation' && tap.site.id === 'aortic')
+export function getFeedback(answer: Answer, bestSite: AuscultationSite): Feedback {
+  const sentences = [describeBestSite(answer, bestSite)];
+  if (answer.sound.id === 'aortic-regurgitation' && answer.tap.site?.id === 'aortic')
     sentences.push(AORTIC_ROOT_NOTE);
-  return { title: `That was ${getSitePhrase(tap.site)}`, message: sentences.join(' ') };
+  if (bestSite.id === 'mitral' && bestSite.manikinSex === 'female') sentences.push(BREAST_NOTE);
+  return { title: getTitle(answer), message: sentences.join(' ') };
 }

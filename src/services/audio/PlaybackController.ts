@@ -9,6 +9,7 @@ import { claimAudioFocus, releaseAudioFocus } from './audioFocus';
 import { loadPlayer, releasePlayer } from './nativePlayer';
 import { PlayedCoverage } from './PlayedCoverage';
 import { Playhead } from './Playhead';
+import { StandbyPlayers } from './StandbyPlayers';
 
 export type PlaybackStatus = 'idle' | 'loading' | 'playing' | 'paused' | 'error';
 export type PlaybackState = { clip: Clip | undefined; status: PlaybackStatus; durationSec: number };
@@ -35,12 +36,16 @@ export class PlaybackController {
   private state = IDLE_STATE;
   private settings: PlaybackSettings = { loop: false, speed: 1 };
   private player: AudioPlayer | undefined;
+  private playerUrl = '';
+  private readonly standbyPlayers: StandbyPlayers;
   private statusSubscription: { remove(): void } | undefined;
   private pendingLoad: { shouldPlay: boolean } | undefined;
   private listening: { soundId: string; coverage: PlayedCoverage; isReported: boolean } | undefined;
   private readonly listeners = new Set<() => void>();
 
-  constructor(private readonly dependencies: Dependencies) {}
+  constructor(private readonly dependencies: Dependencies) {
+    this.standbyPlayers = new StandbyPlayers(dependencies.getLocalUri);
+  }
 
   getState = (): PlaybackState => this.state;
 
@@ -70,6 +75,9 @@ export class PlaybackController {
     if (this.isCurrent(clip) && this.isActive()) this.pause();
     else this.play(clip, options);
   };
+
+  /** Keeps a player loaded for each of `audioUrls`. The caller passes `[]` to release them. */
+  preload = (audioUrls: string[]): Promise<void> => this.standbyPlayers.setUrls(audioUrls);
 
   pause = (): void => {
     if (!this.isActive()) return;
@@ -113,6 +121,19 @@ export class PlaybackController {
   }
 
   private async load(clip: Clip, shouldPlay: boolean, options?: SwitchOptions): Promise<void> {
+    const standbyPlayer = this.standbyPlayers.takePlayer(clip.audioUrl);
+    if (standbyPlayer) {
+      // Nothing is awaited here, so that the sound starts before React renders the change.
+      this.pendingLoad = undefined;
+      void this.activatePlayer(standbyPlayer, clip, options);
+      if (shouldPlay) standbyPlayer.play();
+      return this.setState({
+        clip,
+        durationSec: standbyPlayer.duration,
+        status: shouldPlay ? 'playing' : 'paused',
+      });
+    }
+
     const load = { shouldPlay };
     this.pendingLoad = load;
     this.setState({ clip, status: shouldPlay ? 'loading' : 'paused' });
@@ -120,13 +141,7 @@ export class PlaybackController {
       const player = await loadPlayer(await this.dependencies.getLocalUri(clip.audioUrl));
       if (this.pendingLoad !== load) return releasePlayer(player);
 
-      const startSec = options?.keepPosition
-        ? (this.player?.currentTime ?? 0) % player.duration
-        : 0;
-      this.replacePlayer(player);
-      this.playhead.stopAt(startSec);
-      this.trackListening(clip.soundId, startSec);
-      if (startSec > 0) await player.seekTo(startSec, 0, 0);
+      await this.activatePlayer(player, clip, options);
       if (this.pendingLoad !== load) return;
 
       this.pendingLoad = undefined;
@@ -139,9 +154,23 @@ export class PlaybackController {
     }
   }
 
+  /** Makes `player` current, and resolves when it has reached its start position. */
+  private async activatePlayer(
+    player: AudioPlayer,
+    clip: Clip,
+    options?: SwitchOptions,
+  ): Promise<void> {
+    const startSec = options?.keepPosition ? (this.player?.currentTime ?? 0) % player.duration : 0;
+    this.replacePlayer(player);
+    this.playerUrl = clip.audioUrl;
+    this.playhead.stopAt(startSec);
+    this.trackListening(clip.soundId, startSec);
+    if (startSec !== player.currentTime) await player.seekTo(startSec, 0, 0);
+  }
+
   private replacePlayer(player: AudioPlayer | undefined): void {
     this.statusSubscription?.remove();
-    if (this.player) releasePlayer(this.player);
+    if (this.player) this.standbyPlayers.returnPlayer(this.playerUrl, this.player);
     this.player = player;
     this.statusSubscription = player?.addListener('playbackStatusUpdate', (status) =>
       this.handleStatus(player, status),

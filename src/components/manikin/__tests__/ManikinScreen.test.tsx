@@ -1,7 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 
 import { networkError } from '@/src/testing/fakeApi';
-import { getAudiblePlayers, listAudibleUrls } from '@/src/testing/fakeAudio';
+import { fakePlayers, getAudiblePlayers, listAudibleUrls } from '@/src/testing/fakeAudio';
 import { fakeFiles } from '@/src/testing/fakeFileSystem';
 import { pressControl } from '@/src/testing/interactions';
 import {
@@ -90,6 +90,27 @@ test('prefetches the visible sites', async () => {
   ).toHaveLength(4);
 });
 
+test('starts a visible site without loading another player', async () => {
+  await renderManikin();
+  const playerCount = fakePlayers.length;
+
+  await tapManikin(getHeartSitePoint('mitral'));
+  await tapManikin(getHeartSitePoint('left-axilla'));
+  await tapManikin(getHeartSitePoint('mitral'));
+
+  expect(listAudibleUrls()).toEqual(['/sounds/normal-heart/audio.wav?v=1']);
+  expect(fakePlayers).toHaveLength(playerCount);
+});
+
+test('releases every player on unmount', async () => {
+  await renderManikin();
+  await tapManikin(getHeartSitePoint('mitral'));
+
+  screen.unmount();
+
+  expect(fakePlayers.filter((player) => !player.isReleased)).toEqual([]);
+});
+
 test('gives a sound to one site and leaves the others normal', async () => {
   await renderManikin();
   await pressControl('Choose a finding');
@@ -124,7 +145,7 @@ test('opens the Paywall for a locked finding', async () => {
 test('shows a healthy patient when the linked sound is locked', async () => {
   await renderManikin('?soundId=fine-crackles', freeManikinRoutes);
 
-  expect(screen.getByText('Normal heart sounds')).toBeOnTheScreen();
+  expect(await screen.findByText('Normal heart sounds')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Unlock' })).toBeOnTheScreen();
 });
 
@@ -132,9 +153,10 @@ test('loads after Retry when the sites failed to load', async () => {
   const { fakeApi } = await renderScreen(<ManikinScreen />, {
     routes: { ...manikinRoutes, 'GET /sites': networkError },
   });
+  await screen.findByText('The manikin didn’t load');
   fakeApi.routes['GET /sites'] = manikinRoutes['GET /sites'];
 
   await pressControl('Retry');
 
-  expect(screen.getByText('Normal heart sounds')).toBeOnTheScreen();
+  expect(await screen.findByText('Normal heart sounds')).toBeOnTheScreen();
 });

@@ -8,7 +8,7 @@ import { SiteFigure } from '../SiteFigure';
 test('names each site and its landmark', async () => {
   await renderScreen(<SiteFigure siteIds={['mitral']} />, { routes: manikinRoutes });
 
-  expect(screen.getByText('Mitral area')).toBeOnTheScreen();
+  expect(await screen.findByText('Mitral area')).toBeOnTheScreen();
   expect(screen.getByText('Fifth left intercostal space')).toBeOnTheScreen();
 });
 
@@ -18,7 +18,7 @@ test('draws one picture for each view', async () => {
     { routes: manikinRoutes },
   );
 
-  expect(screen.getAllByRole('img').map(({ props }) => props['aria-label'])).toEqual([
+  expect((await screen.findAllByRole('img')).map(({ props }) => props['aria-label'])).toEqual([
     'Female manikin, front',
     'Female manikin, back',
   ]);

@@ -1,25 +1,26 @@
 import { type ReactElement, useState } from 'react';
 
 import { ChipRow } from '@/src/components/ui';
+import type { PatientFinding } from '@/src/data/api';
 import { usePlayback } from '@/src/hooks/usePlayback';
 import type { SoundCatalog } from '@/src/hooks/useSoundCatalog';
 
 import { Examination } from '../examination/Examination';
 import { getBestPosition, type Position } from '../examination/position';
 import { listSystemSites } from '../siteGroups';
-import { type ExaminedFinding, type ExaminedPatient, getPatientClip } from './casePatient';
+import { type ExaminedPatient, getPatientClip } from './casePatient';
 
-type Props = { patient: ExaminedPatient; findings: ExaminedFinding[]; catalog: SoundCatalog };
+type Props = { patient: ExaminedPatient; findings: PatientFinding[]; catalog: SoundCatalog };
 
 /** Marks where the findings were, and plays them with labels. Opens on the first. */
 export function DebriefExamination({ patient, findings, catalog }: Props): ReactElement {
   const playback = usePlayback({ loop: true });
-  const getTitle = ({ soundId }: ExaminedFinding): string =>
+  const getTitle = ({ soundId }: PatientFinding): string =>
     catalog.soundsById[soundId]?.title ?? 'Finding';
-  const listFindingsAt = (siteId: string): ExaminedFinding[] =>
+  const listFindingsAt = (siteId: string): PatientFinding[] =>
     findings.filter(({ siteIds }) => siteIds.includes(siteId));
 
-  function getFindingPosition(finding: ExaminedFinding | undefined): Position {
+  function getFindingPosition(finding: PatientFinding | undefined): Position {
     const sound = finding && catalog.soundsById[finding.soundId];
     return getBestPosition(sound && { ...sound, siteIds: finding.siteIds }, catalog.sites);
   }

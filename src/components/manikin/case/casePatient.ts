@@ -1,15 +1,9 @@
-import type { ManikinSex } from '@/src/data/api';
+import type { Patient, PatientClip } from '@/src/data/api';
 import type { Clip } from '@/src/data/sounds/clip';
 
 import type { Position } from '../examination/position';
 
-export type ExaminedPatient = {
-  sex: ManikinSex;
-  pediatric: boolean;
-  audioUrl: string;
-  waveformUrl: string;
-};
-export type ExaminedFinding = { soundId: string; siteIds: string[] };
+export type ExaminedPatient = Pick<Patient, 'sex' | 'pediatric'> & PatientClip;
 
 export function getPatientClip(
   patient: ExaminedPatient,

@@ -10,17 +10,18 @@ import { CATEGORIES, categoryNames, spacing, useIsWideLayout } from '@/src/theme
 
 import { BodyToggles } from '../BodyToggles';
 import { ManikinLayout } from '../ManikinLayout';
+import { ManikinNote } from '../ManikinNote';
 import { ManikinTools } from '../ManikinTools';
 import { getStartSite, listFramedSites } from '../siteGroups';
 import { SiteList, type SiteListProps } from '../SiteList';
 import { useManikinPreferences } from '../useManikinPreferences';
 import { getSitePoint } from '../view/geometry';
 import { ZoomableManikin } from '../view/ZoomableManikin';
-import { ManikinFooter } from './ManikinFooter';
 import type { Position } from './position';
+import { RegionButton } from './RegionButton';
 import { SitePlayer } from './SitePlayer';
 import { type SiteStatus, statusAppearances } from './siteStatus';
-import { usePrefetchedClips } from './usePrefetchedClips';
+import { usePreloadedClips } from './usePreloadedClips';
 
 type Props = {
   playback: Playback;
@@ -71,12 +72,16 @@ export function Examination({
   const site = sites.find(({ id }) => id === position.siteId) ?? sites[0];
   const viewSites = sites.filter(({ view }) => view === site.view);
   const framedSites = listFramedSites(viewSites, category, site);
+  const unframedSite = viewSites.find((viewSite) => !framedSites.includes(viewSite));
 
   const clip = getClip({ ...position, siteId: site.id });
   const { audioUrl, soundId } = clip;
   const { select } = playback;
   useEffect(() => select({ audioUrl, soundId }, SAME_PATIENT), [select, audioUrl, soundId]);
-  usePrefetchedClips(framedSites.map(({ id }) => getClip({ ...position, siteId: id })));
+  usePreloadedClips(
+    playback.preload,
+    framedSites.map(({ id }) => getClip({ ...position, siteId: id })),
+  );
 
   function moveTo({ id }: AuscultationSite): void {
     onPositionChange({ ...position, siteId: id });
@@ -116,18 +121,23 @@ export function Examination({
       controls={
         <>
           {header}
-          <SegmentedControl
-            label="Body system"
-            options={CATEGORY_OPTIONS}
-            value={category}
-            onChange={changeCategory}
-          />
-          <BodyToggles
-            sites={sites}
-            view={site.view}
-            isSexFixed={isSexFixed}
-            onViewChange={changeView}
-          />
+          <View style={styles.toggles}>
+            <SegmentedControl
+              label="Body system"
+              options={CATEGORY_OPTIONS}
+              value={category}
+              onChange={changeCategory}
+              style={styles.systems}
+            />
+            <View style={isSexFixed ? styles.view : styles.fullRow}>
+              <BodyToggles
+                sites={sites}
+                view={site.view}
+                isSexFixed={isSexFixed}
+                onViewChange={changeView}
+              />
+            </View>
+          </View>
         </>
       }
       manikin={
@@ -143,12 +153,14 @@ export function Examination({
           onSitePress={listenAt}
         >
           <ManikinTools family={category} siteList={isWide ? undefined : siteList} />
-          <ManikinFooter
-            note={note}
-            family={category}
-            unframedSite={viewSites.find((other) => !framedSites.includes(other))}
-            onSiteChange={moveTo}
-          />
+          {note && <ManikinNote text={note} family={category} />}
+          {unframedSite && (
+            <RegionButton
+              site={unframedSite}
+              family={category}
+              onPress={() => moveTo(unframedSite)}
+            />
+          )}
         </ZoomableManikin>
       }
       panel={
@@ -180,6 +192,10 @@ export function Examination({
 }
 
 const styles = StyleSheet.create({
+  toggles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  systems: { flexGrow: 2, flexBasis: 210 },
+  view: { flexGrow: 1, flexBasis: 100 },
+  fullRow: { width: '100%' },
   actions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   chestpiece: { flexGrow: 1, flexBasis: 172 },
 });

@@ -23,7 +23,8 @@ type Props = {
   soundTitle: string | undefined;
 };
 
-const WAVEFORM_HEIGHTS = { phone: 84, wide: 132 };
+const WAVEFORM_HEIGHTS = { phone: 76, wide: 120 };
+const UNLABELED_HEIGHT = 52;
 
 export function SitePlayer({ playback, clip, site, category, soundTitle }: Props): ReactElement {
   const hasFailed = playback.status === 'error';
@@ -34,37 +35,40 @@ export function SitePlayer({ playback, clip, site, category, soundTitle }: Props
   const location = soundTitle ? `${site.shortName} · ${site.landmark}` : site.landmark;
   return (
     <>
-      <View style={styles.header}>
-        <View accessible aria-live="polite" style={styles.text}>
-          <Text variant="bodyStrong">{soundTitle ?? site.shortName}</Text>
-          <Text
-            variant="caption"
-            tone={hasFailed ? 'error' : 'secondary'}
-            numberOfLines={2}
-            style={styles.caption}
-          >
-            {hasFailed ? errorMessage : location}
-          </Text>
-        </View>
+      <View accessible aria-live="polite" style={styles.text}>
+        <Text variant="bodyStrong">{soundTitle ?? site.shortName}</Text>
+        <Text
+          variant="caption"
+          tone={hasFailed ? 'error' : 'secondary'}
+          numberOfLines={2}
+          style={styles.caption}
+        >
+          {hasFailed ? errorMessage : location}
+        </Text>
+      </View>
+      <View style={styles.transport}>
         <PlayButton
           status={playback.status}
           family={category}
           size={52}
           onPress={() => playback.toggle(clip)}
         />
+        <View style={styles.waveform}>
+          {soundTitle ? (
+            <LabeledWaveform variant="tint" isDense {...waveformProps} />
+          ) : (
+            <CompactWaveform {...waveformProps} height={UNLABELED_HEIGHT} />
+          )}
+        </View>
       </View>
-      {soundTitle ? (
-        <LabeledWaveform variant="tint" {...waveformProps} />
-      ) : (
-        <CompactWaveform {...waveformProps} height={height * 0.6} />
-      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  text: { flex: 1, paddingLeft: spacing.xs },
+  text: { paddingHorizontal: spacing.xs },
   // A constant height keeps the manikin still while the stethoscope moves between sites.
   caption: { minHeight: 2 * textStyles.caption.lineHeight },
+  transport: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  waveform: { flex: 1 },
 });

@@ -52,9 +52,9 @@ export function FindingPicker({
   const isLocked = useIsSoundLocked();
   const hasRecordings = listSounds(sounds, 'real', category).length > 0;
   const explanations: Record<Scope, string> = {
-    patient: 'Hear it grow, fade and radiate as you move the stethoscope.',
+    patient: 'Hear it grow, fade and radiate from site to site.',
     site: `${siteName} only. The other sites stay as they are.`,
-    real: 'Heard where they were recorded. Four-site patients come first.',
+    real: 'Recorded at the bedside, four-site patients first.',
   };
 
   function handleSelect(sound: Sound): void {

@@ -74,7 +74,8 @@ export function FreeExamination({ catalog, normalSounds }: Props): ReactElement 
     if (heard.sound.recording) return 'Real patient';
     const statusNote = STATUS_NOTES[getSiteStatus(patient, position.siteId)];
     if (statusNote) return statusNote;
-    if (heard.sound === finding) return 'Away from the best site';
+    if (!finding && playback.status === 'paused') return 'Tap a site to listen';
+    if (heard.sound === finding) return 'Not the best site';
     return finding?.recording ? 'Simulated' : undefined;
   }
 
@@ -94,7 +95,7 @@ export function FreeExamination({ catalog, normalSounds }: Props): ReactElement 
         lockedSound && (
           <Banner
             icon="lock-outline"
-            message={`${lockedSound.title} is a Premium sound. This patient is healthy for now.`}
+            message={`${lockedSound.title} needs Premium.`}
             action={{ label: 'Unlock', onPress: () => router.push('/paywall') }}
           />
         )

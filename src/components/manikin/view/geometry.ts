@@ -15,8 +15,8 @@ const HIT_DISTANCE_RADII = 1.5;
 const MAX_SCALE = 1.4;
 /** Keeps the landmarks around a small group of sites in view. */
 const MIN_FRAME_SIZE_PX = 640;
-/** Viewport points between the outermost site and the edge. */
-const FRAME_PADDING = 44;
+/** Viewport points between the outermost site and the edge. The bottom leaves room for a note. */
+const FRAME_PADDING = { top: 26, bottom: 44, side: 44 };
 
 function clampNumber(value: number, min: number, max: number): number {
   'worklet';
@@ -114,10 +114,9 @@ export function frameSites(sites: AuscultationSite[], viewport: Size): Camera {
   const midline = ARTWORK_WIDTH / 2;
   const width = Math.max(MIN_FRAME_SIZE_PX, ...points.map(({ x }) => 2 * Math.abs(x - midline)));
   const height = Math.max(MIN_FRAME_SIZE_PX, bottom - top);
-  const scale = Math.min(
-    (viewport.width - 2 * FRAME_PADDING) / width,
-    (viewport.height - 2 * FRAME_PADDING) / height,
-  );
+  const frameHeight = viewport.height - FRAME_PADDING.top - FRAME_PADDING.bottom;
+  const scale = Math.min((viewport.width - 2 * FRAME_PADDING.side) / width, frameHeight / height);
   const center = { x: midline, y: (top + bottom) / 2 };
-  return alignCamera(center, getCenter(viewport), clampScale(scale, viewport), viewport);
+  const target = { x: viewport.width / 2, y: FRAME_PADDING.top + frameHeight / 2 };
+  return alignCamera(center, target, clampScale(scale, viewport), viewport);
 }

@@ -54,4 +54,13 @@ describe('feedback', () => {
       "Listen at Erb's point: beside the sternum. A murmur that is loudest on the right suggests a dilated aortic root.",
     );
   });
+
+  test('explains how to reach the mitral area of the female manikin', () => {
+    const site = { ...mitral, manikinSex: 'female' as const };
+
+    expect(getFeedback(gradeTap(buildSound('s3'), { site }), site)).toEqual({
+      title: 'Correct: the mitral area',
+      message: 'Below the breast. Ask her to lift the breast, and listen beneath it.',
+    });
+  });
 });

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '@/src/components/ui';
+import { type FamilyName, radii, spacing, useTheme } from '@/src/theme';
+
+type Props = { text: string; family: FamilyName };
+
+/** A few words over the manikin's bottom left corner. */
+export function ManikinNote({ text, family }: Props): ReactElement {
+  const backgroundColor = useTheme().colors.surface;
+  return (
+    <View style={[styles.note, { backgroundColor }]}>
+      <Text variant="captionStrong" tone={family} maxFontSizeMultiplier={1.4} tabular>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: {
+    position: 'absolute',
+    left: spacing.sm,
+    bottom: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.pill,
+    pointerEvents: 'none',
+  },
+});
