@@ -1,7 +1,6 @@
 // Rasterizes each overlay in assets/manikin to a WebP file of the same name and size.
 import { readdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-
 import { chromium } from '@playwright/test';
 
 import { getLaunchOptions } from '../../e2e/support/chromium';

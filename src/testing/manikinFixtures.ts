@@ -101,7 +101,7 @@ async function fireManikinGesture(testId: string, points: Point[]): Promise<void
 }
 
 export function tapManikin(point: Point): Promise<void> {
-  return fireManikinGesture('manikin-tap', [point]);
+  return fireManikinGesture('manikin-tap', [point, point]);
 }
 
 export function dragOnManikin(start: Point, end: Point): Promise<void> {
