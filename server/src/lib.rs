@@ -21,6 +21,7 @@ pub mod licenses;
 pub mod mail;
 pub mod media_access;
 pub mod placements;
+pub mod practice;
 pub mod progress;
 pub mod recordings;
 pub mod server;

@@ -8,6 +8,8 @@ import { lessonContentReducer } from './lessons/lessonContentSlice';
 import { manikinReducer } from './manikinSlice';
 import { mediaCacheReducer } from './media/mediaCacheSlice';
 import { entitlementReducer } from './entitlementSlice';
+import { practiceReducer } from './practice/practiceSlice';
+import { progressReducer } from './progressSlice';
 import { serverClockReducer } from './serverClockSlice';
 import { pendingLinkReducer } from './session/pendingLinkSlice';
 import { sessionReducer } from './session/sessionSlice';
@@ -28,6 +30,8 @@ export const rootReducer = combineReducers({
   mediaCache: mediaCacheReducer,
   entitlement: entitlementReducer,
   pendingLink: pendingLinkReducer,
+  practice: practiceReducer,
+  progress: progressReducer,
   serverClock: serverClockReducer,
   session: sessionReducer,
   soundCatalog: soundCatalogReducer,

@@ -1,7 +1,7 @@
 //! What a learner receives of an assessment: no answer key, and nothing that names its sounds.
 
 use serde::Serialize;
-use synthesis::{RateRange, Site};
+use synthesis::Site;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
@@ -74,28 +74,15 @@ pub fn choose_clip_variant(
     block_index: usize,
     catalog: &Catalog,
 ) -> ClipReference {
-    let sound = catalog.get_sound(&clip.sound_id);
-    let Some(recipe) = sound
-        .and_then(|sound| sound.get_simulation())
-        .map(|simulation| &simulation.recipe)
-    else {
+    let Some(sound) = catalog.get_sound(&clip.sound_id) else {
         return clip.clone();
     };
     let id_bytes = attempt_id.as_bytes();
     let variant_index =
         usize::from(id_bytes[block_index % id_bytes.len()]) % VARIANT_RATE_PERCENTS.len();
-    let vary_rate = |rate: u16, range: RateRange| {
-        (rate * VARIANT_RATE_PERCENTS[variant_index] / 100).clamp(range.min, range.max)
-    };
-    ClipReference {
-        heart_rate: clip
-            .heart_rate
-            .or(Some(vary_rate(recipe.heart_rate, recipe.heart_rate_range))),
-        resp_rate: clip.resp_rate.or(Some(vary_rate(
-            recipe.respiratory_rate,
-            recipe.respiratory_rate_range,
-        ))),
+    let variant = ClipReference {
         seed: ASSESSMENT_SEEDS.clone().nth(variant_index),
         ..clip.clone()
-    }
+    };
+    variant.scale_default_rates(sound, VARIANT_RATE_PERCENTS[variant_index])
 }

@@ -3,10 +3,11 @@
 use chrono::{DateTime, Utc};
 use sqlx::PgTransaction;
 
-use super::Attempt;
 use super::answers::{list_answers, list_late_answers, save_answers};
 use super::scoring::{completes_item, compute_score};
+use super::{Attempt, AttemptStatus};
 use crate::error::ApiResult;
+use crate::practice::queries::{extract_identifications, record_identifications};
 use crate::state::AppState;
 
 /// Scores the stored answers, marks the attempt submitted and records the user's progress.
@@ -37,6 +38,12 @@ pub(super) async fn complete_attempt(
     )
     .execute(&mut **transaction)
     .await?;
+
+    // Practice hints from an assessment would reveal its answers.
+    if !version.is_assessment() && attempt.status != AttemptStatus::Submitted {
+        let identifications = extract_identifications(&version.content, &answers, submitted_at);
+        record_identifications(transaction, attempt.user_id, &identifications).await?;
+    }
     Ok(())
 }
 

@@ -89,8 +89,9 @@ pub async fn lock_attempt(
     find_attempt(&mut **transaction, id).await
 }
 
-/// Serializes one user's starts and submissions, so that two devices cannot pass an attempts limit.
-pub(super) async fn lock_user_attempts(
+/// Serializes one user's writes of results, so that two devices cannot pass an attempts limit or
+/// schedule a review from half of its history.
+pub async fn lock_user_results(
     transaction: &mut PgTransaction<'_>,
     user_id: Uuid,
 ) -> sqlx::Result<()> {

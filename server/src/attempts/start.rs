@@ -10,7 +10,7 @@ use super::assignments::{choose_assignment, list_student_assignments};
 use super::deadlines::{end_if_overdue, schedule_deadline_job};
 use super::queries::{
     NewAttempt, find_attempt, insert_attempt, list_open_attempt_ids, lock_attempt,
-    lock_user_attempts,
+    lock_user_results,
 };
 use super::{Attempt, AttemptStatus};
 use crate::error::{ApiError, ApiResult};
@@ -35,7 +35,7 @@ pub async fn start_or_resume(
     request: StartAttemptRequest,
 ) -> ApiResult<Attempt> {
     let mut transaction = state.pool.begin().await?;
-    lock_user_attempts(&mut transaction, user_id).await?;
+    lock_user_results(&mut transaction, user_id).await?;
     if let Some(replayed) = find_attempt(&mut *transaction, request.id).await? {
         return if replayed.user_id == user_id {
             Ok(replayed)

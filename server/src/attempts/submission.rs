@@ -12,7 +12,7 @@ use super::answers::save_answers;
 use super::assignments::{ATTEMPTS_EXHAUSTED, choose_assignment, list_student_assignments};
 use super::completion::{complete_attempt, expire_attempt};
 use super::deadlines::{GRACE_PERIOD, end_if_overdue};
-use super::queries::{NewAttempt, get_attempt, insert_attempt, lock_attempt, lock_user_attempts};
+use super::queries::{NewAttempt, get_attempt, insert_attempt, lock_attempt, lock_user_results};
 use super::{Answer, Attempt, AttemptStatus};
 use crate::error::{ApiError, ApiResult};
 use crate::http::validation::validate_timestamp;
@@ -44,7 +44,7 @@ pub async fn submit(
     request: SubmitAttemptRequest,
 ) -> ApiResult<Attempt> {
     let mut transaction = state.pool.begin().await?;
-    lock_user_attempts(&mut transaction, user_id).await?;
+    lock_user_results(&mut transaction, user_id).await?;
     let attempt = match lock_attempt(&mut transaction, request.id).await? {
         Some(attempt) if attempt.user_id == user_id => attempt,
         Some(_) => return Err(ApiError::NotFound),

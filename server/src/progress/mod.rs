@@ -1,3 +1,4 @@
 //! The items that a user has completed.
 
 pub mod items;
+pub mod summary;

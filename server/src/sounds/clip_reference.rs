@@ -3,12 +3,14 @@
 use std::ops::Range;
 
 use serde::{Deserialize, Serialize};
-use synthesis::{Chestpiece, Maneuver, RenderError, RenderParameters, Site, build_schedule};
+use synthesis::{
+    Chestpiece, Maneuver, RateRange, RenderError, RenderParameters, Site, build_schedule,
+};
 use thiserror::Error;
 use utoipa::ToSchema;
 
 use super::catalog::Catalog;
-use super::sound::{CatalogSound, SoundOrigin};
+use super::sound::{CatalogSound, Simulation, SoundOrigin};
 use crate::error::ApiError;
 use crate::recordings::Recording;
 
@@ -100,6 +102,25 @@ impl ClipReference {
         Self {
             sound_id: sound_id.into(),
             ..Self::default()
+        }
+    }
+
+    /// Sets each omitted rate to `percent` of the default of `sound`. A recording has no rates.
+    pub fn scale_default_rates(self, sound: &CatalogSound, percent: u16) -> Self {
+        let Some(Simulation { recipe, .. }) = sound.get_simulation() else {
+            return self;
+        };
+        let scale =
+            |rate: u16, range: RateRange| Some((rate * percent / 100).clamp(range.min, range.max));
+        Self {
+            heart_rate: self
+                .heart_rate
+                .or(scale(recipe.heart_rate, recipe.heart_rate_range)),
+            resp_rate: self.resp_rate.or(scale(
+                recipe.respiratory_rate,
+                recipe.respiratory_rate_range,
+            )),
+            ..self
         }
     }
 

@@ -2,6 +2,7 @@ import { useFocusEffect } from 'expo-router';
 import { type ReactElement, useCallback, useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
 
+import { DailyPracticeCard } from '@/src/components/practice/DailyPracticeCard';
 import { ChipRow, ErrorState, SkeletonRows, TabScreen } from '@/src/components/ui';
 import { VideoLibrary } from '@/src/components/video';
 import type { LessonType } from '@/src/data/api';
@@ -64,6 +65,7 @@ export function LearnScreen(): ReactElement {
     >
       {result && <LatestResult result={result} />}
       <AssignedList lessons={lessons} />
+      <DailyPracticeCard />
       <ResumeCards lessons={lessons} />
       <ChipRow label="Section" options={SECTION_OPTIONS} value={section} onChange={setSection} />
       {renderSection()}

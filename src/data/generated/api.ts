@@ -16,6 +16,7 @@ export const addTagTypes = [
   'license',
   'mediaTokens',
   'progress',
+  'practice',
   'staffInvitation',
   'videos',
 ] as const;
@@ -519,6 +520,35 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['progress'],
       }),
+      createPracticeAnswer: build.mutation<
+        CreatePracticeAnswerApiResponse,
+        CreatePracticeAnswerApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/practice/answers`,
+          method: 'POST',
+          body: queryArg.identification,
+        }),
+        invalidatesTags: ['progress'],
+      }),
+      getPracticeDrill: build.query<GetPracticeDrillApiResponse, GetPracticeDrillApiArg>({
+        query: (queryArg) => ({
+          url: `/practice/drill`,
+          params: {
+            soundId: queryArg.soundId,
+            otherSoundId: queryArg.otherSoundId,
+          },
+        }),
+        providesTags: ['practice'],
+      }),
+      getPracticeRound: build.query<GetPracticeRoundApiResponse, GetPracticeRoundApiArg>({
+        query: () => ({ url: `/practice/round` }),
+        providesTags: ['practice'],
+      }),
+      getProgressSummary: build.query<GetProgressSummaryApiResponse, GetProgressSummaryApiArg>({
+        query: () => ({ url: `/progress` }),
+        providesTags: ['progress'],
+      }),
       completeItem: build.mutation<CompleteItemApiResponse, CompleteItemApiArg>({
         query: (queryArg) => ({
           url: `/progress`,
@@ -905,6 +935,19 @@ export type CreatePlacementApiResponse = /** status 200 undefined */ PlacementRe
 export type CreatePlacementApiArg = {
   placementRequest: PlacementRequest;
 };
+export type CreatePracticeAnswerApiResponse = unknown;
+export type CreatePracticeAnswerApiArg = {
+  identification: Identification;
+};
+export type GetPracticeDrillApiResponse = /** status 200 undefined */ PracticeRound;
+export type GetPracticeDrillApiArg = {
+  soundId: string;
+  otherSoundId: string;
+};
+export type GetPracticeRoundApiResponse = /** status 200 undefined */ PracticeRound;
+export type GetPracticeRoundApiArg = void;
+export type GetProgressSummaryApiResponse = /** status 200 undefined */ ProgressSummary;
+export type GetProgressSummaryApiArg = void;
 export type CompleteItemApiResponse = unknown;
 export type CompleteItemApiArg = {
   progressItem: ProgressItem;
@@ -1577,6 +1620,56 @@ export type PlacementRequest = {
   siteId: string | null;
   soundId: string;
 };
+export type Identification = {
+  answeredAt: string;
+  chosenSoundId: string;
+  /** The `soundId` of the item's clip, which differs for a real recording. */
+  clipSoundId: string;
+  /** The practice item's ID, so that a replay records nothing new. */
+  id: string;
+  soundId: string;
+};
+export type PracticeItem = {
+  /** In the order in which they are shown. */
+  choiceSoundIds: string[];
+  clip: ClipReference;
+  id: string;
+  /** The correct answer. */
+  soundId: string;
+};
+export type PracticeRound = {
+  /** How many findings are due for review, in this round or beyond it. */
+  dueCount: number;
+  items: PracticeItem[];
+  /** The findings that the app teaches, one by one, before it asks about them. */
+  newSoundIds: string[];
+};
+export type Completion = {
+  availableCount: number;
+  completedCount: number;
+  /** Rounded down. */
+  percent: number;
+};
+export type CategoryCompletion = Completion & {
+  category: Category;
+};
+export type Confusion = {
+  /** How many of the last `tryCount` tries at either sound named the other. */
+  missCount: number;
+  otherSoundId: string;
+  soundId: string;
+  tryCount: number;
+};
+export type PlacementAccuracy = {
+  correctCount: number;
+  tryCount: number;
+};
+export type ProgressSummary = {
+  categories: CategoryCompletion[];
+  confusions: Confusion[];
+  overall: Completion;
+  placement: PlacementAccuracy;
+};
 export type ItemType = 'sound' | 'lesson' | 'video';
 export type ProgressItem = {
   itemId: string;
@@ -1812,6 +1905,13 @@ export const {
   useResendVerificationMailMutation,
   useCreateMediaTokenMutation,
   useCreatePlacementMutation,
+  useCreatePracticeAnswerMutation,
+  useGetPracticeDrillQuery,
+  useLazyGetPracticeDrillQuery,
+  useGetPracticeRoundQuery,
+  useLazyGetPracticeRoundQuery,
+  useGetProgressSummaryQuery,
+  useLazyGetProgressSummaryQuery,
   useCompleteItemMutation,
   useListCompletedItemsQuery,
   useLazyListCompletedItemsQuery,

@@ -1,0 +1,1 @@
+export { DailyPracticeScreen as default } from '@/src/components/practice/DailyPracticeScreen';

@@ -1,0 +1,1 @@
+export { AttemptHistoryScreen as default } from '@/src/components/progress/AttemptHistoryScreen';

@@ -1,0 +1,8 @@
+//! Daily practice: spaced review of findings, and drills of the pairs that a learner confuses.
+
+pub mod confusions;
+mod items;
+pub mod queries;
+mod rounds;
+pub mod routes;
+mod schedule;

@@ -1,0 +1,72 @@
+import groupBy from 'lodash/groupBy';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { UnsyncedResults } from '@/src/components/submissions/UnsyncedResults';
+import {
+  Badge,
+  Button,
+  Card,
+  ListRow,
+  navigateBack,
+  RowGroup,
+  SectionLabel,
+  StackScreen,
+  Text,
+} from '@/src/components/ui';
+import type { PracticeItem } from '@/src/data/api';
+import type { PracticeSession } from '@/src/data/practice/practiceSession';
+import { useSoundCatalog } from '@/src/hooks/useSoundCatalog';
+import { categoryIcons, spacing } from '@/src/theme';
+
+type Props = { title: string; session: PracticeSession };
+
+export function PracticeSummary({
+  title,
+  session: { round, chosenSoundIds },
+}: Props): ReactElement {
+  const { soundsById } = useSoundCatalog();
+  const countCorrect = (items: PracticeItem[]): number =>
+    items.filter(({ id, soundId }) => chosenSoundIds[id] === soundId).length;
+  const correctCount = countCorrect(round.items);
+
+  function renderFinding([soundId, items]: [string, PracticeItem[]]): ReactElement | null {
+    const sound = soundsById[soundId];
+    if (!sound) return null;
+    const isPerfect = countCorrect(items) === items.length;
+    return (
+      <ListRow
+        key={soundId}
+        icon={categoryIcons[sound.category]}
+        family={sound.category}
+        title={sound.title}
+        detail={isPerfect ? undefined : 'Comes back tomorrow'}
+        trailing={
+          <Badge
+            label={`${countCorrect(items)} of ${items.length}`}
+            family={isPerfect ? 'success' : 'warning'}
+          />
+        }
+      />
+    );
+  }
+
+  return (
+    <StackScreen title={title} modal footer={<Button label="Done" onPress={navigateBack} />}>
+      <Card family="brand" style={styles.score}>
+        <Text variant="overline" tone="brand">
+          Round complete
+        </Text>
+        <Text variant="display" tabular>{`${correctCount} of ${round.items.length}`}</Text>
+        <Text align="center">A sound you keep getting right comes back less and less often.</Text>
+      </Card>
+      <UnsyncedResults />
+      <SectionLabel>This round</SectionLabel>
+      <RowGroup>{Object.entries(groupBy(round.items, 'soundId')).map(renderFinding)}</RowGroup>
+    </StackScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  score: { alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.xl },
+});

@@ -1,0 +1,50 @@
+import { getClipLocation } from '@/src/components/audio';
+import type { ClipReference, PracticeItem, PracticeRound, Question } from '@/src/data/api';
+import { getClip } from '@/src/data/sounds/clip';
+import type { SoundCatalog } from '@/src/hooks/useSoundCatalog';
+
+type Catalog = Pick<SoundCatalog, 'soundsById' | 'sitesById'>;
+
+export function buildQuestion(item: PracticeItem, { soundsById }: Catalog): Question {
+  return {
+    type: 'identify_sound',
+    prompt: 'What do you hear?',
+    clip: item.clip,
+    choices: item.choiceSoundIds.map((soundId) => soundsById[soundId]?.title ?? 'Another sound'),
+    choiceSoundIds: item.choiceSoundIds,
+    correctIndexes: [item.choiceSoundIds.indexOf(item.soundId)],
+    explanation: soundsById[item.soundId]?.listenFor ?? '',
+  };
+}
+
+/** Says where the stethoscope is, except for a bruit, whose site would give its name away. */
+export function describePatient(
+  { clip }: PracticeItem,
+  { soundsById, sitesById }: Catalog,
+): string {
+  const sound = soundsById[clip.soundId];
+  const patient = sound?.recording ? 'Real patient' : 'New patient';
+  const location = sound && sound.category !== 'bruit' && getClipLocation(sound, sitesById, clip);
+  return location ? `${patient} · ${location}` : patient;
+}
+
+export function listClipUrls(
+  references: ClipReference[],
+  { soundsById }: Pick<Catalog, 'soundsById'>,
+): string[] {
+  return references.flatMap((reference) => {
+    const sound = soundsById[reference.soundId];
+    const clip = sound && getClip(sound, reference);
+    return clip ? [clip.audioUrl, clip.waveformUrl] : [];
+  });
+}
+
+/** What the round plays, in order, and then the choices that a wrong answer is compared with. */
+export function listRoundClips({ items, newSoundIds }: PracticeRound): ClipReference[] {
+  const choiceIds = new Set(items.flatMap(({ choiceSoundIds }) => choiceSoundIds));
+  return [
+    ...newSoundIds.map((soundId) => ({ soundId })),
+    ...items.map(({ clip }) => clip),
+    ...[...choiceIds].map((soundId) => ({ soundId })),
+  ];
+}

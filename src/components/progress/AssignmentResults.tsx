@@ -1,0 +1,41 @@
+import { format } from 'date-fns/format';
+import { isPast } from 'date-fns/isPast';
+import type { ReactElement } from 'react';
+
+import { ScoreBadge } from '@/src/components/lesson';
+import { Badge, ListRow, RowGroup, SectionLabel } from '@/src/components/ui';
+import type { StudentAssignment } from '@/src/data/api';
+
+type Props = { assignments: StudentAssignment[] };
+
+function renderResult({
+  submittedCount,
+  bestScore,
+  passMark,
+  lessonType,
+  dueAt,
+}: StudentAssignment): ReactElement {
+  if (submittedCount > 0)
+    return <ScoreBadge attempt={{ status: 'submitted', score: bestScore, passMark, lessonType }} />;
+  return isPast(dueAt) ? <Badge label="Missed" family="error" /> : <Badge label="To do" />;
+}
+
+/** The best result of each assignment, the latest due date first. */
+export function AssignmentResults({ assignments }: Props): ReactElement | null {
+  if (assignments.length === 0) return null;
+  return (
+    <>
+      <SectionLabel>Assignments</SectionLabel>
+      <RowGroup>
+        {[...assignments].reverse().map((assignment) => (
+          <ListRow
+            key={assignment.id}
+            title={assignment.lessonTitle}
+            detail={`${assignment.className} · Due ${format(assignment.dueAt, 'MMM d')}`}
+            trailing={renderResult(assignment)}
+          />
+        ))}
+      </RowGroup>
+    </>
+  );
+}

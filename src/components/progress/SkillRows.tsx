@@ -1,0 +1,58 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { Badge, ListRow, RowGroup, SectionLabel } from '@/src/components/ui';
+import type { Confusion, PlacementAccuracy } from '@/src/data/api';
+import { useSoundCatalog } from '@/src/hooks/useSoundCatalog';
+
+export function ConfusionRows({ confusions }: { confusions: Confusion[] }): ReactElement | null {
+  const { soundsById } = useSoundCatalog();
+  const knownConfusions = confusions.filter(
+    ({ soundId, otherSoundId }) => soundsById[soundId] && soundsById[otherSoundId],
+  );
+  if (knownConfusions.length === 0) return null;
+  return (
+    <>
+      <SectionLabel>You often mix up</SectionLabel>
+      <RowGroup>
+        {knownConfusions.map(({ soundId, otherSoundId, missCount, tryCount }) => (
+          <ListRow
+            key={`${soundId} ${otherSoundId}`}
+            title={`${soundsById[soundId]?.title} and ${soundsById[otherSoundId]?.title}`}
+            detail={`${missCount} of your last ${tryCount} tries`}
+            trailing={<Badge label="Practice" family="brand" />}
+            onPress={() =>
+              router.push({ pathname: '/practice/drill', params: { soundId, otherSoundId } })
+            }
+          />
+        ))}
+      </RowGroup>
+    </>
+  );
+}
+
+export function PlacementRow({ correctCount, tryCount }: PlacementAccuracy): ReactElement {
+  const hasTries = tryCount > 0;
+  return (
+    <>
+      <SectionLabel>Stethoscope placement</SectionLabel>
+      <RowGroup>
+        <ListRow
+          icon="stethoscope"
+          title={
+            hasTries
+              ? `${Math.round((100 * correctCount) / tryCount)}% on the first tap`
+              : 'No rounds yet'
+          }
+          detail={
+            hasTries
+              ? `${correctCount} of your last ${tryCount} tries`
+              : 'Find where each sound is heard best'
+          }
+          trailing={<Badge label="Practice" family="brand" />}
+          onPress={() => router.push('/placement')}
+        />
+      </RowGroup>
+    </>
+  );
+}
