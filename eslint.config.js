@@ -67,7 +67,12 @@ module.exports = defineConfig([
   {
     files: ['*.js', 'dev/*.js'],
     languageOptions: {
-      globals: { __dirname: 'readonly', jest: 'readonly', beforeEach: 'readonly' },
+      globals: {
+        __dirname: 'readonly',
+        jest: 'readonly',
+        beforeEach: 'readonly',
+        afterEach: 'readonly',
+      },
     },
   },
   {

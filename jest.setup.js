@@ -43,3 +43,7 @@ beforeEach(() => require('@react-native-async-storage/async-storage').clear());
 beforeEach(() => require('@/src/testing/fakeAudio').resetFakeAudio());
 beforeEach(() => require('@/src/testing/fakeVideo').resetFakeVideo());
 beforeEach(() => require('@/src/testing/fakeFileSystem').resetFakeFileSystem());
+
+// renderRouter installs a new fake clock. A store created under the previous test's clock would keep
+// that clock's requestAnimationFrame, which never fires, and would not notify its subscribers.
+afterEach(() => jest.useRealTimers());

@@ -1,6 +1,5 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
 import { getClipLocation } from '@/src/components/audio';
 import { RowGroupItem, SectionLabel } from '@/src/components/ui';
@@ -20,8 +19,12 @@ type Props = {
   query: string;
 };
 
+const INITIAL_ITEM_COUNT = 14;
+const RENDERED_SCREEN_COUNT = 5;
+
+/** A FlatList, because FlashList throws when filtering removes rows that it is still measuring. */
 export function LibraryList({ items, header, emptyState, query }: Props): ReactElement {
-  const listRef = useRef<FlashListRef<LibraryItem>>(null);
+  const listRef = useRef<FlatList<LibraryItem>>(null);
   const { sitesById } = useSoundCatalog();
   const isLocked = useIsSoundLocked();
   const { clip, status, position, toggle, stop } = usePlayback();
@@ -53,16 +56,15 @@ export function LibraryList({ items, header, emptyState, query }: Props): ReactE
   }
 
   return (
-    <FlashList
+    <FlatList
       ref={listRef}
       data={items}
       renderItem={renderItem}
       keyExtractor={(item) => item.key}
-      // After the data shrinks, FlashList may still ask for the type at a removed index.
-      getItemType={(item: LibraryItem | undefined) => item?.type}
+      initialNumToRender={INITIAL_ITEM_COUNT}
+      windowSize={RENDERED_SCREEN_COUNT}
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
-      maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       style={styles.list}
       contentContainerStyle={styles.content}

@@ -75,8 +75,7 @@ export function SoundRow({
           isHeard && <Icon name="check-circle" size={22} tone="success" />
         )
       }
-      // The key resets the button's download state when the list recycles this row.
-      trailingAction={!isLocked && <DownloadButton key={sound.id} sound={sound} />}
+      trailingAction={!isLocked && <DownloadButton sound={sound} />}
     >
       {status === 'playing' && <RowWaveform sound={sound} position={position} />}
       {status === 'error' && (
