@@ -51,7 +51,7 @@ export function LabeledWaveform({
   const paddingVertical = isDense ? spacing.xs : spacing.md;
   const annotations = waveform?.annotations ?? [];
   const [breaths, findings] = partition(annotations, ({ kind }) => BREATH_KINDS.includes(kind));
-  const labelNames = uniq(annotations.map(({ label }) => label)).join(', ');
+  const labelNames = uniq([...findings, ...breaths].map(({ label }) => label)).join(', ');
   const labelRowCount = [findings, breaths].filter((row) => row.length > 0).length;
 
   const renderLabelRow = (row: Annotation[]): ReactElement | false =>
