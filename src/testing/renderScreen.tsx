@@ -1,4 +1,4 @@
-import { renderRouter } from 'expo-router/testing-library';
+import { act, renderRouter } from 'expo-router/testing-library';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { Provider } from 'react-redux';
 
@@ -7,7 +7,6 @@ import { ScreenBannerContext, ToastHost } from '@/src/components/ui';
 import { productionServices, ServicesContext, type Services } from '@/src/services/ServicesContext';
 import { startSubmissionSender } from '@/src/services/submissionSender';
 
-import { flushUpdates } from './interactions';
 import { createTestStore, type TestStore, type TestStoreOptions } from './testStore';
 
 type Options = TestStoreOptions & {
@@ -54,6 +53,6 @@ export async function renderScreen(
     { initialUrl: url, wrapper: Providers },
   );
   // Lets the requests made on mount settle.
-  await flushUpdates();
+  await act(() => jest.advanceTimersByTimeAsync(0));
   return context;
 }

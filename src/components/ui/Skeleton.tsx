@@ -9,12 +9,13 @@ import { RowGroup } from './RowGroup';
 
 type SkeletonProps = { width?: DimensionValue; height?: number; radius?: number };
 
-const PULSE_ANIMATION: CSSAnimationProperties = {
+// Widened, because Expo's web types declare these keys on ViewStyle with incompatible types.
+const PULSE_ANIMATION: object = {
   animationName: { to: { opacity: 0.5 } },
   animationDuration: 800,
   animationDirection: 'alternate',
   animationIterationCount: 'infinite',
-};
+} satisfies CSSAnimationProperties;
 
 export function Skeleton({
   width = '100%',
