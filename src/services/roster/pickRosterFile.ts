@@ -1,0 +1,18 @@
+import { getDocumentAsync } from 'expo-document-picker';
+
+import { MAX_ROSTER_BYTES, OVERSIZED_ROSTER, type ParsedRoster, parseRoster } from '../parseRoster';
+import { readPickedFile } from './readPickedFile';
+
+export type RosterSource = { name: string; roster: ParsedRoster };
+
+/** Resolves to null if the user cancels. Any type can be picked: platforms label CSV unreliably. */
+export async function pickRosterFile(): Promise<RosterSource | null> {
+  const { assets } = await getDocumentAsync({ base64: false });
+  const asset = assets?.[0];
+  if (!asset) return null;
+  const isOversized = (asset.size ?? 0) > MAX_ROSTER_BYTES;
+  return {
+    name: asset.name,
+    roster: isOversized ? OVERSIZED_ROSTER : parseRoster(await readPickedFile(asset)),
+  };
+}
