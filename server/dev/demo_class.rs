@@ -11,7 +11,7 @@ use uuid::Uuid;
 
 use crate::demo_attempts::{DemoAssignment, seed_attempts};
 
-const JOIN_CODE: &str = "HEART234";
+const JOIN_CODE: &str = "HEAR2345";
 const GIVEN_NAMES: [&str; 18] = [
     "Amara", "Ben", "Carmen", "Dev", "Elif", "Finn", "Grace", "Hiro", "Imani", "José", "Kofi",
     "Lena", "Mei", "Noah", "Olga", "Priya", "Sam", "Zoë",

@@ -1,6 +1,7 @@
 import type { BaseQueryFn } from '@reduxjs/toolkit/query';
 import type { AxiosRequestConfig } from 'axios';
 
+import { sendConditionalRequest } from './conditionalRequests';
 import { httpClient } from './httpClient';
 import { toRequestError, type RequestError } from './requestError';
 import { serverTimeReceived } from './serverClockSlice';
@@ -10,14 +11,18 @@ import { signedOut } from './session/signedOut';
 /** The generated endpoints name the payload `body`. Any other axios option passes through. */
 type Request = Omit<AxiosRequestConfig, 'data'> & { body?: unknown };
 
-export const baseQuery: BaseQueryFn<Request, unknown, RequestError> = async (
+type ExtraOptions = { isConditional?: boolean };
+
+export const baseQuery: BaseQueryFn<Request, unknown, RequestError, ExtraOptions> = async (
   { body, headers, ...config },
   { dispatch, getState, signal },
+  extraOptions,
 ) => {
+  const sendRequest = extraOptions?.isConditional ? sendConditionalRequest : httpClient.request;
   const getToken = (): string | null => (getState() as { session: SessionState }).session.token;
   const token = getToken();
   try {
-    const response = await httpClient.request({
+    const response = await sendRequest({
       ...config,
       data: body,
       headers: { ...headers, Authorization: token && `Bearer ${token}` },

@@ -13,6 +13,7 @@ import { deleteAllMediaFiles } from '@/src/storage/mediaFiles';
 import { addTagTypes, api } from './api';
 import { removeAttemptAudio } from './attempts/attemptActions';
 import { selectLatestResult } from './attempts/attemptsSlice';
+import { clearConditionalResponses } from './conditionalRequests';
 import { selectEntitlement } from './entitlementSlice';
 import { rootReducer } from './rootReducer';
 import { signedOut } from './session/signedOut';
@@ -38,6 +39,7 @@ function createStore(): AppStore {
     effect: (_action, { dispatch }) => void dispatch(api.util.resetApiState()),
   });
   listeners.startListening({ actionCreator: signedOut, effect: deleteAllMediaFiles });
+  listeners.startListening({ actionCreator: signedOut, effect: clearConditionalResponses });
   // What the server returns depends on the entitlement, so a change makes every query stale.
   listeners.startListening({
     predicate: (_action, state, previousState) => hasAccessChanged(state, previousState),

@@ -9,6 +9,8 @@ type Confirmation = {
   message: string;
   confirmLabel: string;
   successMessage: string;
+  /** True by default. */
+  destructive?: boolean;
   runAction: () => Promise<unknown>;
 };
 
@@ -39,7 +41,7 @@ export function useConfirmation(): Result {
         title={confirmation.title}
         message={confirmation.message}
         confirmLabel={confirmation.confirmLabel}
-        destructive
+        destructive={confirmation.destructive ?? true}
         loading={status === 'running'}
         onConfirm={() => confirmAction(confirmation)}
         onCancel={() => setStatus('closed')}

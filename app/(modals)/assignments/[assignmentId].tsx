@@ -1,0 +1,1 @@
+export { EditAssignmentScreen as default } from '@/src/components/assignment-editor/EditAssignmentScreen';

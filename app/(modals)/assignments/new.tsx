@@ -1,0 +1,1 @@
+export { NewAssignmentScreen as default } from '@/src/components/assignment-editor/NewAssignmentScreen';

@@ -1,0 +1,1 @@
+export { AttemptReviewScreen as default } from '@/src/components/student-review/AttemptReviewScreen';

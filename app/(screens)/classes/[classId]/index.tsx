@@ -1,0 +1,1 @@
+export { ClassDetailScreen as default } from '@/src/components/class-detail/ClassDetailScreen';

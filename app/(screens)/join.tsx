@@ -1,0 +1,1 @@
+export { JoinClassScreen as default } from '@/src/components/join/JoinClassScreen';

@@ -1,0 +1,116 @@
+import { FlashList } from '@shopify/flash-list';
+import { type ReactElement, useState } from 'react';
+
+import { joinDetails } from '@/src/components/audio';
+import { QueryContent } from '@/src/components/classes/QueryContent';
+import {
+  ChipRow,
+  EmptyState,
+  Icon,
+  ListRow,
+  RowGroupItem,
+  SearchField,
+  Sheet,
+} from '@/src/components/ui';
+import { type LessonSummary, useListLessonsQuery } from '@/src/data/api';
+import {
+  LESSON_TYPES,
+  lessonTypeIcons,
+  lessonTypeNames,
+  lessonTypePluralNames,
+} from '@/src/data/lessons/lessonTypes';
+import { formatCount } from '@/src/services/formatText';
+
+const FILTERS = [
+  { value: 'all', label: 'All' },
+  { value: 'own', label: 'Mine' },
+  ...LESSON_TYPES.map((value) => ({ value, label: lessonTypePluralNames[value] })),
+] as const;
+
+type Filter = (typeof FILTERS)[number]['value'];
+
+function matchesFilter({ type, curated }: LessonSummary, filter: Filter): boolean {
+  return filter === 'all' || filter === type || (filter === 'own' && !curated);
+}
+
+export function describeLesson({
+  type,
+  questionCount,
+  timeLimitMin,
+  durationMin,
+}: LessonSummary): string {
+  return joinDetails([
+    lessonTypeNames[type],
+    questionCount > 0 && formatCount(questionCount, 'question'),
+    `${timeLimitMin ?? durationMin} min`,
+  ]);
+}
+
+type Props = { selectedId: string; onSelect: (lessonId: string) => void; onClose: () => void };
+
+export function LessonPickerSheet({ selectedId, onSelect, onClose }: Props): ReactElement {
+  const query = useListLessonsQuery();
+  const [searchText, setSearchText] = useState('');
+  const [filter, setFilter] = useState<Filter>('all');
+
+  const needle = searchText.trim().toLowerCase();
+  const matches = (query.data ?? []).filter(
+    (lesson) =>
+      matchesFilter(lesson, filter) &&
+      `${lesson.title} ${lesson.summary}`.toLowerCase().includes(needle),
+  );
+
+  const renderRow = ({
+    item: lesson,
+    index,
+  }: {
+    item: LessonSummary;
+    index: number;
+  }): ReactElement => (
+    <RowGroupItem isFirst={index === 0} isLast={index === matches.length - 1}>
+      <ListRow
+        icon={lessonTypeIcons[lesson.type]}
+        family={lesson.category ?? 'brand'}
+        title={lesson.title}
+        detail={describeLesson(lesson)}
+        trailing={
+          lesson.id === selectedId ? <Icon name="check" tone="brand" label="Selected" /> : <></>
+        }
+        onPress={() => {
+          onSelect(lesson.id);
+          onClose();
+        }}
+      />
+    </RowGroupItem>
+  );
+
+  return (
+    <Sheet visible title="Choose what to assign" scroll={false} onClose={onClose}>
+      <SearchField
+        placeholder="Search by title or topic"
+        value={searchText}
+        onChangeText={setSearchText}
+      />
+      <ChipRow label="Type" options={FILTERS} value={filter} onChange={setFilter} />
+      <QueryContent query={query}>
+        {() => (
+          <FlashList
+            key={filter + needle}
+            data={matches}
+            keyExtractor={({ id }) => id}
+            keyboardShouldPersistTaps="handled"
+            renderItem={renderRow}
+            ListEmptyComponent={
+              <EmptyState
+                icon="magnify"
+                family="neutral"
+                title="Nothing found"
+                message="Try another word or type. Your own lessons appear here once you publish them."
+              />
+            }
+          />
+        )}
+      </QueryContent>
+    </Sheet>
+  );
+}

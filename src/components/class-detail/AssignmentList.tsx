@@ -1,0 +1,84 @@
+import { router } from 'expo-router';
+import groupBy from 'lodash/groupBy';
+import { Fragment, type ReactElement } from 'react';
+
+import { QueryContent } from '@/src/components/classes/QueryContent';
+import { useCanEditClass } from '@/src/components/classes/useCanEditClass';
+import { Button, EmptyState, ListRow, RowGroup, SectionLabel, Text } from '@/src/components/ui';
+import { type Assignment, useListAssignmentsQuery } from '@/src/data/api';
+import { lessonTypeIcons, lessonTypeNames } from '@/src/data/lessons/lessonTypes';
+import { useNow } from '@/src/hooks/useNow';
+import { hasOpened } from '@/src/services/classResults';
+import { formatCount, formatDateTime } from '@/src/services/formatText';
+
+const PHASES = ['Open now', 'Scheduled', 'Closed', 'Archived'] as const;
+type Phase = (typeof PHASES)[number];
+
+function getPhase(assignment: Assignment, now: Date): Phase {
+  if (assignment.archived) return 'Archived';
+  if (!hasOpened(assignment, now)) return 'Scheduled';
+  return new Date(assignment.dueAt) > now ? 'Open now' : 'Closed';
+}
+
+function describeSchedule({ opensAt, dueAt }: Assignment, phase: Phase): string {
+  return phase === 'Scheduled'
+    ? `Opens ${formatDateTime(opensAt)}`
+    : `Due ${formatDateTime(dueAt)}`;
+}
+
+type Props = { classId: string };
+
+export function AssignmentList({ classId }: Props): ReactElement {
+  const query = useListAssignmentsQuery({ classId });
+  const canEdit = useCanEditClass(classId);
+  const now = useNow();
+
+  const assignmentsByPhase = groupBy(query.data, (assignment) => getPhase(assignment, now));
+  const newAction = {
+    label: 'New assignment',
+    disabled: !canEdit,
+    onPress: () => router.push(`/assignments/new?classId=${classId}`),
+  };
+
+  const renderPhase = (phase: Phase): ReactElement => (
+    <Fragment key={phase}>
+      <SectionLabel>{phase}</SectionLabel>
+      <RowGroup>
+        {assignmentsByPhase[phase].map((assignment) => (
+          <ListRow
+            key={assignment.id}
+            icon={lessonTypeIcons[assignment.lessonType]}
+            family={phase === 'Open now' ? 'brand' : 'neutral'}
+            title={assignment.lessonTitle}
+            detail={`${lessonTypeNames[assignment.lessonType]} · ${formatCount(assignment.maxAttempts, 'attempt')}`}
+            onPress={() => router.push(`/assignments/${assignment.id}?classId=${classId}`)}
+          >
+            <Text variant="caption" tone="secondary">
+              {describeSchedule(assignment, phase)}
+            </Text>
+          </ListRow>
+        ))}
+      </RowGroup>
+    </Fragment>
+  );
+
+  return (
+    <QueryContent query={query}>
+      {(assignments) =>
+        assignments.length === 0 ? (
+          <EmptyState
+            icon="clipboard-text-outline"
+            title="Nothing assigned yet"
+            message="Assigned work leads each student’s Learn tab, with its due date."
+            action={newAction}
+          />
+        ) : (
+          <>
+            <Button icon="plus" variant="secondary" compact {...newAction} />
+            {PHASES.filter((phase) => phase in assignmentsByPhase).map(renderPhase)}
+          </>
+        )
+      }
+    </QueryContent>
+  );
+}

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+
+import { ClassNameSheet } from '@/src/components/classes/ClassNameSheet';
+import { useConfirmation } from '@/src/components/account/useConfirmation';
+import { ListRow, RowGroup } from '@/src/components/ui';
+import { type Class, useArchiveClassMutation, useRenameClassMutation } from '@/src/data/api';
+import { useIsOnline } from '@/src/hooks/useIsOnline';
+
+type Props = { classInfo: Class; onClose: () => void };
+
+export function ClassSettingsSheet({ classInfo, onClose }: Props): ReactElement {
+  const classId = classInfo.id;
+  const isOnline = useIsOnline();
+  const [renameClass] = useRenameClassMutation();
+  const [archiveClass] = useArchiveClassMutation();
+  const { requestConfirmation, dialog } = useConfirmation();
+
+  const confirmArchiving = (): void =>
+    requestConfirmation({
+      title: `Archive ${classInfo.name}?`,
+      message:
+        'Its assignments close, and students who are in no other class lose their seat. Results are kept, and you can restore the class later.',
+      confirmLabel: 'Archive',
+      successMessage: 'Class archived',
+      runAction: () => archiveClass({ classId }).unwrap().then(onClose),
+    });
+
+  return (
+    <ClassNameSheet
+      title="Class settings"
+      submitLabel="Save"
+      initialName={classInfo.name}
+      onSubmit={(name) => renameClass({ classId, classNameRequest: { name } }).unwrap()}
+      onClose={onClose}
+    >
+      <RowGroup>
+        <ListRow
+          icon="archive-outline"
+          title="Archive class"
+          detail="For the end of term. Frees its seats."
+          destructive
+          disabled={!isOnline}
+          onPress={confirmArchiving}
+        />
+      </RowGroup>
+      {dialog}
+    </ClassNameSheet>
+  );
+}

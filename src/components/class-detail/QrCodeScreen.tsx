@@ -1,0 +1,76 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { JoinQrCode } from '@/src/components/classes/JoinQrCode';
+import { QueryContent } from '@/src/components/classes/QueryContent';
+import { Badge, Banner, Skeleton, StackScreen, Text } from '@/src/components/ui';
+import { useGetClassQuery } from '@/src/data/api';
+import { useLiveClass } from '@/src/hooks/useLiveClass';
+import { formatJoinCode } from '@/src/services/joinInput';
+import { columnWidths, PAGE_MARGIN, radii, spacing } from '@/src/theme';
+
+const HEADER_HEIGHT = 110;
+const CAPTION_HEIGHT = 200;
+const CAPTION_WIDTH = 360;
+
+/** The class's QR code, as large as the screen allows, for a projector. */
+export function QrCodeScreen(): ReactElement {
+  const { classId } = useLocalSearchParams<{ classId: string }>();
+  const query = useGetClassQuery({ classId });
+  const { width, height } = useWindowDimensions();
+  useLiveClass(classId, query.refetch);
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+
+  const isLandscape = width > height;
+  const contentWidth = Math.min(width, columnWidths.wide) - 2 * PAGE_MARGIN;
+  const size = isLandscape
+    ? Math.min(contentWidth - CAPTION_WIDTH - spacing.xl, height - HEADER_HEIGHT)
+    : Math.min(contentWidth, height - HEADER_HEIGHT - CAPTION_HEIGHT);
+
+  return (
+    <StackScreen title={query.data?.name ?? 'Class'} modal width="wide">
+      <QueryContent query={query} skeleton={<Skeleton height={size} radius={radii.card} />}>
+        {({ joinUrl, joinCode, joinOpen, studentCount }) => (
+          <>
+            {!joinOpen && (
+              <Banner
+                family="warning"
+                message="Joining is closed, so this code won’t work until you open it again."
+              />
+            )}
+            <View style={[styles.content, isLandscape && styles.landscape]}>
+              <JoinQrCode url={joinUrl} size={size} />
+              <View style={styles.caption}>
+                <Text tone="secondary" align="center">
+                  Scan with your phone’s camera, or enter this code at {new URL(joinUrl).host}/join
+                </Text>
+                <Text
+                  variant={contentWidth < CAPTION_WIDTH - spacing.xl ? 'title' : 'display'}
+                  align="center"
+                  selectable
+                >
+                  {formatJoinCode(joinCode)}
+                </Text>
+                <View aria-live="polite">
+                  <Badge
+                    label={`${studentCount} joined`}
+                    icon="account-group-outline"
+                    family="brand"
+                  />
+                </View>
+              </View>
+            </View>
+          </>
+        )}
+      </QueryContent>
+    </StackScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xl },
+  landscape: { flexDirection: 'row' },
+  caption: { maxWidth: CAPTION_WIDTH, alignItems: 'center', gap: spacing.sm },
+});

@@ -1,0 +1,117 @@
+import { router } from 'expo-router';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { joinDetails } from '@/src/components/audio';
+import { QueryContent } from '@/src/components/classes/QueryContent';
+import { RosterRow } from '@/src/components/classes/RosterRow';
+import { searchRoster } from '@/src/components/classes/searchRoster';
+import { useCanEditClass } from '@/src/components/classes/useCanEditClass';
+import { Button, EmptyState, RowGroupItem, SearchField, Text } from '@/src/components/ui';
+import { type Class, type RosterEntry, useGetRosterQuery } from '@/src/data/api';
+import { useLiveClass } from '@/src/hooks/useLiveClass';
+import { formatCount } from '@/src/services/formatText';
+import { spacing } from '@/src/theme';
+
+import { InvitationSheet } from './InvitationSheet';
+
+type Props = {
+  classInfo: Class;
+  isRosterHidden?: boolean;
+  /** Scrolls with the list, above it. */
+  children?: ReactNode;
+};
+
+function describeRoster(roster: RosterEntry[]): string {
+  const invitedCount = roster.filter(({ status }) => status === 'invited').length;
+  return joinDetails([
+    formatCount(roster.length - invitedCount, 'student'),
+    invitedCount > 0 && formatCount(invitedCount, 'invited', 'invited'),
+  ]);
+}
+
+export function RosterList({ classInfo, isRosterHidden, children }: Props): ReactElement {
+  const classId = classInfo.id;
+  const query = useGetRosterQuery({ classId });
+  const canInvite = useCanEditClass(classId) && !classInfo.licenseEnded;
+  const [searchText, setSearchText] = useState('');
+  const [invitation, setInvitation] = useState<RosterEntry | null>(null);
+  useLiveClass(classId, query.refetch);
+
+  const entries = isRosterHidden ? [] : searchRoster(query.data ?? [], searchText);
+  const importAction = {
+    label: 'Import roster',
+    disabled: !canInvite,
+    onPress: () => router.push(`/classes/${classId}/import`),
+  };
+
+  function openEntry(entry: RosterEntry): void {
+    if (entry.userId) router.push(`/classes/${classId}/students/${entry.userId}`);
+    else setInvitation(entry);
+  }
+
+  const renderToolbar = (roster: RosterEntry[]): ReactElement =>
+    roster.length === 0 ? (
+      <EmptyState
+        icon="account-plus-outline"
+        title="No students yet"
+        message="Show the QR code in class, or invite students by email. They appear here as they join."
+        action={importAction}
+      />
+    ) : (
+      <>
+        <View style={styles.toolbar}>
+          <Text variant="bodyStrong" aria-live="polite" style={styles.count}>
+            {describeRoster(roster)}
+          </Text>
+          <Button icon="account-plus-outline" variant="secondary" compact {...importAction} />
+        </View>
+        <SearchField
+          placeholder="Search students"
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+        {entries.length === 0 && (
+          <EmptyState
+            icon="magnify"
+            family="neutral"
+            title="No match"
+            message="Try a name, email, student ID or group."
+          />
+        )}
+      </>
+    );
+
+  return (
+    <>
+      <FlatList
+        data={entries}
+        keyExtractor={({ email }) => email}
+        keyboardShouldPersistTaps="handled"
+        windowSize={5}
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            {children}
+            {!isRosterHidden && <QueryContent query={query}>{renderToolbar}</QueryContent>}
+          </View>
+        }
+        renderItem={({ item, index }) => (
+          <RowGroupItem isFirst={index === 0} isLast={index === entries.length - 1}>
+            <RosterRow entry={item} onPress={() => openEntry(item)} />
+          </RowGroupItem>
+        )}
+      />
+      {invitation && (
+        <InvitationSheet classId={classId} entry={invitation} onClose={() => setInvitation(null)} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: spacing.xl },
+  header: { gap: spacing.md, paddingBottom: spacing.md },
+  toolbar: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  count: { flex: 1 },
+});

@@ -1,0 +1,31 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { joinDetails } from '@/src/components/audio';
+import { ListRow, Text } from '@/src/components/ui';
+import type { Class } from '@/src/data/api';
+import { formatCount, formatDateTime } from '@/src/services/formatText';
+
+type Props = { classInfo: Class };
+
+export function ClassRow({ classInfo }: Props): ReactElement {
+  const { id, name, archived, studentCount, openAssignmentCount, nextDueAt } = classInfo;
+  return (
+    <ListRow
+      icon={archived ? 'archive-outline' : 'account-group-outline'}
+      family={archived ? 'neutral' : 'brand'}
+      title={name}
+      detail={joinDetails([
+        formatCount(studentCount, 'student'),
+        !archived && openAssignmentCount > 0 && formatCount(openAssignmentCount, 'open assignment'),
+      ])}
+      onPress={() => router.push(`/classes/${id}`)}
+    >
+      {!archived && nextDueAt && (
+        <Text variant="caption" tone="secondary">
+          Next due {formatDateTime(nextDueAt)}
+        </Text>
+      )}
+    </ListRow>
+  );
+}

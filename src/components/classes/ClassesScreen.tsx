@@ -1,0 +1,108 @@
+import { router } from 'expo-router';
+import partition from 'lodash/partition';
+import { type ReactElement, useState } from 'react';
+
+import {
+  Button,
+  EmptyState,
+  ListRow,
+  RowGroup,
+  SectionLabel,
+  SkeletonRows,
+  TabScreen,
+} from '@/src/components/ui';
+import { type Class, useCreateClassMutation, useListClassesQuery } from '@/src/data/api';
+import { useIsOnline } from '@/src/hooks/useIsOnline';
+import { useRefetchOnScreenFocus } from '@/src/hooks/useRefetchOnScreenFocus';
+
+import { ClassNameSheet } from './ClassNameSheet';
+import { ClassRow } from './ClassRow';
+import { QueryContent } from './QueryContent';
+
+export function ClassesScreen(): ReactElement {
+  const isOnline = useIsOnline();
+  const query = useListClassesQuery();
+  const [createClass] = useCreateClassMutation();
+  const [isCreating, setIsCreating] = useState(false);
+  useRefetchOnScreenFocus(query.refetch);
+
+  const [archivedClasses, currentClasses] = partition(query.data, 'archived');
+  const newClassAction = {
+    label: 'New class',
+    disabled: !isOnline,
+    onPress: () => setIsCreating(true),
+  };
+
+  async function createAndOpenClass(name: string): Promise<void> {
+    const { id } = await createClass({ classNameRequest: { name } }).unwrap();
+    router.push(`/classes/${id}`);
+  }
+
+  return (
+    <TabScreen title="Classes">
+      <QueryContent query={query} skeleton={<SkeletonRows rowCount={2} />}>
+        {() =>
+          currentClasses.length > 0 ? (
+            <>
+              <ClassRows classes={currentClasses} />
+              <Button icon="plus" {...newClassAction} />
+            </>
+          ) : (
+            <RowGroup>
+              <EmptyState
+                icon="account-group-outline"
+                title="Start a class"
+                message="Name it, show its QR code, and your students are in."
+                action={newClassAction}
+              />
+            </RowGroup>
+          )
+        }
+      </QueryContent>
+
+      <SectionLabel>Teaching tools</SectionLabel>
+      <RowGroup>
+        <ListRow
+          icon="pencil-ruler"
+          family="bruit"
+          title="My lessons"
+          detail="Build your own lessons and quizzes"
+          onPress={() => router.push('/my-lessons')}
+        />
+        <ListRow
+          icon="remote"
+          family="cardiac"
+          title="Simulator Control"
+          detail="Run a live scenario on a manikin"
+          onPress={() => router.push('/simulator')}
+        />
+      </RowGroup>
+
+      {archivedClasses.length > 0 && (
+        <>
+          <SectionLabel>Archived</SectionLabel>
+          <ClassRows classes={archivedClasses} />
+        </>
+      )}
+
+      {isCreating && (
+        <ClassNameSheet
+          title="New class"
+          submitLabel="Create class"
+          onSubmit={createAndOpenClass}
+          onClose={() => setIsCreating(false)}
+        />
+      )}
+    </TabScreen>
+  );
+}
+
+function ClassRows({ classes }: { classes: Class[] }): ReactElement {
+  return (
+    <RowGroup>
+      {classes.map((classInfo) => (
+        <ClassRow key={classInfo.id} classInfo={classInfo} />
+      ))}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+
+import { EmptyState, ErrorState, SkeletonRows } from '@/src/components/ui';
+import { getErrorMessage } from '@/src/data/errorMessages';
+import { hasErrorCode } from '@/src/data/requestError';
+import { useIsOnline } from '@/src/hooks/useIsOnline';
+
+type Props<Data> = {
+  query: { currentData?: Data; error?: unknown; refetch: () => unknown };
+  skeleton?: ReactNode;
+  children: (data: Data) => ReactNode;
+};
+
+/** Renders a query's data, or its loading, offline or error state. Data outlasts a failed refresh. */
+export function QueryContent<Data>({
+  query,
+  skeleton = <SkeletonRows />,
+  children,
+}: Props<Data>): ReactNode {
+  const isOnline = useIsOnline();
+  const { currentData, error, refetch } = query;
+  const hasLostAccess = hasErrorCode(error, 'forbidden') || hasErrorCode(error, 'not_found');
+  if (currentData !== undefined && !hasLostAccess) return children(currentData);
+  if (!isOnline) {
+    return (
+      <EmptyState
+        icon="cloud-off-outline"
+        family="neutral"
+        title="This needs a connection"
+        message="It will load by itself when you’re back online."
+      />
+    );
+  }
+  return error ? <ErrorState message={getErrorMessage(error)} onRetry={refetch} /> : skeleton;
+}

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+
+import { joinDetails } from '@/src/components/audio';
+import { Badge, ListRow } from '@/src/components/ui';
+import type { RosterEntry } from '@/src/data/api';
+
+const STATUS_BADGES = {
+  active: undefined,
+  unconfirmed: <Badge label="Unconfirmed" family="warning" />,
+  invited: <Badge label="Invited" />,
+};
+
+export function describeStudent({
+  studentId,
+  groupName,
+}: Partial<Pick<RosterEntry, 'studentId' | 'groupName'>>): string {
+  return joinDetails([studentId ?? undefined, groupName ?? undefined]);
+}
+
+type Props = { entry: RosterEntry; onPress: () => void };
+
+export function RosterRow({ entry, onPress }: Props): ReactElement {
+  const { name, email, status } = entry;
+  const detail = joinDetails([email !== name && email, entry.groupName ?? undefined]);
+  return (
+    <ListRow title={name} detail={detail} trailing={STATUS_BADGES[status]} onPress={onPress} />
+  );
+}

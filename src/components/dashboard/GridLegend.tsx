@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, Text } from '@/src/components/ui';
+import { PAGE_MARGIN, spacing } from '@/src/theme';
+
+import { resultMarks } from './outcomeStyles';
+
+export function GridLegend(): ReactElement {
+  return (
+    <View style={styles.legend}>
+      {Object.values(resultMarks).map(({ icon, meaning }) => (
+        <View key={icon} style={styles.entry}>
+          <Icon name={icon} size={14} tone="secondary" />
+          <Text variant="caption" tone="secondary">
+            {meaning}
+          </Text>
+        </View>
+      ))}
+      <Text variant="caption" tone="secondary">
+        Each score is the student’s best. Averages cover only work that was handed in.
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  legend: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.lg,
+    rowGap: spacing.xs,
+    paddingTop: spacing.md,
+    paddingHorizontal: PAGE_MARGIN + spacing.xs,
+  },
+  entry: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+});

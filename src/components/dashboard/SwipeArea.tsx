@@ -1,0 +1,33 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+const SWIPE_DISTANCE = 24;
+
+type Props = {
+  /** Receives 1 for a swipe to the left, and -1 for one to the right. */
+  onSwipe: (direction: number) => void;
+  style: StyleProp<ViewStyle>;
+  children: ReactNode;
+};
+
+export function SwipeArea({ onSwipe, style, children }: Props): ReactElement {
+  const [isSwiping, setIsSwiping] = useState(false);
+  const swipe = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX([-SWIPE_DISTANCE, SWIPE_DISTANCE])
+    .failOffsetY([-SWIPE_DISTANCE, SWIPE_DISTANCE])
+    .onStart(() => setIsSwiping(true))
+    .onEnd(({ translationX }) => onSwipe(-Math.sign(translationX)))
+    .onFinalize(() => setIsSwiping(false));
+
+  // Without the overlay, a browser would click the child on which the mouse is released.
+  return (
+    <GestureDetector gesture={swipe} touchAction="pan-y">
+      <View collapsable={false} style={style}>
+        {children}
+        {isSwiping && <View style={StyleSheet.absoluteFill} />}
+      </View>
+    </GestureDetector>
+  );
+}

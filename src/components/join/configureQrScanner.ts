@@ -1,0 +1,2 @@
+/** Phones decode QR codes natively. */
+export function configureQrScanner(): void {}

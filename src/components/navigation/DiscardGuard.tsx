@@ -1,0 +1,32 @@
+import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
+import { useNavigation } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+
+import { ConfirmDialog } from '@/src/components/ui';
+
+type Props = { isDirty: boolean };
+
+/** While `isDirty`, asks before Close, Android Back or a swipe removes the screen. */
+export function DiscardGuard({ isDirty }: Props): ReactElement {
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  usePreventRemove(isDirty, ({ data }) => setBlockedAction(data.action));
+
+  function discardChanges(): void {
+    setBlockedAction(null);
+    if (blockedAction) navigation.dispatch(blockedAction);
+  }
+
+  return (
+    <ConfirmDialog
+      visible={blockedAction !== null}
+      title="Discard your changes?"
+      message="They haven’t been saved."
+      confirmLabel="Discard"
+      cancelLabel="Keep editing"
+      destructive
+      onConfirm={discardChanges}
+      onCancel={() => setBlockedAction(null)}
+    />
+  );
+}

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+
+import { useConfirmation } from '@/src/components/account/useConfirmation';
+import { useCanEditClass } from '@/src/components/classes/useCanEditClass';
+import { Button, Card, Text } from '@/src/components/ui';
+import { type AttemptReview, useAcceptAttemptMutation } from '@/src/data/api';
+
+type Props = { classId: string; review: AttemptReview };
+
+export function AcceptWorkCard({
+  classId,
+  review: { attempt, scoreIfAccepted },
+}: Props): ReactElement {
+  const canEdit = useCanEditClass(classId);
+  const [acceptAttempt] = useAcceptAttemptMutation();
+  const { requestConfirmation, dialog } = useConfirmation();
+  const effect =
+    scoreIfAccepted === null
+      ? 'Accepting marks it as done.'
+      : `Accepting gives it a score of ${scoreIfAccepted}.`;
+
+  const confirmAcceptance = (): void =>
+    requestConfirmation({
+      title: 'Accept this work?',
+      message: `${effect} This can’t be undone.`,
+      confirmLabel: 'Accept',
+      successMessage: 'Work accepted',
+      destructive: false,
+      runAction: () => acceptAttempt({ classId, attemptId: attempt.id }).unwrap(),
+    });
+
+  return (
+    <Card family="warning">
+      <Text variant="bodyStrong">
+        {attempt.status === 'expired'
+          ? 'Not handed in by the due date'
+          : 'Some answers arrived too late'}
+      </Text>
+      <Text>{effect}</Text>
+      <Button
+        label="Accept work"
+        family="warning"
+        compact
+        disabled={!canEdit}
+        onPress={confirmAcceptance}
+      />
+      {dialog}
+    </Card>
+  );
+}

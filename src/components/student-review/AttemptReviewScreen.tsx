@@ -1,0 +1,79 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { QueryContent } from '@/src/components/classes/QueryContent';
+import { AnswerLine } from '@/src/components/dashboard/AnswerLine';
+import { RowGroup, SectionLabel, StackScreen, Text } from '@/src/components/ui';
+import { type ReviewedQuestion, useGetAttemptReviewQuery } from '@/src/data/api';
+import { useLiveClass } from '@/src/hooks/useLiveClass';
+import { spacing } from '@/src/theme';
+
+import { AcceptWorkCard } from './AcceptWorkCard';
+import { AttemptSummary } from './AttemptSummary';
+
+function QuestionRow({
+  question,
+  answer,
+  lateAnswer,
+  number,
+}: ReviewedQuestion & { number: number }): ReactElement {
+  return (
+    <View style={styles.row}>
+      <Text variant="bodyStrong">
+        {number}. {question.prompt}
+      </Text>
+      <AnswerLine
+        label="Student’s answer"
+        question={question}
+        selectedIndexes={answer?.selectedIndexes ?? []}
+        isCorrect={answer?.correct ?? false}
+      />
+      {lateAnswer && (
+        <AnswerLine
+          label="Late answer"
+          question={question}
+          selectedIndexes={lateAnswer.selectedIndexes}
+          isCorrect={lateAnswer.correct}
+        />
+      )}
+      {!(lateAnswer ?? answer)?.correct && (
+        <AnswerLine
+          label="Correct answer"
+          question={question}
+          selectedIndexes={question.correctIndexes}
+          isCorrect
+        />
+      )}
+    </View>
+  );
+}
+
+export function AttemptReviewScreen(): ReactElement {
+  const { classId, attemptId } = useLocalSearchParams<{ classId: string; attemptId: string }>();
+  const query = useGetAttemptReviewQuery({ classId, attemptId });
+  useLiveClass(classId, query.refetch);
+
+  return (
+    <StackScreen title={query.data?.attempt.lessonTitle ?? 'Attempt'}>
+      <QueryContent query={query}>
+        {(review) => (
+          <>
+            <AttemptSummary classId={classId} attempt={review.attempt} />
+            {review.canAccept && <AcceptWorkCard classId={classId} review={review} />}
+            {review.questions.length > 0 && <SectionLabel>Answers</SectionLabel>}
+            <RowGroup>
+              {review.questions.map((reviewedQuestion, index) => (
+                <QuestionRow key={index} number={index + 1} {...reviewedQuestion} />
+              ))}
+            </RowGroup>
+          </>
+        )}
+      </QueryContent>
+    </StackScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: spacing.sm, padding: spacing.lg },
+});

@@ -1,0 +1,64 @@
+import { type ReactElement, useState } from 'react';
+
+import { reportOutcome } from '@/src/components/account/reportOutcome';
+import { describeStudent } from '@/src/components/classes/RosterRow';
+import { Banner, IconButton, ListRow, RowGroup } from '@/src/components/ui';
+import { type StudentProgress, useResendClassInvitationMutation } from '@/src/data/api';
+
+import { StudentDetailsSheet } from './StudentDetailsSheet';
+
+type Props = { classId: string; userId: string; student: StudentProgress; canEdit: boolean };
+
+export function StudentProfile({ classId, userId, student, canEdit }: Props): ReactElement {
+  const { email, invitationId } = student;
+  const [resendInvitation] = useResendClassInvitationMutation();
+  const [isEditing, setIsEditing] = useState(false);
+  const resendAction =
+    invitationId && canEdit
+      ? {
+          label: 'Resend',
+          onPress: () =>
+            reportOutcome(
+              resendInvitation({ classId, invitationId }).unwrap(),
+              `Invitation sent to ${email}`,
+            ),
+        }
+      : undefined;
+
+  return (
+    <>
+      <RowGroup>
+        <ListRow
+          icon="account-outline"
+          title={email}
+          detail={describeStudent(student) || 'No student ID or group'}
+          trailingAction={
+            <IconButton
+              icon="pencil-outline"
+              label="Edit student ID and group"
+              tone="brand"
+              disabled={!canEdit}
+              onPress={() => setIsEditing(true)}
+            />
+          }
+        />
+      </RowGroup>
+      {student.status === 'unconfirmed' && (
+        <Banner
+          family="warning"
+          title="Email not confirmed"
+          message="This account joined with the class code. Opening the emailed invitation proves that the address is theirs."
+          action={resendAction}
+        />
+      )}
+      {isEditing && (
+        <StudentDetailsSheet
+          classId={classId}
+          userId={userId}
+          student={student}
+          onClose={() => setIsEditing(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,88 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { outcomeFamilies, resultMarks } from '@/src/components/dashboard/outcomeStyles';
+import { ScoreBadge } from '@/src/components/lesson';
+import { Badge, EmptyState, ListRow, RowGroup, SectionLabel, Text } from '@/src/components/ui';
+import type { Assignment, AssignmentResult, ClassAttempt } from '@/src/data/api';
+import { useNow } from '@/src/hooks/useNow';
+import { getOutcome, hasOpened, outcomeNames } from '@/src/services/classResults';
+import { formatDateTime } from '@/src/services/formatText';
+
+function AttemptRow({
+  classId,
+  attempt,
+}: {
+  classId: string;
+  attempt: ClassAttempt;
+}): ReactElement {
+  const notes = [
+    attempt.arrivedLate && resultMarks.arrivedLate.meaning,
+    attempt.hasLateAnswers && resultMarks.hasLateAnswers.meaning,
+    attempt.status === 'expired' && 'You can accept this work',
+  ].filter(Boolean);
+  return (
+    <ListRow
+      title={attempt.lessonTitle}
+      detail={formatDateTime(attempt.submittedAt ?? attempt.startedAt)}
+      trailing={<ScoreBadge attempt={attempt} />}
+      onPress={() => router.push(`/classes/${classId}/attempts/${attempt.id}`)}
+    >
+      {notes.length > 0 && (
+        <Text variant="captionStrong" tone="warning">
+          {notes.join(' · ')}
+        </Text>
+      )}
+    </ListRow>
+  );
+}
+
+type Props = {
+  classId: string;
+  assignments: Assignment[];
+  results: AssignmentResult[];
+  attempts: ClassAttempt[];
+};
+
+export function StudentResults({ classId, assignments, results, attempts }: Props): ReactElement {
+  const now = useNow();
+  const outstandingRows = assignments.flatMap((assignment, index) => {
+    const result = results[index];
+    if (result.status !== 'not_started' || !hasOpened(assignment, now)) return [];
+    const outcome = getOutcome(result, assignment, now);
+    return (
+      <ListRow
+        key={assignment.id}
+        title={assignment.lessonTitle}
+        detail={`Due ${formatDateTime(result.dueAt ?? assignment.dueAt)}`}
+        trailing={<Badge label={outcomeNames[outcome]} family={outcomeFamilies[outcome]} />}
+        onPress={() => router.push(`/assignments/${assignment.id}?classId=${classId}`)}
+      />
+    );
+  });
+
+  return (
+    <>
+      {outstandingRows.length > 0 && (
+        <>
+          <SectionLabel>Not handed in</SectionLabel>
+          <RowGroup>{outstandingRows}</RowGroup>
+        </>
+      )}
+      <SectionLabel>Attempts</SectionLabel>
+      <RowGroup>
+        {attempts.length === 0 && (
+          <EmptyState
+            icon="clipboard-text-outline"
+            family="neutral"
+            title="No attempts yet"
+            message="Each attempt at an assignment appears here, with its answers."
+          />
+        )}
+        {attempts.map((attempt) => (
+          <AttemptRow key={attempt.id} classId={classId} attempt={attempt} />
+        ))}
+      </RowGroup>
+    </>
+  );
+}
