@@ -76,15 +76,19 @@ export function ResultsGrid({
     }
     return (
       <SwipeArea onSwipe={turnPage} style={styles.item}>
-        <RowGroupItem isFirst={false} isLast={index === students.length}>
-          <GridRow
-            student={item}
-            assignments={assignments}
-            columns={columns}
-            now={now}
-            onPress={() => router.push(`/classes/${classId}/students/${item.userId}`)}
-          />
-        </RowGroupItem>
+        {(isSwiping) => (
+          <RowGroupItem isFirst={false} isLast={index === students.length}>
+            <GridRow
+              student={item}
+              assignments={assignments}
+              columns={columns}
+              now={now}
+              onPress={() =>
+                !isSwiping && router.push(`/classes/${classId}/students/${item.userId}`)
+              }
+            />
+          </RowGroupItem>
+        )}
       </SwipeArea>
     );
   }

@@ -1,14 +1,16 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 const SWIPE_DISTANCE = 24;
+const CLICK_DELAY_MS = 50;
 
 type Props = {
   /** Receives 1 for a swipe to the left, and -1 for one to the right. */
   onSwipe: (direction: number) => void;
   style: StyleProp<ViewStyle>;
-  children: ReactNode;
+  /** A browser clicks the child on which a mouse swipe ends, so ignore presses while `isSwiping`. */
+  children: (isSwiping: boolean) => ReactNode;
 };
 
 export function SwipeArea({ onSwipe, style, children }: Props): ReactElement {
@@ -19,14 +21,12 @@ export function SwipeArea({ onSwipe, style, children }: Props): ReactElement {
     .failOffsetY([-SWIPE_DISTANCE, SWIPE_DISTANCE])
     .onStart(() => setIsSwiping(true))
     .onEnd(({ translationX }) => onSwipe(-Math.sign(translationX)))
-    .onFinalize(() => setIsSwiping(false));
+    .onFinalize(() => void setTimeout(() => setIsSwiping(false), CLICK_DELAY_MS));
 
-  // Without the overlay, a browser would click the child on which the mouse is released.
   return (
     <GestureDetector gesture={swipe} touchAction="pan-y">
       <View collapsable={false} style={style}>
-        {children}
-        {isSwiping && <View style={StyleSheet.absoluteFill} />}
+        {children(isSwiping)}
       </View>
     </GestureDetector>
   );
