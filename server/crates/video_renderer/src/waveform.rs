@@ -1,5 +1,6 @@
 //! A labeled waveform with a playhead, in the style of the app's player.
 
+use std::cmp::Reverse;
 use std::ops::Range;
 
 use glam::Vec2;
@@ -9,6 +10,9 @@ use crate::canvas::{Area, Canvas, Ink};
 use crate::text::Fonts;
 
 const BAR_PITCH: f32 = 4.0;
+const LABEL_OVERHANG: f32 = 16.0;
+/// Keeps the label of a brief sound highlighted long enough to be seen.
+const MIN_HIGHLIGHT_SEC: f32 = 0.12;
 const AUDIO_FADE_SEC: f32 = 0.008;
 
 pub struct WaveformView<'a> {
@@ -74,41 +78,28 @@ impl WaveformView<'_> {
         );
     }
 
-    /// Omits a label that would overlap an earlier one.
-    fn draw_labels(
-        &self,
-        canvas: &mut Canvas,
-        annotations: Vec<&Annotation>,
-        center_y: f32,
-        playhead_sec: f32,
-    ) {
+    /// Labels the longest sounds first. A label that would overlap moves aside, or else is omitted.
+    fn draw_labels(&self, canvas: &mut Canvas, mut annotations: Vec<&Annotation>, center_y: f32, playhead_sec: f32) {
+        annotations.sort_by_key(|annotation| Reverse(annotation.end_ms - annotation.start_ms));
         let style = self.fonts.semibold(self.label_size, Ink::WHITE);
-        let mut occupied_spans: Vec<Range<f32>> = Vec::new();
+        let right_edge = self.area.left + self.area.width;
+        let mut occupied_spans = vec![f32::MIN..self.area.left - LABEL_OVERHANG, right_edge + LABEL_OVERHANG..f32::MAX];
         for annotation in annotations {
             let start_sec = (annotation.start_ms as f32 / 1000.0).max(self.window_sec.start);
             let end_sec = (annotation.end_ms as f32 / 1000.0).min(self.window_sec.end);
-            let center_x = self.to_x((start_sec + end_sec) / 2.0);
-            let half_width = style.measure_width(&annotation.label) / 2.0 + self.label_size * 0.22;
-            let span = center_x - half_width..center_x + half_width;
-            let is_outside = span.start < self.area.left - 12.0
-                || span.end > self.area.left + self.area.width + 12.0;
-            if start_sec >= end_sec
-                || is_outside
-                || occupied_spans
-                    .iter()
-                    .any(|other| other.start < span.end && span.start < other.end)
-            {
+            if start_sec >= end_sec {
                 continue;
             }
-            occupied_spans.push(span);
+            let label = abbreviate_label(annotation);
+            let half_width = style.measure_width(label) / 2.0 + self.label_size * 0.3;
+            let Some(center_x) = reserve_span(&mut occupied_spans, self.to_x((start_sec + end_sec) / 2.0), half_width) else {
+                continue;
+            };
             let center = Vec2::new(center_x, center_y);
-            // A transient stays highlighted long enough to be seen.
-            if (start_sec..end_sec.max(start_sec + 0.12)).contains(&playhead_sec) {
-                self.fonts
-                    .semibold(self.label_size, self.background)
-                    .draw_pill(canvas, &annotation.label, center, Ink::WHITE);
+            if (start_sec..end_sec.max(start_sec + MIN_HIGHLIGHT_SEC)).contains(&playhead_sec) {
+                self.fonts.semibold(self.label_size, self.background).draw_pill(canvas, label, center, Ink::WHITE);
             } else {
-                style.draw_centered(canvas, &annotation.label, center);
+                style.draw_centered(canvas, label, center);
             }
         }
     }
@@ -117,6 +108,25 @@ impl WaveformView<'_> {
         let fraction =
             (time_sec - self.window_sec.start) / (self.window_sec.end - self.window_sec.start);
         self.area.left + fraction * self.area.width
+    }
+}
+
+/// Finds a free span that still covers `preferred_x`, marks it as occupied and returns its center.
+fn reserve_span(occupied_spans: &mut Vec<Range<f32>>, preferred_x: f32, half_width: f32) -> Option<f32> {
+    let center_x = [0.0, -0.33, 0.33, -0.66, 0.66, -1.0, 1.0]
+        .map(|shift| preferred_x + shift * half_width)
+        .into_iter()
+        .find(|x| occupied_spans.iter().all(|span| span.end <= x - half_width || x + half_width <= span.start))?;
+    occupied_spans.push(center_x - half_width..center_x + half_width);
+    Some(center_x)
+}
+
+fn abbreviate_label(annotation: &Annotation) -> &str {
+    match annotation.label.as_str() {
+        "Inspiration" => "In",
+        "Expiration" => "Out",
+        "Opening snap" => "Snap",
+        label => label,
     }
 }
 

@@ -60,6 +60,9 @@ pub struct StopScript {
     pub maneuver: Option<Maneuver>,
     /// Replaces the case's findings, for a sign that appears later.
     pub sound_id: Option<String>,
+    /// Picks another stretch of random events, such as bowel sounds.
+    #[serde(default)]
+    pub seed: u64,
 }
 
 #[derive(Clone, Deserialize)]

@@ -68,8 +68,8 @@ pub fn draw_slides(fonts: &Fonts, study: &CaseStudy, stops: &[Stop]) -> Result<V
 
     let mut conclusion = start_slide(find_key_stop(stops), stops);
     let (heading, body) = (
-        fonts.bold(46.0, Ink::TEXT_PRIMARY),
-        fonts.regular(37.0, Ink::TEXT_PRIMARY),
+        fonts.bold(48.0, Ink::TEXT_PRIMARY),
+        fonts.regular(40.0, Ink::TEXT_PRIMARY),
     );
     draw_paragraphs(
         &mut conclusion,

@@ -144,7 +144,7 @@ fn render_stop(inputs: &CaseInputs, script: &StopScript) -> Result<(Stop, Vec<Be
         respiratory_rate: Some(patient.vitals.resp_rate),
         body_system: Some(category),
         is_pediatric: patient.pediatric,
-        ..RenderParameters::default()
+        seed: script.seed,
     };
     let mut clip = render_patient(&findings, &parameters)?;
     clip.annotations
