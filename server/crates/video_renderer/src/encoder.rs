@@ -15,7 +15,7 @@ const KEYFRAME_INTERVAL_SEC: u32 = 10;
 const VIDEO_OPTIONS: &str = "-vf scale=out_color_matrix=bt709:flags=fast_bilinear,format=yuv420p -colorspace bt709 \
     -color_primaries bt709 -color_trc bt709 -c:v libx264 -preset veryfast -threads 1 -movflags +faststart";
 const AUDIO_OPTIONS: &str = "-c:a aac -ar 16000 -b:a 28k";
-const POSTER_OPTIONS: &str = "-vf scale=640:-2 -q:v 5 -update 1";
+const POSTER_OPTIONS: &str = "-vf scale=640:-2 -q:v 6 -update 1";
 
 /// Writes `output_stem` with the extensions `mp4`, `jpg` and `toml`.
 pub fn write_video(video: &dyn Video, output_stem: &Path) -> Result<()> {

@@ -79,11 +79,20 @@ impl WaveformView<'_> {
     }
 
     /// Labels the longest sounds first. A label that would overlap moves aside, or else is omitted.
-    fn draw_labels(&self, canvas: &mut Canvas, mut annotations: Vec<&Annotation>, center_y: f32, playhead_sec: f32) {
+    fn draw_labels(
+        &self,
+        canvas: &mut Canvas,
+        mut annotations: Vec<&Annotation>,
+        center_y: f32,
+        playhead_sec: f32,
+    ) {
         annotations.sort_by_key(|annotation| Reverse(annotation.end_ms - annotation.start_ms));
         let style = self.fonts.semibold(self.label_size, Ink::WHITE);
         let right_edge = self.area.left + self.area.width;
-        let mut occupied_spans = vec![f32::MIN..self.area.left - LABEL_OVERHANG, right_edge + LABEL_OVERHANG..f32::MAX];
+        let mut occupied_spans = vec![
+            f32::MIN..self.area.left - LABEL_OVERHANG,
+            right_edge + LABEL_OVERHANG..f32::MAX,
+        ];
         for annotation in annotations {
             let start_sec = (annotation.start_ms as f32 / 1000.0).max(self.window_sec.start);
             let end_sec = (annotation.end_ms as f32 / 1000.0).min(self.window_sec.end);
@@ -92,12 +101,18 @@ impl WaveformView<'_> {
             }
             let label = abbreviate_label(annotation);
             let half_width = style.measure_width(label) / 2.0 + self.label_size * 0.3;
-            let Some(center_x) = reserve_span(&mut occupied_spans, self.to_x((start_sec + end_sec) / 2.0), half_width) else {
+            let Some(center_x) = reserve_span(
+                &mut occupied_spans,
+                self.to_x((start_sec + end_sec) / 2.0),
+                half_width,
+            ) else {
                 continue;
             };
             let center = Vec2::new(center_x, center_y);
             if (start_sec..end_sec.max(start_sec + MIN_HIGHLIGHT_SEC)).contains(&playhead_sec) {
-                self.fonts.semibold(self.label_size, self.background).draw_pill(canvas, label, center, Ink::WHITE);
+                self.fonts
+                    .semibold(self.label_size, self.background)
+                    .draw_pill(canvas, label, center, Ink::WHITE);
             } else {
                 style.draw_centered(canvas, label, center);
             }
@@ -111,12 +126,20 @@ impl WaveformView<'_> {
     }
 }
 
-/// Finds a free span that still covers `preferred_x`, marks it as occupied and returns its center.
-fn reserve_span(occupied_spans: &mut Vec<Range<f32>>, preferred_x: f32, half_width: f32) -> Option<f32> {
-    let center_x = [0.0, -0.33, 0.33, -0.66, 0.66, -1.0, 1.0]
+/// Finds a free span near `preferred_x`, marks it as occupied and returns its center.
+fn reserve_span(
+    occupied_spans: &mut Vec<Range<f32>>,
+    preferred_x: f32,
+    half_width: f32,
+) -> Option<f32> {
+    let center_x = [0.0, -0.4, 0.4, -0.8, 0.8, -1.2, 1.2, -1.6, 1.6]
         .map(|shift| preferred_x + shift * half_width)
         .into_iter()
-        .find(|x| occupied_spans.iter().all(|span| span.end <= x - half_width || x + half_width <= span.start))?;
+        .find(|x| {
+            occupied_spans
+                .iter()
+                .all(|span| span.end <= x - half_width || x + half_width <= span.start)
+        })?;
     occupied_spans.push(center_x - half_width..center_x + half_width);
     Some(center_x)
 }

@@ -147,7 +147,7 @@ impl Video for EchoVideo<'_> {
     fn get_encoding(&self) -> Encoding {
         Encoding {
             frames_per_sec: FRAMES_PER_SEC,
-            rate_factor: 26,
+            rate_factor: 27,
         }
     }
 

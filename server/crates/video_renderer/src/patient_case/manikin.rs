@@ -103,10 +103,10 @@ impl Framing {
     /// The panel position of the artwork's top left corner.
     fn get_origin(self) -> Vec2 {
         let top = match (self.is_lower_body, self.is_posterior) {
- (false, _) => 24.0,
- (true, true) => -90.0,
- (true, false) => -310.0,
- };
+            (false, _) => 24.0,
+            (true, true) => -90.0,
+            (true, false) => -310.0,
+        };
         Vec2::new(
             (PANEL_WIDTH as f32 - ARTWORK_SIZE.x * ARTWORK_SCALE) / 2.0,
             top,

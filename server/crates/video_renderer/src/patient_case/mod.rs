@@ -150,8 +150,8 @@ impl Video for CaseVideo<'_> {
 
     fn get_encoding(&self) -> Encoding {
         Encoding {
-            frames_per_sec: 24,
-            rate_factor: 29,
+            frames_per_sec: 20,
+            rate_factor: 30,
         }
     }
 
