@@ -28,3 +28,4 @@ mod sounds;
 mod staff_invitations;
 mod subscriptions;
 mod support;
+mod videos;
