@@ -15,7 +15,9 @@ test('a subscriber plays and seeks a case video', async ({ page }) => {
   await page.getByRole('button', { name: 'Pause video' }).click();
   await page.getByRole('slider', { name: 'Position' }).click();
 
-  const durationSec = await page.locator('video').evaluate((video: HTMLVideoElement) => video.duration);
+  const durationSec = await page
+    .locator('video')
+    .evaluate((video: HTMLVideoElement) => video.duration);
   await expect.poll(async () => (await getPositionSec(page)) / durationSec).toBeCloseTo(0.5, 1);
 });
 
