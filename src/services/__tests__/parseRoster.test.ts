@@ -1,6 +1,5 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-
 import fc from 'fast-check';
 
 import { parseRoster } from '../parseRoster';

@@ -1,0 +1,100 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { buildAssignment, buildStudent, nursingClass } from '@/src/testing/classFixtures';
+import { networkError } from '@/src/testing/fakeApi';
+import { pressControl } from '@/src/testing/interactions';
+import { renderClassScreen } from '@/src/testing/renderClassScreen';
+
+import { EditAssignmentScreen } from '../EditAssignmentScreen';
+import { NewAssignmentScreen } from '../NewAssignmentScreen';
+
+jest.mock('../DateTimeInput', () => {
+  const { View } = require('react-native');
+  return { DateTimeInput: ({ label, onChange }) => <View testID={label} onChange={onChange} /> };
+});
+
+const CREATE = 'POST /classes/class-1/assignments';
+const ACCOMMODATIONS = '/classes/class-1/assignments/assignment-1/accommodations';
+const quiz = {
+  id: 'murmurs-quiz',
+  type: 'quiz',
+  title: 'Murmurs',
+  summary: '',
+  category: 'cardiac',
+  curated: true,
+  questionCount: 5,
+  durationMin: 5,
+  timeLimitMin: null,
+};
+
+function renderEditor(element, query, routes = {}) {
+  return renderClassScreen(
+    element,
+    {
+      'GET /classes': [nursingClass],
+      'GET /lessons': [quiz],
+      'GET /classes/class-1/assignments': [
+        buildAssignment({ lessonType: 'assessment', timeLimitMin: 20 }),
+      ],
+      'GET /classes/class-1/roster': [buildStudent('Ana')],
+      [`GET ${ACCOMMODATIONS}`]: [],
+      [CREATE]: buildAssignment(),
+      ...routes,
+    },
+    query,
+  );
+}
+
+test('assigns the chosen item with its schedule', async () => {
+  const { fakeApi } = await renderEditor(<NewAssignmentScreen />, '');
+  await pressControl(/Choose what to assign/);
+  await pressControl(/Murmurs/);
+  fireEvent(screen.getByTestId('Due'), 'change', new Date('2999-01-01T12:00:00Z'));
+  await pressControl('Increase attempts');
+
+  await pressControl('Assign');
+
+  expect(fakeApi.getRequests(CREATE)).toMatchObject([
+    { body: { lessonId: 'murmurs-quiz', dueAt: '2999-01-01T12:00:00.000Z', maxAttempts: 2 } },
+  ]);
+});
+
+test('says that assessments are the type for grades', async () => {
+  await renderEditor(<NewAssignmentScreen />, 'lessonId=murmurs-quiz');
+
+  expect(screen.getByText(/For grades, assign an assessment/)).toBeVisible();
+});
+
+test('refuses a due time before the opening time', async () => {
+  await renderEditor(<NewAssignmentScreen />, 'lessonId=murmurs-quiz');
+  fireEvent(screen.getByTestId('Due'), 'change', new Date('2020-01-01T12:00:00Z'));
+
+  await pressControl('Assign');
+
+  expect(screen.getByText('Choose a due time after the opening time.')).toBeVisible();
+});
+
+test('stays open when the save fails', async () => {
+  await renderEditor(<NewAssignmentScreen />, 'lessonId=murmurs-quiz', { [CREATE]: networkError });
+
+  await pressControl('Assign');
+
+  expect(screen.getByText(/can’t be reached/)).toBeVisible();
+  expect(screen.getByText('Murmurs')).toBeVisible();
+});
+
+test('gives one student extra time', async () => {
+  const route = `PUT ${ACCOMMODATIONS}/ana`;
+  const { fakeApi } = await renderEditor(<EditAssignmentScreen />, 'assignmentId=assignment-1', {
+    [route]: null,
+  });
+  await pressControl(/Add for one student/);
+  await pressControl(/Ana/);
+  await pressControl('Increase extra minutes');
+
+  await pressControl('Save accommodation');
+
+  expect(fakeApi.getRequests(route)).toMatchObject([
+    { body: { dueAt: null, extraTimeMin: 5, extraAttempts: 0 } },
+  ]);
+});

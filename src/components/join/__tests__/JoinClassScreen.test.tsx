@@ -1,0 +1,111 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Camera } from 'expo-camera';
+
+import { createErrorResponse } from '@/src/testing/fakeApi';
+import { flushUpdates, pressControl } from '@/src/testing/interactions';
+import { renderScreen } from '@/src/testing/renderScreen';
+
+import { JoinClassScreen } from '../JoinClassScreen';
+
+jest.mock('expo-camera', () => ({
+  Camera: { requestCameraPermissionsAsync: jest.fn(async () => ({ granted: true })) },
+  CameraView: require('react-native').View,
+}));
+
+const PREVIEW = 'POST /classes/preview';
+const JOIN = 'POST /classes/join';
+const joinableClass = {
+  id: 'class-1',
+  name: 'Nursing year 2',
+  institutionName: 'Test School',
+  educatorName: 'Dr. Test',
+  alreadyMember: false,
+};
+
+const renderJoinScreen = (routes = {}, options = {}) =>
+  renderScreen(<JoinClassScreen />, {
+    routes: { [PREVIEW]: joinableClass, [JOIN]: joinableClass, ...routes },
+    ...options,
+  });
+
+async function enterCode(code) {
+  fireEvent.changeText(screen.getByLabelText('Class code or link'), code);
+  await pressControl('Find class');
+}
+
+async function scanCode(data, eventCount = 1) {
+  await pressControl('Scan QR code');
+  const { onBarcodeScanned } = screen.getByTestId('camera').props;
+  act(() => {
+    for (let index = 0; index < eventCount; index++) onBarcodeScanned({ data });
+  });
+  await flushUpdates();
+}
+
+test('shows the class name and joins only on confirmation', async () => {
+  const { fakeApi } = await renderJoinScreen();
+
+  await enterCode('abcd 2345');
+  expect(screen.getByText('Nursing year 2')).toBeVisible();
+  expect(fakeApi.getRequests(JOIN)).toEqual([]);
+
+  await pressControl('Join class');
+  expect(screen.getByText('You’re in Nursing year 2')).toBeVisible();
+  expect(fakeApi.getRequests(JOIN)).toMatchObject([{ body: { code: 'abcd2345' } }]);
+});
+
+test('five scan events make one request', async () => {
+  const { fakeApi } = await renderJoinScreen();
+
+  await scanCode('https://bellside.example/join?code=ABCD2345', 5);
+
+  expect(fakeApi.getRequests(PREVIEW)).toHaveLength(1);
+});
+
+test('keeps scanning after an unrelated QR code', async () => {
+  await renderJoinScreen();
+
+  await scanCode('https://menu.example');
+
+  expect(screen.getByText('That QR code isn’t for a Bellside class.')).toBeVisible();
+  expect(screen.getByTestId('camera')).toBeOnTheScreen();
+});
+
+test('offers manual entry when the camera is denied', async () => {
+  Camera.requestCameraPermissionsAsync.mockResolvedValueOnce({ granted: false });
+  await renderJoinScreen();
+
+  await pressControl('Scan QR code');
+
+  expect(screen.getByText(/Enter the class code below/)).toBeVisible();
+  expect(screen.getByLabelText('Class code or link')).toBeVisible();
+});
+
+test('an invitation link goes straight to the class', async () => {
+  const { fakeApi } = await renderJoinScreen({}, { url: '/screen-under-test?token=0a1b' });
+
+  expect(screen.getByText('Nursing year 2')).toBeVisible();
+  expect(fakeApi.getRequests(PREVIEW)).toMatchObject([{ body: { token: '0a1b' } }]);
+});
+
+test('a closed class keeps the typed code', async () => {
+  await renderJoinScreen({
+    [PREVIEW]: createErrorResponse(404, 'class_not_found', 'Class not found or closed'),
+  });
+
+  await enterCode('ABCD2345');
+
+  expect(screen.getByText('Class not found or closed')).toBeVisible();
+  expect(screen.getByLabelText('Class code or link')).toHaveDisplayValue('ABCD2345');
+});
+
+test('says when the class is full', async () => {
+  await renderJoinScreen({
+    [JOIN]: createErrorResponse(409, 'class_full', 'Class is full — contact your educator'),
+  });
+  await enterCode('ABCD2345');
+
+  await pressControl('Join class');
+
+  expect(screen.getByText('Class is full — contact your educator')).toBeVisible();
+});

@@ -1,0 +1,56 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildStudent } from '@/src/testing/classFixtures';
+import { pressControl } from '@/src/testing/interactions';
+import { renderClassScreen } from '@/src/testing/renderClassScreen';
+
+import { AttemptReviewScreen } from '../AttemptReviewScreen';
+
+const ACCEPT = 'POST /classes/class-1/attempts/attempt-1/accept';
+const review = {
+  attempt: {
+    id: 'attempt-1',
+    userId: 'ana',
+    lessonTitle: 'Murmurs',
+    lessonType: 'assessment',
+    passMark: 70,
+    status: 'submitted',
+    score: 0,
+    startedAt: '2027-01-10T12:00:00Z',
+  },
+  questions: [
+    {
+      question: { prompt: 'What do you hear?', choices: ['S3', 'S4'], correctIndexes: [0] },
+      answer: { selectedIndexes: [1], correct: false },
+      lateAnswer: { selectedIndexes: [0], correct: true },
+    },
+  ],
+  canAccept: true,
+  scoreIfAccepted: 100,
+};
+
+function renderReview() {
+  const routes = {
+    'GET /classes/class-1/attempts/attempt-1': review,
+    'GET /classes/class-1/roster': [buildStudent('Ana')],
+    [ACCEPT]: null,
+  };
+  return renderClassScreen(<AttemptReviewScreen />, routes, 'attemptId=attempt-1');
+}
+
+test('shows a late answer beside the counted one, with the score that it would give', async () => {
+  await renderReview();
+
+  expect(screen.getByText('Student’s answer: S4')).toBeVisible();
+  expect(screen.getByText('Late answer: S3')).toBeVisible();
+  expect(screen.getByText('Accepting gives it a score of 100.')).toBeVisible();
+});
+
+test('accepts the work after confirmation', async () => {
+  const { fakeApi } = await renderReview();
+
+  await pressControl('Accept work');
+  await pressControl('Accept');
+
+  expect(fakeApi.getRequests(ACCEPT)).toHaveLength(1);
+});
