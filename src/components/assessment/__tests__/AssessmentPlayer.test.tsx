@@ -1,0 +1,180 @@
+import { act, screen } from 'expo-router/testing-library';
+
+import { LearnScreen } from '@/src/components/learn/LearnScreen';
+import { PlayerScreen } from '@/src/components/player/PlayerScreen';
+import type { AssessmentBlock, Lesson } from '@/src/data/api';
+import { appForegrounded, wentOffline } from '@/src/data/connectivitySlice';
+import { selectCachedFiles } from '@/src/data/media/mediaCacheSlice';
+import type { FakeRoutes } from '@/src/testing/fakeApi';
+import { flushUpdates, pressControl } from '@/src/testing/interactions';
+import {
+  ATTEMPT_ID,
+  buildAssignment,
+  buildAttempt,
+  buildDetail,
+  buildLessonRoutes,
+  buildSummary,
+  quiz,
+} from '@/src/testing/lessonFixtures';
+import { renderScreen } from '@/src/testing/renderScreen';
+
+const MINUTE_MS = 60_000;
+const ATTEMPT_ROUTE = `GET /attempts/${ATTEMPT_ID}`;
+
+const assessment: Lesson = { ...quiz, id: 'exam', type: 'assessment', timeLimitMin: 1, blocks: [] };
+
+const assessmentBlocks = ['q1', 'q2'].map((id, index): AssessmentBlock => ({
+  id,
+  kind: 'question',
+  heading: '',
+  body: '',
+  siteIds: [],
+  audioUrls: [`/attempts/${ATTEMPT_ID}/blocks/${index}/clips/0/audio.wav`],
+  question: { type: 'identify_sound', prompt: `Prompt of ${id}`, choices: ['First', 'Second'] },
+}));
+
+const buildOpenDetail = (remainingMs: number) =>
+  buildDetail(assessment, { assessmentBlocks, remainingMs });
+
+async function advanceTime(milliseconds: number) {
+  await act(async () => jest.advanceTimersByTime(milliseconds));
+  await flushUpdates();
+}
+
+async function renderAssessment(routes: FakeRoutes = {}) {
+  const context = await renderScreen(<PlayerScreen />, {
+    path: 'lessons/[id]',
+    url: '/lessons/exam',
+    routes: {
+      ...buildLessonRoutes(assessment),
+      'POST /attempts/start': buildOpenDetail(50_000),
+      ...routes,
+    },
+  });
+  await flushUpdates();
+  const listSubmissions = () =>
+    context.fakeApi.getRequests('POST /attempts').map(({ body }) => body);
+  return { ...context, listSubmissions };
+}
+
+async function startAssessment() {
+  const context = await renderAssessment();
+  await pressControl('Start assessment');
+  await flushUpdates();
+  return context;
+}
+
+test('cannot start offline', async () => {
+  const { store } = await renderAssessment();
+
+  act(() => void store.dispatch(wentOffline()));
+
+  expect(screen.getByRole('button', { name: 'Start assessment' })).toBeDisabled();
+});
+
+test("the rules show the student's extra time", async () => {
+  await renderAssessment({
+    'GET /me/assignments': [buildAssignment(assessment, { timeLimitMin: 25 })],
+  });
+
+  expect(screen.getByText('25')).toBeVisible();
+});
+
+test('submits the answers given so far when the time runs out', async () => {
+  const { listSubmissions } = await startAssessment();
+  await pressControl('Second', 'radio');
+
+  await advanceTime(49_000);
+  expect(listSubmissions()).toEqual([]);
+  await advanceTime(1100);
+
+  expect(listSubmissions()).toMatchObject([{ answers: [{ blockId: 'q1', selectedIndexes: [1] }] }]);
+  expect(screen).toHavePathname('/learn');
+});
+
+test.each([
+  ['5 minutes slow', -5 * MINUTE_MS],
+  ['an hour fast', 60 * MINUTE_MS],
+])('a device clock that is %s, or changes, does not move the deadline', async (_name, offsetMs) => {
+  const { listSubmissions } = await renderAssessment();
+  jest.setSystemTime(Date.now() + offsetMs);
+  await pressControl('Start assessment');
+  await advanceTime(20_000);
+
+  jest.setSystemTime(Date.now() + offsetMs);
+  await advanceTime(20_300);
+  expect(screen.getByLabelText('0:10 left')).toBeVisible();
+  await advanceTime(10_000);
+
+  expect(listSubmissions()).toHaveLength(1);
+});
+
+test('takes the time left from the server on return to the foreground', async () => {
+  const { store, fakeApi } = await startAssessment();
+  fakeApi.routes[ATTEMPT_ROUTE] = buildOpenDetail(12_000);
+
+  act(() => void store.dispatch(appForegrounded()));
+  await flushUpdates();
+  await advanceTime(300);
+
+  expect(screen.getByLabelText('0:12 left')).toBeVisible();
+});
+
+test('resumes the attempt that is open on another device', async () => {
+  await renderAssessment({
+    'GET /lessons': [buildSummary(assessment, { openAttemptId: ATTEMPT_ID })],
+    [ATTEMPT_ROUTE]: {
+      ...buildOpenDetail(30_000),
+      answers: [{ blockId: 'q1', selectedIndexes: [0], sequence: 1 }],
+    },
+  });
+
+  expect(screen.getByText('Prompt of q2')).toBeVisible();
+});
+
+test('submits the changed answer after going back', async () => {
+  const { listSubmissions } = await startAssessment();
+  await pressControl('First', 'radio');
+  await pressControl('Next');
+  await pressControl('Review');
+  expect(screen.getByText('1 question unanswered')).toBeVisible();
+
+  await pressControl('Question 1, answered');
+  await pressControl('Second', 'radio');
+  await pressControl('All questions');
+  await pressControl('Hand in anyway');
+  await flushUpdates();
+
+  expect(listSubmissions()).toMatchObject([
+    { answers: [{ blockId: 'q1', selectedIndexes: [1], sequence: 2 }] },
+  ]);
+});
+
+test('deletes its audio from the device when it ends', async () => {
+  const { store } = await startAssessment();
+  await flushUpdates();
+  expect(Object.keys(selectCachedFiles(store.getState()))).toHaveLength(2);
+
+  await advanceTime(50_000);
+
+  expect(selectCachedFiles(store.getState())).toEqual({});
+});
+
+test('an app closed before the time limit shows the score when it is opened after', async () => {
+  await startAssessment();
+  await flushUpdates();
+  screen.unmount();
+  const attempt = buildAttempt(assessment, { status: 'submitted', score: 50 });
+
+  await renderScreen(<LearnScreen />, {
+    user: null,
+    routes: {
+      ...buildLessonRoutes(assessment),
+      [ATTEMPT_ROUTE]: buildDetail(assessment, { attempt }),
+    },
+  });
+  await flushUpdates();
+
+  expect(screen.getByLabelText('Score 50 out of 100')).toBeVisible();
+  expect(screen.queryByText('Review answers')).toBeNull();
+});

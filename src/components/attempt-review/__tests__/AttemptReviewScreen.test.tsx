@@ -1,0 +1,51 @@
+import { screen } from 'expo-router/testing-library';
+
+import type { Lesson } from '@/src/data/api';
+import { pressControl } from '@/src/testing/interactions';
+import {
+  ATTEMPT_ID,
+  buildAttempt,
+  buildDetail,
+  buildLessonRoutes,
+  quiz,
+} from '@/src/testing/lessonFixtures';
+import { renderScreen } from '@/src/testing/renderScreen';
+
+import { AttemptReviewScreen } from '../AttemptReviewScreen';
+
+function renderReview(lesson: Lesson) {
+  const detail = buildDetail(lesson, {
+    attempt: buildAttempt(lesson, { status: 'submitted', score: 33 }),
+    answers: [
+      { blockId: 'q1', selectedIndexes: [0], sequence: 1 },
+      { blockId: 'q2', selectedIndexes: [1], sequence: 2 },
+    ],
+  });
+  return renderScreen(<AttemptReviewScreen />, {
+    path: 'attempts/[id]',
+    url: `/attempts/${ATTEMPT_ID}`,
+    routes: { ...buildLessonRoutes(lesson), [`GET /attempts/${ATTEMPT_ID}`]: detail },
+  });
+}
+
+test('counts an unanswered question as incorrect', async () => {
+  await renderReview(quiz);
+
+  expect(screen.getByText('1 of 3 correct')).toBeVisible();
+  expect(screen.getByText('Not answered')).toBeVisible();
+});
+
+test('opens a question with its explanation', async () => {
+  await renderReview(quiz);
+
+  await pressControl(/Prompt of q2/);
+
+  expect(screen.getByText('Explanation of q2')).toBeVisible();
+});
+
+test('shows only the score of an assessment', async () => {
+  await renderReview({ ...quiz, type: 'assessment', blocks: [] });
+
+  expect(screen.getByLabelText('Score 33 out of 100')).toBeVisible();
+  expect(screen.getByText(/Its answers stay hidden/)).toBeVisible();
+});

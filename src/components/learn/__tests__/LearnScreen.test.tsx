@@ -1,0 +1,136 @@
+import { act, screen } from 'expo-router/testing-library';
+
+import { finishAttempt, recordAnswer } from '@/src/data/attempts/attemptActions';
+import { stepChanged } from '@/src/data/attempts/attemptsSlice';
+import { beginAttempt } from '@/src/data/attempts/beginAttempt';
+import { wentOffline, wentOnline } from '@/src/data/connectivitySlice';
+import { freeEntitlement } from '@/src/testing/entitlements';
+import { createErrorResponse, type FakeRoutes, networkError } from '@/src/testing/fakeApi';
+import { fakeDownload } from '@/src/testing/fakeFileSystem';
+import { flushUpdates, pressControl } from '@/src/testing/interactions';
+import {
+  ATTEMPT_ID,
+  buildAssignment,
+  buildLessonRoutes,
+  buildSummary,
+  quiz,
+  soundQuestionBlock,
+} from '@/src/testing/lessonFixtures';
+import { renderScreen } from '@/src/testing/renderScreen';
+import type { TestStore } from '@/src/testing/testStore';
+
+import { formatDueDate } from '../dueDate';
+import { LearnScreen } from '../LearnScreen';
+
+async function renderLearn(routes: FakeRoutes = {}) {
+  const context = await renderScreen(<LearnScreen />, {
+    routes: { ...buildLessonRoutes(quiz), ...routes },
+  });
+  await pressControl('Quizzes', 'radio');
+  return context;
+}
+
+async function completeQuiz({ store }: TestStore, isOnline = true) {
+  await act(() => store.dispatch(beginAttempt(quiz.id)));
+  act(() => {
+    if (!isOnline) store.dispatch(wentOffline());
+    store.dispatch(recordAnswer(ATTEMPT_ID, 'q1', [0]));
+    store.dispatch(finishAttempt(ATTEMPT_ID));
+  });
+  await flushUpdates();
+}
+
+test('lists an open assignment with its due date and attempts left', async () => {
+  await renderLearn({ 'GET /me/assignments': [buildAssignment(quiz, { endedCount: 1 })] });
+
+  expect(screen.getByText('Quiz · 1 attempt left')).toBeVisible();
+  expect(screen.getByText('Due Mar 15')).toBeVisible();
+});
+
+test('leaves out an assignment that is past due', async () => {
+  await renderLearn({
+    'GET /me/assignments': [buildAssignment(quiz, { dueAt: '2020-02-01T00:00:00Z' })],
+  });
+
+  expect(screen.queryByText('Assigned to you')).toBeNull();
+});
+
+test.each([
+  ['2026-01-05T17:00', 'Due today, 5:00 PM'],
+  ['2026-01-06T00:30', 'Due tomorrow'],
+  ['2026-01-09T17:00', 'Due Fri'],
+  ['2026-01-12T17:00', 'Due Jan 12'],
+])('words the due time %s as "%s"', (dueAt, expected) => {
+  expect(formatDueDate(dueAt, new Date('2026-01-05T09:00'))).toBe(expected);
+});
+
+test('a locked row opens the Paywall', async () => {
+  await renderLearn({
+    'GET /lessons': [buildSummary(quiz, { premium: true })],
+    'GET /me/entitlement': freeEntitlement,
+  });
+
+  await pressControl(/Murmurs/);
+
+  expect(screen).toHavePathname('/paywall');
+});
+
+test('the resume card opens the item that was left last', async () => {
+  const { store } = await renderLearn();
+  await act(() => store.dispatch(beginAttempt(quiz.id)));
+  act(() => void store.dispatch(stepChanged({ attemptId: ATTEMPT_ID, stepIndex: 1 })));
+
+  await pressControl('Continue Murmurs. Step 2 of 3');
+
+  expect(screen).toHavePathname('/lessons/murmurs-quiz');
+});
+
+test("a result is pending offline, and then shows the server's score", async () => {
+  const context = await renderLearn();
+  await completeQuiz(context, false);
+  expect(screen.getByText('Pending')).toBeVisible();
+
+  act(() => void context.store.dispatch(wentOnline()));
+  await flushUpdates();
+
+  expect(screen.getByLabelText('Score 80 out of 100')).toBeVisible();
+  expect(screen.getByText('Passed')).toBeVisible();
+});
+
+test('a refused result shows the reason, and Retry sends it again', async () => {
+  const refusal = createErrorResponse(409, 'assignment_closed', 'This assignment has closed.');
+  const context = await renderLearn({ 'POST /attempts': refusal });
+  await completeQuiz(context);
+  expect(screen.getByText(/This assignment has closed/)).toBeVisible();
+  Object.assign(context.fakeApi.routes, buildLessonRoutes(quiz));
+
+  await pressControl('Retry');
+
+  expect(screen.getByLabelText('Score 80 out of 100')).toBeVisible();
+});
+
+test("a download holds the question's sound and those of its wrong choices", async () => {
+  await renderLearn(buildLessonRoutes({ ...quiz, blocks: [soundQuestionBlock] }));
+
+  await pressControl('Download Murmurs');
+
+  expect(screen.getByLabelText('Murmurs is downloaded')).toBeVisible();
+  expect(fakeDownload.mock.calls.map(([url]) => url).filter((url) => url.includes('.wav'))).toEqual(
+    [
+      expect.stringMatching(/aortic-stenosis.*seed=7/),
+      expect.stringMatching(/mitral-regurgitation/),
+    ],
+  );
+});
+
+test('lists the stored items after a restart, offline', async () => {
+  await renderLearn();
+  await flushUpdates();
+  screen.unmount();
+
+  const routes = { 'GET /lessons': networkError, 'GET /me/assignments': networkError };
+  await renderScreen(<LearnScreen />, { user: null, isOnline: false, routes });
+  await pressControl('Quizzes', 'radio');
+
+  expect(screen.getByText('3 questions · 8 min')).toBeVisible();
+});
