@@ -10,3 +10,13 @@ export async function pressControl(name: string | RegExp, role = 'button'): Prom
   fireEvent.press(screen.getByRole(role, { name }));
   await flushUpdates();
 }
+
+const FRAME_DURATION_MS = 16;
+const FLUSHED_FRAME_COUNT = 4;
+
+/** Renders queries that depend on one another. Redux Toolkit delivers each result a frame later. */
+export async function flushFrames(): Promise<void> {
+  for (let frameIndex = 0; frameIndex < FLUSHED_FRAME_COUNT; frameIndex++) {
+    await act(async () => jest.advanceTimersByTime(FRAME_DURATION_MS));
+  }
+}

@@ -6,7 +6,7 @@ import type { AssessmentBlock, Lesson } from '@/src/data/api';
 import { appForegrounded, wentOffline } from '@/src/data/connectivitySlice';
 import { selectCachedFiles } from '@/src/data/media/mediaCacheSlice';
 import type { FakeRoutes } from '@/src/testing/fakeApi';
-import { flushUpdates, pressControl } from '@/src/testing/interactions';
+import { flushFrames, pressControl } from '@/src/testing/interactions';
 import {
   ATTEMPT_ID,
   buildAssignment,
@@ -38,7 +38,7 @@ const buildOpenDetail = (remainingMs: number) =>
 
 async function advanceTime(milliseconds: number) {
   await act(async () => jest.advanceTimersByTime(milliseconds));
-  await flushUpdates();
+  await flushFrames();
 }
 
 async function renderAssessment(routes: FakeRoutes = {}) {
@@ -51,7 +51,7 @@ async function renderAssessment(routes: FakeRoutes = {}) {
       ...routes,
     },
   });
-  await flushUpdates();
+  await flushFrames();
   const listSubmissions = () =>
     context.fakeApi.getRequests('POST /attempts').map(({ body }) => body);
   return { ...context, listSubmissions };
@@ -60,7 +60,7 @@ async function renderAssessment(routes: FakeRoutes = {}) {
 async function startAssessment() {
   const context = await renderAssessment();
   await pressControl('Start assessment');
-  await flushUpdates();
+  await flushFrames();
   return context;
 }
 
@@ -114,7 +114,7 @@ test('takes the time left from the server on return to the foreground', async ()
   fakeApi.routes[ATTEMPT_ROUTE] = buildOpenDetail(12_000);
 
   act(() => void store.dispatch(appForegrounded()));
-  await flushUpdates();
+  await flushFrames();
   await advanceTime(300);
 
   expect(screen.getByLabelText('0:12 left')).toBeVisible();
@@ -143,7 +143,7 @@ test('submits the changed answer after going back', async () => {
   await pressControl('Second', 'radio');
   await pressControl('All questions');
   await pressControl('Hand in anyway');
-  await flushUpdates();
+  await flushFrames();
 
   expect(listSubmissions()).toMatchObject([
     { answers: [{ blockId: 'q1', selectedIndexes: [1], sequence: 2 }] },
@@ -152,7 +152,7 @@ test('submits the changed answer after going back', async () => {
 
 test('deletes its audio from the device when it ends', async () => {
   const { store } = await startAssessment();
-  await flushUpdates();
+  await flushFrames();
   expect(Object.keys(selectCachedFiles(store.getState()))).toHaveLength(2);
 
   await advanceTime(50_000);
@@ -162,7 +162,7 @@ test('deletes its audio from the device when it ends', async () => {
 
 test('an app closed before the time limit shows the score when it is opened after', async () => {
   await startAssessment();
-  await flushUpdates();
+  await flushFrames();
   screen.unmount();
   const attempt = buildAttempt(assessment, { status: 'submitted', score: 50 });
 
@@ -173,7 +173,7 @@ test('an app closed before the time limit shows the score when it is opened afte
       [ATTEMPT_ROUTE]: buildDetail(assessment, { attempt }),
     },
   });
-  await flushUpdates();
+  await flushFrames();
 
   expect(screen.getByLabelText('Score 50 out of 100')).toBeVisible();
   expect(screen.queryByText('Review answers')).toBeNull();

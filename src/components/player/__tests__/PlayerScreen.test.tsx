@@ -6,7 +6,7 @@ import { freeEntitlement } from '@/src/testing/entitlements';
 import { createErrorResponse, type FakeRoutes, networkError } from '@/src/testing/fakeApi';
 import { listAudibleUrls } from '@/src/testing/fakeAudio';
 import { fakeDownload } from '@/src/testing/fakeFileSystem';
-import { flushUpdates, pressControl } from '@/src/testing/interactions';
+import { flushFrames, pressControl } from '@/src/testing/interactions';
 import {
   buildBlock,
   buildLessonRoutes,
@@ -27,7 +27,7 @@ async function renderPlayer(lesson: Lesson = quiz, routes: FakeRoutes = {}) {
     ...location,
     routes: { ...buildLessonRoutes(lesson), ...routes },
   });
-  await flushUpdates();
+  await flushFrames();
   return context;
 }
 
@@ -96,7 +96,7 @@ test('resumes at the same step after a restart, offline', async () => {
     isOnline: false,
     routes: { 'GET /lessons': networkError },
   });
-  await flushUpdates();
+  await flushFrames();
 
   expect(screen.getByText('Prompt of q2')).toBeVisible();
 });
