@@ -2,6 +2,8 @@ import { combineReducers } from '@reduxjs/toolkit';
 
 import { api } from './api';
 import { attemptsReducer } from './attempts/attemptsSlice';
+import { lessonEditsReducer } from './authoring/lessonEditsSlice';
+import { uploadsReducer } from './authoring/uploadsSlice';
 import { connectivityReducer } from './connectivitySlice';
 import { lessonCatalogReducer } from './lessons/lessonCatalogSlice';
 import { lessonContentReducer } from './lessons/lessonContentSlice';
@@ -25,6 +27,7 @@ export const rootReducer = combineReducers({
   connectivity: connectivityReducer,
   lessonCatalog: lessonCatalogReducer,
   lessonContent: lessonContentReducer,
+  lessonEdits: lessonEditsReducer,
   listening: listeningReducer,
   manikin: manikinReducer,
   mediaCache: mediaCacheReducer,
@@ -36,5 +39,6 @@ export const rootReducer = combineReducers({
   session: sessionReducer,
   soundCatalog: soundCatalogReducer,
   submissions: submissionsReducer,
+  uploads: uploadsReducer,
   videoLibrary: videoLibraryReducer,
 });

@@ -3,6 +3,7 @@
 mod account;
 mod attempts;
 mod auth;
+mod authoring;
 mod classes;
 mod clips;
 mod deletion;
@@ -28,4 +29,5 @@ mod sounds;
 mod staff_invitations;
 mod subscriptions;
 mod support;
+mod uploads;
 mod videos;
