@@ -5,7 +5,6 @@ pub mod account;
 pub mod assignments;
 pub mod attempts;
 pub mod auth;
-pub mod authoring;
 pub mod classes;
 pub mod cli;
 pub mod codes;
@@ -25,12 +24,12 @@ pub mod placements;
 pub mod practice;
 pub mod progress;
 pub mod recordings;
+pub mod scenarios;
 pub mod server;
 pub mod sounds;
 pub mod state;
 pub mod subscriptions;
 pub mod throttle;
-pub mod uploads;
 pub mod videos;
 
 // With glibc's allocator, 300 password hashes leave 2.5 GB resident.

@@ -72,15 +72,12 @@ pub enum Diagram {
 }
 
 /// A diagram with some of its structures highlighted.
-#[derive(Clone, Debug, PartialEq, Eq, Serialize, Deserialize, ToSchema, garde::Validate)]
+#[derive(Clone, Debug, PartialEq, Eq, Serialize, Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase", deny_unknown_fields)]
 pub struct Anatomy {
-    #[garde(skip)]
     pub diagram: Diagram,
     #[serde(alias = "structure_ids")]
-    #[garde(length(max = 40), inner(length(max = 100)))]
     pub structure_ids: Vec<String>,
-    #[garde(length(chars, max = 500))]
     pub caption: String,
 }
 

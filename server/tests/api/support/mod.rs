@@ -4,7 +4,6 @@
 mod accounts;
 mod app;
 mod assertions;
-pub mod authoring;
 pub mod classes;
 mod credentials;
 mod institutions;

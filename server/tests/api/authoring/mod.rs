@@ -1,3 +1,0 @@
-mod copies;
-mod drafts;
-mod references;
