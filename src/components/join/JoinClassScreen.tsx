@@ -9,7 +9,7 @@ import { radii } from '@/src/theme';
 
 import { JoinCodeForm } from './JoinCodeForm';
 import { JoinConfirmation } from './JoinConfirmation';
-import { ScanSection } from './ScanSection';
+import { JoinScanner } from './JoinScanner';
 
 export function JoinClassScreen(): ReactElement {
   const { code, token } = useLocalSearchParams<{ code?: string; token?: string }>();
@@ -30,7 +30,7 @@ export function JoinClassScreen(): ReactElement {
     if (isOpeningLink) return <Skeleton height={200} radius={radii.card} />;
     return (
       <>
-        <ScanSection disabled={!isOnline || isLoading} onScan={findClass} />
+        <JoinScanner disabled={!isOnline || isLoading} onScan={findClass} />
         {error && request && (
           <Banner
             family="error"

@@ -3,27 +3,40 @@ import { type ReactElement, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/src/components/ui';
-import type { JoinRequest } from '@/src/data/api';
-import { parseJoinInput } from '@/src/services/joinInput';
 import { radii, themes } from '@/src/theme';
 
 import { configureQrScanner } from './configureQrScanner';
 
 configureQrScanner();
 
-type Props = { onScan: (request: JoinRequest) => void; onError: () => void };
+export type ScanText = {
+  instruction: string;
+  /** Shown for a code that `parseCode` refuses. */
+  otherCode: string;
+  /** Starts the sentence that says what to do without a camera. */
+  alternative: string;
+};
+
+export type ScanProps<Value> = {
+  text: ScanText;
+  /** Returns null for a code of another kind. */
+  parseCode: (data: string) => Value | null | undefined;
+  onScan: (value: Value) => void;
+};
+
+type Props<Value> = ScanProps<Value> & { onError: () => void };
 
 /** Calls `onScan` once, although the camera reports a code in every frame. */
-export function QrScanner({ onScan, onError }: Props): ReactElement {
+export function QrScanner<Value>({ text, parseCode, onScan, onError }: Props<Value>): ReactElement {
   const hasScanned = useRef(false);
   const [hasSeenOtherCode, setHasSeenOtherCode] = useState(false);
 
   function handleScan({ data }: { data: string }): void {
     if (hasScanned.current) return;
-    const request = parseJoinInput(data);
-    if (!request) return setHasSeenOtherCode(true);
+    const value = parseCode(data);
+    if (!value) return setHasSeenOtherCode(true);
     hasScanned.current = true;
-    onScan(request);
+    onScan(value);
   }
 
   return (
@@ -40,9 +53,7 @@ export function QrScanner({ onScan, onError }: Props): ReactElement {
         <View style={styles.target} />
       </View>
       <Text tone={hasSeenOtherCode ? 'error' : 'secondary'} align="center" aria-live="polite">
-        {hasSeenOtherCode
-          ? 'That QR code isn’t for a Bellside class.'
-          : 'Point the camera at your class’s QR code.'}
+        {hasSeenOtherCode ? text.otherCode : text.instruction}
       </Text>
     </>
   );

@@ -1,14 +1,22 @@
 import { Camera } from 'expo-camera';
 import { type ReactElement, useState } from 'react';
 
-import { Banner, Button, EmptyState, RowGroup } from '@/src/components/ui';
-import type { JoinRequest } from '@/src/data/api';
+import { Banner, Button } from '@/src/components/ui';
 
-import { QrScanner } from './QrScanner';
+import { QrScanner, type ScanProps } from './QrScanner';
 
-type Props = { disabled: boolean; onScan: (request: JoinRequest) => void };
+type Props<Value> = ScanProps<Value> & {
+  /** Rendered while the camera is off. */
+  renderPrompt: (startCamera: () => void) => ReactElement;
+};
 
-export function ScanSection({ disabled, onScan }: Props): ReactElement {
+/** Asks for the camera on request, and scans one QR code. */
+export function ScanSection<Value>({
+  text,
+  parseCode,
+  onScan,
+  renderPrompt,
+}: Props<Value>): ReactElement {
   const [cameraStatus, setCameraStatus] = useState<'off' | 'on' | 'unavailable'>('off');
 
   async function startCamera(): Promise<void> {
@@ -16,15 +24,20 @@ export function ScanSection({ disabled, onScan }: Props): ReactElement {
     setCameraStatus(granted ? 'on' : 'unavailable');
   }
 
-  function finishScan(request: JoinRequest): void {
+  function finishScan(value: Value): void {
     setCameraStatus('off');
-    onScan(request);
+    onScan(value);
   }
 
   if (cameraStatus === 'on') {
     return (
       <>
-        <QrScanner onScan={finishScan} onError={() => setCameraStatus('unavailable')} />
+        <QrScanner
+          text={text}
+          parseCode={parseCode}
+          onScan={finishScan}
+          onError={() => setCameraStatus('unavailable')}
+        />
         <Button
           label="Stop scanning"
           variant="plain"
@@ -40,19 +53,10 @@ export function ScanSection({ disabled, onScan }: Props): ReactElement {
         family="warning"
         icon="camera-off-outline"
         title="Bellside can’t use the camera"
-        message="Enter the class code below, or allow camera access in your settings."
+        message={`${text.alternative}, or allow camera access in your settings.`}
         action={{ label: 'Retry', onPress: startCamera }}
       />
     );
   }
-  return (
-    <RowGroup>
-      <EmptyState
-        icon="qrcode-scan"
-        title="Scan your class’s code"
-        message="Your school’s license unlocks every sound and lesson."
-        action={{ label: 'Scan QR code', disabled, onPress: startCamera }}
-      />
-    </RowGroup>
-  );
+  return renderPrompt(startCamera);
 }
