@@ -7,15 +7,18 @@ type StandIn = {
   serverEnvironment: Record<string, string>;
 };
 
+type PortName = 'metro' | 'smtp' | 'inbox' | 'oauth' | 'manikin';
+
 export const LOOPBACK_ADDRESS = '127.0.0.1';
 
 /** Every port derives from the server's, so that several stacks can run on one computer. */
-export function getPorts(serverPort: number): Record<'metro' | 'smtp' | 'inbox' | 'oauth', number> {
+export function getPorts(serverPort: number): Record<PortName, number> {
   return {
     metro: serverPort + 1,
     smtp: serverPort + 2,
     inbox: serverPort + 3,
     oauth: serverPort + 4,
+    manikin: serverPort + 5,
   };
 }
 
@@ -43,6 +46,12 @@ export function listStandIns(serverPort: number): StandIn[] {
         OAUTH_USERINFO_URL: `${providerUrl}/userinfo`,
         OAUTH_REDIRECT_URL: `http://${LOOPBACK_ADDRESS}:${serverPort}/api/auth/federated/callback`,
       },
+    },
+    {
+      name: 'manikin',
+      command: `tsx dev/simulator/startManikin.ts ${ports.manikin}`,
+      port: ports.manikin,
+      serverEnvironment: {},
     },
   ];
 }

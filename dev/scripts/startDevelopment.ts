@@ -15,7 +15,7 @@ async function startDevelopment(): Promise<void> {
     .result;
 
   console.log(
-    `\nApp:        ${appUrl}\nAPI:        http://localhost:${serverPort}/api\nMail inbox: http://${LOOPBACK_ADDRESS}:${ports.inbox}\n`,
+    `\nApp:        ${appUrl}\nAPI:        http://localhost:${serverPort}/api\nMail inbox: http://${LOOPBACK_ADDRESS}:${ports.inbox}\nManikin:    ${LOOPBACK_ADDRESS}:${ports.manikin}\n`,
   );
 
   await concurrently(

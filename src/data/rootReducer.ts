@@ -2,8 +2,6 @@ import { combineReducers } from '@reduxjs/toolkit';
 
 import { api } from './api';
 import { attemptsReducer } from './attempts/attemptsSlice';
-import { lessonEditsReducer } from './authoring/lessonEditsSlice';
-import { uploadsReducer } from './authoring/uploadsSlice';
 import { connectivityReducer } from './connectivitySlice';
 import { lessonCatalogReducer } from './lessons/lessonCatalogSlice';
 import { lessonContentReducer } from './lessons/lessonContentSlice';
@@ -15,6 +13,7 @@ import { progressReducer } from './progressSlice';
 import { serverClockReducer } from './serverClockSlice';
 import { pendingLinkReducer } from './session/pendingLinkSlice';
 import { sessionReducer } from './session/sessionSlice';
+import { simulatorReducer } from './simulator/simulatorSlice';
 import { listeningReducer } from './sounds/listeningSlice';
 import { soundCatalogReducer } from './sounds/soundCatalogSlice';
 import { submissionsReducer } from './submissions/submissionsSlice';
@@ -27,7 +26,6 @@ export const rootReducer = combineReducers({
   connectivity: connectivityReducer,
   lessonCatalog: lessonCatalogReducer,
   lessonContent: lessonContentReducer,
-  lessonEdits: lessonEditsReducer,
   listening: listeningReducer,
   manikin: manikinReducer,
   mediaCache: mediaCacheReducer,
@@ -37,8 +35,8 @@ export const rootReducer = combineReducers({
   progress: progressReducer,
   serverClock: serverClockReducer,
   session: sessionReducer,
+  simulator: simulatorReducer,
   soundCatalog: soundCatalogReducer,
   submissions: submissionsReducer,
-  uploads: uploadsReducer,
   videoLibrary: videoLibraryReducer,
 });

@@ -11,7 +11,12 @@ import {
   SkeletonRows,
   TabScreen,
 } from '@/src/components/ui';
-import { type Class, useCreateClassMutation, useListClassesQuery } from '@/src/data/api';
+import {
+  type Class,
+  useCreateClassMutation,
+  useListClassesQuery,
+  useListScenariosQuery,
+} from '@/src/data/api';
 import { useIsOnline } from '@/src/hooks/useIsOnline';
 import { useRefetchOnScreenFocus } from '@/src/hooks/useRefetchOnScreenFocus';
 
@@ -25,6 +30,8 @@ export function ClassesScreen(): ReactElement {
   const [createClass] = useCreateClassMutation();
   const [isCreating, setIsCreating] = useState(false);
   useRefetchOnScreenFocus(query.refetch);
+  // Stores the scenarios on the device before it joins a lab network that has no internet.
+  useListScenariosQuery();
 
   const [archivedClasses, currentClasses] = partition(query.data, 'archived');
   const newClassAction = {

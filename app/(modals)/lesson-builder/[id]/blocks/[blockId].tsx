@@ -1,1 +1,0 @@
-export { BlockEditorScreen as default } from '@/src/components/block-editor/BlockEditorScreen';

@@ -1,1 +1,0 @@
-export { LessonBuilderScreen as default } from '@/src/components/lesson-builder/LessonBuilderScreen';

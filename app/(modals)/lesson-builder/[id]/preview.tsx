@@ -1,1 +1,0 @@
-export { DraftPreviewScreen as default } from '@/src/components/lesson-builder/DraftPreviewScreen';

@@ -1,1 +1,0 @@
-export { MyLessonsScreen as default } from '@/src/components/my-lessons/MyLessonsScreen';

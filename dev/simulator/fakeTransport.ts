@@ -1,0 +1,42 @@
+import kebabCase from 'lodash/kebabCase';
+import noop from 'lodash/noop';
+
+import { modelProfiles, SIMULATOR_MODELS } from '@/src/data/simulator/models';
+import type { SimulatorTransport } from '@/src/services/simulator/SimulatorTransport';
+
+import { VirtualManikin } from './VirtualManikin';
+
+const SILENT_HOSTNAME = 'silent.test';
+const LATENCY_MS = 20;
+
+/** DNS never resolves the reserved `.test` domain, so no real manikin has such an address. */
+export function isFakeHost(host: string): boolean {
+  return host.includes('.test:');
+}
+
+/**
+ * In-memory manikins: one for each model, such as `adult-plus.test`, and `silent.test`, which
+ * connects and sends heartbeats but answers no command. Any other host is unreachable.
+ */
+export function createFakeTransport(): SimulatorTransport {
+  const manikins = new Map<string, VirtualManikin>(
+    SIMULATOR_MODELS.map((model) => [
+      `${kebabCase(model)}.test`,
+      new VirtualManikin(`Demo ${modelProfiles[model].name}`, model),
+    ]),
+  ).set(SILENT_HOSTNAME, new VirtualManikin('Silent manikin', 'adult_basic'));
+
+  return {
+    isAvailable: true,
+    open(host, { onMessage, onClose }) {
+      const [hostname] = host.split(':');
+      const manikin = manikins.get(hostname);
+      if (!manikin) {
+        setTimeout(onClose, LATENCY_MS);
+        return { send: noop, close: noop };
+      }
+      const socket = manikin.acceptController((text) => setTimeout(onMessage, LATENCY_MS, text));
+      return hostname === SILENT_HOSTNAME ? { ...socket, send: noop } : socket;
+    },
+  };
+}

@@ -1,0 +1,55 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { SegmentedControl } from '@/src/components/ui';
+import { spacing, useIsWideLayout } from '@/src/theme';
+
+type Section = 'scenarios' | 'sounds' | 'rates';
+type Props = Record<Section | 'device', ReactNode>;
+
+const SECTION_OPTIONS: { value: Section; label: string }[] = [
+  { value: 'scenarios', label: 'Scenarios' },
+  { value: 'sounds', label: 'Sounds' },
+  { value: 'rates', label: 'Rates' },
+];
+
+/** Shows one section at a time on phones, and all of them in two panes on tablets. */
+export function SimulatorLayout({ device, ...sections }: Props): ReactElement {
+  const [section, setSection] = useState<Section>('scenarios');
+
+  if (useIsWideLayout()) {
+    return (
+      <View style={styles.panes}>
+        <View style={styles.mainPane}>{sections.sounds}</View>
+        <View style={styles.sidePane}>
+          <ScrollView style={StyleSheet.absoluteFill} contentContainerStyle={styles.stack}>
+            {device}
+            {sections.rates}
+            {sections.scenarios}
+          </ScrollView>
+        </View>
+      </View>
+    );
+  }
+
+  return (
+    <View style={[styles.stack, styles.grow]}>
+      {device}
+      <SegmentedControl
+        label="Section"
+        options={SECTION_OPTIONS}
+        value={section}
+        onChange={setSection}
+      />
+      {sections[section]}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grow: { flexGrow: 1 },
+  stack: { gap: spacing.sm },
+  panes: { flexGrow: 1, minHeight: 480, flexDirection: 'row', gap: spacing.lg },
+  mainPane: { flex: 1 },
+  sidePane: { width: '44%', minWidth: 340, maxWidth: 440 },
+});

@@ -1,0 +1,61 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Badge, Icon, Text, Touchable } from '@/src/components/ui';
+import { formatCount } from '@/src/services/formatText';
+import type { NamedSetup } from '@/src/services/simulator/protocol';
+import { MIN_TOUCH_SIZE, spacing } from '@/src/theme';
+
+import { describeRates } from '../describeSetup';
+import type { Editor } from '../useEditor';
+import { PlayingSheet } from './PlayingSheet';
+
+type Props = { playing: NamedSetup | null; editor: Editor };
+
+/** What the manikin last reported, and how far the draft is from it. */
+export function PlayingStatus({ playing, editor }: Props): ReactElement {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const changeCount = editor.unsentChanges?.count ?? 0;
+
+  if (!playing) {
+    return (
+      <View style={styles.row}>
+        <Summary title="Nothing is playing" detail={`Send starts ${editor.name}`} />
+      </View>
+    );
+  }
+  return (
+    <>
+      <Touchable onPress={() => setIsSheetOpen(true)} style={styles.row}>
+        <Summary title={playing.name} detail={`Playing · ${describeRates(playing)}`} />
+        {changeCount > 0 ? (
+          <Badge family="warning" label={formatCount(changeCount, 'unsent change')} />
+        ) : (
+          <Badge family="success" icon="check" label="Up to date" />
+        )}
+        <Icon name="chevron-up" tone="secondary" />
+      </Touchable>
+      {isSheetOpen && (
+        <PlayingSheet playing={playing} editor={editor} onClose={() => setIsSheetOpen(false)} />
+      )}
+    </>
+  );
+}
+
+function Summary({ title, detail }: { title: string; detail: string }): ReactElement {
+  return (
+    <View aria-live="polite" style={styles.summary}>
+      <Text variant="bodyStrong" numberOfLines={1}>
+        {title}
+      </Text>
+      <Text variant="caption" tone="secondary" numberOfLines={2} tabular>
+        {detail}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  summary: { flex: 1 },
+});

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+
+import { ListRow, RowGroup, showToast } from '@/src/components/ui';
+import {
+  type Scenario,
+  useCreateScenarioMutation,
+  useUpdateScenarioMutation,
+} from '@/src/data/api';
+
+import type { Editor } from '../useEditor';
+import { ScenarioNameSheet } from './ScenarioNameSheet';
+
+type Props = { editor: Editor; onClose: () => void };
+
+/** Saves the draft as a new scenario, or over the saved one that it started from. */
+export function SaveScenarioSheet({ editor, onClose }: Props): ReactElement {
+  const [createScenario] = useCreateScenarioMutation();
+  const [updateScenario, { isLoading: isUpdating }] = useUpdateScenarioMutation();
+  const { model, setup } = editor;
+  const original = editor.savedScenarios?.find(({ id }) => id === editor.source?.id);
+
+  async function saveAsNew(name: string): Promise<void> {
+    editor.loadScenario(
+      await createScenario({ scenarioRequest: { name, model, ...setup } }).unwrap(),
+    );
+    showToast('Scenario saved');
+  }
+
+  async function replaceOriginal({ id, name }: Scenario): Promise<void> {
+    await updateScenario({ scenarioId: id, scenarioRequest: { name, model, ...setup } }).unwrap();
+    showToast('Scenario saved');
+  }
+
+  return (
+    <ScenarioNameSheet
+      title="Save scenario"
+      submitLabel="Save as new"
+      initialName=""
+      onSubmit={saveAsNew}
+      onClose={onClose}
+      renderActions={(runAction) =>
+        original &&
+        editor.isEdited && (
+          <RowGroup>
+            <ListRow
+              icon="content-save-outline"
+              title={`Update ${original.name}`}
+              detail="Replaces its sounds and rates with yours"
+              disabled={isUpdating}
+              onPress={() => runAction(replaceOriginal(original))}
+            />
+          </RowGroup>
+        )
+      }
+    />
+  );
+}
