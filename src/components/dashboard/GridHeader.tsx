@@ -92,6 +92,7 @@ export function GridHeader({ summaries, ...pagerProps }: Props): ReactElement {
           </View>
         ))}
       </View>
+      <Divider inset={spacing.lg} />
     </>
   );
 }
