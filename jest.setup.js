@@ -46,4 +46,6 @@ beforeEach(() => require('@/src/testing/fakeFileSystem').resetFakeFileSystem());
 
 // renderRouter installs a new fake clock. A store created under the previous test's clock would keep
 // that clock's requestAnimationFrame, which never fires, and would not notify its subscribers.
-afterEach(() => jest.useRealTimers());
+// Not in afterEach: StatusBar would then unmount under real timers and pass a fake handle to Node's
+// clearImmediate, which stops every later immediate.
+beforeEach(() => jest.useRealTimers());
