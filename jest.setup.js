@@ -36,6 +36,9 @@ jest.mock('expo-secure-store', () => {
   };
 });
 
+// Node's FormData would turn a `{ uri }` part into a string. axios reads this global on import.
+globalThis.FormData = require('react-native/Libraries/Network/FormData').default;
+
 // @exodus/bytes requires utf-16le under Node.
 globalThis.TextDecoder = require('node:util').TextDecoder;
 

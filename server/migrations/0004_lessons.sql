@@ -11,8 +11,13 @@ CREATE TABLE lessons (
     position integer NOT NULL DEFAULT 0,
     -- NULL until the first publication.
     published_version_id uuid,
+    -- An educator's unpublished content. NULL when the published version is the latest.
+    draft jsonb,
+    -- Counts saves, so that a save based on an older draft is refused.
+    revision integer NOT NULL DEFAULT 0,
     archived_at timestamptz,
-    created_at timestamptz NOT NULL DEFAULT now()
+    created_at timestamptz NOT NULL DEFAULT now(),
+    updated_at timestamptz NOT NULL DEFAULT now()
 );
 CREATE INDEX ON lessons (owner_id);
 CREATE INDEX ON lessons (institution_id);
@@ -38,3 +43,23 @@ CREATE TABLE lesson_versions (
 CREATE INDEX ON lesson_versions (lesson_id);
 
 ALTER TABLE lessons ADD FOREIGN KEY (published_version_id) REFERENCES lesson_versions;
+
+CREATE TABLE media_assets (
+    id uuid PRIMARY KEY,
+    owner_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+    mime text NOT NULL,
+    extension text NOT NULL,
+    size_bytes bigint NOT NULL,
+    created_at timestamptz NOT NULL DEFAULT now()
+);
+CREATE INDEX ON media_assets (owner_id);
+
+-- The uploads that a lesson's draft or any of its versions uses.
+CREATE TABLE lesson_media (
+    lesson_id text NOT NULL REFERENCES lessons ON DELETE CASCADE,
+    media_id uuid NOT NULL REFERENCES media_assets ON DELETE CASCADE,
+    -- False while only the draft uses the upload.
+    published boolean NOT NULL,
+    PRIMARY KEY (lesson_id, media_id)
+);
+CREATE INDEX ON lesson_media (media_id);

@@ -5,6 +5,7 @@ pub mod account;
 pub mod assignments;
 pub mod attempts;
 pub mod auth;
+pub mod authoring;
 pub mod classes;
 pub mod cli;
 pub mod codes;
@@ -30,6 +31,7 @@ pub mod sounds;
 pub mod state;
 pub mod subscriptions;
 pub mod throttle;
+pub mod uploads;
 pub mod videos;
 
 // With glibc's allocator, 300 password hashes leave 2.5 GB resident.

@@ -2,6 +2,8 @@ import { combineReducers } from '@reduxjs/toolkit';
 
 import { api } from './api';
 import { attemptsReducer } from './attempts/attemptsSlice';
+import { lessonEditsReducer } from './authoring/lessonEditsSlice';
+import { uploadsReducer } from './authoring/uploadsSlice';
 import { connectivityReducer } from './connectivitySlice';
 import { lessonCatalogReducer } from './lessons/lessonCatalogSlice';
 import { lessonContentReducer } from './lessons/lessonContentSlice';
@@ -26,6 +28,7 @@ export const rootReducer = combineReducers({
   connectivity: connectivityReducer,
   lessonCatalog: lessonCatalogReducer,
   lessonContent: lessonContentReducer,
+  lessonEdits: lessonEditsReducer,
   listening: listeningReducer,
   manikin: manikinReducer,
   mediaCache: mediaCacheReducer,
@@ -38,5 +41,6 @@ export const rootReducer = combineReducers({
   simulator: simulatorReducer,
   soundCatalog: soundCatalogReducer,
   submissions: submissionsReducer,
+  uploads: uploadsReducer,
   videoLibrary: videoLibraryReducer,
 });

@@ -5,9 +5,11 @@ use sqlx::PgTransaction;
 use uuid::Uuid;
 
 use crate::auth::credentials::revoke_credentials;
+use crate::authoring::queries::discard_unpublished_changes;
 use crate::jobs::{Job, enqueue_jobs};
 use crate::licenses::ownership::pass_work_to_institution;
 use crate::state::AppState;
+use crate::uploads::storage::erase_owner_files;
 
 struct DeletedUser {
     id: Uuid,
@@ -30,6 +32,7 @@ pub async fn disable_account(
     .execute(&mut **transaction)
     .await?;
     revoke_credentials(transaction, user_id).await?;
+    discard_unpublished_changes(transaction, user_id).await?;
     pass_work_to_institution(transaction, user_id).await?;
     enqueue_jobs(transaction, [Job::EraseDeletedAccounts], Utc::now()).await
 }
@@ -65,6 +68,7 @@ async fn erase_account(state: &AppState, user: &DeletedUser) -> anyhow::Result<(
     .execute(&state.pool)
     .await?;
 
+    erase_owner_files(&state.config, user.id).await?;
     sqlx::query!(
         "WITH drafts AS (DELETE FROM lessons WHERE owner_id = $1 AND published_version_id IS NULL)
          DELETE FROM users WHERE id = $1",

@@ -22,6 +22,7 @@ fn build_api_router() -> ApiRouter {
         .merge(crate::attempts::routes::build_router())
         .merge(crate::auth::routes::build_router())
         .merge(crate::assignments::routes::build_router())
+        .merge(crate::authoring::routes::build_router())
         .merge(crate::classes::routes::build_router())
         .merge(crate::dashboard::build_router())
         .merge(crate::lessons::routes::build_router())
@@ -34,10 +35,12 @@ fn build_api_router() -> ApiRouter {
         .merge(crate::scenarios::routes::build_router())
         .merge(crate::sounds::routes::build_router())
         .merge(crate::subscriptions::routes::build_router())
+        .merge(crate::uploads::serving::build_router())
         .merge(crate::videos::routes::build_router())
         .merge(health::build_router())
         // Routes merged below this layer have no deadline, for requests with a long body.
         .layer(axum::middleware::from_fn(middleware::enforce_timeout))
+        .merge(crate::uploads::receiving::build_router())
 }
 
 pub fn build_openapi() -> utoipa::openapi::OpenApi {

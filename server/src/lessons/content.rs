@@ -13,6 +13,7 @@ use crate::sounds::{Anatomy, ClipReference};
 pub const MAX_BLOCK_COUNT: usize = 200;
 pub const MAX_CHOICE_COUNT: usize = 8;
 pub const MAX_BLOCK_ID_LENGTH: usize = 64;
+pub const MAX_TITLE_LENGTH: usize = 120;
 const DEFAULT_PASS_MARK: i32 = 70;
 
 #[derive(Clone, Copy, Debug, PartialEq, Serialize, Deserialize, ToSchema, sqlx::Type)]
@@ -31,7 +32,7 @@ pub enum LessonType {
 pub struct LessonContent {
     #[serde(rename = "type")]
     pub lesson_type: LessonType,
-    #[garde(length(chars, max = 120))]
+    #[garde(length(chars, max = MAX_TITLE_LENGTH))]
     pub title: String,
     #[garde(length(chars, max = 300))]
     pub summary: String,
@@ -105,6 +106,7 @@ pub struct Block {
     /// An image block's diagram.
     #[serde(skip_serializing_if = "Option::is_none")]
     #[schema(nullable = false)]
+    #[garde(dive)]
     pub anatomy: Option<Anatomy>,
     /// The sites that an image block marks on the manikin.
     #[serde(default, alias = "site_ids")]
@@ -192,6 +194,14 @@ impl LessonContent {
         self.blocks
             .iter()
             .filter_map(|block| Some((block.id.as_str(), block.question.as_ref()?)))
+    }
+
+    pub fn iter_media(&self) -> impl Iterator<Item = &MediaReference> {
+        self.blocks.iter().filter_map(|block| block.media.as_ref())
+    }
+
+    pub fn list_media_ids(&self) -> Vec<Uuid> {
+        self.iter_media().map(|media| media.id).collect()
     }
 }
 

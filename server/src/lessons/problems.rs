@@ -60,6 +60,11 @@ fn find_block_problem(block: &Block, catalog: &Catalog) -> Option<&'static str> 
     if block.kind != BlockKind::Question && block.question.is_some() {
         return Some("Only a question block can hold a question.");
     }
+    if let Some(media) = &block.media
+        && !accepts_mime(block.kind, &media.mime)
+    {
+        return Some("This kind of file doesn't fit this block. Upload another.");
+    }
     let has_upload = block.media.is_some();
     let (is_complete, message) = match block.kind {
         BlockKind::Text => (!block.body.trim().is_empty(), "Write some text."),
@@ -82,6 +87,16 @@ fn find_block_problem(block: &Block, catalog: &Catalog) -> Option<&'static str> 
         },
     };
     (!is_complete).then_some(message)
+}
+
+fn accepts_mime(kind: BlockKind, mime: &str) -> bool {
+    match kind {
+        BlockKind::Text => false,
+        BlockKind::Sound | BlockKind::Question => mime.starts_with("audio/"),
+        BlockKind::Image => mime.starts_with("image/"),
+        BlockKind::Video => mime.starts_with("video/"),
+        BlockKind::File => mime == "application/pdf",
+    }
 }
 
 fn find_question_problem(

@@ -72,12 +72,15 @@ pub enum Diagram {
 }
 
 /// A diagram with some of its structures highlighted.
-#[derive(Clone, Debug, PartialEq, Eq, Serialize, Deserialize, ToSchema)]
+#[derive(Clone, Debug, PartialEq, Eq, Serialize, Deserialize, ToSchema, garde::Validate)]
 #[serde(rename_all = "camelCase", deny_unknown_fields)]
 pub struct Anatomy {
+    #[garde(skip)]
     pub diagram: Diagram,
     #[serde(alias = "structure_ids")]
+    #[garde(length(max = 40), inner(length(max = 100)))]
     pub structure_ids: Vec<String>,
+    #[garde(length(chars, max = 500))]
     pub caption: String,
 }
 

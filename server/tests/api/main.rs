@@ -3,6 +3,7 @@
 mod account;
 mod attempts;
 mod auth;
+mod authoring;
 mod classes;
 mod clips;
 mod deletion;
@@ -29,4 +30,5 @@ mod sounds;
 mod staff_invitations;
 mod subscriptions;
 mod support;
+mod uploads;
 mod videos;

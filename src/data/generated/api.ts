@@ -402,6 +402,13 @@ const injectedRtkApi = api
         }),
         providesTags: ['lessons'],
       }),
+      copyLesson: build.mutation<CopyLessonApiResponse, CopyLessonApiArg>({
+        query: (queryArg) => ({
+          url: `/lessons/${encodeURIComponent(String(queryArg.lessonId))}/copies`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['lessons'],
+      }),
       getLicenseOverview: build.query<GetLicenseOverviewApiResponse, GetLicenseOverviewApiArg>({
         query: () => ({ url: `/license` }),
         providesTags: ['license'],
@@ -487,6 +494,46 @@ const injectedRtkApi = api
         query: () => ({ url: `/me/entitlement` }),
         providesTags: ['entitlement'],
       }),
+      listOwnLessons: build.query<ListOwnLessonsApiResponse, ListOwnLessonsApiArg>({
+        query: () => ({ url: `/me/lessons` }),
+        providesTags: ['lessons'],
+      }),
+      getOwnLesson: build.query<GetOwnLessonApiResponse, GetOwnLessonApiArg>({
+        query: (queryArg) => ({
+          url: `/me/lessons/${encodeURIComponent(String(queryArg.lessonId))}`,
+        }),
+        providesTags: ['lessons'],
+      }),
+      saveOwnLesson: build.mutation<SaveOwnLessonApiResponse, SaveOwnLessonApiArg>({
+        query: (queryArg) => ({
+          url: `/me/lessons/${encodeURIComponent(String(queryArg.lessonId))}`,
+          method: 'PUT',
+          body: queryArg.saveLessonRequest,
+        }),
+        invalidatesTags: ['lessons'],
+      }),
+      removeOwnLesson: build.mutation<RemoveOwnLessonApiResponse, RemoveOwnLessonApiArg>({
+        query: (queryArg) => ({
+          url: `/me/lessons/${encodeURIComponent(String(queryArg.lessonId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['lessons'],
+      }),
+      publishOwnLesson: build.mutation<PublishOwnLessonApiResponse, PublishOwnLessonApiArg>({
+        query: (queryArg) => ({
+          url: `/me/lessons/${encodeURIComponent(String(queryArg.lessonId))}/publish`,
+          method: 'POST',
+          body: queryArg.publishLessonRequest,
+        }),
+        invalidatesTags: ['lessons'],
+      }),
+      restoreOwnLesson: build.mutation<RestoreOwnLessonApiResponse, RestoreOwnLessonApiArg>({
+        query: (queryArg) => ({
+          url: `/me/lessons/${encodeURIComponent(String(queryArg.lessonId))}/restore`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['lessons'],
+      }),
       changePassword: build.mutation<ChangePasswordApiResponse, ChangePasswordApiArg>({
         query: (queryArg) => ({
           url: `/me/password`,
@@ -509,9 +556,23 @@ const injectedRtkApi = api
         query: () => ({ url: `/me/verification-mail`, method: 'POST' }),
         invalidatesTags: ['account'],
       }),
+      uploadMedia: build.mutation<UploadMediaApiResponse, UploadMediaApiArg>({
+        query: (queryArg) => ({
+          url: `/media`,
+          method: 'POST',
+          body: queryArg.uploadForm,
+        }),
+        invalidatesTags: ['media'],
+      }),
       createMediaToken: build.mutation<CreateMediaTokenApiResponse, CreateMediaTokenApiArg>({
         query: () => ({ url: `/media-tokens`, method: 'POST' }),
         invalidatesTags: ['mediaTokens'],
+      }),
+      getUpload: build.query<GetUploadApiResponse, GetUploadApiArg>({
+        query: (queryArg) => ({
+          url: `/media/${encodeURIComponent(String(queryArg.fileName))}`,
+        }),
+        providesTags: ['media'],
       }),
       createPlacement: build.mutation<CreatePlacementApiResponse, CreatePlacementApiArg>({
         query: (queryArg) => ({
@@ -907,6 +968,10 @@ export type GetLessonApiResponse = /** status 200 undefined */ Lesson;
 export type GetLessonApiArg = {
   lessonId: string;
 };
+export type CopyLessonApiResponse = /** status 200 undefined */ OwnLesson;
+export type CopyLessonApiArg = {
+  lessonId: string;
+};
 export type GetLicenseOverviewApiResponse = /** status 200 undefined */ LicenseOverview;
 export type GetLicenseOverviewApiArg = void;
 export type RegenerateLicenseCodeApiResponse = unknown;
@@ -949,6 +1014,30 @@ export type ListMyAssignmentsApiResponse = /** status 200 undefined */ StudentAs
 export type ListMyAssignmentsApiArg = void;
 export type GetEntitlementApiResponse = /** status 200 undefined */ Entitlement;
 export type GetEntitlementApiArg = void;
+export type ListOwnLessonsApiResponse = /** status 200 undefined */ OwnLessonSummary[];
+export type ListOwnLessonsApiArg = void;
+export type GetOwnLessonApiResponse = /** status 200 undefined */ OwnLesson;
+export type GetOwnLessonApiArg = {
+  lessonId: string;
+};
+export type SaveOwnLessonApiResponse = /** status 200 undefined */ OwnLesson;
+export type SaveOwnLessonApiArg = {
+  lessonId: string;
+  saveLessonRequest: SaveLessonRequest;
+};
+export type RemoveOwnLessonApiResponse = unknown;
+export type RemoveOwnLessonApiArg = {
+  lessonId: string;
+};
+export type PublishOwnLessonApiResponse = /** status 200 undefined */ OwnLesson;
+export type PublishOwnLessonApiArg = {
+  lessonId: string;
+  publishLessonRequest: PublishLessonRequest;
+};
+export type RestoreOwnLessonApiResponse = unknown;
+export type RestoreOwnLessonApiArg = {
+  lessonId: string;
+};
 export type ChangePasswordApiResponse = /** status 200 undefined */ Session;
 export type ChangePasswordApiArg = {
   changePasswordRequest: ChangePasswordRequest;
@@ -957,8 +1046,17 @@ export type ListMyStaffInvitationsApiResponse = /** status 200 undefined */ Staf
 export type ListMyStaffInvitationsApiArg = void;
 export type ResendVerificationMailApiResponse = unknown;
 export type ResendVerificationMailApiArg = void;
+export type UploadMediaApiResponse = /** status 201 undefined */ MediaAsset;
+export type UploadMediaApiArg = {
+  uploadForm: UploadForm;
+};
 export type CreateMediaTokenApiResponse = /** status 200 undefined */ MediaToken;
 export type CreateMediaTokenApiArg = void;
+export type GetUploadApiResponse = /** status 200 undefined */ Blob;
+export type GetUploadApiArg = {
+  /** The asset's ID and extension */
+  fileName: string;
+};
 export type CreatePlacementApiResponse = /** status 200 undefined */ PlacementResult;
 export type CreatePlacementApiArg = {
   placementRequest: PlacementRequest;
@@ -1534,6 +1632,18 @@ export type LessonSummary = {
   type: LessonType;
   versionId: string;
 };
+export type OwnLesson = {
+  /** The draft, or else the published content. */
+  content: LessonContent;
+  hasDraft: boolean;
+  id: string;
+  /** What stops publication, by path, such as `title` or `blocks[2]`. */
+  problems: {
+    [key: string]: string;
+  };
+  published: boolean;
+  revision: number;
+};
 export type LicenseState = 'trial' | 'active' | 'expired';
 export type License = {
   code: string;
@@ -1635,6 +1745,26 @@ export type Entitlement = {
   premium: boolean;
   subscription: Subscription | null;
 };
+export type OwnLessonSummary = {
+  archived: boolean;
+  blockCount: number;
+  /** Whether there is saved content that students do not see yet. */
+  hasDraft: boolean;
+  id: string;
+  published: boolean;
+  title: string;
+  type: LessonType;
+  updatedAt: string;
+};
+export type SaveLessonRequest = {
+  /** The revision that was edited; 0 for a new lesson. */
+  baseRevision: number;
+  content: LessonContent;
+};
+export type PublishLessonRequest = {
+  /** The revision that the educator saw. */
+  revision: number;
+};
 export type ChangePasswordRequest = {
   /** Ignored for an account that has no password yet. */
   currentPassword: string;
@@ -1645,6 +1775,17 @@ export type StaffInvitation = {
   id: string;
   institutionName: string;
   role: Role;
+};
+export type MediaAsset = {
+  createdAt: string;
+  id: string;
+  mime: string;
+  ownerId: string;
+  sizeBytes: number;
+  url: string;
+};
+export type UploadForm = {
+  file: Blob;
 };
 export type MediaToken = {
   expiresInSec: number;
@@ -1947,6 +2088,7 @@ export const {
   useLazyListLessonsQuery,
   useGetLessonQuery,
   useLazyGetLessonQuery,
+  useCopyLessonMutation,
   useGetLicenseOverviewQuery,
   useLazyGetLicenseOverviewQuery,
   useRegenerateLicenseCodeMutation,
@@ -1965,11 +2107,22 @@ export const {
   useLazyListMyAssignmentsQuery,
   useGetEntitlementQuery,
   useLazyGetEntitlementQuery,
+  useListOwnLessonsQuery,
+  useLazyListOwnLessonsQuery,
+  useGetOwnLessonQuery,
+  useLazyGetOwnLessonQuery,
+  useSaveOwnLessonMutation,
+  useRemoveOwnLessonMutation,
+  usePublishOwnLessonMutation,
+  useRestoreOwnLessonMutation,
   useChangePasswordMutation,
   useListMyStaffInvitationsQuery,
   useLazyListMyStaffInvitationsQuery,
   useResendVerificationMailMutation,
+  useUploadMediaMutation,
   useCreateMediaTokenMutation,
+  useGetUploadQuery,
+  useLazyGetUploadQuery,
   useCreatePlacementMutation,
   useCreatePracticeAnswerMutation,
   useGetPracticeDrillQuery,

@@ -9,6 +9,7 @@ use bellside_server::lessons::curated::{CuratedLesson, read_curated_lessons};
 use bellside_server::lessons::problems::find_problems;
 use bellside_server::lessons::{LessonType, Question, QuestionType};
 use bellside_server::sounds::Catalog;
+use bellside_server::videos::VideoCatalog;
 
 pub static CATALOG: LazyLock<Catalog> =
     LazyLock::new(|| Catalog::load(Path::new("content")).unwrap());
@@ -215,4 +216,21 @@ fn each_position_answers_about_a_quarter_of_all_questions() {
             "position {position} answers {percent}%"
         );
     }
+}
+
+#[test]
+fn every_video_id_is_in_the_library() {
+    let videos = VideoCatalog::load(Path::new("content")).unwrap().videos;
+    let mut video_ids = Vec::new();
+    for CuratedLesson { content, .. } in LESSONS.values() {
+        video_ids.extend(content.blocks.iter().flat_map(|block| &block.ref_id));
+        if let Some(patient) = &content.patient {
+            video_ids.push(&patient.video_id);
+            video_ids.extend(&patient.echo_video_id);
+        }
+    }
+
+    video_ids.retain(|id| !videos.contains_key(*id));
+
+    assert_eq!(video_ids, Vec::<&String>::new());
 }

@@ -4,6 +4,7 @@
 mod accounts;
 mod app;
 mod assertions;
+pub mod authoring;
 pub mod classes;
 mod credentials;
 mod institutions;

@@ -1,0 +1,1 @@
+export { BlockEditorScreen as default } from '@/src/components/block-editor/BlockEditorScreen';

@@ -1,0 +1,1 @@
+export { LessonBuilderScreen as default } from '@/src/components/lesson-builder/LessonBuilderScreen';

@@ -1,0 +1,1 @@
+export { DraftPreviewScreen as default } from '@/src/components/lesson-builder/DraftPreviewScreen';

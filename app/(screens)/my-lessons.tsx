@@ -1,0 +1,1 @@
+export { MyLessonsScreen as default } from '@/src/components/my-lessons/MyLessonsScreen';

@@ -1,0 +1,69 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ComponentType, ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { blockKinds } from '@/src/components/lesson-builder/blockKinds';
+import { type Draft, DraftGuard } from '@/src/components/lesson-builder/DraftGuard';
+import { Banner, Button, navigateBack, StackScreen } from '@/src/components/ui';
+import type { BlockKind } from '@/src/data/api';
+import { patchBlock } from '@/src/data/authoring/lessonContent';
+import { spacing } from '@/src/theme';
+
+import { BlockActions } from './BlockActions';
+import type { BlockFieldProps } from './blockFields';
+import { ImageFields } from './ImageFields';
+import { QuestionFields } from './QuestionFields';
+import { SoundFields } from './SoundFields';
+import { SourceChooser } from './SourceChooser';
+import { TextFields } from './TextFields';
+import { VideoFields } from './VideoFields';
+
+const FIELDS_BY_KIND: Record<BlockKind, ComponentType<BlockFieldProps>[]> = {
+  text: [TextFields],
+  sound: [SoundFields, TextFields],
+  image: [ImageFields, TextFields],
+  video: [VideoFields, TextFields],
+  file: [SourceChooser, TextFields],
+  question: [QuestionFields],
+};
+
+export function BlockEditorScreen(): ReactElement {
+  return <DraftGuard>{(draft) => <BlockEditor draft={draft} />}</DraftGuard>;
+}
+
+/** Each change goes straight to the lesson's unsaved content, so leaving loses nothing. */
+function BlockEditor({ draft }: { draft: Draft }): ReactElement {
+  const { blockId } = useLocalSearchParams<{ blockId: string }>();
+  const block = draft.content.blocks.find(({ id }) => id === blockId);
+  if (!block) {
+    return (
+      <StackScreen title="Block">
+        <Banner family="neutral" message="This block was removed from the lesson." />
+      </StackScreen>
+    );
+  }
+
+  const problem = draft.problems.find((candidate) => candidate.blockId === blockId);
+  return (
+    <StackScreen
+      title={blockKinds[block.kind].name}
+      contentStyle={styles.content}
+      subheader={problem && <Banner family="error" message={problem.message} />}
+      footer={<Button label="Done" onPress={navigateBack} />}
+    >
+      {FIELDS_BY_KIND[block.kind].map((Fields, index) => (
+        <Fields
+          key={index}
+          lessonId={draft.lessonId}
+          block={block}
+          onChange={(changes) => draft.update((content) => patchBlock(content, blockId, changes))}
+        />
+      ))}
+      <BlockActions draft={draft} block={block} />
+    </StackScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md },
+});

@@ -1,0 +1,48 @@
+import { type ReactElement, useState } from 'react';
+
+import { Button, ListRow } from '@/src/components/ui';
+import { VideoPlayer } from '@/src/components/video';
+
+import type { BlockFieldProps } from './blockFields';
+import { SourceChooser } from './SourceChooser';
+import { VideoPickerSheet } from './VideoPickerSheet';
+
+export function VideoFields(props: BlockFieldProps): ReactElement {
+  const { block, onChange } = props;
+  const [isChoosing, setIsChoosing] = useState(false);
+
+  if (block.refId) {
+    return (
+      <>
+        <VideoPlayer videoId={block.refId} />
+        <Button
+          label="Remove this video"
+          variant="plain"
+          family="error"
+          compact
+          onPress={() => onChange({ refId: undefined })}
+        />
+      </>
+    );
+  }
+  return (
+    <>
+      <SourceChooser {...props}>
+        <ListRow
+          icon="play-box-multiple-outline"
+          title="Choose from the video library"
+          detail="Echoes and clinical cases"
+          onPress={() => setIsChoosing(true)}
+        />
+      </SourceChooser>
+      <VideoPickerSheet
+        visible={isChoosing}
+        onSelect={(refId) => {
+          setIsChoosing(false);
+          onChange({ refId });
+        }}
+        onClose={() => setIsChoosing(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+
+import { formatClockTime, joinDetails } from '@/src/components/audio';
+import { QueryContent } from '@/src/components/classes/QueryContent';
+import { SearchableRows } from '@/src/components/lesson-builder/SearchableRows';
+import { ListRow, Sheet } from '@/src/components/ui';
+import { describeVideo } from '@/src/components/video/describeVideo';
+import { useListVideosQuery } from '@/src/data/api';
+
+type Props = { visible: boolean; onSelect: (videoId: string) => void; onClose: () => void };
+
+export function VideoPickerSheet({ visible, onSelect, onClose }: Props): ReactElement {
+  const query = useListVideosQuery();
+  return (
+    <Sheet visible={visible} title="Choose a video" scroll={false} onClose={onClose}>
+      <QueryContent query={query}>
+        {(videos) => (
+          <SearchableRows
+            placeholder="Search videos"
+            items={videos}
+            renderRow={(video) => (
+              <ListRow
+                icon="play-box-outline"
+                family={video.category}
+                title={video.title}
+                detail={joinDetails([describeVideo(video), formatClockTime(video.durationSec)])}
+                onPress={() => onSelect(video.id)}
+              />
+            )}
+          />
+        )}
+      </QueryContent>
+    </Sheet>
+  );
+}

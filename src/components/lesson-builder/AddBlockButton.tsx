@@ -1,0 +1,48 @@
+import { type ReactElement, useState } from 'react';
+
+import { Button, ListRow, RowGroup, Sheet } from '@/src/components/ui';
+import type { BlockKind } from '@/src/data/api';
+import { createBlock, LIMITS } from '@/src/data/authoring/lessonContent';
+
+import { BLOCK_KINDS, blockKinds } from './blockKinds';
+import type { Draft } from './DraftGuard';
+import { openBlockEditor } from './navigation';
+
+type Props = { draft: Draft };
+
+export function AddBlockButton({ draft: { lessonId, content, update } }: Props): ReactElement {
+  const [isOpen, setIsOpen] = useState(false);
+  const isFull = content.blocks.length >= LIMITS.blockCount;
+
+  function addBlock(kind: BlockKind): void {
+    const block = createBlock(kind);
+    update((current) => ({ ...current, blocks: [...current.blocks, block] }));
+    setIsOpen(false);
+    openBlockEditor(lessonId, block.id);
+  }
+
+  return (
+    <>
+      <Button
+        label={isFull ? `${LIMITS.blockCount} blocks is the most` : 'Add a block'}
+        icon="plus"
+        variant="secondary"
+        disabled={isFull}
+        onPress={() => setIsOpen(true)}
+      />
+      <Sheet visible={isOpen} title="Add a block" onClose={() => setIsOpen(false)}>
+        <RowGroup>
+          {BLOCK_KINDS.map((kind) => (
+            <ListRow
+              key={kind}
+              icon={blockKinds[kind].icon}
+              title={blockKinds[kind].name}
+              detail={blockKinds[kind].hint}
+              onPress={() => addBlock(kind)}
+            />
+          ))}
+        </RowGroup>
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,115 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Banner, Button, Text } from '@/src/components/ui';
+import { selectIsUploading } from '@/src/data/authoring/uploadsSlice';
+import { useIsKeyboardVisible } from '@/src/hooks/useIsKeyboardVisible';
+import { useIsOnline } from '@/src/hooks/useIsOnline';
+import { useAppSelector } from '@/src/hooks/useStore';
+import { formatCount } from '@/src/services/formatText';
+import { spacing } from '@/src/theme';
+
+import type { Draft } from './DraftGuard';
+import { openAssignmentEditor, openBlockEditor } from './navigation';
+import type { Problem } from './problems';
+import type { DraftActions } from './useDraftActions';
+
+type Props = { draft: Draft; actions: DraftActions };
+
+function describeStatus({ saved, hasUnsavedChanges }: Draft, isUploading: boolean): string {
+  if (isUploading) return 'You can publish when the upload ends.';
+  if (hasUnsavedChanges) return 'Not saved yet. Your work stays on this device.';
+  if (!saved?.published) return 'Draft saved. Only you can see it.';
+  return saved.hasDraft
+    ? 'Draft saved. Students still see the published version.'
+    : 'Published. Students get it when you assign it.';
+}
+
+export function BuilderFooter({ draft, actions }: Props): ReactElement {
+  const { lessonId, saved, hasUnsavedChanges } = draft;
+  const { pendingAction, problems } = actions;
+  const isUploading = useAppSelector((state) => selectIsUploading(state, lessonId));
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const isBlocked = !useIsOnline() || pendingAction !== undefined;
+  const isUpToDate = saved?.published && !saved.hasDraft && !hasUnsavedChanges;
+
+  if (actions.hasConflict) {
+    return (
+      <>
+        <Banner
+          family="warning"
+          title="This was changed on another device"
+          message="Choose which version to keep. The other one is lost."
+        />
+        <Button label="Keep this version" disabled={isBlocked} onPress={actions.overwrite} />
+        <Button
+          label="Use the other version"
+          variant="secondary"
+          disabled={isBlocked}
+          onPress={actions.discard}
+        />
+      </>
+    );
+  }
+
+  return (
+    <>
+      {problems.length > 0 && !isKeyboardVisible ? (
+        <ProblemBanner draft={draft} problems={problems} />
+      ) : (
+        <Text variant="caption" tone="secondary" align="center" aria-live="polite">
+          {describeStatus(draft, isUploading)}
+        </Text>
+      )}
+      {isUpToDate ? (
+        <Button
+          label="Assign to a class"
+          icon="calendar-plus"
+          disabled={isBlocked}
+          onPress={() => openAssignmentEditor(lessonId)}
+        />
+      ) : (
+        <View style={styles.buttons}>
+          <Button
+            label="Save draft"
+            variant="secondary"
+            loading={pendingAction === 'save'}
+            disabled={isBlocked || !hasUnsavedChanges}
+            onPress={actions.save}
+            style={styles.button}
+          />
+          <Button
+            label="Publish"
+            loading={pendingAction === 'publish'}
+            disabled={isBlocked || isUploading}
+            onPress={actions.publish}
+            style={styles.button}
+          />
+        </View>
+      )}
+    </>
+  );
+}
+
+/** Shows the first problem, which may be scrolled out of view. */
+function ProblemBanner({ draft, problems }: { draft: Draft; problems: Problem[] }): ReactElement {
+  const [{ message, blockId }] = problems;
+  const blockNumber = draft.content.blocks.findIndex(({ id }) => id === blockId) + 1;
+  return (
+    <Banner
+      family="error"
+      title={`${formatCount(problems.length, 'thing')} to fix before publishing`}
+      message={blockId ? `Block ${blockNumber}: ${message}` : message}
+      action={
+        blockId
+          ? { label: 'Fix', onPress: () => openBlockEditor(draft.lessonId, blockId) }
+          : undefined
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: spacing.sm },
+  button: { flex: 1 },
+});

@@ -1,0 +1,59 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import type Animated from 'react-native-reanimated';
+import { useAnimatedRef } from 'react-native-reanimated';
+
+import { IconButton, SectionLabel, StackScreen, Text } from '@/src/components/ui';
+import { spacing } from '@/src/theme';
+
+import { AddBlockButton } from './AddBlockButton';
+import { BlockList } from './BlockList';
+import { BuilderFooter } from './BuilderFooter';
+import { DiscardChangesButton } from './DiscardChangesButton';
+import { type Draft, DraftGuard } from './DraftGuard';
+import { LessonDetails } from './LessonDetails';
+import { LessonSettings } from './LessonSettings';
+import { useDraftActions } from './useDraftActions';
+
+export function LessonBuilderScreen(): ReactElement {
+  return <DraftGuard>{(draft) => <LessonBuilder draft={draft} />}</DraftGuard>;
+}
+
+function LessonBuilder({ draft }: { draft: Draft }): ReactElement {
+  const { lessonId, content, saved } = draft;
+  const actions = useDraftActions(draft);
+  const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  return (
+    <StackScreen
+      title="Lesson Builder"
+      modal
+      scrollRef={scrollRef}
+      contentStyle={styles.content}
+      action={
+        <IconButton
+          icon="eye-outline"
+          label="Preview as a student"
+          onPress={() => router.push(`/lesson-builder/${lessonId}/preview`)}
+        />
+      }
+      footer={<BuilderFooter draft={draft} actions={actions} />}
+    >
+      <LessonSettings draft={draft} problems={actions.problems} />
+      <SectionLabel>Blocks</SectionLabel>
+      {content.blocks.length === 0 ? (
+        <Text tone="secondary">Each block is one screen that your students step through.</Text>
+      ) : (
+        <BlockList draft={draft} problems={actions.problems} scrollRef={scrollRef} />
+      )}
+      <AddBlockButton draft={draft} />
+      <SectionLabel>Details</SectionLabel>
+      <LessonDetails draft={draft} />
+      {saved && draft.hasUnsavedChanges && <DiscardChangesButton onDiscard={actions.discard} />}
+    </StackScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md },
+});

@@ -1,0 +1,104 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+
+import { editLesson, fetchLesson } from '@/src/data/authoring/lessonEditing';
+import {
+  buildOwnLesson,
+  buildTextBlock,
+  createLessonRoutes,
+  LESSON_ID,
+  LESSON_PATH,
+} from '@/src/testing/authoringFixtures';
+import { createErrorResponse, networkError } from '@/src/testing/fakeApi';
+import { pressControl } from '@/src/testing/interactions';
+import { renderScreen } from '@/src/testing/renderScreen';
+import { createTestStore, educator } from '@/src/testing/testStore';
+
+import { LessonBuilderScreen } from '../LessonBuilderScreen';
+
+const blocks = [buildTextBlock('First'), buildTextBlock('Second')];
+const SAVE_ROUTE = `PUT ${LESSON_PATH}`;
+
+async function renderBuilder(lesson = buildOwnLesson(blocks), options = {}) {
+  const context = await renderScreen(<LessonBuilderScreen />, {
+    user: educator,
+    routes: createLessonRoutes(lesson),
+    path: 'lesson-builder/[id]',
+    url: `/lesson-builder/${LESSON_ID}`,
+    ...options,
+  });
+  await screen.findByLabelText('Title');
+  return context;
+}
+
+const typeTitle = (title: string) => fireEvent.changeText(screen.getByLabelText('Title'), title);
+
+test('publishes the revision that it has just saved', async () => {
+  const { fakeApi } = await renderBuilder();
+  typeTitle('Gallops');
+
+  await pressControl('Publish');
+
+  expect(await screen.findByRole('button', { name: 'Assign to a class' })).toBeVisible();
+  expect(fakeApi.getRequests(`POST ${LESSON_PATH}/publish`)[0].body).toEqual({ revision: 4 });
+});
+
+test('a problem follows its block when the block moves', async () => {
+  await renderBuilder(buildOwnLesson(blocks, { problems: { 'blocks[1]': 'Write some text.' } }));
+
+  fireEvent(screen.getByLabelText('Drag to move block 2'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'moveUp' },
+  });
+
+  expect(screen.getByText('Block 1: Write some text.')).toBeVisible();
+});
+
+test('a problem disappears once its field is edited', async () => {
+  await renderBuilder(buildOwnLesson(blocks, { problems: { title: 'Add a title.' } }));
+  expect(screen.getAllByText('Add a title.')).toHaveLength(2);
+
+  typeTitle('Gallops');
+
+  expect(screen.queryByText('Add a title.')).toBeNull();
+});
+
+test('a failed save keeps the changes', async () => {
+  const { fakeApi } = await renderBuilder();
+  fakeApi.routes[SAVE_ROUTE] = networkError;
+  typeTitle('Gallops');
+
+  await pressControl('Save draft');
+
+  expect(await screen.findByText(/Check your connection/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Gallops');
+});
+
+test('a newer draft from another device is replaced only on request', async () => {
+  const { fakeApi } = await renderBuilder();
+  typeTitle('Gallops');
+  fakeApi.routes[`GET ${LESSON_PATH}`] = buildOwnLesson([], { revision: 9 });
+  fakeApi.routes[SAVE_ROUTE] = createErrorResponse(409, 'draft_conflict');
+  await pressControl('Save draft');
+  await screen.findByText('This was changed on another device');
+
+  await pressControl('Keep this version');
+
+  await screen.findByText('This was changed on another device');
+  expect(fakeApi.getRequests(SAVE_ROUTE).map(({ body }) => body)).toMatchObject([
+    { baseRevision: 3 },
+    { baseRevision: 9, content: { title: 'Gallops' } },
+  ]);
+});
+
+test('unsaved work survives a restart, and offline it cannot be sent', async () => {
+  const routes = createLessonRoutes(buildOwnLesson(blocks));
+  const { store, persistor } = await createTestStore({ user: educator, routes });
+  await store.dispatch(fetchLesson(LESSON_ID));
+  store.dispatch(editLesson(LESSON_ID, (content) => ({ ...content, title: 'Gallops' })));
+  await persistor.flush();
+
+  await renderBuilder(undefined, { user: null, routes: {}, isOnline: false });
+
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Gallops');
+  expect(screen.getByRole('button', { name: 'Save draft' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Publish' })).toBeDisabled();
+});

@@ -1,0 +1,48 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { z } from 'zod';
+
+import type { LessonContent } from '../api';
+import { persistSlice } from '../persistSlice';
+
+/** The `baseRevision` of a lesson that the server does not have yet. */
+export const UNSAVED_REVISION = 0;
+
+const contentSchema = z.object({ title: z.string(), blocks: z.array(z.unknown()) });
+const editSchema = z.object({
+  baseRevision: z.number(),
+  content: z.custom<LessonContent>((value) => contentSchema.safeParse(value).success),
+});
+const stateSchema = z.object({ byLessonId: z.record(z.string(), editSchema) });
+
+/** Content that is not saved on the server, and the revision that it was edited from. */
+export type LessonEdit = z.infer<typeof editSchema>;
+
+const initialState: z.infer<typeof stateSchema> = { byLessonId: {} };
+
+const lessonEditsSlice = createSlice({
+  name: 'lessonEdits',
+  initialState,
+  reducers: {
+    lessonEdited(state, { payload }: PayloadAction<{ lessonId: string; edit: LessonEdit }>) {
+      state.byLessonId[payload.lessonId] = payload.edit;
+    },
+    lessonEditCleared(state, { payload: lessonId }: PayloadAction<string>) {
+      delete state.byLessonId[lessonId];
+    },
+  },
+  selectors: {
+    selectLessonEdits: (state) => state.byLessonId,
+    selectLessonEdit: (state, lessonId: string): LessonEdit | undefined =>
+      state.byLessonId[lessonId],
+  },
+});
+
+export const { lessonEdited, lessonEditCleared } = lessonEditsSlice.actions;
+export const { selectLessonEdits, selectLessonEdit } = lessonEditsSlice.selectors;
+export const lessonEditsReducer = persistSlice(lessonEditsSlice, { schema: stateSchema });
+
+/** Whether `edit` is a new lesson that was opened and left empty. */
+export function isBlankEdit({ baseRevision, content }: LessonEdit): boolean {
+  const isEmpty = content.title === '' && content.summary === '' && content.blocks.length === 0;
+  return baseRevision === UNSAVED_REVISION && isEmpty;
+}
