@@ -1,0 +1,70 @@
+import { randomUUID } from 'node:crypto';
+import type { Page } from '@playwright/test';
+
+import type { Block, LessonContent, OwnLesson, Session } from '@/src/data/api';
+
+import { callApi, createLearner } from './api';
+import { assignLesson, createClass, joinClass } from './classes';
+
+function buildQuestionBlock(questionNumber: number): Block {
+  return {
+    id: `question-${questionNumber}`,
+    kind: 'question',
+    heading: '',
+    body: '',
+    clips: [],
+    siteIds: [],
+    question: {
+      type: 'identify_sound',
+      prompt: `What do you hear in patient ${questionNumber}?`,
+      clip: { soundId: 'aortic-stenosis', seed: questionNumber },
+      choices: ['Ejection murmur', 'Holosystolic murmur'],
+      choiceSoundIds: ['aortic-stenosis', 'mitral-regurgitation'],
+      correctIndexes: [0],
+      explanation: 'It swells and fades before S2.',
+    },
+  };
+}
+
+/**
+ * Publishes an item of five questions with a pass mark of 70, whose first choice is always correct.
+ * Returns a new student to whom it is assigned.
+ */
+export async function createAssignedStudent(
+  settings: Pick<LessonContent, 'type' | 'title' | 'timeLimitMin'>,
+): Promise<Session> {
+  const [testClass, student] = await Promise.all([createClass(), createLearner()]);
+  const content: LessonContent = {
+    summary: '',
+    category: 'cardiac',
+    durationMin: 5,
+    nursingTrack: false,
+    passMark: 70,
+    blocks: [1, 2, 3, 4, 5].map(buildQuestionBlock),
+    ...settings,
+  };
+  const lessonId = randomUUID();
+  const path = `/me/lessons/${lessonId}`;
+  const { educator } = testClass;
+  const { revision } = await callApi<OwnLesson>(educator, 'PUT', path, {
+    baseRevision: 0,
+    content,
+  });
+  await callApi(educator, 'POST', `${path}/publish`, { revision });
+  await joinClass(testClass, student);
+  await assignLesson(testClass, lessonId);
+  return student;
+}
+
+export function chooseAnswer(page: Page, choiceIndex: number): Promise<void> {
+  return page.getByLabel('Choices').getByRole('radio').nth(choiceIndex).click();
+}
+
+/** Answers one question of a quiz or case per index, and moves past its feedback. */
+export async function answerQuestions(page: Page, choiceIndexes: number[]): Promise<void> {
+  for (const choiceIndex of choiceIndexes) {
+    await chooseAnswer(page, choiceIndex);
+    await page.getByRole('button', { name: 'Check' }).click();
+    await page.getByRole('button', { name: /^(Continue|Finish)$/ }).click();
+  }
+}
