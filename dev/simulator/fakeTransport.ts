@@ -7,7 +7,6 @@ import type { SimulatorTransport } from '@/src/services/simulator/SimulatorTrans
 import { VirtualManikin } from './VirtualManikin';
 
 const SILENT_HOSTNAME = 'silent.test';
-const LATENCY_MS = 20;
 
 /** DNS never resolves the reserved `.test` domain, so no real manikin has such an address. */
 export function isFakeHost(host: string): boolean {
@@ -32,10 +31,10 @@ export function createFakeTransport(): SimulatorTransport {
       const [hostname] = host.split(':');
       const manikin = manikins.get(hostname);
       if (!manikin) {
-        setTimeout(onClose, LATENCY_MS);
+        setTimeout(onClose);
         return { send: noop, close: noop };
       }
-      const socket = manikin.acceptController((text) => setTimeout(onMessage, LATENCY_MS, text));
+      const socket = manikin.acceptController((text) => setTimeout(() => onMessage(text)));
       return hostname === SILENT_HOSTNAME ? { ...socket, send: noop } : socket;
     },
   };

@@ -51,11 +51,12 @@ function SimulatorControl(): ReactElement {
   const openSave = (): void => setOpenSheet('save');
   const closeSheet = (): void => setOpenSheet(null);
 
+  const commandBar = <CommandBar simulator={simulator} editor={editor} onPair={openDevices} />;
   const offlineBanner = !isOnline && (
     <Banner
       family="warning"
       icon="cloud-off-outline"
-      message="No internet. You can run the manikin, but not save."
+      message="No internet. You can send, but not save."
     />
   );
 
@@ -72,7 +73,7 @@ function SimulatorControl(): ReactElement {
             onPress={openSave}
           />
         }
-        footer={<CommandBar simulator={simulator} editor={editor} onPair={openDevices} />}
+        footer={!isWide && commandBar}
       >
         <SimulatorLayout
           device={<DeviceRow state={simulator.state} onPress={openDevices} />}
@@ -84,6 +85,7 @@ function SimulatorControl(): ReactElement {
               <CatalogFallback catalog={catalog} />
             )
           }
+          commands={commandBar}
           rates={<RateCards editor={editor} />}
         />
         {openSheet === 'devices' && <DeviceSheet simulator={simulator} onClose={closeSheet} />}

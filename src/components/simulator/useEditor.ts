@@ -35,6 +35,8 @@ export type Editor = {
   unsentChanges: SetupChanges | null;
   changeSetup: (setup: Setup) => void;
   loadScenario: (scenario: Preset) => void;
+  /** Like `changeSetup`, but selects the scenario that equals `setup`, if there is one. */
+  adoptSetup: (setup: Setup) => void;
 };
 
 /** The draft that Send transmits. Each model has its own, which survives a restart. */
@@ -46,7 +48,8 @@ export function useEditor(connectionState: ConnectionState): Editor {
   const draft = useAppSelector(selectDraft) ?? { sourceId: presets[0].id, setup: presets[0] };
 
   const savedScenarios = allScenarios?.filter((scenario) => scenario.model === model) ?? null;
-  const source = [...presets, ...(savedScenarios ?? [])].find(({ id }) => id === draft.sourceId);
+  const scenarios = [...(savedScenarios ?? []), ...presets];
+  const source = scenarios.find(({ id }) => id === draft.sourceId);
   const isEdited = !source || compareSetups(source, draft.setup).count > 0;
 
   const manikin = connectionState.status === 'connected' ? connectionState : undefined;
@@ -58,6 +61,11 @@ export function useEditor(connectionState: ConnectionState): Editor {
     dispatch(
       draftChanged({ model, draft: { sourceId, setup: restrictSetup(setup, modelSiteIds) } }),
     );
+  }
+
+  function adoptSetup(setup: Setup): void {
+    const match = scenarios.find((scenario) => compareSetups(scenario, setup).count === 0);
+    storeDraft(match?.id ?? draft.sourceId, setup);
   }
 
   return {
@@ -73,5 +81,6 @@ export function useEditor(connectionState: ConnectionState): Editor {
     unsentChanges: playing && compareSetups(playing, restrictSetup(draft.setup, siteIds)),
     changeSetup: (setup) => storeDraft(draft.sourceId, setup),
     loadScenario: (scenario) => storeDraft(scenario.id, scenario),
+    adoptSetup,
   };
 }

@@ -110,12 +110,25 @@ test('a sound chosen for a site is unsent until Send', async () => {
   await pressControl(/Mitral area/);
   await pressControl(/^Mitral regurgitation/);
   await pressControl('Increase volume');
-  await pressControl(/1 unsent change/);
+  await pressControl(/1 unsent/);
   expect(screen.getByText('Mitral regurgitation, volume 7')).toBeVisible();
 
   await pressControl('Close');
   await pressControl('Send');
   expect(screen.getByText('Up to date')).toBeVisible();
+});
+
+test('discarding unsent changes selects the scenario that is playing', async () => {
+  await renderSimulator();
+  await pairManikin('adult-basic.test');
+  await pressControl('Send');
+  await pressControl(/Heart failure/);
+
+  await pressControl(/7 unsent/);
+  await pressControl('Discard unsent changes');
+
+  expect(screen.getByText('Up to date')).toBeVisible();
+  expect(screen.queryByText(/edited/)).toBeNull();
 });
 
 test('asks before another scenario replaces unsaved changes', async () => {

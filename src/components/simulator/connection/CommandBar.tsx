@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Banner, Button } from '@/src/components/ui';
 import { restrictSetup } from '@/src/data/simulator/setup';
 import type { Command, NamedSetup } from '@/src/services/simulator/protocol';
-import { columnWidths, spacing } from '@/src/theme';
+import { spacing } from '@/src/theme';
 
 import type { Editor } from '../useEditor';
 import { describeRefusal, failureNotices } from './connectionText';
@@ -15,7 +15,7 @@ import type { Simulator } from './useSimulator';
 
 type Props = { simulator: Simulator; editor: Editor; onPair: () => void };
 
-/** The screen's footer. The next step is always in the same position, under the thumb. */
+/** The next step is always in the same position, under the thumb. */
 export function CommandBar({ simulator, editor, onPair }: Props): ReactElement {
   const { state } = simulator;
   return (
@@ -91,7 +91,7 @@ function Commands({ playing, editor, sendCommand }: CommandsProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  bar: { width: '100%', maxWidth: columnWidths.narrow, alignSelf: 'flex-end', gap: spacing.sm },
+  bar: { gap: spacing.sm },
   buttons: { flexDirection: 'row', gap: spacing.sm },
   stopButton: { flexGrow: 1 },
   sendButton: { flexGrow: 3 },

@@ -84,7 +84,7 @@ export function DeviceSheet({ simulator, onClose }: Props): ReactElement {
         <Button
           label="Disconnect"
           variant="secondary"
-          family="neutral"
+          family="error"
           onPress={simulator.disconnect}
         />
       )}

@@ -36,7 +36,7 @@ export function PlayingSheet({ playing, editor, onClose }: Props): ReactElement 
               <ListRow
                 key={name}
                 title={`${rateLabels[name]} ${setup[name]}`}
-                detail={`Now ${playing[name]}`}
+                detail={`Playing ${playing[name]}`}
               />
             ))}
             {renderSiteRows(unsentChanges.siteIds, (siteId) =>
@@ -46,8 +46,7 @@ export function PlayingSheet({ playing, editor, onClose }: Props): ReactElement 
           <Button
             label="Discard unsent changes"
             variant="secondary"
-            family="neutral"
-            onPress={() => editor.changeSetup(playing)}
+            onPress={() => editor.adoptSetup(playing)}
           />
         </>
       )}

@@ -2,7 +2,6 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge, Icon, Text, Touchable } from '@/src/components/ui';
-import { formatCount } from '@/src/services/formatText';
 import type { NamedSetup } from '@/src/services/simulator/protocol';
 import { MIN_TOUCH_SIZE, spacing } from '@/src/theme';
 
@@ -29,7 +28,7 @@ export function PlayingStatus({ playing, editor }: Props): ReactElement {
       <Touchable onPress={() => setIsSheetOpen(true)} style={styles.row}>
         <Summary title={playing.name} detail={`Playing · ${describeRates(playing)}`} />
         {changeCount > 0 ? (
-          <Badge family="warning" label={formatCount(changeCount, 'unsent change')} />
+          <Badge family="warning" label={`${changeCount} unsent`} />
         ) : (
           <Badge family="success" icon="check" label="Up to date" />
         )}

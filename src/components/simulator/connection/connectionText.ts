@@ -29,7 +29,7 @@ export const failureNotices: Record<ConnectionFailure, { title: string; message:
       'Check that it’s on, that you share its Wi-Fi, and that Bellside may use the local network.',
   },
   malformed: {
-    title: 'The manikin’s reply made no sense',
+    title: 'Can’t read the manikin’s reply',
     message: 'Reconnect. If it happens again, restart the manikin.',
   },
   unsupported_version: {

@@ -17,9 +17,9 @@ import { SitePanel } from './SitePanel';
 
 type Props = { editor: Editor };
 
-/** A site has one speaker, so a site that the heart shares is listed under its other system only. */
+/** A site has one speaker, so a shared site is listed once, under its last system in `CATEGORIES`. */
 function getBodySystem({ categories }: AuscultationSite): Category {
-  return categories.find((category) => category !== 'cardiac') ?? 'cardiac';
+  return CATEGORIES.findLast((category) => categories.includes(category)) ?? 'cardiac';
 }
 
 export function SiteEditor({ editor }: Props): ReactElement {

@@ -3,7 +3,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PlayButton, SoundPickerSheet, usePlaybackErrorMessage } from '@/src/components/audio';
-import { Badge, Button, Divider, ListRow, Stepper, SwitchRow, RowGroup } from '@/src/components/ui';
+import { Button, Divider, ListRow, Stepper, SwitchRow, RowGroup } from '@/src/components/ui';
 import type { AuscultationSite, Category, Sound } from '@/src/data/api';
 import { assignSound, DEFAULT_VOLUME, findSetting, RANGES } from '@/src/data/simulator/setup';
 import { getClip } from '@/src/data/sounds/clip';
@@ -72,7 +72,11 @@ export function SitePanel({
     <>
       <ListRow
         title={sound?.title ?? (setting ? 'Unknown sound' : 'Choose a sound')}
-        detail={status === 'error' ? playbackErrorMessage : site.shortName}
+        detail={
+          status === 'error'
+            ? playbackErrorMessage
+            : `${site.shortName}${isUnsent ? ' · Unsent' : ''}`
+        }
         leadingAction={
           <PlayButton
             status={status}
@@ -83,7 +87,6 @@ export function SitePanel({
             onPress={() => sound && toggle(getClip(sound))}
           />
         }
-        trailing={isUnsent && <Badge family="warning" label="Unsent" />}
         trailingIcon="chevron-down"
         family="neutral"
         onPress={openPicker}
@@ -122,7 +125,6 @@ export function SitePanel({
             label="No sound"
             icon="volume-off"
             variant="secondary"
-            family="neutral"
             onPress={() => chooseSound(null)}
           />
         }
