@@ -46,6 +46,8 @@ export function startConnectivityMonitor(store: AppStore): () => void {
 
   const appStateSubscription = AppState.addEventListener('change', (status) => {
     store.dispatch(status === 'active' ? appForegrounded() : appBackgrounded());
+    // iOS does not report a change of network that happens in the background.
+    if (status === 'active') void NetInfo.refresh();
   });
 
   return () => {

@@ -56,8 +56,15 @@ export class FakeAudioPlayer {
     this.isReleased = true;
   }
 
-  emitStatus(didJustFinish = false): void {
-    const status = { currentTime: this.currentTime, isBuffering: false, didJustFinish };
+  emitStatus(overrides: Partial<AudioStatus> = {}): void {
+    const status = {
+      currentTime: this.currentTime,
+      playing: !this.paused,
+      playbackRate: this.playbackRate,
+      isBuffering: false,
+      didJustFinish: false,
+      ...overrides,
+    };
     this.listeners.forEach((listener) => listener(status));
   }
 
@@ -72,7 +79,7 @@ export class FakeAudioPlayer {
       if (this.loop) this.currentTime %= this.duration;
       const didJustFinish = this.currentTime >= this.duration;
       if (didJustFinish) this.paused = true;
-      this.emitStatus(didJustFinish);
+      this.emitStatus({ didJustFinish });
     }
   }
 }

@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 type Listener = (event: object) => void;
 
 const TIME_STEP_SEC = 0.25;
@@ -9,11 +11,21 @@ export class FakeVideoPlayer {
   playing = false;
   loop = false;
   muted = false;
-  playbackRate = 1;
   isReleased = false;
+  private rate = 1;
   private readonly listeners: [eventName: string, listener: Listener][] = [];
 
   constructor(readonly uri: string) {}
+
+  get playbackRate(): number {
+    return this.rate;
+  }
+
+  /** The iOS player assigns `AVPlayer.rate`, which starts playback. */
+  set playbackRate(rate: number) {
+    this.rate = rate;
+    if (Platform.OS === 'ios') this.play();
+  }
 
   addListener(eventName: string, listener: Listener): void {
     this.listeners.push([eventName, listener]);

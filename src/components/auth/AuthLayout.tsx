@@ -1,15 +1,9 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Banner, Text } from '@/src/components/ui';
+import { Banner, KeyboardAvoider, Text } from '@/src/components/ui';
 import { useIsKeyboardVisible } from '@/src/hooks/useIsKeyboardVisible';
 import { columnWidths, radii, spacing, useIsWideLayout, useTheme } from '@/src/theme';
 
@@ -37,7 +31,7 @@ export function AuthLayout({ title, error, isLongForm = false, children }: Props
   const surfaceFill = { backgroundColor: colors.surface };
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.fill, surfaceFill]}>
+    <KeyboardAvoider style={[styles.fill, surfaceFill]}>
       <StatusBar style="light" />
       <View style={[brandFill, { height: insets.top }]} />
       <ScrollView
@@ -69,7 +63,7 @@ export function AuthLayout({ title, error, isLongForm = false, children }: Props
           </View>
         </View>
       </ScrollView>
-    </KeyboardAvoidingView>
+    </KeyboardAvoider>
   );
 }
 

@@ -14,6 +14,7 @@ const APP_PROTOCOL = 'bellside:';
 
 /** Returns the path and query of a link that needs a signed-in user, or null for any other. */
 export function getSignedInPath(linkUrl: string): string | null {
+  if (!URL.canParse(linkUrl)) return null;
   const { protocol, host, pathname, search } = new URL(linkUrl);
   // In `bellside://join/CODE` the first segment parses as the host. Expo Go prefixes `/--`.
   const segments =

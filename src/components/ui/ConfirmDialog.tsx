@@ -35,7 +35,7 @@ export function ConfirmDialog({
 }: Props): ReactElement {
   const backgroundColor = useTheme().colors.surface;
   return (
-    <Overlay visible={visible} label={title} onClose={onCancel} justifyContent="center">
+    <Overlay visible={visible} label={title} onClose={onCancel} justifyContent="center" isTopmost>
       <ScrollView
         keyboardShouldPersistTaps="handled"
         style={[styles.dialog, { backgroundColor }]}

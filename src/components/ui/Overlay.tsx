@@ -1,14 +1,21 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
+import { Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
+import { FullWindowOverlay } from 'react-native-screens';
 
 import { useTheme } from '@/src/theme';
+
+import { KeyboardAvoider } from './KeyboardAvoider';
+import { ToastHost } from './Toast';
 
 type Props = {
   visible: boolean;
   label: string;
   onClose: () => void;
   justifyContent: 'center' | 'flex-end';
+  /** For content that opens no sheet, picker or screen above itself. */
+  isTopmost?: boolean;
   children: ReactNode;
 };
 
@@ -18,10 +25,27 @@ export function Overlay({
   label,
   onClose,
   justifyContent,
+  isTopmost,
   children,
-}: Props): ReactElement {
+}: Props): ReactElement | null {
   const backgroundColor = useTheme().colors.scrim;
   const isMotionReduced = useReducedMotion();
+  const layer = (
+    <KeyboardAvoider
+      onAccessibilityEscape={onClose}
+      style={[styles.layer, { backgroundColor, justifyContent }]}
+    >
+      {children}
+      <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />
+    </KeyboardAvoider>
+  );
+
+  // UIKit runs one modal transition at a time, so a Modal that closes together with its sheet or
+  // screen leaves that one on display. A window overlay is not a view controller.
+  if (isTopmost && Platform.OS === 'ios') {
+    return visible ? <FullWindowOverlay>{layer}</FullWindowOverlay> : null;
+  }
+
   return (
     <Modal
       visible={visible}
@@ -29,17 +53,19 @@ export function Overlay({
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       animationType={isMotionReduced ? 'none' : 'fade'}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        onAccessibilityEscape={onClose}
-        style={[styles.layer, { backgroundColor, justifyContent }]}
-      >
-        {children}
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />
-      </KeyboardAvoidingView>
+      {/* On Android a Modal is a separate window, above the root's gesture handling and toasts. */}
+      <GestureHandlerRootView>
+        {layer}
+        {Platform.OS === 'android' && (
+          <View aria-hidden style={styles.toasts}>
+            <ToastHost />
+          </View>
+        )}
+      </GestureHandlerRootView>
     </Modal>
   );
 }
@@ -47,4 +73,5 @@ export function Overlay({
 const styles = StyleSheet.create({
   layer: { flex: 1, alignItems: 'center' },
   backdrop: { ...StyleSheet.absoluteFillObject, zIndex: -1 },
+  toasts: { ...StyleSheet.absoluteFillObject, pointerEvents: 'none' },
 });

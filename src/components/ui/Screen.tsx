@@ -1,6 +1,5 @@
 import { createContext, type ReactElement, type ReactNode, type Ref, use } from 'react';
 import {
-  KeyboardAvoidingView,
   RefreshControl,
   ScrollView,
   type StyleProp,
@@ -13,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { type ColumnWidth, spacing, useTheme } from '@/src/theme';
 
 import { Column } from './Column';
+import { KeyboardAvoider } from './KeyboardAvoider';
 
 /** The element shown under every screen's header: the offline banner. */
 export const ScreenBannerContext = createContext<ReactNode>(null);
@@ -52,8 +52,7 @@ export function Screen({
   const bottomInset = hasTabBar ? 0 : insets.bottom;
   const contentInset = footer ? 0 : bottomInset;
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
+    <KeyboardAvoider
       style={[
         styles.fill,
         {
@@ -103,7 +102,7 @@ export function Screen({
           </Column>
         </View>
       )}
-    </KeyboardAvoidingView>
+    </KeyboardAvoider>
   );
 }
 

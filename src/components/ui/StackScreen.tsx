@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, spacing } from '@/src/theme';
 
+import { AndroidBackHandler } from './AndroidBackHandler';
 import { IconButton } from './IconButton';
 import { navigateBack } from './navigateBack';
 import { Screen, type ScreenContentProps } from './Screen';
@@ -12,6 +13,7 @@ type Props = ScreenContentProps & {
   title: string;
   /** Shows Close instead of Back. */
   modal?: boolean;
+  /** Replaces leaving the screen, for the header's button and for Android Back. */
   onBack?: () => void;
   /** Shown at the right of the title. */
   action?: ReactNode;
@@ -23,7 +25,7 @@ type Props = ScreenContentProps & {
 export function StackScreen({
   title,
   modal,
-  onBack = navigateBack,
+  onBack,
   action,
   subheader,
   ...contentProps
@@ -35,7 +37,7 @@ export function StackScreen({
           <IconButton
             icon={modal ? 'close' : 'chevron-left'}
             label={modal ? 'Close' : 'Back'}
-            onPress={onBack}
+            onPress={onBack ?? navigateBack}
             style={styles.backButton}
           />
         </View>
@@ -52,6 +54,7 @@ export function StackScreen({
         <View style={[styles.side, styles.action]}>{action}</View>
       </View>
       {subheader}
+      {onBack && <AndroidBackHandler onBack={onBack} />}
     </>
   );
   return <Screen header={header} {...contentProps} />;

@@ -1,4 +1,4 @@
-import { Fragment, type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
@@ -15,15 +15,23 @@ const TAB_BAR_CLEARANCE = 84;
 
 const listeners = new Set<(toast: Toast) => void>();
 
-// iOS presents modal screens above the root view.
-const WindowOverlay = Platform.OS === 'ios' ? FullWindowOverlay : Fragment;
+/** iOS presents modal screens above the root view. */
+function WindowOverlay({ children }: { children: ReactNode }): ReactNode {
+  if (Platform.OS !== 'ios') return children;
+  // By default the overlay hides the rest of the screen from VoiceOver.
+  return (
+    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
+      {children}
+    </FullWindowOverlay>
+  );
+}
 
 export function showToast(message: string, kind: Toast['kind'] = 'success'): void {
   listeners.forEach((listener) => listener({ message, kind }));
   AccessibilityInfo.announceForAccessibility(message);
 }
 
-/** Displays the messages passed to `showToast`. Mounted once, in the root layout. */
+/** Displays the messages passed to `showToast`. Each native window needs one. */
 export function ToastHost(): ReactElement | null {
   const { colors } = useTheme();
   const bottomInset = useSafeAreaInsets().bottom;

@@ -13,6 +13,7 @@ export * from './FormTextField';
 export * from './Icon';
 export * from './IconButton';
 export * from './IconTile';
+export * from './KeyboardAvoider';
 export * from './ListRow';
 export * from './navigateBack';
 export * from './option';

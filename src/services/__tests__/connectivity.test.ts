@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 import { api } from '@/src/data/api';
 import { selectIsOnline } from '@/src/data/connectivitySlice';
@@ -9,7 +10,10 @@ import { startConnectivityMonitor } from '../connectivity';
 
 let stopMonitor;
 
-beforeEach(() => jest.useFakeTimers());
+beforeEach(() => {
+  jest.useFakeTimers();
+  NetInfo.refresh.mockClear();
+});
 afterEach(() => stopMonitor());
 
 async function startMonitor(options) {
@@ -42,6 +46,16 @@ test('checks again as soon as a request goes unanswered', async () => {
   const { store } = await startMonitor({ routes: { 'GET /me': networkError } });
 
   await store.dispatch(api.endpoints.getMe.initiate());
+
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
+});
+
+test('checks again on return to the foreground', async () => {
+  await startMonitor();
+  const emitAppState = AppState.addEventListener.mock.lastCall[1];
+
+  emitAppState('background');
+  emitAppState('active');
 
   expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
 });

@@ -30,6 +30,9 @@ const IDLE_STATE: PlaybackState = { clip: undefined, status: 'idle', durationSec
 // The native loop on iOS resets the playback rate, so there `handleFinish` restarts the clip.
 const HAS_NATIVE_LOOP = Platform.OS !== 'ios';
 
+/** Native players report their rate as a 32-bit float. */
+const RATE_TOLERANCE = 0.01;
+
 /** Plays one clip at a time. The current clip keeps sounding until its successor has loaded. */
 export class PlaybackController {
   readonly playhead = new Playhead();
@@ -198,11 +201,16 @@ export class PlaybackController {
     if (status.didJustFinish) {
       this.handleFinish(player);
     } else if (!player.paused) {
+      // iOS resumes at a rate of 1 after the background or a call.
+      if (Math.abs(status.playbackRate - this.settings.speed) > RATE_TOLERANCE) {
+        this.configure(this.settings);
+      }
       this.playhead.advanceFrom(player.currentTime, this.state.durationSec, this.settings.speed);
       if (this.state.status !== 'playing') claimAudioFocus(this);
       this.setState({ status: 'playing' });
-    } else if (!status.isBuffering && this.state.status === 'playing') {
+    } else if (!status.playing && !status.isBuffering && this.state.status === 'playing') {
       // The system paused the player: a call, unplugged headphones or a move to the background.
+      // `player.paused` alone is not enough: on Android it is also true during a seek.
       this.playhead.stopAt(player.currentTime);
       this.setState({ status: 'paused' });
     }

@@ -105,7 +105,11 @@ export class VideoController {
 
   private applySettings(player: VideoPlayer): void {
     player.loop = this.state.loop;
+    if (player.playbackRate === this.state.speed) return;
+    // On iOS, assigning `playbackRate` also starts playback.
+    const wasPlaying = player.playing;
     player.playbackRate = this.state.speed;
+    if (!wasPlaying) player.pause();
   }
 
   private createPlayer(uri: string): VideoPlayer {

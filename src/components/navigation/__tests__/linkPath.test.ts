@@ -9,6 +9,7 @@ test.each([
   ['https://school.example/', null],
   ['https://school.example/sign-up/', null],
   ['bellside://', null],
+  ['bellside://join:code', null],
 ])('%s opens %s after sign-in', (linkUrl, expectedPath) => {
   expect(getSignedInPath(linkUrl)).toBe(expectedPath);
 });

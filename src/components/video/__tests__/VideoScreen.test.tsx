@@ -93,6 +93,16 @@ test('plays in slow motion', async () => {
   expect(getVideoPlayer().playbackRate).toBe(0.5);
 });
 
+test('stays paused on opening and after a change of speed', async () => {
+  await openVideo(mitralEcho.id);
+  expect(getVideoPlayer().playing).toBe(false);
+
+  await pressControl('Speed, 1×');
+  await pressControl(/slow motion/, 'radio');
+
+  expect(getVideoPlayer().playing).toBe(false);
+});
+
 test('pauses the sound that was playing', async () => {
   const sound = { pause: jest.fn() };
   claimAudioFocus(sound);

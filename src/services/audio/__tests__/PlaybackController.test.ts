@@ -105,6 +105,20 @@ test('a pause by the system updates the status', async () => {
   expect(controller.getState().status).toBe('paused');
 });
 
+test('restores the speed when the system resumes at a rate of 1', async () => {
+  const { player } = await startPlayback({ loop: true, speed: 0.5 });
+  player.playbackRate = 1;
+  player.emitStatus();
+  expect(player.playbackRate).toBe(0.5);
+});
+
+test('a status event that arrives during a seek is not a pause', async () => {
+  const { controller, player } = await startPlayback();
+  player.paused = true;
+  player.emitStatus({ playing: true });
+  expect(controller.getState().status).toBe('playing');
+});
+
 test('reports a sound as heard once', async () => {
   const { player, onSoundHeard } = await startPlayback({ loop: true, speed: 1 });
   player.advance(25);
