@@ -25,7 +25,8 @@ export function SwitchRow({ title, detail, icon, value, onChange, disabled }: Pr
       icon={icon}
       trailingAction={
         <Switch
-          aria-label={title}
+          // The native Switch does not translate `aria-label`.
+          accessibilityLabel={title}
           value={value}
           onValueChange={onChange}
           disabled={disabled}

@@ -16,7 +16,10 @@ jest.mock('expo-secure-store', () => ({
 
 const TOKEN = 'token-of-learner-1';
 
-beforeEach(() => mockSecureItems.clear());
+beforeEach(() => {
+  jest.useFakeTimers();
+  mockSecureItems.clear();
+});
 
 async function signInAndPersist() {
   const context = await createTestStore();

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Switch } from 'react-native';
 
 import { wentOffline } from '@/src/data/connectivitySlice';
 import {
@@ -79,7 +80,7 @@ test('offline, it keeps the roster and disables every write', async () => {
 
   expect(screen.getByText(/You’re offline/)).toBeVisible();
   expect(screen.getByText('José Sample')).toBeVisible();
-  expect(screen.getByLabelText('Open for joining')).toHaveProp('disabled', true);
+  expect(screen.UNSAFE_getByType(Switch).props.disabled).toBe(true);
   for (const name of ['Class settings', 'Replace the code', 'Import roster']) {
     expect(screen.getByRole('button', { name })).toBeDisabled();
   }

@@ -1,4 +1,5 @@
 import { act, renderRouter, screen } from 'expo-router/testing-library';
+import { Text } from 'react-native';
 import { Provider } from 'react-redux';
 
 import { createTestStore, learner, signInAs } from '@/src/testing/testStore';
@@ -14,7 +15,7 @@ async function openJoinLink(user) {
     {
       _layout: () => <RootNavigator linkUrl="bellside://join?code=ABCD2345" />,
       '(auth)/_layout': GroupLayout,
-      '(auth)/sign-in': EmptyScreen,
+      '(auth)/sign-in': () => <Text>Sign in</Text>,
       '(modals)/_layout': GroupLayout,
       '(modals)/paywall': EmptyScreen,
       '(screens)/_layout': GroupLayout,
@@ -39,7 +40,7 @@ test('a link opens its screen for a signed-in user', async () => {
 
 test('a link opened while signed out opens after sign-in', async () => {
   const { store, fakeApi } = await openJoinLink(null);
-  expect(screen).toHavePathname('/sign-in');
+  expect(screen.getByText('Sign in')).toBeVisible();
 
   await act(() => signInAs(store, fakeApi, learner));
   await act(() => jest.advanceTimersByTimeAsync(100));
