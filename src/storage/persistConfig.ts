@@ -2,8 +2,13 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { PersistConfig, PersistedState, Storage } from 'redux-persist';
 import type { ZodType } from 'zod';
 
+import { reportWriteFailure } from './writeFailures';
+
+// SecureStore rejects the colon in the default prefix.
+export const KEY_PREFIX = 'bellside.';
+
 /** Converts the stored state of one version to that of the next. */
-export type Migration = (state: Record<string, unknown>) => Record<string, unknown>;
+type Migration = (state: Record<string, unknown>) => Record<string, unknown>;
 
 export type StorageOptions<State> = {
   /** Stored state that fails this schema after migration is replaced by the initial state. */
@@ -31,13 +36,15 @@ export function createPersistConfig<State extends object>(
 
   return {
     key,
-    // SecureStore rejects the colon in the default prefix.
-    keyPrefix: 'bellside.',
+    keyPrefix: KEY_PREFIX,
     storage,
     version: migrations.length,
     migrate,
     // The default of 5 s would replace stored state with the initial state after a slow read.
     timeout: 0,
-    writeFailHandler: (error) => console.error(`Failed to store state for key "${key}".`, error),
+    writeFailHandler: (error) => {
+      console.error(`Failed to store state for key "${key}".`, error);
+      reportWriteFailure();
+    },
   };
 }

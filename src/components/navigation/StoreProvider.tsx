@@ -3,7 +3,10 @@ import { Provider } from 'react-redux';
 
 import { restoreStore, type RestoredStore } from '@/src/data/store';
 import { startConnectivityMonitor } from '@/src/services/connectivity';
+import { startSessionWatcher } from '@/src/services/sessionWatcher';
 import { startSubmissionSender } from '@/src/services/submissionSender';
+
+import { useWriteFailureToast } from './useWriteFailureToast';
 
 type Props = { children: ReactNode };
 
@@ -16,6 +19,8 @@ export function StoreProvider({ children }: Props): ReactElement | null {
   }, []);
   useEffect(() => restored && startConnectivityMonitor(restored.store), [restored]);
   useEffect(() => restored && startSubmissionSender(restored), [restored]);
+  useEffect(() => restored && startSessionWatcher(restored), [restored]);
+  useWriteFailureToast();
 
   return restored ? <Provider store={restored.store}>{children}</Provider> : null;
 }

@@ -1,6 +1,8 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
+import { createQueueStorage } from '@/src/storage/queueStorage';
+
 import { appForegrounded, wentOnline } from '../connectivitySlice';
 import { persistSlice } from '../persistSlice';
 import { isSessionStarted } from '../session/sessionSlice';
@@ -66,7 +68,13 @@ export const {
   accountSubmissionsDiscarded,
 } = submissionsSlice.actions;
 
+/** An invalid item is left out of the state without its neighbors. It stays in storage. */
+const itemsSchema = z
+  .array(z.unknown())
+  .transform((items) => items.flatMap((item) => submissionSchema.safeParse(item).data ?? []));
+
 export const submissionsReducer = persistSlice(submissionsSlice, {
-  schema: z.object({ items: z.array(submissionSchema) }),
+  schema: z.object({ items: itemsSchema }),
+  storage: createQueueStorage(),
   keepOnSignOut: true,
 });

@@ -72,6 +72,21 @@ test('sends a stored result after a restart', async () => {
   expect(getSentIds()).toEqual(['first']);
 });
 
+test('an invalid stored item does not discard the others', async () => {
+  const { store } = await startQueue(null, { isOnline: false });
+  enqueueResult(store, 'first');
+  await advanceTime();
+  stopSender();
+  const stored = JSON.parse(await AsyncStorage.getItem('bellside.submissions'));
+  const items = JSON.stringify([{ id: 'invalid' }, ...JSON.parse(stored.items)]);
+  await AsyncStorage.setItem('bellside.submissions', JSON.stringify({ ...stored, items }));
+
+  const { getSentIds } = await startQueue(null, { user: null });
+  await advanceTime();
+
+  expect(getSentIds()).toEqual(['first']);
+});
+
 test.each([
   ['a network error', networkError],
   ['a 503', createErrorResponse(503, 'unavailable')],
