@@ -71,7 +71,7 @@ module.exports = defineConfig([
         __dirname: 'readonly',
         jest: 'readonly',
         beforeEach: 'readonly',
-        afterEach: 'readonly',
+        afterAll: 'readonly',
       },
     },
   },

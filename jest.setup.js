@@ -52,3 +52,9 @@ beforeEach(() => require('@/src/testing/fakeFileSystem').resetFakeFileSystem());
 // Not in afterEach: StatusBar would then unmount under real timers and pass a fake handle to Node's
 // clearImmediate, which stops every later immediate.
 beforeEach(() => jest.useRealTimers());
+
+// The store notifies its subscribers on the next animation frame, which must precede the teardown.
+afterAll(() => {
+  jest.useRealTimers();
+  return new Promise((resolve) => requestAnimationFrame(resolve));
+});

@@ -1,6 +1,8 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
+import { CATEGORIES } from '@/src/theme/categories';
+
 import { api, type Attempt, type ProgressSummary } from './api';
 import { persistSlice } from './persistSlice';
 import { createResponseSchema } from './responseSchema';
@@ -39,9 +41,7 @@ const completionSchema = z.object({
 
 const summarySchema = z.object({
   overall: completionSchema,
-  categories: z.array(
-    completionSchema.extend({ category: z.enum(['cardiac', 'pulmonary', 'bowel', 'bruit']) }),
-  ),
+  categories: z.array(completionSchema.extend({ category: z.enum(CATEGORIES) })),
   placement: z.object({ correctCount: z.number(), tryCount: z.number() }),
   confusions: z.array(
     z.object({

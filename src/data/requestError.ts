@@ -11,7 +11,7 @@ export type RequestError = Partial<Pick<ErrorBody, 'message' | 'fieldErrors'>> &
   retryAfterSec?: number;
 };
 
-export function isRequestError(error: unknown): error is RequestError {
+function isRequestError(error: unknown): error is RequestError {
   return typeof error === 'object' && error !== null && 'status' in error && 'code' in error;
 }
 

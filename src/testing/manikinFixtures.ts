@@ -34,7 +34,7 @@ const maleSites = [
   buildSite('abdomen-rlq', 'Right lower quadrant', { y: 0.73, categories: ['bowel'] }),
 ];
 
-export const manikinSites: AuscultationSite[] = [
+const manikinSites: AuscultationSite[] = [
   ...maleSites,
   ...maleSites.map((site) => ({ ...site, manikinSex: 'female' as const })),
 ];

@@ -7,7 +7,7 @@ export const PAGE_MARGIN = spacing.lg;
 export const MIN_TOUCH_SIZE = 44;
 
 /** Minimum window widths, in points. */
-export const breakpoints = { wide: 768 } as const;
+const breakpoints = { wide: 768 } as const;
 
 /** Maximum widths of a screen's centered column, in points. */
 export const columnWidths = { narrow: 480, regular: 720, wide: 1120 } as const;

@@ -9,12 +9,11 @@ import {
   nextFieldProps,
   passwordInputProps,
 } from '@/src/components/auth/inputProps';
+import { FormScreen } from '@/src/components/shared/FormScreen';
 import { FormTextField, navigateBack, showToast } from '@/src/components/ui';
 import { useChangePasswordMutation } from '@/src/data/api';
 import { setFormErrors } from '@/src/data/errorMessages';
 import { useCurrentUser } from '@/src/hooks/useCurrentUser';
-
-import { FormScreen } from './FormScreen';
 
 const firstPasswordSchema = z.object({
   currentPassword: z.string(),

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { useConfirmation } from '@/src/components/shared/useConfirmation';
 import { Banner, Button, ListRow, RowGroup, SectionLabel, StackScreen } from '@/src/components/ui';
 import { useDeleteMeMutation, type User } from '@/src/data/api';
 import { signedOut } from '@/src/data/session/signedOut';
@@ -10,7 +11,6 @@ import { useIsOnline } from '@/src/hooks/useIsOnline';
 import { useAppDispatch } from '@/src/hooks/useStore';
 
 import { listDeletionEffects } from './deletionEffects';
-import { useConfirmation } from './useConfirmation';
 
 export function DeleteAccountScreen(): ReactElement | null {
   const dispatch = useAppDispatch();

@@ -4,12 +4,11 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { displayNameSchema } from '@/src/components/auth/credentialSchemas';
+import { FormScreen } from '@/src/components/shared/FormScreen';
 import { FormTextField, navigateBack, showToast } from '@/src/components/ui';
 import { useUpdateMeMutation } from '@/src/data/api';
 import { setFormErrors } from '@/src/data/errorMessages';
 import { useCurrentUser } from '@/src/hooks/useCurrentUser';
-
-import { FormScreen } from './FormScreen';
 
 const schema = z.object({ displayName: displayNameSchema });
 

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { reportOutcome } from '@/src/components/shared/reportOutcome';
 import { Banner } from '@/src/components/ui';
 import { useAcceptStaffInvitationMutation, useListMyStaffInvitationsQuery } from '@/src/data/api';
-
-import { reportOutcome } from './reportOutcome';
 
 /** The invitations to the account's verified address, which need no mailed token. */
 export function StaffInvitationBanners(): ReactElement[] {

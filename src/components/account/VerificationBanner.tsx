@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { reportOutcome } from '@/src/components/shared/reportOutcome';
 import { Banner } from '@/src/components/ui';
 import { useResendVerificationMailMutation } from '@/src/data/api';
-
-import { reportOutcome } from './reportOutcome';
 
 export function VerificationBanner(): ReactElement {
   const [resendVerificationMail] = useResendVerificationMailMutation();

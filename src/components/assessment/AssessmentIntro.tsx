@@ -3,7 +3,6 @@ import { isBefore } from 'date-fns/isBefore';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { joinDetails } from '@/src/components/audio';
 import { Banner, Button, Card, ListRow, RowGroup, StackScreen, Text } from '@/src/components/ui';
 import type { LessonSummary } from '@/src/data/api';
 import { startAssessment } from '@/src/data/attempts/assessmentApi';
@@ -13,7 +12,7 @@ import { useIsOnline } from '@/src/hooks/useIsOnline';
 import { useNow } from '@/src/hooks/useNow';
 import { useOpenAssignments } from '@/src/hooks/useOpenAssignments';
 import { useAppDispatch } from '@/src/hooks/useStore';
-import { formatCount, formatDateTime } from '@/src/services/formatText';
+import { formatCount, formatDateTime, joinDetails } from '@/src/services/formatText';
 import { spacing } from '@/src/theme';
 
 type Props = {

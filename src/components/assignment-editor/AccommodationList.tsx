@@ -1,10 +1,9 @@
 import { type ReactElement, useState } from 'react';
 
-import { joinDetails } from '@/src/components/audio';
-import { QueryContent } from '@/src/components/classes/QueryContent';
+import { QueryContent } from '@/src/components/shared/QueryContent';
 import { ListRow, RowGroup, SectionLabel, SkeletonRows } from '@/src/components/ui';
 import { type Accommodation, type Assignment, useListAccommodationsQuery } from '@/src/data/api';
-import { formatCount, formatDateTime } from '@/src/services/formatText';
+import { formatCount, formatDateTime, joinDetails } from '@/src/services/formatText';
 
 import { AccommodationSheet } from './AccommodationSheet';
 import type { PickedStudent } from './StudentPicker';

@@ -3,19 +3,19 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { reportOutcome } from '@/src/components/account/reportOutcome';
-import { useConfirmation } from '@/src/components/account/useConfirmation';
-import { joinDetails } from '@/src/components/audio';
-import { QueryContent } from '@/src/components/classes/QueryContent';
 import { useCanEditClass } from '@/src/components/classes/useCanEditClass';
+import { QueryContent } from '@/src/components/shared/QueryContent';
+import { reportOutcome } from '@/src/components/shared/reportOutcome';
+import { useConfirmation } from '@/src/components/shared/useConfirmation';
 import { Banner, EmptyState, ListRow, RowGroup, showToast, StackScreen } from '@/src/components/ui';
 import {
   type Assignment,
   useListAssignmentsQuery,
   useUpdateAssignmentMutation,
 } from '@/src/data/api';
-import { lessonTypeIcons, lessonTypeNames } from '@/src/data/lessons/lessonTypes';
 import { setFormErrors } from '@/src/data/errorMessages';
+import { lessonTypeIcons, lessonTypeNames } from '@/src/data/lessons/lessonTypes';
+import { joinDetails } from '@/src/services/formatText';
 
 import { AccommodationList } from './AccommodationList';
 import { AssignmentEditorLayout } from './AssignmentEditorLayout';

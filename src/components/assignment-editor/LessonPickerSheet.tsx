@@ -1,8 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 
-import { joinDetails } from '@/src/components/audio';
-import { QueryContent } from '@/src/components/classes/QueryContent';
+import { describeLessonSummary } from '@/src/components/shared/describeLessonSummary';
+import { QueryContent } from '@/src/components/shared/QueryContent';
 import {
   ChipRow,
   EmptyState,
@@ -16,10 +16,8 @@ import { type LessonSummary, useListLessonsQuery } from '@/src/data/api';
 import {
   LESSON_TYPES,
   lessonTypeIcons,
-  lessonTypeNames,
   lessonTypePluralNames,
 } from '@/src/data/lessons/lessonTypes';
-import { formatCount } from '@/src/services/formatText';
 
 const FILTERS = [
   { value: 'all', label: 'All' },
@@ -31,19 +29,6 @@ type Filter = (typeof FILTERS)[number]['value'];
 
 function matchesFilter({ type, curated }: LessonSummary, filter: Filter): boolean {
   return filter === 'all' || filter === type || (filter === 'own' && !curated);
-}
-
-export function describeLesson({
-  type,
-  questionCount,
-  timeLimitMin,
-  durationMin,
-}: LessonSummary): string {
-  return joinDetails([
-    lessonTypeNames[type],
-    questionCount > 0 && formatCount(questionCount, 'question'),
-    `${timeLimitMin ?? durationMin} min`,
-  ]);
 }
 
 type Props = { selectedId: string; onSelect: (lessonId: string) => void; onClose: () => void };
@@ -72,7 +57,7 @@ export function LessonPickerSheet({ selectedId, onSelect, onClose }: Props): Rea
         icon={lessonTypeIcons[lesson.type]}
         family={lesson.category ?? 'brand'}
         title={lesson.title}
-        detail={describeLesson(lesson)}
+        detail={describeLessonSummary(lesson)}
         trailing={
           lesson.id === selectedId ? <Icon name="check" tone="brand" label="Selected" /> : <></>
         }

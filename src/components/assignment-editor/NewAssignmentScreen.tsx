@@ -3,7 +3,8 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
-import { QueryContent } from '@/src/components/classes/QueryContent';
+import { describeLessonSummary } from '@/src/components/shared/describeLessonSummary';
+import { QueryContent } from '@/src/components/shared/QueryContent';
 import {
   Banner,
   ListRow,
@@ -18,8 +19,8 @@ import {
   useListClassesQuery,
   useListLessonsQuery,
 } from '@/src/data/api';
-import { lessonTypeIcons } from '@/src/data/lessons/lessonTypes';
 import { setFormErrors } from '@/src/data/errorMessages';
+import { lessonTypeIcons } from '@/src/data/lessons/lessonTypes';
 import { useIsOnline } from '@/src/hooks/useIsOnline';
 import { useNow } from '@/src/hooks/useNow';
 import { formatCount } from '@/src/services/formatText';
@@ -27,7 +28,7 @@ import { formatCount } from '@/src/services/formatText';
 import { AssignmentEditorLayout } from './AssignmentEditorLayout';
 import { assignmentSchema, getDefaultSchedule, serializeSchedule } from './assignmentForm';
 import { GradingNote } from './GradingNote';
-import { describeLesson, LessonPickerSheet } from './LessonPickerSheet';
+import { LessonPickerSheet } from './LessonPickerSheet';
 import { ScheduleFields } from './ScheduleFields';
 
 export function NewAssignmentScreen(): ReactElement {
@@ -87,7 +88,9 @@ export function NewAssignmentScreen(): ReactElement {
                 icon={lesson ? lessonTypeIcons[lesson.type] : 'clipboard-text-outline'}
                 family={lesson?.category ?? 'brand'}
                 title={lesson?.title ?? 'Choose what to assign'}
-                detail={lesson ? describeLesson(lesson) : 'A lesson, quiz, case or assessment'}
+                detail={
+                  lesson ? describeLessonSummary(lesson) : 'A lesson, quiz, case or assessment'
+                }
                 onPress={() => setIsPicking(true)}
               />
               <SelectRow

@@ -1,9 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 
-import { QueryContent } from '@/src/components/classes/QueryContent';
 import { RosterRow } from '@/src/components/classes/RosterRow';
 import { searchRoster } from '@/src/components/classes/searchRoster';
+import { QueryContent } from '@/src/components/shared/QueryContent';
 import { EmptyState, RowGroupItem, SearchField } from '@/src/components/ui';
 import { useGetRosterQuery } from '@/src/data/api';
 

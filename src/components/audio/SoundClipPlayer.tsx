@@ -4,10 +4,11 @@ import { Banner, Skeleton } from '@/src/components/ui';
 import { type ClipParameters, getClip, resolveClipParameters } from '@/src/data/sounds/clip';
 import { chestpieceNames, maneuverNames, sourceNames } from '@/src/data/sounds/soundNames';
 import { useSoundCatalog } from '@/src/hooks/useSoundCatalog';
+import { joinDetails } from '@/src/services/formatText';
 import { radii } from '@/src/theme';
 
 import { ClipPlayer, type ClipPlayerProps } from './ClipPlayer';
-import { getClipLocation, joinDetails } from './describeClip';
+import { getClipLocation } from './describeClip';
 
 type Props = Omit<ClipPlayerProps, 'clip' | 'category'> & {
   reference: ClipParameters & { soundId: string };

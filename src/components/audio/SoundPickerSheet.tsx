@@ -5,11 +5,11 @@ import { EmptyState, Icon, ListRow, RowGroupItem, SearchField, Sheet } from '@/s
 import type { Sound } from '@/src/data/api';
 import { getClip } from '@/src/data/sounds/clip';
 import { sourceNames } from '@/src/data/sounds/soundNames';
-import { useIsSoundLocked } from '@/src/hooks/useIsSoundLocked';
+import { useIsContentLocked } from '@/src/hooks/useIsContentLocked';
 import { usePlayback } from '@/src/hooks/usePlayback';
 import { useSoundSearch } from '@/src/hooks/useSoundSearch';
+import { joinDetails } from '@/src/services/formatText';
 
-import { joinDetails } from './describeClip';
 import { PlayButton } from './PlayButton';
 import { usePlaybackErrorMessage } from './usePlaybackErrorMessage';
 
@@ -32,7 +32,7 @@ type Props = ListProps & {
 function SoundPickerList({ sounds, selectedId, onSelect }: ListProps): ReactElement {
   const [query, setQuery] = useState('');
   const matches = useSoundSearch(sounds, query);
-  const isLocked = useIsSoundLocked();
+  const isLocked = useIsContentLocked();
   const { clip, status, toggle } = usePlayback();
   const errorMessage = usePlaybackErrorMessage();
 

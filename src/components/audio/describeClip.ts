@@ -11,8 +11,3 @@ export function getClipLocation(
   const { siteId } = resolveClipParameters(sound, parameters);
   return (siteId && sitesById[siteId]?.shortName) ?? sound.recording?.clips[0].location;
 }
-
-/** Joins the parts of a detail line, leaving out the absent ones. */
-export function joinDetails(parts: (string | false | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}

@@ -9,3 +9,4 @@ export * from './SoundPickerSheet';
 export * from './usePlaybackErrorMessage';
 export * from './WaveformBars';
 export * from './formatClockTime';
+export * from './Scrubber';

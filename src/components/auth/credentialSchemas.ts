@@ -5,7 +5,7 @@ const MAX_PASSWORD_LENGTH = 128;
 const MAX_CODE_LENGTH = 50;
 const MAX_DISPLAY_NAME_LENGTH = 100;
 
-export const emailSchema = z
+const emailSchema = z
   .string()
   .trim()
   .min(1, 'Enter your email address.')

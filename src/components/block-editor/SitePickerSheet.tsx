@@ -1,11 +1,11 @@
 import xor from 'lodash/xor';
 import { type ReactElement, useState } from 'react';
 
-import { joinDetails } from '@/src/components/audio';
 import { listSystemSites, viewNames } from '@/src/components/manikin/siteGroups';
 import { Button, ChipRow, RowGroup, Sheet } from '@/src/components/ui';
 import type { Category } from '@/src/data/api';
 import { useSoundCatalog } from '@/src/hooks/useSoundCatalog';
+import { joinDetails } from '@/src/services/formatText';
 import { CATEGORIES, categoryNames } from '@/src/theme';
 
 import { CheckRow } from './CheckRow';

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { formatClockTime, joinDetails } from '@/src/components/audio';
-import { QueryContent } from '@/src/components/classes/QueryContent';
-import { SearchableRows } from '@/src/components/lesson-builder/SearchableRows';
+import { formatClockTime } from '@/src/components/audio';
+import { QueryContent } from '@/src/components/shared/QueryContent';
+import { SearchableRows } from '@/src/components/shared/SearchableRows';
 import { ListRow, Sheet } from '@/src/components/ui';
 import { describeVideo } from '@/src/components/video/describeVideo';
 import { useListVideosQuery } from '@/src/data/api';
+import { joinDetails } from '@/src/services/formatText';
 
 type Props = { visible: boolean; onSelect: (videoId: string) => void; onClose: () => void };
 

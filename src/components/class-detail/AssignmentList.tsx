@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import groupBy from 'lodash/groupBy';
 import { Fragment, type ReactElement } from 'react';
 
-import { QueryContent } from '@/src/components/classes/QueryContent';
 import { useCanEditClass } from '@/src/components/classes/useCanEditClass';
+import { QueryContent } from '@/src/components/shared/QueryContent';
 import { Button, EmptyState, ListRow, RowGroup, SectionLabel, Text } from '@/src/components/ui';
 import { type Assignment, useListAssignmentsQuery } from '@/src/data/api';
 import { lessonTypeIcons, lessonTypeNames } from '@/src/data/lessons/lessonTypes';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { reportOutcome } from '@/src/components/account/reportOutcome';
+import { reportOutcome } from '@/src/components/shared/reportOutcome';
 import { Banner, Button, ListRow, RowGroup, SwitchRow } from '@/src/components/ui';
 import { type Class, useRestoreClassMutation, useSetClassJoiningMutation } from '@/src/data/api';
 import { useIsOnline } from '@/src/hooks/useIsOnline';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { ClassNameSheet } from '@/src/components/classes/ClassNameSheet';
-import { useConfirmation } from '@/src/components/account/useConfirmation';
+import { useConfirmation } from '@/src/components/shared/useConfirmation';
 import { ListRow, RowGroup } from '@/src/components/ui';
 import { type Class, useArchiveClassMutation, useRenameClassMutation } from '@/src/data/api';
 import { useIsOnline } from '@/src/hooks/useIsOnline';

@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 
-import { joinDetails } from '@/src/components/audio';
 import { describeStudent } from '@/src/components/classes/RosterRow';
-import { reportOutcome } from '@/src/components/account/reportOutcome';
-import { useConfirmation } from '@/src/components/account/useConfirmation';
 import { useCanEditClass } from '@/src/components/classes/useCanEditClass';
+import { reportOutcome } from '@/src/components/shared/reportOutcome';
+import { useConfirmation } from '@/src/components/shared/useConfirmation';
 import { ListRow, RowGroup, Sheet, Text } from '@/src/components/ui';
 import {
   type RosterEntry,
   useCancelClassInvitationMutation,
   useResendClassInvitationMutation,
 } from '@/src/data/api';
+import { joinDetails } from '@/src/services/formatText';
 
 type Props = { classId: string; entry: RosterEntry; onClose: () => void };
 

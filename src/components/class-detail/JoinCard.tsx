@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useConfirmation } from '@/src/components/account/useConfirmation';
 import { JoinQrCode } from '@/src/components/classes/JoinQrCode';
+import { useConfirmation } from '@/src/components/shared/useConfirmation';
 import { Badge, Button, Card, IconButton, showToast, Text } from '@/src/components/ui';
 import { type Class, useRegenerateJoinCodeMutation } from '@/src/data/api';
 import { useIsOnline } from '@/src/hooks/useIsOnline';

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { JoinQrCode } from '@/src/components/classes/JoinQrCode';
-import { QueryContent } from '@/src/components/classes/QueryContent';
+import { QueryContent } from '@/src/components/shared/QueryContent';
 import { Badge, Banner, Skeleton, StackScreen, Text } from '@/src/components/ui';
 import { useGetClassQuery } from '@/src/data/api';
 import { useLiveClass } from '@/src/hooks/useLiveClass';

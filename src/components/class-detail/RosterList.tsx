@@ -2,15 +2,14 @@ import { router } from 'expo-router';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { joinDetails } from '@/src/components/audio';
-import { QueryContent } from '@/src/components/classes/QueryContent';
 import { RosterRow } from '@/src/components/classes/RosterRow';
 import { searchRoster } from '@/src/components/classes/searchRoster';
 import { useCanEditClass } from '@/src/components/classes/useCanEditClass';
+import { QueryContent } from '@/src/components/shared/QueryContent';
 import { Button, EmptyState, RowGroupItem, SearchField, Text } from '@/src/components/ui';
 import { type Class, type RosterEntry, useGetRosterQuery } from '@/src/data/api';
 import { useLiveClass } from '@/src/hooks/useLiveClass';
-import { formatCount } from '@/src/services/formatText';
+import { formatCount, joinDetails } from '@/src/services/formatText';
 import { spacing } from '@/src/theme';
 
 import { InvitationSheet } from './InvitationSheet';

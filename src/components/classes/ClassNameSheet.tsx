@@ -3,10 +3,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
+import { FormSheet } from '@/src/components/shared/FormSheet';
 import { FormTextField } from '@/src/components/ui';
 import { setFormErrors } from '@/src/data/errorMessages';
-
-import { FormSheet } from './FormSheet';
 
 const classNameSchema = z.object({
   name: z

@@ -1,10 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { joinDetails } from '@/src/components/audio';
 import { ListRow, Text } from '@/src/components/ui';
 import type { Class } from '@/src/data/api';
-import { formatCount, formatDateTime } from '@/src/services/formatText';
+import { formatCount, formatDateTime, joinDetails } from '@/src/services/formatText';
 
 type Props = { classInfo: Class };
 

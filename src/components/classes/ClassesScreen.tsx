@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import partition from 'lodash/partition';
 import { type ReactElement, useState } from 'react';
 
+import { QueryContent } from '@/src/components/shared/QueryContent';
 import {
   Button,
   EmptyState,
@@ -22,7 +23,6 @@ import { useRefetchOnScreenFocus } from '@/src/hooks/useRefetchOnScreenFocus';
 
 import { ClassNameSheet } from './ClassNameSheet';
 import { ClassRow } from './ClassRow';
-import { QueryContent } from './QueryContent';
 
 export function ClassesScreen(): ReactElement {
   const isOnline = useIsOnline();

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { joinDetails } from '@/src/components/audio';
 import { Badge, ListRow } from '@/src/components/ui';
 import type { RosterEntry } from '@/src/data/api';
+import { joinDetails } from '@/src/services/formatText';
 
 const STATUS_BADGES = {
   active: undefined,

@@ -17,7 +17,7 @@ import {
 } from '@/src/components/ui';
 import type { Sound } from '@/src/data/api';
 import { getClip } from '@/src/data/sounds/clip';
-import { useIsSoundLocked } from '@/src/hooks/useIsSoundLocked';
+import { useIsContentLocked } from '@/src/hooks/useIsContentLocked';
 import { usePlayback } from '@/src/hooks/usePlayback';
 import { useSoundCatalog } from '@/src/hooks/useSoundCatalog';
 
@@ -28,7 +28,7 @@ type Props = { sound: Sound };
 
 function Comparison({ sound }: Props): ReactElement {
   const { sounds, soundsById } = useSoundCatalog();
-  const isLocked = useIsSoundLocked();
+  const isLocked = useIsContentLocked();
   const lookAlikes = useLookAlikes(sound);
   const playback = usePlayback({ loop: true });
   const [chosenId, setChosenId] = useState('');

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import {
   getClipLocation,
-  joinDetails,
   LabeledWaveform,
   PlayButton,
   usePlaybackErrorMessage,
@@ -15,6 +14,7 @@ import { sourceNames } from '@/src/data/sounds/soundNames';
 import type { Playback } from '@/src/hooks/usePlayback';
 import { useSoundCatalog } from '@/src/hooks/useSoundCatalog';
 import { useWaveform } from '@/src/hooks/useWaveform';
+import { joinDetails } from '@/src/services/formatText';
 import { spacing } from '@/src/theme';
 
 type Props = { sound: Sound; playback: Playback };

@@ -2,8 +2,8 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { QueryContent } from '@/src/components/classes/QueryContent';
 import { useCanEditClass } from '@/src/components/classes/useCanEditClass';
+import { QueryContent } from '@/src/components/shared/QueryContent';
 import {
   ChipRow,
   EmptyState,

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { joinDetails } from '@/src/components/audio';
 import { Badge, Card, Text } from '@/src/components/ui';
 import { useIsOnline } from '@/src/hooks/useIsOnline';
 import type { ClassSummary } from '@/src/services/classResults';
-import { formatCount } from '@/src/services/formatText';
+import { formatCount, joinDetails } from '@/src/services/formatText';
 import { spacing } from '@/src/theme';
 
 type StatisticProps = { value: string; label: string; detail: string };

@@ -2,7 +2,7 @@ import sortBy from 'lodash/sortBy';
 import { type ReactElement, useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { QueryContent } from '@/src/components/classes/QueryContent';
+import { QueryContent } from '@/src/components/shared/QueryContent';
 import { EmptyState, RowGroup, SectionLabel, SelectRow, Text } from '@/src/components/ui';
 import {
   type Assignment,

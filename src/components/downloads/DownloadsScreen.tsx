@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useConfirmation } from '@/src/components/account/useConfirmation';
+import { useConfirmation } from '@/src/components/shared/useConfirmation';
 import {
   Button,
   Card,
@@ -17,6 +17,7 @@ import { removeCachedMedia } from '@/src/data/media/mediaCache';
 import { selectCachedFiles, selectCachedMediaSize } from '@/src/data/media/mediaCacheSlice';
 import { useSoundCatalog } from '@/src/hooks/useSoundCatalog';
 import { useAppDispatch, useAppSelector } from '@/src/hooks/useStore';
+import { formatCount } from '@/src/services/formatText';
 import {
   categoryIcons,
   categoryNames,
@@ -38,9 +39,7 @@ function getFamily({ key }: DownloadGroup): FamilyName {
 
 function describeGroup({ soundCount, sizeBytes }: DownloadGroup): string {
   const size = formatFileSize(sizeBytes);
-  return soundCount === 0
-    ? size
-    : `${soundCount} ${soundCount === 1 ? 'sound' : 'sounds'} · ${size}`;
+  return soundCount === 0 ? size : `${formatCount(soundCount, 'sound')} · ${size}`;
 }
 
 export function DownloadsScreen(): ReactElement {

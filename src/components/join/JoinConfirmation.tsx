@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { joinDetails } from '@/src/components/audio';
 import { OpenInAppButton } from '@/src/components/mail-links/OpenInAppButton';
 import { Banner, Button, EmptyState, RowGroup, Text } from '@/src/components/ui';
 import { type JoinableClass, type JoinRequest, useJoinClassMutation } from '@/src/data/api';
 import { getErrorMessage } from '@/src/data/errorMessages';
 import { useCurrentUser } from '@/src/hooks/useCurrentUser';
 import { useIsOnline } from '@/src/hooks/useIsOnline';
+import { joinDetails } from '@/src/services/formatText';
 
 type Props = { joinableClass: JoinableClass; request: JoinRequest; onCancel: () => void };
 

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { joinDetails } from '@/src/components/audio';
 import { ScoreBadge } from '@/src/components/lesson';
 import { openLesson } from '@/src/components/player/navigation';
 import { Badge, ListRow } from '@/src/components/ui';
@@ -10,7 +9,7 @@ import { selectUnsyncedAttempts } from '@/src/data/attempts/unsyncedAttempts';
 import type { OpenAssignment } from '@/src/data/lessons/assignments';
 import { lessonTypeIcons, lessonTypeNames } from '@/src/data/lessons/lessonTypes';
 import { useAppSelector } from '@/src/hooks/useStore';
-import { formatCount } from '@/src/services/formatText';
+import { formatCount, joinDetails } from '@/src/services/formatText';
 import { spacing } from '@/src/theme';
 
 import { formatDueDate, isDueSoon } from './dueDate';

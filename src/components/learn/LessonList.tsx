@@ -4,7 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { EmptyState, RowGroup, SectionLabel, SegmentedControl, Text } from '@/src/components/ui';
 import type { LessonSummary, LessonType } from '@/src/data/api';
 import { lessonTypeIcons, lessonTypePluralNames } from '@/src/data/lessons/lessonTypes';
-import { useIsSoundLocked } from '@/src/hooks/useIsSoundLocked';
+import { useIsContentLocked } from '@/src/hooks/useIsContentLocked';
 
 import { LessonDownloadBar } from './LessonDownloadBar';
 import { LessonRow } from './LessonRow';
@@ -18,7 +18,7 @@ const TRACK_OPTIONS = [
 
 /** The items of one type: the curriculum in its order, then those that educators wrote. */
 export function LessonList({ type, lessons }: Props): ReactElement {
-  const isLocked = useIsSoundLocked();
+  const isLocked = useIsContentLocked();
   const [track, setTrack] = useState('full');
   const typeLessons = lessons.filter((lesson) => lesson.type === type);
   if (typeLessons.length === 0) {

@@ -1,8 +1,7 @@
-import { joinDetails } from '@/src/components/audio';
 import type { LessonSummary } from '@/src/data/api';
 import type { OpenAttempt } from '@/src/data/attempts/openAttempt';
 import type { UnsyncedAttempt } from '@/src/data/attempts/unsyncedAttempts';
-import { formatCount } from '@/src/services/formatText';
+import { formatCount, joinDetails } from '@/src/services/formatText';
 
 export function describePosition({ stepIndex, stepCount }: OpenAttempt): string {
   return `Step ${stepIndex + 1} of ${stepCount}`;

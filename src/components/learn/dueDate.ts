@@ -1,13 +1,12 @@
+import { daysInWeek } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
-
-const DAYS_PER_WEEK = 7;
 
 export function formatDueDate(dueAt: string, now: Date): string {
   const dayCount = differenceInCalendarDays(dueAt, now);
   if (dayCount === 0) return `Due today, ${format(dueAt, 'p')}`;
   if (dayCount === 1) return 'Due tomorrow';
-  return `Due ${format(dueAt, dayCount < DAYS_PER_WEEK ? 'EEE' : 'MMM d')}`;
+  return `Due ${format(dueAt, dayCount < daysInWeek ? 'EEE' : 'MMM d')}`;
 }
 
 export function isDueSoon(dueAt: string, now: Date): boolean {

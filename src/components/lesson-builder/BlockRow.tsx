@@ -4,13 +4,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Sortable from 'react-native-sortables';
 
-import { joinDetails } from '@/src/components/audio';
 import { Icon, ListRow, ProgressBar, RowGroup, Text } from '@/src/components/ui';
 import type { Block } from '@/src/data/api';
 import { selectUpload } from '@/src/data/authoring/uploadsSlice';
 import { useSoundCatalog } from '@/src/hooks/useSoundCatalog';
 import { useAppSelector } from '@/src/hooks/useStore';
 import { useVideoCatalog } from '@/src/hooks/useVideoCatalog';
+import { joinDetails } from '@/src/services/formatText';
 import { MIN_TOUCH_SIZE, spacing } from '@/src/theme';
 
 import { blockKinds, questionTypeNames } from './blockKinds';

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { QueryContent } from '@/src/components/classes/QueryContent';
+import { QueryContent } from '@/src/components/shared/QueryContent';
 import { StackScreen } from '@/src/components/ui';
 import { type LessonContent, type OwnLesson, useGetOwnLessonQuery } from '@/src/data/api';
 import { type ContentUpdate, editLesson } from '@/src/data/authoring/lessonEditing';

@@ -3,7 +3,7 @@ import { FlatList, StyleSheet } from 'react-native';
 
 import { getClipLocation } from '@/src/components/audio';
 import { RowGroupItem, SectionLabel } from '@/src/components/ui';
-import { useIsSoundLocked } from '@/src/hooks/useIsSoundLocked';
+import { useIsContentLocked } from '@/src/hooks/useIsContentLocked';
 import { usePlayback } from '@/src/hooks/usePlayback';
 import { useSoundCatalog } from '@/src/hooks/useSoundCatalog';
 import { PAGE_MARGIN, spacing } from '@/src/theme';
@@ -26,7 +26,7 @@ const RENDERED_SCREEN_COUNT = 5;
 export function LibraryList({ items, header, emptyState, query }: Props): ReactElement {
   const listRef = useRef<FlatList<LibraryItem>>(null);
   const { sitesById } = useSoundCatalog();
-  const isLocked = useIsSoundLocked();
+  const isLocked = useIsContentLocked();
   const { clip, status, position, toggle, stop } = usePlayback();
 
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [query]);

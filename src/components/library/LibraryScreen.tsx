@@ -13,9 +13,10 @@ import {
 } from '@/src/components/ui';
 import { type Category, type SoundSource, useListCompletedItemsQuery } from '@/src/data/api';
 import { getErrorMessage } from '@/src/data/errorMessages';
-import { useIsSoundLocked } from '@/src/hooks/useIsSoundLocked';
+import { useIsContentLocked } from '@/src/hooks/useIsContentLocked';
 import { useSoundCatalog } from '@/src/hooks/useSoundCatalog';
 import { useSoundSearch } from '@/src/hooks/useSoundSearch';
+import { formatCount } from '@/src/services/formatText';
 import { CATEGORIES, categoryNames, spacing } from '@/src/theme';
 
 import { CategoryTiles } from './CategoryTiles';
@@ -39,7 +40,7 @@ export function LibraryScreen(): ReactElement {
   const { sounds, status, error, refetch } = useSoundCatalog();
   // The listening slice stores the response.
   useListCompletedItemsQuery();
-  const isLocked = useIsSoundLocked();
+  const isLocked = useIsContentLocked();
   const [typedQuery, setTypedQuery] = useState('');
   const [category, setCategory] = useState<Category | 'all'>('all');
   const [source, setSource] = useState<SoundSource | 'all'>('all');
@@ -67,11 +68,7 @@ export function LibraryScreen(): ReactElement {
   }
 
   function buildItems(): LibraryItem[] {
-    if (query)
-      return buildLibraryItems(
-        matches,
-        () => `${matches.length} ${matches.length === 1 ? 'result' : 'results'}`,
-      );
+    if (query) return buildLibraryItems(matches, () => formatCount(matches.length, 'result'));
     if (!sounds.some(isLocked)) return buildLibraryItems(matches, (sound) => sound.group);
     return buildLibraryItems(sortBy(matches, 'premium'), (sound) =>
       sound.premium ? sound.group : 'Free sounds',

@@ -2,12 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import {
-  CompactWaveform,
-  joinDetails,
-  PlayButton,
-  usePlaybackErrorMessage,
-} from '@/src/components/audio';
+import { CompactWaveform, PlayButton, usePlaybackErrorMessage } from '@/src/components/audio';
 import { Icon, ListRow, Text } from '@/src/components/ui';
 import type { Sound } from '@/src/data/api';
 import { getClip } from '@/src/data/sounds/clip';
@@ -16,6 +11,7 @@ import { sourceNames } from '@/src/data/sounds/soundNames';
 import type { Playback } from '@/src/hooks/usePlayback';
 import { useAppSelector } from '@/src/hooks/useStore';
 import { useWaveform } from '@/src/hooks/useWaveform';
+import { joinDetails } from '@/src/services/formatText';
 import { spacing } from '@/src/theme';
 
 import { DownloadButton } from './DownloadButton';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { useConfirmation } from '@/src/components/account/useConfirmation';
+import { useConfirmation } from '@/src/components/shared/useConfirmation';
 import { Badge, ListRow, RowGroup, SectionLabel } from '@/src/components/ui';
 import { useRemoveEducatorMutation, type StaffMember } from '@/src/data/api';
 import { useIsOnline } from '@/src/hooks/useIsOnline';

@@ -2,8 +2,8 @@ import { isPast } from 'date-fns/isPast';
 import type { ReactElement } from 'react';
 
 import { describeEndDate } from '@/src/components/account/describeEndDate';
-import { reportOutcome } from '@/src/components/account/reportOutcome';
-import { useConfirmation } from '@/src/components/account/useConfirmation';
+import { reportOutcome } from '@/src/components/shared/reportOutcome';
+import { useConfirmation } from '@/src/components/shared/useConfirmation';
 import { ListRow, RowGroup, SectionLabel } from '@/src/components/ui';
 import {
   useInviteEducatorMutation,

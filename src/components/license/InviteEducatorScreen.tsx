@@ -2,9 +2,9 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { FormScreen } from '@/src/components/account/FormScreen';
 import { emailFormSchema } from '@/src/components/auth/credentialSchemas';
 import { emailInputProps } from '@/src/components/auth/inputProps';
+import { FormScreen } from '@/src/components/shared/FormScreen';
 import { FormTextField, navigateBack, showToast } from '@/src/components/ui';
 import { useInviteEducatorMutation } from '@/src/data/api';
 import { setFormErrors } from '@/src/data/errorMessages';

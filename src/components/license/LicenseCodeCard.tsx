@@ -2,8 +2,8 @@ import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { reportOutcome } from '@/src/components/account/reportOutcome';
-import { useConfirmation } from '@/src/components/account/useConfirmation';
+import { reportOutcome } from '@/src/components/shared/reportOutcome';
+import { useConfirmation } from '@/src/components/shared/useConfirmation';
 import { Button, Card, Text } from '@/src/components/ui';
 import { useRegenerateLicenseCodeMutation } from '@/src/data/api';
 import { useIsOnline } from '@/src/hooks/useIsOnline';

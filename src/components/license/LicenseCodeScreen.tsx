@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { FormScreen } from '@/src/components/account/FormScreen';
 import { codeSchema } from '@/src/components/auth/credentialSchemas';
 import { codeInputProps } from '@/src/components/auth/inputProps';
+import { FormScreen } from '@/src/components/shared/FormScreen';
 import { FormTextField, navigateBack, showToast } from '@/src/components/ui';
 import { useRedeemLicenseCodeMutation } from '@/src/data/api';
 import { setFormErrors } from '@/src/data/errorMessages';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useConfirmation } from '@/src/components/account/useConfirmation';
+import { useConfirmation } from '@/src/components/shared/useConfirmation';
 import { ListRow, RowGroup } from '@/src/components/ui';
 import { useFreeSeatMutation, type SeatHolder } from '@/src/data/api';
 

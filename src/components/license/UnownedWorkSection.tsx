@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { reportOutcome } from '@/src/components/account/reportOutcome';
+import { reportOutcome } from '@/src/components/shared/reportOutcome';
 import { Button, ListRow, OptionSheet, RowGroup, SectionLabel } from '@/src/components/ui';
 import {
   useTransferWorkMutation,

@@ -1,11 +1,10 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { joinDetails } from '@/src/components/audio';
 import { openBuilder } from '@/src/components/lesson-builder/navigation';
 import { Badge, IconButton, ListRow } from '@/src/components/ui';
 import { lessonTypeIcons, lessonTypeNames } from '@/src/data/lessons/lessonTypes';
-import { formatCount } from '@/src/services/formatText';
+import { formatCount, joinDetails } from '@/src/services/formatText';
 import { spacing } from '@/src/theme';
 
 import type { LessonEntry } from './lessonEntries';

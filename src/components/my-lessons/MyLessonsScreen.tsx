@@ -2,7 +2,7 @@ import partition from 'lodash/partition';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { QueryContent } from '@/src/components/classes/QueryContent';
+import { QueryContent } from '@/src/components/shared/QueryContent';
 import { Button, EmptyState, RowGroup, SectionLabel, StackScreen } from '@/src/components/ui';
 import { useListOwnLessonsQuery } from '@/src/data/api';
 import { selectLessonEdits } from '@/src/data/authoring/lessonEditsSlice';

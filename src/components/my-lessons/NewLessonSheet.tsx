@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
 
-import { describeLesson } from '@/src/components/assignment-editor/LessonPickerSheet';
-import { QueryContent } from '@/src/components/classes/QueryContent';
 import { lessonTypeHints } from '@/src/components/lesson-builder/LessonSettings';
 import { openBuilder } from '@/src/components/lesson-builder/navigation';
-import { SearchableRows } from '@/src/components/lesson-builder/SearchableRows';
+import { describeLessonSummary } from '@/src/components/shared/describeLessonSummary';
+import { QueryContent } from '@/src/components/shared/QueryContent';
+import { SearchableRows } from '@/src/components/shared/SearchableRows';
 import { Banner, ListRow, RowGroup, Sheet } from '@/src/components/ui';
 import { type LessonSummary, type LessonType, useListLessonsQuery } from '@/src/data/api';
 import { BUILDABLE_TYPES } from '@/src/data/authoring/lessonContent';
@@ -80,7 +80,7 @@ function CopySources({ onClose }: Props): ReactElement {
                 icon={lessonTypeIcons[lesson.type]}
                 family={lesson.category ?? 'brand'}
                 title={lesson.title}
-                detail={describeLesson(lesson)}
+                detail={describeLessonSummary(lesson)}
                 disabled={!isOnline || isCopying}
                 onPress={() => copyLesson(lesson.id)}
               />

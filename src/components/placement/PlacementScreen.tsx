@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { CatalogFallback } from '@/src/components/manikin/CatalogFallback';
 import { EmptyState, StackScreen } from '@/src/components/ui';
 import { useEntitlement } from '@/src/hooks/useEntitlement';
-import { useIsSoundLocked } from '@/src/hooks/useIsSoundLocked';
+import { useIsContentLocked } from '@/src/hooks/useIsContentLocked';
 import { useSoundCatalog } from '@/src/hooks/useSoundCatalog';
 
 import { PlacementRound } from './PlacementRound';
@@ -13,7 +13,7 @@ import { PlacementRound } from './PlacementRound';
 export function PlacementScreen(): ReactElement {
   const { soundId } = useLocalSearchParams<{ soundId?: string }>();
   const catalog = useSoundCatalog();
-  const isLocked = useIsSoundLocked();
+  const isLocked = useIsContentLocked();
   // A round is drawn once, so it waits until it is known which sounds are unlocked.
   const isReady = !useEntitlement().isLoading && catalog.status === 'ready';
   const sounds = catalog.sounds.filter((sound) => sound.placementEligible && !isLocked(sound));

@@ -1,21 +1,18 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
+import { RoundScore } from '@/src/components/shared/RoundScore';
 import { UnsyncedResults } from '@/src/components/submissions/UnsyncedResults';
 import {
   Button,
-  Card,
   Icon,
   ListRow,
   navigateBack,
   RowGroup,
   SectionLabel,
   StackScreen,
-  Text,
 } from '@/src/components/ui';
 import type { SoundCatalog } from '@/src/hooks/useSoundCatalog';
-import { spacing } from '@/src/theme';
 
 import type { Answer } from './round';
 
@@ -47,13 +44,11 @@ export function RoundSummary({ answers, sitesById, onRestart }: Props): ReactEle
         </>
       }
     >
-      <Card family="brand" style={styles.score}>
-        <Text variant="overline" tone="brand">
-          Round complete
-        </Text>
-        <Text variant="display" tabular>{`${correctCount} of ${answers.length}`}</Text>
-        <Text align="center">{getAdvice(answers.length - correctCount)}</Text>
-      </Card>
+      <RoundScore
+        correctCount={correctCount}
+        totalCount={answers.length}
+        advice={getAdvice(answers.length - correctCount)}
+      />
       <UnsyncedResults />
       <SectionLabel>This round</SectionLabel>
       <RowGroup>
@@ -76,7 +71,3 @@ export function RoundSummary({ answers, sitesById, onRestart }: Props): ReactEle
     </StackScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  score: { alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.xl },
-});

@@ -3,7 +3,7 @@ import shuffle from 'lodash/shuffle';
 import type { Point } from '@/src/components/manikin/view/geometry';
 import type { AuscultationSite, ManikinView, Sound } from '@/src/data/api';
 
-export const ROUND_LENGTH = 10;
+const ROUND_LENGTH = 10;
 
 /** The first tap for a sound: on a site, or on an artwork point that is no site. */
 export type Tap =

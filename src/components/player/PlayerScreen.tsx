@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { AssessmentPlayer } from '@/src/components/assessment/AssessmentPlayer';
-import { useIsSoundLocked } from '@/src/hooks/useIsSoundLocked';
+import { useIsContentLocked } from '@/src/hooks/useIsContentLocked';
 import { useLessonCatalog } from '@/src/hooks/useLessonCatalog';
 
 import { LessonPlayer } from './LessonPlayer';
@@ -12,7 +12,7 @@ import { PlayerSkeleton } from './PlayerSkeleton';
 export function PlayerScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { lessons, isFetching, error, refetch } = useLessonCatalog();
-  const isLocked = useIsSoundLocked();
+  const isLocked = useIsContentLocked();
   const summary = lessons.find((lesson) => lesson.id === id);
 
   if (!summary) {

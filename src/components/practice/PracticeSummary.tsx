@@ -1,23 +1,21 @@
 import groupBy from 'lodash/groupBy';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
+import { RoundScore } from '@/src/components/shared/RoundScore';
 import { UnsyncedResults } from '@/src/components/submissions/UnsyncedResults';
 import {
   Badge,
   Button,
-  Card,
   ListRow,
   navigateBack,
   RowGroup,
   SectionLabel,
   StackScreen,
-  Text,
 } from '@/src/components/ui';
 import type { PracticeItem } from '@/src/data/api';
 import type { PracticeSession } from '@/src/data/practice/practiceSession';
 import { useSoundCatalog } from '@/src/hooks/useSoundCatalog';
-import { categoryIcons, spacing } from '@/src/theme';
+import { categoryIcons } from '@/src/theme';
 
 type Props = { title: string; session: PracticeSession };
 
@@ -53,20 +51,14 @@ export function PracticeSummary({
 
   return (
     <StackScreen title={title} modal footer={<Button label="Done" onPress={navigateBack} />}>
-      <Card family="brand" style={styles.score}>
-        <Text variant="overline" tone="brand">
-          Round complete
-        </Text>
-        <Text variant="display" tabular>{`${correctCount} of ${round.items.length}`}</Text>
-        <Text align="center">A sound you keep getting right comes back less and less often.</Text>
-      </Card>
+      <RoundScore
+        correctCount={correctCount}
+        totalCount={round.items.length}
+        advice="A sound you keep getting right comes back less and less often."
+      />
       <UnsyncedResults />
       <SectionLabel>This round</SectionLabel>
       <RowGroup>{Object.entries(groupBy(round.items, 'soundId')).map(renderFinding)}</RowGroup>
     </StackScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  score: { alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.xl },
-});

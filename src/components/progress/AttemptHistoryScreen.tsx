@@ -1,28 +1,20 @@
 import { type ReactElement, useState } from 'react';
 
-import {
-  Button,
-  EmptyState,
-  ErrorState,
-  RowGroup,
-  SkeletonRows,
-  StackScreen,
-} from '@/src/components/ui';
-import { useListAttemptsQuery } from '@/src/data/api';
-import { getErrorMessage } from '@/src/data/errorMessages';
+import { QueryContent } from '@/src/components/shared/QueryContent';
+import { Button, EmptyState, RowGroup, StackScreen } from '@/src/components/ui';
+import { type AttemptPage, useListAttemptsQuery } from '@/src/data/api';
 
 import { AttemptRow } from './AttemptRow';
 
-/** One page of attempts, followed on request by the next. */
 function AttemptPages({ cursor }: { cursor?: string }): ReactElement {
-  const { data: page, error, refetch } = useListAttemptsQuery({ cursor });
+  const query = useListAttemptsQuery({ cursor });
+  return <QueryContent query={query}>{(page) => <AttemptRows page={page} />}</QueryContent>;
+}
+
+/** One page of attempts, followed on request by the next. */
+function AttemptRows({ page }: { page: AttemptPage }): ReactElement {
   const [showsNextPage, setShowsNextPage] = useState(false);
-  if (!page)
-    return error ? (
-      <ErrorState message={getErrorMessage(error)} onRetry={refetch} />
-    ) : (
-      <SkeletonRows />
-    );
+
   if (page.items.length === 0) {
     return (
       <EmptyState

@@ -5,8 +5,9 @@ import { Badge, ListRow, RowGroup, SectionLabel } from '@/src/components/ui';
 import { selectUnsyncedAttempts } from '@/src/data/attempts/unsyncedAttempts';
 import { selectLatestAttempts } from '@/src/data/progressSlice';
 import { useAppSelector } from '@/src/hooks/useStore';
+import { formatPastDay } from '@/src/services/formatText';
 
-import { AttemptRow, formatDay } from './AttemptRow';
+import { AttemptRow } from './AttemptRow';
 
 const VISIBLE_ATTEMPT_COUNT = 5;
 
@@ -22,7 +23,7 @@ export function RecentAttempts(): ReactElement {
           <ListRow
             key={id}
             title={title}
-            detail={failure?.message ?? `${formatDay(submittedAt)} · will sync when online`}
+            detail={failure?.message ?? `${formatPastDay(submittedAt)} · will sync when online`}
             trailing={
               failure ? <Badge label="Not synced" family="error" /> : <Badge label="Pending" />
             }

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
-import { joinDetails } from '@/src/components/audio';
 import { describeStudent } from '@/src/components/classes/RosterRow';
 import { Icon, ListRow, RowGroupItem, SectionLabel } from '@/src/components/ui';
-import { formatCount } from '@/src/services/formatText';
+import { formatCount, joinDetails } from '@/src/services/formatText';
 import type { InvalidRow, ValidRow } from '@/src/services/parseRoster';
 import { spacing } from '@/src/theme';
 

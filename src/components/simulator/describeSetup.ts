@@ -1,6 +1,7 @@
 import type { SiteSetting, Sound } from '@/src/data/api';
 import { listAbnormalSoundIds } from '@/src/data/simulator/presets';
 import type { RateName, Setup } from '@/src/data/simulator/setup';
+import { joinDetails } from '@/src/services/formatText';
 
 type SoundsById = Partial<Record<string, Sound>>;
 
@@ -22,5 +23,5 @@ export function describeSetting(setting: SiteSetting | undefined, soundsById: So
 /** Formats "HR 104 · RR 24 · S3 gallop, Fine crackles". */
 export function summarizeSetup(setup: Setup, soundsById: SoundsById): string {
   const titles = listAbnormalSoundIds(setup).flatMap((id) => soundsById[id]?.title ?? []);
-  return [describeRates(setup), titles.join(', ')].filter(Boolean).join(' · ');
+  return joinDetails([describeRates(setup), titles.join(', ')]);
 }

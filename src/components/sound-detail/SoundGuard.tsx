@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { EmptyState, ErrorState, Skeleton, SkeletonRows, StackScreen } from '@/src/components/ui';
 import type { Sound } from '@/src/data/api';
 import { getErrorMessage } from '@/src/data/errorMessages';
-import { useIsSoundLocked } from '@/src/hooks/useIsSoundLocked';
+import { useIsContentLocked } from '@/src/hooks/useIsContentLocked';
 import { useSoundCatalog } from '@/src/hooks/useSoundCatalog';
 import { radii } from '@/src/theme';
 
@@ -14,7 +14,7 @@ type Props = { children: (sound: Sound) => ReactElement };
 export function SoundGuard({ children }: Props): ReactElement {
   const { soundId } = useLocalSearchParams<{ soundId: string }>();
   const { soundsById, status, error, refetch } = useSoundCatalog();
-  const isLocked = useIsSoundLocked();
+  const isLocked = useIsContentLocked();
   const sound = soundsById[soundId];
   if (sound && !isLocked(sound)) return children(sound);
 

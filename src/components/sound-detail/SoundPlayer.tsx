@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import {
   getClipLocation,
-  joinDetails,
   LabeledWaveform,
+  Scrubber,
   usePlaybackErrorMessage,
 } from '@/src/components/audio';
 import { Banner, Text } from '@/src/components/ui';
@@ -14,11 +14,11 @@ import { maneuverNames, sourceNames } from '@/src/data/sounds/soundNames';
 import { usePlayback } from '@/src/hooks/usePlayback';
 import { useSoundCatalog } from '@/src/hooks/useSoundCatalog';
 import { useWaveform } from '@/src/hooks/useWaveform';
+import { joinDetails } from '@/src/services/formatText';
 import { categoryNames, spacing } from '@/src/theme';
 
 import { ClipControls } from './ClipControls';
 import { getRateControl } from './clipOptions';
-import { Scrubber } from './Scrubber';
 import { TransportControls } from './TransportControls';
 
 type Props = { sound: Sound; waveformHeight?: number };

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { useConfirmation } from '@/src/components/account/useConfirmation';
 import { useCanEditClass } from '@/src/components/classes/useCanEditClass';
+import { useConfirmation } from '@/src/components/shared/useConfirmation';
 import { Button, Card, Text } from '@/src/components/ui';
 import { type AttemptReview, useAcceptAttemptMutation } from '@/src/data/api';
 

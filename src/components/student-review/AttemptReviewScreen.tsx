@@ -2,8 +2,8 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { QueryContent } from '@/src/components/classes/QueryContent';
 import { AnswerLine } from '@/src/components/dashboard/AnswerLine';
+import { QueryContent } from '@/src/components/shared/QueryContent';
 import { RowGroup, SectionLabel, StackScreen, Text } from '@/src/components/ui';
 import { type ReviewedQuestion, useGetAttemptReviewQuery } from '@/src/data/api';
 import { useLiveClass } from '@/src/hooks/useLiveClass';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { FormSheet } from '@/src/components/classes/FormSheet';
+import { FormSheet } from '@/src/components/shared/FormSheet';
 import { FormTextField } from '@/src/components/ui';
 import { type RosterEntry, useUpdateStudentMutation } from '@/src/data/api';
 import { setFormErrors } from '@/src/data/errorMessages';

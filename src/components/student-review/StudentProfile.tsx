@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
-import { reportOutcome } from '@/src/components/account/reportOutcome';
 import { describeStudent } from '@/src/components/classes/RosterRow';
+import { reportOutcome } from '@/src/components/shared/reportOutcome';
 import { Banner, IconButton, ListRow, RowGroup } from '@/src/components/ui';
 import { type StudentProgress, useResendClassInvitationMutation } from '@/src/data/api';
 

@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useCallback } from 'react';
 
-import { useConfirmation } from '@/src/components/account/useConfirmation';
-import { QueryContent } from '@/src/components/classes/QueryContent';
 import { useCanEditClass } from '@/src/components/classes/useCanEditClass';
+import { QueryContent } from '@/src/components/shared/QueryContent';
+import { useConfirmation } from '@/src/components/shared/useConfirmation';
 import { EmptyState, ListRow, navigateBack, RowGroup, StackScreen } from '@/src/components/ui';
 import {
   useGetClassProgressQuery,

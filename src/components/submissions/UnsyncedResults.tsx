@@ -6,6 +6,7 @@ import type { Submission } from '@/src/data/submissions/submission';
 import { selectSubmissions } from '@/src/data/submissions/submissionSelectors';
 import { submissionRemoved, submissionRetried } from '@/src/data/submissions/submissionsSlice';
 import { useAppDispatch, useAppSelector } from '@/src/hooks/useStore';
+import { formatCount } from '@/src/services/formatText';
 import { spacing } from '@/src/theme';
 
 /** Counts the account's pending results and lists the failed ones. Renders nothing when synced. */
@@ -26,7 +27,7 @@ export function UnsyncedResults(): ReactElement | null {
           <ListRow
             icon="cloud-sync-outline"
             family="neutral"
-            title={pendingCount === 1 ? '1 result' : `${pendingCount} results`}
+            title={formatCount(pendingCount, 'result')}
             detail="Saved on this device"
             trailing={<Badge label="Pending" />}
           />

@@ -1,8 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { PlayButton } from '@/src/components/audio';
-import { Scrubber } from '@/src/components/sound-detail/Scrubber';
+import { PlayButton, Scrubber } from '@/src/components/audio';
 import { Icon, IconButton, OptionSheet, Text, Touchable } from '@/src/components/ui';
 import type { VideoController, VideoState } from '@/src/services/video/VideoController';
 import { type FamilyName, MIN_TOUCH_SIZE, radii, spacing, useTheme } from '@/src/theme';

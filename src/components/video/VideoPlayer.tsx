@@ -6,7 +6,7 @@ import { Skeleton } from '@/src/components/ui';
 import { getErrorMessage } from '@/src/data/errorMessages';
 import { cacheMedia } from '@/src/data/media/mediaCache';
 import { markVideoWatched } from '@/src/data/videos/videoLibrarySlice';
-import { useIsSoundLocked } from '@/src/hooks/useIsSoundLocked';
+import { useIsContentLocked } from '@/src/hooks/useIsContentLocked';
 import { useAppDispatch } from '@/src/hooks/useStore';
 import { useVideoCatalog } from '@/src/hooks/useVideoCatalog';
 import { radii } from '@/src/theme';
@@ -20,7 +20,7 @@ type Props = { videoId: string };
 export function VideoPlayer({ videoId }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const { videos, status, error, refetch } = useVideoCatalog();
-  const isLocked = useIsSoundLocked();
+  const isLocked = useIsContentLocked();
   const video = videos.find(({ id }) => id === videoId);
 
   if (status === 'loading') {

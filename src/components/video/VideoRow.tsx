@@ -6,7 +6,7 @@ import { formatClockTime } from '@/src/components/audio';
 import { Icon, ListRow, Text } from '@/src/components/ui';
 import type { Video } from '@/src/data/api';
 import { selectWatchedVideoIds } from '@/src/data/videos/videoLibrarySlice';
-import { useIsSoundLocked } from '@/src/hooks/useIsSoundLocked';
+import { useIsContentLocked } from '@/src/hooks/useIsContentLocked';
 import { useAppSelector } from '@/src/hooks/useStore';
 import { radii, spacing, useTheme } from '@/src/theme';
 
@@ -41,7 +41,7 @@ function Thumbnail({ video }: Props): ReactElement {
 }
 
 export function VideoRow({ video }: Props): ReactElement {
-  const isLocked = useIsSoundLocked()(video);
+  const isLocked = useIsContentLocked()(video);
   const isWatched = useAppSelector((state) => selectWatchedVideoIds(state).includes(video.id));
   const detail = describeVideo(video);
   const labelParts = [video.title, detail, isWatched && 'watched', isLocked && 'locked'];

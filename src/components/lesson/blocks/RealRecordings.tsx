@@ -3,8 +3,9 @@ import { type ReactElement, useState } from 'react';
 
 import { SoundClipPlayer } from '@/src/components/audio';
 import { ListRow, RowGroup, Text } from '@/src/components/ui';
-import { useIsSoundLocked } from '@/src/hooks/useIsSoundLocked';
+import { useIsContentLocked } from '@/src/hooks/useIsContentLocked';
 import { useSoundCatalog } from '@/src/hooks/useSoundCatalog';
+import { formatCount } from '@/src/services/formatText';
 
 type Props = { soundIds: string[] };
 
@@ -13,7 +14,7 @@ const MAX_RECORDINGS_PER_SOUND = 2;
 /** Offers the real patients whose labels support the findings `soundIds`, if any are imported. */
 export function RealRecordings({ soundIds }: Props): ReactElement | null {
   const { sounds } = useSoundCatalog();
-  const isLocked = useIsSoundLocked();
+  const isLocked = useIsContentLocked();
   const [isExpanded, setIsExpanded] = useState(false);
   const recordings = uniq(
     soundIds.flatMap((soundId) =>
@@ -31,7 +32,7 @@ export function RealRecordings({ soundIds }: Props): ReactElement | null {
           icon="account-voice"
           family={recordings[0].category}
           title="Hear real patients"
-          detail={recordings.length === 1 ? '1 recording' : `${recordings.length} recordings`}
+          detail={formatCount(recordings.length, 'recording')}
           trailingIcon={isExpanded ? 'chevron-up' : 'chevron-down'}
           onPress={() => setIsExpanded(!isExpanded)}
         />

@@ -5,7 +5,7 @@ import { type ReactElement, useState } from 'react';
 import { SoundPickerSheet } from '@/src/components/audio';
 import { Button, SegmentedControl, Text } from '@/src/components/ui';
 import type { Category, Sound } from '@/src/data/api';
-import { useIsSoundLocked } from '@/src/hooks/useIsSoundLocked';
+import { useIsContentLocked } from '@/src/hooks/useIsContentLocked';
 
 type Props = {
   sounds: Sound[];
@@ -49,7 +49,7 @@ export function FindingPicker({
 }: Props): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const [scope, setScope] = useState<Scope>('patient');
-  const isLocked = useIsSoundLocked();
+  const isLocked = useIsContentLocked();
   const hasRecordings = listSounds(sounds, 'real', category).length > 0;
   const explanations: Record<Scope, string> = {
     patient: 'Hear it grow, fade and radiate from site to site.',

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { Banner, Text } from '@/src/components/ui';
 import type { Sound } from '@/src/data/api';
-import { useIsSoundLocked } from '@/src/hooks/useIsSoundLocked';
+import { useIsContentLocked } from '@/src/hooks/useIsContentLocked';
 import { usePlayback } from '@/src/hooks/usePlayback';
 import type { SoundCatalog } from '@/src/hooks/useSoundCatalog';
 import { spacing } from '@/src/theme';
@@ -30,7 +30,7 @@ const STATUS_NOTES: Partial<Record<SiteStatus, string>> = {
 export function FreeExamination({ catalog, normalSounds }: Props): ReactElement {
   const { soundId } = useLocalSearchParams<{ soundId?: string }>();
   const [{ sex }] = useManikinPreferences();
-  const isLocked = useIsSoundLocked();
+  const isLocked = useIsContentLocked();
   const playback = usePlayback({ loop: true });
 
   const requestedSound = soundId ? catalog.soundsById[soundId] : undefined;

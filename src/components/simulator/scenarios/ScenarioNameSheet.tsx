@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { FormSheet } from '@/src/components/classes/FormSheet';
+import { FormSheet } from '@/src/components/shared/FormSheet';
 import { FormTextField } from '@/src/components/ui';
 import { setFormErrors } from '@/src/data/errorMessages';
 

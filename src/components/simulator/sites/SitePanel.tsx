@@ -7,7 +7,7 @@ import { Button, Divider, ListRow, Stepper, SwitchRow, RowGroup } from '@/src/co
 import type { AuscultationSite, Category, Sound } from '@/src/data/api';
 import { assignSound, DEFAULT_VOLUME, findSetting, RANGES } from '@/src/data/simulator/setup';
 import { getClip } from '@/src/data/sounds/clip';
-import { useIsSoundLocked } from '@/src/hooks/useIsSoundLocked';
+import { useIsContentLocked } from '@/src/hooks/useIsContentLocked';
 import { usePlayback } from '@/src/hooks/usePlayback';
 import { useSoundCatalog } from '@/src/hooks/useSoundCatalog';
 import { spacing } from '@/src/theme';
@@ -39,7 +39,7 @@ export function SitePanel({
   isUnsent,
 }: Props): ReactElement {
   const { sounds, soundsById } = useSoundCatalog();
-  const isLocked = useIsSoundLocked();
+  const isLocked = useIsContentLocked();
   const { status, toggle, stop } = usePlayback({ loop: true });
   const playbackErrorMessage = usePlaybackErrorMessage();
   const [isPickerOpen, setIsPickerOpen] = useState(false);

@@ -11,9 +11,11 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { formatClockTime, PositionBar } from '@/src/components/audio';
 import { Text, useLayoutWidth } from '@/src/components/ui';
 import { type FamilyName, MIN_TOUCH_SIZE, radii, spacing, useTheme } from '@/src/theme';
+
+import { formatClockTime } from './formatClockTime';
+import { PositionBar } from './PositionBar';
 
 type Props = {
   position: SharedValue<number>;
