@@ -77,6 +77,17 @@ test('a student plays and opens the uploads of a published lesson', async ({
   expect((await pdfResponse).status()).toBe(200);
 });
 
+test('an uploaded SVG is shown from a URL that does not have the app’s origin', async ({ page }) => {
+  const svg = '<svg xmlns="http://www.w3.org/2000/svg" width="40" height="30"/>';
+  await startLesson(page, 'Lesson');
+  await addBlock(page, 'Image');
+
+  await uploadFile(page, { name: 'a.svg', mimeType: 'image/svg+xml', buffer: Buffer.from(svg) });
+
+  await expect(page.getByAltText('Image')).toHaveJSProperty('naturalWidth', 40);
+  await expect(page.getByAltText('Image')).toHaveAttribute('src', /^data:/);
+});
+
 test('a renamed file is refused with the reason', async ({ page }) => {
   await startLesson(page, 'Lesson');
   await addBlock(page, 'PDF');

@@ -4,6 +4,12 @@ const objectUrls = new Map<string, string>();
 
 const getCacheKey = (fileName: string): string => `/cached-media/${fileName}`;
 
+/** An object URL has the app's origin, where an uploaded SVG opened as a page could run script. */
+async function createUri(blob: Blob): Promise<string> {
+  if (blob.type !== 'image/svg+xml') return URL.createObjectURL(blob);
+  return `data:image/svg+xml,${encodeURIComponent(await blob.text())}`;
+}
+
 export async function downloadMediaFile(
   fileName: string,
   url: string,
@@ -21,7 +27,7 @@ export async function downloadMediaFile(
 export async function getMediaFileUri(fileName: string): Promise<string | undefined> {
   if (!objectUrls.has(fileName)) {
     const response = await caches.match(getCacheKey(fileName), { cacheName: CACHE_NAME });
-    if (response) objectUrls.set(fileName, URL.createObjectURL(await response.blob()));
+    if (response) objectUrls.set(fileName, await createUri(await response.blob()));
   }
   return objectUrls.get(fileName);
 }

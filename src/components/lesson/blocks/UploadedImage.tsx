@@ -36,7 +36,8 @@ export function UploadedImage({ url, title }: Props): ReactElement {
   return (
     <Image
       source={{ uri }}
-      alt={title}
+      accessible
+      accessibilityLabel={title}
       contentFit="contain"
       onLoad={({ source }) => source.height > 0 && setAspectRatio(source.width / source.height)}
       onError={() => setHasFailed(true)}
