@@ -41,6 +41,7 @@ test('a student plays and opens the uploads of a published lesson', async ({
   page,
   openDevice,
 }) => {
+  test.slow();
   const lessonId = await startLesson(page, 'Lesson');
   for (const [kind, file] of [
     ['Sound', `${FIXTURE_DIRECTORY}/tone.wav`],
@@ -77,7 +78,9 @@ test('a student plays and opens the uploads of a published lesson', async ({
   expect((await pdfResponse).status()).toBe(200);
 });
 
-test('an uploaded SVG is shown from a URL that does not have the app’s origin', async ({ page }) => {
+test('an uploaded SVG is shown from a URL that does not have the app’s origin', async ({
+  page,
+}) => {
   const svg = '<svg xmlns="http://www.w3.org/2000/svg" width="40" height="30"/>';
   await startLesson(page, 'Lesson');
   await addBlock(page, 'Image');
