@@ -19,8 +19,8 @@ export const baseQuery: BaseQueryFn<Request, unknown, RequestError, ExtraOptions
   extraOptions,
 ) => {
   const sendRequest = extraOptions?.isConditional ? sendConditionalRequest : httpClient.request;
-  const getToken = (): string | null => (getState() as { session: SessionState }).session.token;
-  const token = getToken();
+  const getSession = (): SessionState => (getState() as { session: SessionState }).session;
+  const { token, user } = getSession();
   try {
     const response = await sendRequest({
       ...config,
@@ -35,8 +35,8 @@ export const baseQuery: BaseQueryFn<Request, unknown, RequestError, ExtraOptions
   } catch (cause) {
     const error = toRequestError(cause);
     // A late refusal of an earlier token must not end the current session.
-    if (error.code === 'unauthorized' && token !== null && token === getToken()) {
-      dispatch(signedOut());
+    if (error.code === 'unauthorized' && user && token === getSession().token) {
+      dispatch(signedOut({ accountId: user.id }));
     }
     return { error };
   }

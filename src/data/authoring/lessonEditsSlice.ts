@@ -3,6 +3,8 @@ import { z } from 'zod';
 
 import type { LessonContent } from '../api';
 import { persistSlice } from '../persistSlice';
+import { isSessionStarted } from '../session/sessionSlice';
+import { signedOut } from '../session/signedOut';
 
 /** The `baseRevision` of a lesson that the server does not have yet. */
 export const UNSAVED_REVISION = 0;
@@ -12,12 +14,16 @@ const editSchema = z.object({
   baseRevision: z.number(),
   content: z.custom<LessonContent>((value) => contentSchema.safeParse(value).success),
 });
-const stateSchema = z.object({ byLessonId: z.record(z.string(), editSchema) });
+const stateSchema = z.object({
+  byLessonId: z.record(z.string(), editSchema),
+  /** The owner of the edits, from the expiry of its session until the next sign-in. */
+  expiredAccountId: z.string().nullable(),
+});
 
 /** Content that is not saved on the server, and the revision that it was edited from. */
 export type LessonEdit = z.infer<typeof editSchema>;
 
-const initialState: z.infer<typeof stateSchema> = { byLessonId: {} };
+const initialState: z.infer<typeof stateSchema> = { byLessonId: {}, expiredAccountId: null };
 
 const lessonEditsSlice = createSlice({
   name: 'lessonEdits',
@@ -30,6 +36,16 @@ const lessonEditsSlice = createSlice({
       delete state.byLessonId[lessonId];
     },
   },
+  extraReducers: (builder) => {
+    builder
+      .addCase(signedOut, (state, { payload: expiry }) =>
+        expiry ? { ...state, expiredAccountId: expiry.accountId } : initialState,
+      )
+      .addMatcher(isSessionStarted, (state, { payload: { user } }) => {
+        const isOwner = state.expiredAccountId === null || state.expiredAccountId === user.id;
+        return isOwner ? { ...state, expiredAccountId: null } : initialState;
+      });
+  },
   selectors: {
     selectLessonEdits: (state) => state.byLessonId,
     selectLessonEdit: (state, lessonId: string): LessonEdit | undefined =>
@@ -39,7 +55,7 @@ const lessonEditsSlice = createSlice({
 
 export const { lessonEdited, lessonEditCleared } = lessonEditsSlice.actions;
 export const { selectLessonEdits, selectLessonEdit } = lessonEditsSlice.selectors;
-export const lessonEditsReducer = persistSlice(lessonEditsSlice, { schema: stateSchema });
+export const lessonEditsReducer = persistSlice(lessonEditsSlice, { schema: stateSchema, keepOnSignOut: true });
 
 /** Whether `edit` is a new lesson that was opened and left empty. */
 export function isBlankEdit({ baseRevision, content }: LessonEdit): boolean {

@@ -1,5 +1,7 @@
-import { screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 
+import { createLessonContent } from '@/src/data/authoring/lessonContent';
+import { lessonEdited } from '@/src/data/authoring/lessonEditsSlice';
 import { freeEntitlement, premiumEntitlement } from '@/src/testing/entitlements';
 import { networkError } from '@/src/testing/fakeApi';
 import { pressControl } from '@/src/testing/interactions';
@@ -69,4 +71,14 @@ test('a verified account accepts an invitation without its link', async () => {
   await pressControl('Accept');
 
   expect(await screen.findByText('Educator')).toBeVisible();
+});
+
+test('warns of unsaved lesson changes before signing out', async () => {
+  const { store } = await renderAccount({}, educator);
+  const edit = { baseRevision: 1, content: createLessonContent('quiz') };
+  act(() => void store.dispatch(lessonEdited({ lessonId: 'lesson-1', edit })));
+
+  await pressControl('Sign out');
+
+  expect(screen.getByText(/Unsaved changes to your lessons will be lost/)).toBeVisible();
 });
