@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { ConfirmDialog, ListRow } from '@/src/components/ui';
-import {isBlankEdit, selectLessonEdits} from '@/src/data/authoring/lessonEditsSlice';
+import { isBlankEdit, selectLessonEdits } from '@/src/data/authoring/lessonEditsSlice';
 import { signOut } from '@/src/data/session/signOut';
 import { selectSubmissions } from '@/src/data/submissions/submissionSelectors';
 import { useAppDispatch, useAppSelector } from '@/src/hooks/useStore';

@@ -3,6 +3,7 @@ export * from './CompactWaveform';
 export * from './describeClip';
 export * from './LabeledWaveform';
 export * from './PlayButton';
+export * from './PlayerOptions';
 export * from './PositionBar';
 export * from './SoundClipPlayer';
 export * from './SoundPickerSheet';

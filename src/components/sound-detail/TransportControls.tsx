@@ -1,8 +1,7 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { PlayButton } from '@/src/components/audio';
-import { Icon, OptionSheet, Text, Touchable } from '@/src/components/ui';
+import { LoopButton, PlayButton, SpeedButton } from '@/src/components/audio';
 import type { PlaybackSettings, PlaybackStatus } from '@/src/services/audio/PlaybackController';
 import { type FamilyName, radii, useTheme } from '@/src/theme';
 
@@ -23,37 +22,21 @@ export function TransportControls({
   settings,
   onSettingsChange,
 }: Props): ReactElement {
-  const [isSpeedSheetOpen, setIsSpeedSheetOpen] = useState(false);
   const buttonStyle = [styles.sideButton, { backgroundColor: useTheme().families[family].shade }];
   const { speed, loop } = settings;
   return (
     <View style={styles.row}>
-      <Touchable
-        aria-label={`Speed, ${speed}×`}
-        onPress={() => setIsSpeedSheetOpen(true)}
-        style={buttonStyle}
-      >
-        <Text variant="label" tone="onSolid" maxFontSizeMultiplier={1.2}>
-          {speed}×
-        </Text>
-      </Touchable>
-      <PlayButton status={status} variant="inverse" family={family} size={72} onPress={onToggle} />
-      <Touchable
-        role="switch"
-        aria-label="Loop"
-        aria-checked={loop}
-        onPress={() => onSettingsChange({ speed, loop: !loop })}
-        style={buttonStyle}
-      >
-        <Icon name={loop ? 'repeat' : 'repeat-off'} tone="onSolid" />
-      </Touchable>
-      <OptionSheet
-        visible={isSpeedSheetOpen}
-        onClose={() => setIsSpeedSheetOpen(false)}
-        label="Speed"
-        options={SPEED_OPTIONS}
+      <SpeedButton
         value={speed}
+        options={SPEED_OPTIONS}
         onChange={(value) => onSettingsChange({ loop, speed: value })}
+        style={buttonStyle}
+      />
+      <PlayButton status={status} variant="inverse" family={family} size={72} onPress={onToggle} />
+      <LoopButton
+        value={loop}
+        onChange={(value) => onSettingsChange({ speed, loop: value })}
+        style={buttonStyle}
       />
     </View>
   );

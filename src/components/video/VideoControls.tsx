@@ -1,8 +1,8 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { PlayButton, Scrubber } from '@/src/components/audio';
-import { Icon, IconButton, OptionSheet, Text, Touchable } from '@/src/components/ui';
+import { LoopButton, PlayButton, Scrubber, SpeedButton } from '@/src/components/audio';
+import { IconButton } from '@/src/components/ui';
 import type { VideoController, VideoState } from '@/src/services/video/VideoController';
 import { type FamilyName, MIN_TOUCH_SIZE, radii, spacing, useTheme } from '@/src/theme';
 
@@ -27,7 +27,6 @@ export function VideoControls({
   family,
   onFullScreen,
 }: Props): ReactElement {
-  const [isSpeedSheetOpen, setIsSpeedSheetOpen] = useState(false);
   const buttonStyle = [styles.button, { backgroundColor: useTheme().families[family].shade }];
   const { status, speed, loop } = state;
   return (
@@ -48,24 +47,17 @@ export function VideoControls({
           onPress={controller.toggle}
           style={styles.playButton}
         />
-        <Touchable
-          aria-label={`Speed, ${speed}×`}
-          onPress={() => setIsSpeedSheetOpen(true)}
+        <SpeedButton
+          value={speed}
+          options={SPEED_OPTIONS}
+          onChange={(value) => controller.configure({ speed: value })}
           style={buttonStyle}
-        >
-          <Text variant="label" tone="onSolid" maxFontSizeMultiplier={1.4}>
-            {speed}×
-          </Text>
-        </Touchable>
-        <Touchable
-          role="switch"
-          aria-label="Loop"
-          aria-checked={loop}
-          onPress={() => controller.configure({ loop: !loop })}
+        />
+        <LoopButton
+          value={loop}
+          onChange={(value) => controller.configure({ loop: value })}
           style={buttonStyle}
-        >
-          <Icon name={loop ? 'repeat' : 'repeat-off'} tone="onSolid" />
-        </Touchable>
+        />
         <IconButton
           icon="fullscreen"
           label="Full screen"
@@ -75,14 +67,6 @@ export function VideoControls({
           onPress={onFullScreen}
         />
       </View>
-      <OptionSheet
-        visible={isSpeedSheetOpen}
-        onClose={() => setIsSpeedSheetOpen(false)}
-        label="Speed"
-        options={SPEED_OPTIONS}
-        value={speed}
-        onChange={(value) => controller.configure({ speed: value })}
-      />
     </View>
   );
 }

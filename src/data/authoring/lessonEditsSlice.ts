@@ -55,7 +55,10 @@ const lessonEditsSlice = createSlice({
 
 export const { lessonEdited, lessonEditCleared } = lessonEditsSlice.actions;
 export const { selectLessonEdits, selectLessonEdit } = lessonEditsSlice.selectors;
-export const lessonEditsReducer = persistSlice(lessonEditsSlice, { schema: stateSchema, keepOnSignOut: true });
+export const lessonEditsReducer = persistSlice(lessonEditsSlice, {
+  schema: stateSchema,
+  keepOnSignOut: true,
+});
 
 /** Whether `edit` is a new lesson that was opened and left empty. */
 export function isBlankEdit({ baseRevision, content }: LessonEdit): boolean {
