@@ -13,6 +13,11 @@ export function isFakeHost(host: string): boolean {
   return host.includes('.test:');
 }
 
+/** Asynchronous like a socket's events, but without a timer that a test would have to advance. */
+function deliverEvent(listener: () => void): void {
+  void Promise.resolve().then(listener);
+}
+
 /**
  * In-memory manikins: one for each model, such as `adult-plus.test`, and `silent.test`, which
  * connects and sends heartbeats but answers no command. Any other host is unreachable.
@@ -31,10 +36,10 @@ export function createFakeTransport(): SimulatorTransport {
       const [hostname] = host.split(':');
       const manikin = manikins.get(hostname);
       if (!manikin) {
-        setTimeout(onClose);
+        deliverEvent(onClose);
         return { send: noop, close: noop };
       }
-      const socket = manikin.acceptController((text) => setTimeout(() => onMessage(text)));
+      const socket = manikin.acceptController((text) => deliverEvent(() => onMessage(text)));
       return hostname === SILENT_HOSTNAME ? { ...socket, send: noop } : socket;
     },
   };
