@@ -7,6 +7,8 @@ import { createTestStore } from '@/src/testing/testStore';
 
 import { useWriteFailureToast } from '../useWriteFailureToast';
 
+beforeEach(() => jest.useFakeTimers());
+
 test('tells the user when a result cannot be stored', async () => {
   // redux-persist logs the failure.
   jest.spyOn(console, 'error').mockImplementation();
