@@ -36,14 +36,15 @@ pub async fn start_or_resume(
 ) -> ApiResult<Attempt> {
     let mut transaction = state.pool.begin().await?;
     lock_user_results(&mut transaction, user_id).await?;
+    // A replay needs access too, because the response holds the lesson.
+    let version_id = require_lesson_access(&mut *transaction, user_id, &request.lesson_id).await?;
     if let Some(replayed) = find_attempt(&mut *transaction, request.id).await? {
-        return if replayed.user_id == user_id {
+        return if replayed.user_id == user_id && replayed.lesson_id == request.lesson_id {
             Ok(replayed)
         } else {
             Err(ApiError::NotFound)
         };
     }
-    let version_id = require_lesson_access(&mut *transaction, user_id, &request.lesson_id).await?;
 
     let mut open_attempts = Vec::new();
     for attempt_id in list_open_attempt_ids(&mut *transaction, user_id, &request.lesson_id).await? {

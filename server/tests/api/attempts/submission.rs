@@ -199,3 +199,30 @@ async fn attempts_are_listed_in_pages_of_20(pool: PgPool) {
     assert_eq!(second_page["items"].as_array().unwrap().len(), 3);
     assert_eq!(second_page["nextCursor"], Value::Null);
 }
+
+#[sqlx::test]
+async fn start_with_a_submitted_id_does_not_open_a_locked_lesson(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let quiz = app.create_assigned_lesson("quiz").await;
+    app.execute_sql("UPDATE licenses SET ends_at = now()").await;
+    let attempt_id = Uuid::new_v4();
+    quiz.submit_now(attempt_id, 0).await.assert_status_ok();
+
+    let body = json!({ "id": attempt_id, "lessonId": quiz.lesson_id });
+    let response = quiz.student.post("/attempts/start").json(&body).await;
+
+    response.assert_error(StatusCode::FORBIDDEN, "premium_required");
+}
+
+#[sqlx::test]
+async fn start_refuses_the_id_of_an_attempt_at_another_lesson(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let quiz = app.create_assigned_lesson("quiz").await;
+    let attempt_id = quiz.start_attempt().await;
+    let lessons = quiz.student.get("/lessons").await.expect_json();
+
+    let body = json!({ "id": attempt_id, "lessonId": lessons[0]["id"] });
+    let response = quiz.student.post("/attempts/start").json(&body).await;
+
+    response.assert_error(StatusCode::NOT_FOUND, "not_found");
+}
