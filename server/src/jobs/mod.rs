@@ -2,6 +2,8 @@
 
 mod worker;
 
+use std::collections::HashMap;
+
 use anyhow::Context;
 use apalis::prelude::TaskBuilder;
 use apalis_postgres::queries::push_tasks;
@@ -13,7 +15,9 @@ use uuid::Uuid;
 pub use self::worker::run_worker;
 use crate::state::AppState;
 
-const QUEUE: &str = "bellside";
+const DEFAULT_QUEUE: &str = "bellside";
+/// Has its own worker, so that a large roster on a slow SMTP server delays no assessment deadline.
+const MAIL_QUEUE: &str = "bellside-mail";
 /// With the worker's backoff, this covers an outage of several days.
 const MAX_ATTEMPTS: usize = 1000;
 
@@ -38,6 +42,13 @@ impl Job {
             Self::SendMail { mail_id } => crate::mail::send_queued_mail(state, mail_id).await,
         }
     }
+
+    fn get_queue(&self) -> &'static str {
+        match self {
+            Self::EnforceDeadline { .. } | Self::EraseDeletedAccounts => DEFAULT_QUEUE,
+            Self::SendMail { .. } => MAIL_QUEUE,
+        }
+    }
 }
 
 /// Call inside the transaction that causes the jobs, so that a rollback leaves none.
@@ -46,14 +57,20 @@ pub async fn enqueue_jobs(
     jobs: impl IntoIterator<Item = Job>,
     run_at: DateTime<Utc>,
 ) -> anyhow::Result<()> {
-    let mut tasks = Vec::new();
+    let mut tasks_by_queue: HashMap<&str, Vec<_>> = HashMap::new();
     for job in jobs {
         let task = TaskBuilder::new(serde_json::to_vec(&job)?)
             .run_at_time(run_at.into())
             .max_attempts(MAX_ATTEMPTS);
-        tasks.push(task.build());
+        tasks_by_queue
+            .entry(job.get_queue())
+            .or_default()
+            .push(task.build());
     }
-    push_tasks(connection, QUEUE, tasks)
-        .await
-        .context("cannot enqueue jobs")
+    for (queue, tasks) in tasks_by_queue {
+        push_tasks(&mut *connection, queue, tasks)
+            .await
+            .context("cannot enqueue jobs")?;
+    }
+    Ok(())
 }

@@ -1,4 +1,4 @@
-//! The worker that runs jobs, and the periodic deletion of expired rows.
+//! The workers that run jobs, one for each queue, and the periodic deletion of expired rows.
 
 use std::time::Duration;
 
@@ -10,13 +10,14 @@ use sqlx::PgPool;
 use tokio_util::sync::CancellationToken;
 use uuid::Uuid;
 
-use super::{Job, MAX_ATTEMPTS, QUEUE};
+use super::{DEFAULT_QUEUE, Job, MAIL_QUEUE, MAX_ATTEMPTS};
 use crate::auth::one_time_tokens::delete_expired_tokens;
 use crate::auth::sessions::delete_expired_sessions;
 use crate::mail::delete_expired_mails;
 use crate::state::AppState;
 use crate::throttle::delete_expired_throttles;
 
+const QUEUES: [&str; 2] = [DEFAULT_QUEUE, MAIL_QUEUE];
 const BATCH_SIZE: usize = 200;
 const CONCURRENCY: usize = 4;
 const POLL_INTERVAL: Duration = Duration::from_secs(1);
@@ -44,10 +45,10 @@ pub async fn run_worker(state: AppState, shutdown: CancellationToken) -> anyhow:
     )?
     .make_backoff();
     Monitor::new()
-        .register(move |_| {
+        .register_n(QUEUES.len(), move |queue_index, _| {
             // By default, the jobs of a killed worker are recovered only after 5 minutes.
             let config = Config::default()
-                .queue(QUEUE)
+                .queue(QUEUES[queue_index])
                 .batch_size(BATCH_SIZE)
                 .heartbeat_interval(HEARTBEAT_INTERVAL)
                 .missed_heartbeats(MISSED_HEARTBEATS);
