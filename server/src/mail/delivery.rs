@@ -2,7 +2,7 @@
 
 use std::time::Duration;
 
-use anyhow::Context;
+use anyhow::{Context, bail};
 use lettre::message::Mailbox;
 use lettre::transport::smtp::Error as SmtpError;
 use lettre::transport::smtp::response::Category;
@@ -45,9 +45,10 @@ pub async fn send_queued_mail(state: &AppState, mail_id: Uuid) -> anyhow::Result
             match result {
                 Ok(_) => {}
                 Err(error) if is_final_refusal(&error) => {
+                    let error = describe_smtp_error(&error);
                     tracing::warn!(%mail_id, %error, "dropping a mail that the SMTP server refused");
                 }
-                Err(error) => return Err(error).context("cannot send mail"),
+                Err(error) => bail!("cannot send mail: {}", describe_smtp_error(&error)),
             }
         }
         Err(error) => tracing::warn!(%mail_id, %error, "dropping a malformed mail"),
@@ -59,4 +60,12 @@ pub async fn send_queued_mail(state: &AppState, mail_id: Uuid) -> anyhow::Result
 fn is_final_refusal(error: &SmtpError) -> bool {
     let category = error.status().map(|code| code.category);
     error.is_permanent() && category != Some(Category::Unspecified3)
+}
+
+/// Omits a reply's text, which often quotes the recipient: logs outlive a deleted account.
+fn describe_smtp_error(error: &SmtpError) -> String {
+    match error.status() {
+        Some(code) => format!("SMTP reply {code}"),
+        None => error.to_string(),
+    }
 }

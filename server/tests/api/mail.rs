@@ -117,3 +117,17 @@ async fn unresponsive_smtp_server_blocks_no_other_job(pool: PgPool) {
     wait_until(async || app.count_rows("users").await == 0).await;
     assert_eq!(app.count_rows("mails").await, 20);
 }
+
+#[sqlx::test]
+async fn job_error_omits_the_recipient_in_an_smtp_reply(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    app.smtp_server
+        .set_refusal(Some("450 <ana@example.edu>: Mailbox busy"));
+    queue_mail(&app, "Hello").await;
+    let query = sqlx::query_scalar("SELECT id FROM mails");
+    let mail_id = query.fetch_one(&app.pool).await.unwrap();
+
+    let error = send_queued_mail(&app.state, mail_id).await.unwrap_err();
+
+    assert_eq!(format!("{error:#}"), "cannot send mail: SMTP reply 450");
+}
