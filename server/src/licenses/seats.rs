@@ -64,6 +64,13 @@ pub async fn release_class_seats(
     institution_id: Uuid,
     user_ids: &[Uuid],
 ) -> sqlx::Result<()> {
+    // Waits for joins and removals in other classes, so that the next statement sees them.
+    sqlx::query!(
+        "SELECT FROM licenses WHERE institution_id = $1 FOR UPDATE",
+        institution_id,
+    )
+    .execute(&mut *connection)
+    .await?;
     sqlx::query!(
         "DELETE FROM seats
          WHERE institution_id = $1 AND user_id = ANY($2) AND source = 'class' AND NOT EXISTS (

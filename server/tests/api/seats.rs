@@ -56,3 +56,40 @@ async fn leaving_the_last_class_keeps_a_seat_from_a_license_code(pool: PgPool) {
 
     assert!(has_premium(&app.pool, learner.id).await.unwrap());
 }
+
+#[sqlx::test]
+async fn removal_during_a_join_to_another_class_keeps_the_seat(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let quiz = app.create_assigned_lesson("quiz").await;
+    let student_id = quiz.student.id;
+    let mut join_transaction = app.pool.begin().await.unwrap();
+    let institution_id: Uuid = sqlx::query_scalar(
+        "WITH class AS (
+             INSERT INTO classes (name, institution_id, join_code)
+             SELECT 'Year 3', id, 'YEAR3333' FROM institutions RETURNING id, institution_id),
+         membership AS (
+             INSERT INTO memberships (class_id, user_id, status) SELECT id, $1, 'active' FROM class)
+         SELECT institution_id FROM class",
+    )
+    .bind(student_id)
+    .fetch_one(&mut *join_transaction)
+    .await
+    .unwrap();
+    let claim = claim_seat(
+        &mut join_transaction,
+        institution_id,
+        student_id,
+        SeatSource::Class,
+    );
+    assert_eq!(claim.await.unwrap(), SeatClaim::Granted);
+
+    let path = format!("/classes/{}/students/{student_id}", quiz.class_id);
+    let commit_join = async {
+        app.wait_for_blocked_statement().await;
+        join_transaction.commit().await.unwrap();
+    };
+    let (response, ()) = tokio::join!(quiz.educator.delete(&path).into_future(), commit_join);
+
+    response.assert_status_success();
+    assert!(has_premium(&app.pool, student_id).await.unwrap());
+}

@@ -15,6 +15,13 @@ impl TestApp {
         tokio::spawn(run_worker(self.state.clone(), shutdown.clone()));
         shutdown.drop_guard()
     }
+
+    /// Returns once a statement in this test's database waits for a lock.
+    pub async fn wait_for_blocked_statement(&self) {
+        let blocked_statements =
+            "pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'";
+        wait_until(async || self.count_rows(blocked_statements).await > 0).await;
+    }
 }
 
 pub async fn wait_until(condition: impl AsyncFn() -> bool) {
