@@ -90,7 +90,8 @@ pub async fn lock_attempt(
 }
 
 /// Serializes one user's writes of results, so that two devices cannot pass an attempts limit or
-/// schedule a review from half of its history.
+/// schedule a review from half of its history. A transaction that needs both takes it before
+/// `lock_attempt`, because the other order can deadlock.
 pub async fn lock_user_results(
     transaction: &mut PgTransaction<'_>,
     user_id: Uuid,

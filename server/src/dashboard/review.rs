@@ -11,7 +11,7 @@ use uuid::Uuid;
 use super::results::is_late_arrival;
 use crate::attempts::answers::{list_answers, list_late_answers};
 use crate::attempts::completion::accept_late_work;
-use crate::attempts::queries::{list_attempts_by_id, lock_attempt};
+use crate::attempts::queries::{list_attempts_by_id, lock_attempt, lock_user_results};
 use crate::attempts::scoring::{compute_score, is_correct};
 use crate::attempts::{Answer, Attempt, AttemptStatus};
 use crate::auth::Educator;
@@ -184,18 +184,19 @@ async fn get_attempt_review(
     }))
 }
 
-async fn is_class_attempt(
+/// Returns `None` unless the attempt is at one of the class's assignments.
+async fn find_attempt_user_id(
     executor: impl PgExecutor<'_>,
     class_id: Uuid,
     attempt_id: Uuid,
-) -> sqlx::Result<bool> {
+) -> sqlx::Result<Option<Uuid>> {
     sqlx::query_scalar!(
-        r#"SELECT EXISTS (SELECT FROM attempts JOIN assignments ON assignments.id = assignment_id
-                          WHERE class_id = $1 AND attempts.id = $2) AS "exists!""#,
+        "SELECT user_id FROM attempts JOIN assignments ON assignments.id = assignment_id
+         WHERE class_id = $1 AND attempts.id = $2",
         class_id,
         attempt_id,
     )
-    .fetch_one(executor)
+    .fetch_optional(executor)
     .await
 }
 
@@ -213,9 +214,10 @@ async fn accept_attempt(
     Path((class_id, attempt_id)): Path<(Uuid, Uuid)>,
 ) -> ApiResult<StatusCode> {
     let mut transaction = begin_class_change(&state.pool, educator, class_id).await?;
-    if !is_class_attempt(&mut *transaction, class_id, attempt_id).await? {
-        return Err(ApiError::NotFound);
-    }
+    let user_id = find_attempt_user_id(&mut *transaction, class_id, attempt_id)
+        .await?
+        .ok_or(ApiError::NotFound)?;
+    lock_user_results(&mut transaction, user_id).await?;
     let attempt = lock_attempt(&mut transaction, attempt_id)
         .await?
         .ok_or(ApiError::NotFound)?;

@@ -1,4 +1,5 @@
 use axum::http::StatusCode;
+use bellside_server::attempts::queries::{lock_attempt, lock_user_results};
 use chrono::{DateTime, SubsecRound, TimeDelta, Utc};
 use serde_json::{Value, json};
 use sqlx::PgPool;
@@ -225,4 +226,27 @@ async fn start_refuses_the_id_of_an_attempt_at_another_lesson(pool: PgPool) {
     let response = quiz.student.post("/attempts/start").json(&body).await;
 
     response.assert_error(StatusCode::NOT_FOUND, "not_found");
+}
+
+#[sqlx::test]
+async fn acceptance_during_a_submission_does_not_deadlock(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let quiz = app.create_assigned_lesson("quiz").await;
+    let attempt_id = quiz.start_attempt().await;
+    app.execute_sql("UPDATE attempts SET status = 'expired'")
+        .await;
+    let mut transaction = app.pool.begin().await.unwrap();
+    lock_user_results(&mut transaction, quiz.student.id)
+        .await
+        .unwrap();
+
+    let path = format!("/classes/{}/attempts/{attempt_id}/accept", quiz.class_id);
+    let finish_submission = async {
+        app.wait_for_blocked_statement().await;
+        lock_attempt(&mut transaction, attempt_id).await.unwrap();
+        transaction.commit().await.unwrap();
+    };
+    let (response, ()) = tokio::join!(quiz.educator.post(&path).into_future(), finish_submission);
+
+    response.assert_status(StatusCode::NO_CONTENT);
 }
