@@ -117,7 +117,7 @@ async fn set_accommodation(
     .fetch_optional(&mut *transaction)
     .await?
     .ok_or(ApiError::NotFound)?;
-    reschedule_deadlines(&mut transaction, assignment_id).await?;
+    reschedule_deadlines(&mut transaction, assignment_id, Some(user_id)).await?;
     transaction.commit().await?;
     Ok(StatusCode::NO_CONTENT)
 }
@@ -143,7 +143,7 @@ async fn remove_accommodation(
     )
     .execute(&mut *transaction)
     .await?;
-    reschedule_deadlines(&mut transaction, assignment_id).await?;
+    reschedule_deadlines(&mut transaction, assignment_id, Some(user_id)).await?;
     transaction.commit().await?;
     Ok(StatusCode::NO_CONTENT)
 }

@@ -141,7 +141,7 @@ async fn update_assignment(
         .due_at
         .is_some_and(|due_at| due_at < previous.due_at)
     {
-        reschedule_deadlines(&mut transaction, assignment_id).await?;
+        reschedule_deadlines(&mut transaction, assignment_id, None).await?;
     }
     transaction.commit().await?;
     Ok(Json(

@@ -63,13 +63,17 @@ pub(super) async fn schedule_deadline_job(
 }
 
 /// Call when an assignment's due time may have moved earlier. A later one needs no call.
+/// `user_id` limits it to one student's attempts.
 pub async fn reschedule_deadlines(
     connection: &mut PgConnection,
     assignment_id: Uuid,
+    user_id: Option<Uuid>,
 ) -> anyhow::Result<()> {
     let attempt_ids = sqlx::query_scalar!(
-        "SELECT id FROM attempts WHERE assignment_id = $1 AND status = 'in_progress'",
+        "SELECT id FROM attempts
+         WHERE assignment_id = $1 AND status = 'in_progress' AND ($2::uuid IS NULL OR user_id = $2)",
         assignment_id,
+        user_id,
     )
     .fetch_all(&mut *connection)
     .await?;

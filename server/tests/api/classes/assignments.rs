@@ -191,3 +191,30 @@ async fn accommodation_is_listed_until_it_is_removed(pool: PgPool) {
         .await;
     assert_eq!(assigned.educator.get(&path).await.expect_json(), json!([]));
 }
+
+#[sqlx::test]
+async fn accommodation_queues_no_job_for_another_student(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let quiz = app.create_assigned_lesson("quiz").await;
+    quiz.start_attempt().await;
+    let classmate = app.create_learner().await;
+    app.execute_sql(&format!(
+        "INSERT INTO memberships (class_id, user_id, status) VALUES ('{}', '{}', 'active');
+         DELETE FROM apalis.jobs",
+        quiz.class_id, classmate.id,
+    ))
+    .await;
+
+    let path = format!(
+        "/classes/{}/assignments/{}/accommodations/{}",
+        quiz.class_id, quiz.assignment_id, classmate.id,
+    );
+    let body = json!({ "extraTimeMin": 15, "extraAttempts": 0 });
+    quiz.educator
+        .put(&path)
+        .json(&body)
+        .await
+        .assert_status_success();
+
+    assert_eq!(app.count_rows("apalis.jobs").await, 0);
+}
