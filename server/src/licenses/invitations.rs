@@ -47,7 +47,8 @@ pub async fn list_pending_invitations(
     .await
 }
 
-/// Replaces an earlier invitation to `email`, whose link stops working.
+/// Replaces an earlier invitation to `email`, whose link stops working and whose role is kept if
+/// it is the higher one.
 pub async fn invite_staff(
     transaction: &mut PgTransaction<'_>,
     public_url: &Url,
@@ -57,18 +58,20 @@ pub async fn invite_staff(
 ) -> anyhow::Result<()> {
     let license = get_license(&mut **transaction, institution_id).await?;
     let token = generate_token();
-    sqlx::query!(
-        "INSERT INTO staff_invitations (institution_id, email, role, token_hash, expires_at)
-         VALUES ($1, $2, $3, $4, $5)
-         ON CONFLICT (email, institution_id) DO UPDATE SET role = excluded.role,
-             token_hash = excluded.token_hash, created_at = now(), expires_at = excluded.expires_at",
+    let role = sqlx::query_scalar!(
+        r#"INSERT INTO staff_invitations (institution_id, email, role, token_hash, expires_at)
+           VALUES ($1, $2, $3, $4, $5)
+           ON CONFLICT (email, institution_id) DO UPDATE
+           SET role = greatest(staff_invitations.role, excluded.role),
+               token_hash = excluded.token_hash, created_at = now(), expires_at = excluded.expires_at
+           RETURNING role AS "role: Role""#,
         institution_id,
         email,
         role as Role,
         hash_token(&token),
         Utc::now() + LIFETIME,
     )
-    .execute(&mut **transaction)
+    .fetch_one(&mut **transaction)
     .await?;
 
     let link = build_link(public_url, "/invitation", &[("token", &token)]);

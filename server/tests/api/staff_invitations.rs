@@ -213,3 +213,26 @@ async fn inviting_a_current_educator_names_the_field(pool: PgPool) {
 
     response.assert_field_error("email");
 }
+
+#[sqlx::test]
+async fn resent_admin_invitation_keeps_its_role(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let admin = app.create_admin(app.create_institution(5).await).await;
+    let body = json!({ "email": "ana@example.edu" });
+    admin
+        .post("/license/invitations")
+        .json(&body)
+        .await
+        .assert_status_success();
+    app.execute_sql("UPDATE staff_invitations SET role = 'admin'")
+        .await;
+
+    admin
+        .post("/license/invitations")
+        .json(&body)
+        .await
+        .assert_status_success();
+
+    let license = admin.get("/license").await.expect_json();
+    assert_eq!(license["invitations"][0]["role"], "admin");
+}
