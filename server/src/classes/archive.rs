@@ -7,6 +7,7 @@ use utoipa_axum::routes;
 use uuid::Uuid;
 
 use super::access::lock_own_class;
+use super::invitation_mail::LICENSE_ENDED;
 use crate::auth::Educator;
 use crate::error::{ApiError, ApiResult};
 use crate::http::ApiRouter;
@@ -71,8 +72,10 @@ async fn restore_class(
             SeatSource::Class,
         )
         .await?;
-        if claim != SeatClaim::Granted {
-            return Err(NOT_ENOUGH_SEATS);
+        match claim {
+            SeatClaim::Granted => {}
+            SeatClaim::LicenseFull => return Err(NOT_ENOUGH_SEATS),
+            SeatClaim::LicenseEnded => return Err(LICENSE_ENDED),
         }
     }
     transaction.commit().await?;

@@ -13,7 +13,7 @@ use crate::mail::{Mail, MailContent, build_link};
 
 pub const LIFETIME_DAYS: i32 = 30;
 
-const LICENSE_ENDED: ApiError = ApiError::refused(
+pub(super) const LICENSE_ENDED: ApiError = ApiError::refused(
     StatusCode::CONFLICT,
     "license_ended",
     "Your institution's license has ended, so students can't join. Ask your admin to renew it.",

@@ -197,3 +197,16 @@ async fn class_stays_archived_without_enough_seats(pool: PgPool) {
         true
     );
 }
+
+#[sqlx::test]
+async fn restoring_after_the_license_ends_names_that_cause(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let quiz = app.create_assigned_lesson("quiz").await;
+    let path = format!("/classes/{}/archive", quiz.class_id);
+    quiz.educator.put(&path).await.assert_status_success();
+    app.execute_sql("UPDATE licenses SET ends_at = now()").await;
+
+    let response = quiz.educator.delete(&path).await;
+
+    response.assert_error(StatusCode::CONFLICT, "license_ended");
+}
