@@ -2,7 +2,7 @@
 
 use std::ops::RangeInclusive;
 
-use chrono::{DateTime, Datelike, Utc};
+use chrono::{DateTime, Datelike, Timelike, Utc};
 use garde::Validate;
 use heck::ToLowerCamelCase;
 use serde::{Deserialize, Deserializer};
@@ -10,6 +10,8 @@ use serde::{Deserialize, Deserializer};
 use crate::error::{ApiError, ApiResult};
 
 const YEAR_RANGE: RangeInclusive<i32> = 1970..=9999;
+/// chrono represents a leap second as a nanosecond count from this value.
+const NANOSECONDS_PER_SEC: u32 = 1_000_000_000;
 
 pub fn validate(value: &impl Validate<Context = ()>) -> ApiResult<()> {
     value.validate().map_err(|report| {
@@ -32,8 +34,11 @@ fn convert_path_to_camel_case(path: &str) -> String {
     segments.collect::<Vec<_>>().join(".")
 }
 
-/// For `#[garde(custom(..))]`: chrono parses years that PostgreSQL cannot store.
+/// For `#[garde(custom(..))]`: chrono parses years and leap seconds that PostgreSQL refuses.
 pub fn validate_timestamp(timestamp: &DateTime<Utc>, (): &()) -> garde::Result {
+    if timestamp.nanosecond() >= NANOSECONDS_PER_SEC {
+        return Err(garde::Error::new("Choose a time with 0 to 59 seconds."));
+    }
     if YEAR_RANGE.contains(&timestamp.year()) {
         return Ok(());
     }
@@ -65,5 +70,12 @@ mod tests {
         let path = convert_path_to_camel_case("roster_rows[2].student_id");
 
         assert_eq!(path, "rosterRows[2].studentId");
+    }
+
+    #[test]
+    fn leap_second_is_refused() {
+        let timestamp = "2016-12-31T23:59:60.5Z".parse().unwrap();
+
+        assert!(validate_timestamp(&timestamp, &()).is_err());
     }
 }
