@@ -1,6 +1,7 @@
 //! HTTP tests on real PostgreSQL, in one binary so that the server links once.
 
 mod account;
+mod all_routes;
 mod attempts;
 mod auth;
 mod authoring;
