@@ -11,7 +11,9 @@ use tracing_subscriber::EnvFilter;
 use crate::state::AppState;
 use crate::{http, jobs};
 
-const DEFAULT_LOG_FILTER: &str = "warn,bellside_server=info,bellside_dev=info";
+/// apalis warns at each start about the order of `retry` and `concurrency`, which is deliberate.
+const DEFAULT_LOG_FILTER: &str =
+    "warn,apalis_core::worker::context=error,bellside_server=info,bellside_dev=info";
 
 pub fn init_logging() {
     let filter = EnvFilter::try_from_default_env().unwrap_or_else(|_| DEFAULT_LOG_FILTER.into());
