@@ -62,6 +62,7 @@ impl School {
             "respRate": 14,
             "scenarioId": scenario["id"],
             "siteId": "aortic",
+            "siteIds": ["aortic"],
             "soundId": "aortic-stenosis",
             "userId": assessment.student.id,
             "versionId": assessment.version_id,
