@@ -3,7 +3,12 @@ require('react-native-gesture-handler/jestSetup');
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 // expo-router/testing-library installs this mock, which lacks the isWorkletFunction that
 // react-native-sortables calls.
-jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
+jest.mock('react-native-reanimated/mock', () => {
+  const reanimated = jest.requireActual('react-native-reanimated');
+  // Jest's ScrollView has no native view whose offset could be observed.
+  const useScrollViewOffset = () => reanimated.useSharedValue(0);
+  return { __esModule: true, ...reanimated, useScrollViewOffset };
+});
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,

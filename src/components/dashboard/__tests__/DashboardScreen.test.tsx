@@ -5,7 +5,7 @@ import range from 'lodash/range';
 import { buildAssignment, buildScore, buildStudent } from '@/src/testing/classFixtures';
 import { networkError } from '@/src/testing/fakeApi';
 import { fakeFiles } from '@/src/testing/fakeFileSystem';
-import { flushUpdates, pressControl } from '@/src/testing/interactions';
+import { flushFrames, pressControl } from '@/src/testing/interactions';
 import { renderClassScreen } from '@/src/testing/renderClassScreen';
 
 import { DashboardScreen } from '../DashboardScreen';
@@ -74,7 +74,7 @@ test('a failed poll keeps the grid and drops the Live badge', async () => {
 
   fakeApi.routes[PROGRESS] = networkError;
   act(() => jest.advanceTimersByTime(3000));
-  await flushUpdates();
+  await flushFrames();
 
   expect(screen.getByText('Not updating')).toBeOnTheScreen();
   expect(screen.getByText('Ana')).toBeOnTheScreen();
