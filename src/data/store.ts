@@ -16,6 +16,7 @@ import { selectLatestResult } from './attempts/attemptsSlice';
 import { clearConditionalResponses } from './conditionalRequests';
 import { selectEntitlement } from './entitlementSlice';
 import { rootReducer } from './rootReducer';
+import { selectIsSignedIn } from './session/sessionSlice';
 import { signedOut } from './session/signedOut';
 
 export type RootState = ReturnType<typeof rootReducer>;
@@ -61,10 +62,19 @@ function createStore(): AppStore {
   });
 }
 
+/** A restored backup has an account's data without its session, which never leaves its device. */
+function clearOrphanedData(store: AppStore): void {
+  const state = store.getState();
+  if (!selectIsSignedIn(state) && selectEntitlement(state) !== null) store.dispatch(signedOut());
+}
+
 /** Creates the store and resolves once every persisted slice has been read. */
 export function restoreStore(): Promise<RestoredStore> {
   const store = createStore();
   return new Promise((resolve) => {
-    const persistor = persistStore(store, null, () => resolve({ store, persistor }));
+    const persistor = persistStore(store, null, () => {
+      clearOrphanedData(store);
+      resolve({ store, persistor });
+    });
   });
 }

@@ -1,3 +1,4 @@
+import { credentialStorage } from '@/src/storage/credentialStorage';
 import { freeEntitlement, premiumEntitlement } from '@/src/testing/entitlements';
 import { createTestStore, learner } from '@/src/testing/testStore';
 
@@ -21,6 +22,16 @@ test('keeps premium after a restart without a network', async () => {
   const { store } = await createTestStore({ user: null, isOnline: false });
 
   expect(selectHasPremium(store.getState())).toBe(true);
+});
+
+test("does not restore an account's data without its session", async () => {
+  const { persistor } = await loadEntitlement(premiumEntitlement);
+  await persistor.flush();
+  await credentialStorage.removeItem('bellside.session');
+
+  const { store } = await createTestStore({ user: null });
+
+  expect(selectHasPremium(store.getState())).toBe(false);
 });
 
 test('premium lapses when the stored license ends', async () => {
