@@ -53,7 +53,7 @@ export function LibraryScreen(): ReactElement {
 
   if (status !== 'ready') {
     return (
-      <TabScreen title="Library">
+      <TabScreen title="Library" scroll={status === 'error'} contentStyle={styles.clipped}>
         {status === 'loading' ? (
           <LibrarySkeleton />
         ) : (
@@ -129,5 +129,6 @@ export function LibraryScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  clipped: { overflow: 'hidden' },
   header: { gap: spacing.md },
 });

@@ -1,8 +1,9 @@
 import { randomUUID } from 'expo-crypto';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
+import type { ScrollView } from 'react-native';
 
 import { useManikinPreferences } from '@/src/components/manikin/useManikinPreferences';
-import { ProgressBar, StackScreen, Text } from '@/src/components/ui';
+import { ProgressBar, ScrollEndAnchor, StackScreen, Text } from '@/src/components/ui';
 import type { ManikinSex, Sound } from '@/src/data/api';
 import { getServerTime } from '@/src/data/serverClockSlice';
 import type { AppThunk } from '@/src/data/store';
@@ -46,6 +47,7 @@ export function PlacementRound({ sounds, firstSoundId, catalog }: Props): ReactE
   const [{ sex }] = useManikinPreferences();
   const [round, setRound] = useState(() => createRound(sounds, firstSoundId));
   const [answers, setAnswers] = useState<Answer[]>([]);
+  const scrollRef = useRef<ScrollView>(null);
   const [index, setIndex] = useState(0);
 
   function handleAnswer(answer: Answer): void {
@@ -68,6 +70,7 @@ export function PlacementRound({ sounds, firstSoundId, catalog }: Props): ReactE
       title="Placement"
       modal
       width="wide"
+      scrollRef={scrollRef}
       action={
         <Text variant="caption" tone="secondary" tabular>{`${index + 1} of ${round.length}`}</Text>
       }
@@ -79,8 +82,12 @@ export function PlacementRound({ sounds, firstSoundId, catalog }: Props): ReactE
         answer={answers.at(index)}
         isLast={index === round.length - 1}
         onAnswer={handleAnswer}
-        onNext={() => setIndex(index + 1)}
+        onNext={() => {
+          setIndex(index + 1);
+          scrollRef.current?.scrollTo({ y: 0, animated: false });
+        }}
       />
+      {index < answers.length && <ScrollEndAnchor scrollRef={scrollRef} />}
     </StackScreen>
   );
 }

@@ -6,6 +6,7 @@ import type { SoundCatalog } from '@/src/hooks/useSoundCatalog';
 type Catalog = Pick<SoundCatalog, 'soundsById' | 'sitesById'>;
 
 export function buildQuestion(item: PracticeItem, { soundsById }: Catalog): Question {
+  const sound = soundsById[item.soundId];
   return {
     type: 'identify_sound',
     prompt: 'What do you hear?',
@@ -13,7 +14,7 @@ export function buildQuestion(item: PracticeItem, { soundsById }: Catalog): Ques
     choices: item.choiceSoundIds.map((soundId) => soundsById[soundId]?.title ?? 'Another sound'),
     choiceSoundIds: item.choiceSoundIds,
     correctIndexes: [item.choiceSoundIds.indexOf(item.soundId)],
-    explanation: soundsById[item.soundId]?.listenFor ?? '',
+    explanation: sound ? `**${sound.title}.** ${sound.listenFor}` : '',
   };
 }
 

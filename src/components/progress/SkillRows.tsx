@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { Badge, ListRow, RowGroup, SectionLabel } from '@/src/components/ui';
+import { Badge, ListRow, RowGroup, SectionLabel, Text } from '@/src/components/ui';
 import type { Confusion, PlacementAccuracy } from '@/src/data/api';
 import { useSoundCatalog } from '@/src/hooks/useSoundCatalog';
 
@@ -18,13 +18,17 @@ export function ConfusionRows({ confusions }: { confusions: Confusion[] }): Reac
         {knownConfusions.map(({ soundId, otherSoundId, missCount, tryCount }) => (
           <ListRow
             key={`${soundId} ${otherSoundId}`}
-            title={`${soundsById[soundId]?.title} and ${soundsById[otherSoundId]?.title}`}
-            detail={`${missCount} of your last ${tryCount} tries`}
+            title={`${soundsById[soundId]?.title}`}
             trailing={<Badge label="Practice" family="brand" />}
             onPress={() =>
               router.push({ pathname: '/practice/drill', params: { soundId, otherSoundId } })
             }
-          />
+          >
+            <Text>{`vs. ${soundsById[otherSoundId]?.title}`}</Text>
+            <Text variant="caption" tone="secondary">
+              {`Missed ${missCount} of your last ${tryCount} tries`}
+            </Text>
+          </ListRow>
         ))}
       </RowGroup>
     </>

@@ -1,11 +1,11 @@
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DownloadButton } from '@/src/components/library/DownloadButton';
-import { Column, IconButton, navigateBack } from '@/src/components/ui';
+import { Column, IconButton, navigateBack, Text } from '@/src/components/ui';
 import type { Sound } from '@/src/data/api';
 import { radii, spacing, useIsWideLayout, useTheme } from '@/src/theme';
 
@@ -16,12 +16,15 @@ import { SoundPlayer } from './SoundPlayer';
 type Props = { sound: Sound };
 
 const WIDE_WAVEFORM_HEIGHT = 240;
+/** The scroll offset at which the player’s own title has left the screen. */
+const TITLE_SCROLL_OFFSET = 56;
 
 function SoundDetail({ sound }: Props): ReactElement {
   const { colors, families } = useTheme();
   const insets = useSafeAreaInsets();
   const isWide = useIsWideLayout();
   const isFocused = useIsFocused();
+  const [isTitleScrolledOut, setIsTitleScrolledOut] = useState(false);
   const information = (
     <Column style={{ paddingTop: spacing.lg, paddingBottom: insets.bottom + spacing.xl }}>
       <SoundInformation sound={sound} />
@@ -44,9 +47,26 @@ function SoundDetail({ sound }: Props): ReactElement {
       <View style={styles.pane}>
         <View style={styles.header}>
           <IconButton icon="chevron-left" label="Back" tone="onSolid" onPress={navigateBack} />
+          {isTitleScrolledOut && (
+            <Text
+              variant="bodyStrong"
+              tone="onSolid"
+              align="center"
+              numberOfLines={1}
+              style={styles.title}
+            >
+              {sound.title}
+            </Text>
+          )}
           <DownloadButton sound={sound} tone="onSolid" />
         </View>
-        <ScrollView contentContainerStyle={[styles.scrollContent, isWide && styles.centered]}>
+        <ScrollView
+          scrollEventThrottle={16}
+          onScroll={({ nativeEvent }) =>
+            setIsTitleScrolledOut(nativeEvent.contentOffset.y > TITLE_SCROLL_OFFSET)
+          }
+          contentContainerStyle={[styles.scrollContent, isWide && styles.centered]}
+        >
           <Column style={styles.player}>
             <SoundPlayer sound={sound} waveformHeight={isWide ? WIDE_WAVEFORM_HEIGHT : undefined} />
           </Column>
@@ -75,10 +95,12 @@ const styles = StyleSheet.create({
   pane: { flex: 1 },
   header: {
     flexDirection: 'row',
+    alignItems: 'center',
     justifyContent: 'space-between',
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
   },
+  title: { flex: 1 },
   scrollContent: { flexGrow: 1 },
   centered: { justifyContent: 'center', paddingHorizontal: spacing.sm, paddingBottom: spacing.xxl },
   player: { paddingBottom: spacing.lg },

@@ -55,7 +55,7 @@ export function SoundInformation({ sound }: Props): ReactElement {
         )}
         <ListRow
           title="Compare"
-          detail={lookAlike && `With ${lookAlike.title}`}
+          detail={lookAlike && `vs. ${lookAlike.title}`}
           trailingIcon="compare-horizontal"
           family={family}
           onPress={() => router.push(`/sounds/${sound.id}/compare`)}

@@ -13,6 +13,8 @@ type Props = {
   style?: StyleProp<ViewStyle>;
 };
 
+const BAR_HEIGHT = 8;
+
 export function ProgressBar({ fraction, label, family = 'brand', style }: Props): ReactElement {
   const { colors, families } = useTheme();
   const percent = Math.round(clamp(fraction, 0, 1) * 100);
@@ -29,6 +31,7 @@ export function ProgressBar({ fraction, label, family = 'brand', style }: Props)
       <View
         style={[
           styles.fill,
+          percent > 0 && styles.started,
           { width: `${percent}%`, backgroundColor: families[family].foreground },
         ]}
       />
@@ -37,6 +40,7 @@ export function ProgressBar({ fraction, label, family = 'brand', style }: Props)
 }
 
 const styles = StyleSheet.create({
-  track: { height: 8, borderRadius: radii.pill, overflow: 'hidden' },
+  track: { height: BAR_HEIGHT, borderRadius: radii.pill, overflow: 'hidden' },
   fill: { height: '100%', borderRadius: radii.pill },
+  started: { minWidth: BAR_HEIGHT },
 });

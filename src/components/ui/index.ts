@@ -22,6 +22,7 @@ export * from './ProgressBar';
 export * from './RichText';
 export * from './RowGroup';
 export * from './Screen';
+export * from './ScrollEndAnchor';
 export * from './SearchField';
 export * from './SectionLabel';
 export * from './SegmentedControl';

@@ -62,7 +62,7 @@ export function VideoLibrary(): ReactElement {
           </View>
           <RowGroup>
             {section.videos.map((video) => (
-              <VideoRow key={video.id} video={video} />
+              <VideoRow key={video.id} video={video} showsSummary />
             ))}
           </RowGroup>
         </View>

@@ -14,6 +14,8 @@ type Props = {
   action?: { label: string; onPress: () => void };
 };
 
+const POSTER_BLUR_RADIUS = 12;
+
 /** Takes the player's position when the video cannot be played. */
 export function VideoNotice({ icon, title, message, posterUrl, action }: Props): ReactElement {
   const backgroundColor = useTheme().colors.videoBackground;
@@ -21,7 +23,7 @@ export function VideoNotice({ icon, title, message, posterUrl, action }: Props):
     <View style={[styles.notice, { backgroundColor }]}>
       {posterUrl && (
         <View style={styles.poster}>
-          <VideoPoster url={posterUrl} contentFit="cover" />
+          <VideoPoster url={posterUrl} contentFit="cover" blurRadius={POSTER_BLUR_RADIUS} />
         </View>
       )}
       <Icon name={icon} size={32} tone="onSolid" />
@@ -46,6 +48,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     overflow: 'hidden',
   },
-  poster: { ...StyleSheet.absoluteFillObject, opacity: 0.16 },
+  poster: { ...StyleSheet.absoluteFillObject, opacity: 0.3 },
   action: { minWidth: 120, marginTop: spacing.sm },
 });

@@ -13,12 +13,16 @@ import { radii, spacing, useTheme } from '@/src/theme';
 import { describeVideo } from './describeVideo';
 import { VideoPoster } from './VideoPoster';
 
-type Props = { video: Video };
+type Props = {
+  video: Video;
+  /** Shows the summary instead of the kind, for a list whose heading already gives the kind. */
+  showsSummary?: boolean;
+};
 
 const MAX_THUMBNAIL_WIDTH = 112;
 const THUMBNAIL_WINDOW_FRACTION = 0.25;
 
-function Thumbnail({ video }: Props): ReactElement {
+function Thumbnail({ video }: Pick<Props, 'video'>): ReactElement {
   const { colors } = useTheme();
   const width = Math.min(
     MAX_THUMBNAIL_WIDTH,
@@ -40,7 +44,7 @@ function Thumbnail({ video }: Props): ReactElement {
   );
 }
 
-export function VideoRow({ video }: Props): ReactElement {
+export function VideoRow({ video, showsSummary }: Props): ReactElement {
   const isLocked = useIsContentLocked()(video);
   const isWatched = useAppSelector((state) => selectWatchedVideoIds(state).includes(video.id));
   const detail = describeVideo(video);
@@ -49,7 +53,7 @@ export function VideoRow({ video }: Props): ReactElement {
     <ListRow
       testID="video-row"
       title={video.title}
-      detail={detail}
+      detail={showsSummary ? undefined : detail}
       accessibilityLabel={labelParts.filter(Boolean).join(', ')}
       leading={<Thumbnail video={video} />}
       trailing={
@@ -60,7 +64,13 @@ export function VideoRow({ video }: Props): ReactElement {
         )
       }
       onPress={() => router.push(isLocked ? '/paywall' : `/videos/${video.id}`)}
-    />
+    >
+      {showsSummary && (
+        <Text variant="caption" tone="secondary" numberOfLines={2}>
+          {video.summary}
+        </Text>
+      )}
+    </ListRow>
   );
 }
 

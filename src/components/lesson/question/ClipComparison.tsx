@@ -27,7 +27,7 @@ function ClipTile({ clip, category, label, playback }: TileProps): ReactElement 
       style={styles.tile}
     >
       <View style={styles.tileTitle}>
-        <Icon name={isActive ? 'pause' : 'play'} size={18} tone={category} />
+        <Icon name={isActive ? 'pause' : 'play'} size={16} tone={category} />
         <Text variant="captionStrong" tone={category} style={styles.tileLabel}>
           {label}
         </Text>
@@ -65,9 +65,10 @@ const styles = StyleSheet.create({
   tile: {
     flex: 1,
     justifyContent: 'space-between',
-    padding: spacing.sm,
+    paddingHorizontal: spacing.xs + 2,
+    paddingVertical: spacing.sm,
     borderRadius: radii.control,
   },
-  tileTitle: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs / 2 },
+  tileTitle: { flexDirection: 'row', alignItems: 'center' },
   tileLabel: { flexShrink: 1 },
 });

@@ -1,8 +1,8 @@
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 import { type ReactElement, type ReactNode, useRef, useState } from 'react';
-import { AccessibilityInfo, type ScrollView, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { AccessibilityInfo, type ScrollView } from 'react-native';
 
+import { ScrollEndAnchor } from '@/src/components/ui';
 import type { Question } from '@/src/data/api';
 import { isCorrect } from '@/src/data/attempts/answers';
 
@@ -34,7 +34,6 @@ export function QuestionStep({
 }: Props): ReactElement {
   const [draftIndexes, setDraftIndexes] = useState<number[]>([]);
   const scrollRef = useRef<ScrollView>(null);
-  const isMotionReduced = useReducedMotion();
   const isAnswered = selectedIndexes !== undefined;
 
   function checkAnswer(): void {
@@ -42,10 +41,6 @@ export function QuestionStep({
     void notificationAsync(isCorrect(question, draftIndexes) ? Success : Error);
     AccessibilityInfo.announceForAccessibility(getVerdict(question, draftIndexes));
     onAnswer(draftIndexes);
-  }
-
-  function revealFeedback(): void {
-    scrollRef.current?.scrollToEnd({ animated: !isMotionReduced });
   }
 
   return (
@@ -66,7 +61,7 @@ export function QuestionStep({
       >
         {children}
       </QuestionView>
-      {isAnswered && draftIndexes.length > 0 && <View onLayout={revealFeedback} />}
+      {isAnswered && draftIndexes.length > 0 && <ScrollEndAnchor scrollRef={scrollRef} />}
     </StepScreen>
   );
 }

@@ -33,7 +33,7 @@ export function BodyImage({ sex, view, overlays }: Props): ReactElement {
             <Image
               key={index}
               source={source}
-              alt=""
+              accessibilityLabel=""
               allowDownscaling={false}
               transition={FADE_DURATION_MS}
               style={StyleSheet.absoluteFill}
