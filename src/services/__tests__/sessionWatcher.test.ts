@@ -2,6 +2,8 @@ import { createTestStore } from '@/src/testing/testStore';
 
 import { startSessionWatcher } from '../sessionWatcher.web';
 
+beforeEach(() => jest.useFakeTimers());
+
 async function storeTokenInOtherTab(token) {
   const restored = await createTestStore();
   const reload = jest.fn();

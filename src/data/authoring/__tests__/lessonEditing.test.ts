@@ -6,6 +6,8 @@ import { selectLessonEdits } from '../lessonEditsSlice';
 
 const setTitle = (title: string) => editLesson(LESSON_ID, (content) => ({ ...content, title }));
 
+beforeEach(() => jest.useFakeTimers());
+
 test('text typed during a save stays unsaved, on the new revision', async () => {
   const routes = createLessonRoutes(buildOwnLesson([]));
   const { store } = await createTestStore({ user: educator, routes });
