@@ -27,7 +27,7 @@ function ClipTile({ clip, category, label, playback }: TileProps): ReactElement 
       style={styles.tile}
     >
       <View style={styles.tileTitle}>
-        <Icon name={isActive ? 'pause' : 'play'} size={16} tone={category} />
+        <Icon name={isActive ? 'pause' : 'play'} size={18} tone={category} />
         <Text variant="captionStrong" tone={category} style={styles.tileLabel}>
           {label}
         </Text>
@@ -65,10 +65,9 @@ const styles = StyleSheet.create({
   tile: {
     flex: 1,
     justifyContent: 'space-between',
-    paddingHorizontal: spacing.xs + 2,
-    paddingVertical: spacing.sm,
+    padding: spacing.sm,
     borderRadius: radii.control,
   },
-  tileTitle: { flexDirection: 'row', alignItems: 'center' },
+  tileTitle: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs / 2 },
   tileLabel: { flexShrink: 1 },
 });
