@@ -3,16 +3,22 @@ import { Appearance } from 'react-native';
 
 import { type Theme, themes } from './colors';
 
+// Chromium drops the change event if the media query is read between the change and the next
+// frame, so renders read this copy.
+let colorScheme = Appearance.getColorScheme();
+Appearance.addChangeListener((preferences) => {
+  colorScheme = preferences.colorScheme;
+});
+
 function subscribeToColorScheme(onChange: () => void): () => void {
   const subscription = Appearance.addChangeListener(onChange);
   return () => subscription.remove();
 }
 
 function getTheme(): Theme {
-  return Appearance.getColorScheme() === 'dark' ? themes.dark : themes.light;
+  return colorScheme === 'dark' ? themes.dark : themes.light;
 }
 
-/** The web's `useColorScheme` resubscribes on every render, and can miss a change while it does. */
 export function useTheme(): Theme {
   return useSyncExternalStore(subscribeToColorScheme, getTheme);
 }
