@@ -18,58 +18,58 @@ export function AccessRows({ role }: Props): ReactElement {
   const { entitlement, hasPremium, isLoading } = useEntitlement();
   const { refetch } = useGetEntitlementQuery();
   if (isLoading) return <SkeletonRows rowCount={3} />;
-  if (!entitlement) {
-    return (
-      <Banner
-        family="error"
-        message="Your subscription and licenses didn’t load."
-        action={{ label: 'Retry', onPress: refetch }}
-      />
-    );
-  }
 
-  const { subscription, licenses } = entitlement;
+  const { subscription, licenses = [] } = entitlement ?? {};
   return (
-    <RowGroup>
-      {subscription && (
-        <ListRow
-          icon="star-outline"
-          title={`${planNames[subscription.planId] ?? 'Premium'} subscription`}
-          detail={describeEndDate(subscription.expiresAt, !subscription.active)}
-          trailing={<StateBadge state={subscription.active ? 'active' : 'expired'} />}
+    <>
+      {!entitlement && (
+        <Banner
+          family="error"
+          message="Your subscription and licenses didn’t load."
+          action={{ label: 'Retry', onPress: refetch }}
         />
       )}
-      {licenses.map(({ institutionName, endsAt, trial, active }, index) => (
+      <RowGroup>
+        {subscription && (
+          <ListRow
+            icon="star-outline"
+            title={`${planNames[subscription.planId] ?? 'Premium'} subscription`}
+            detail={describeEndDate(subscription.expiresAt, !subscription.active)}
+            trailing={<StateBadge state={subscription.active ? 'active' : 'expired'} />}
+          />
+        )}
+        {licenses.map(({ institutionName, endsAt, trial, active }, index) => (
+          <ListRow
+            key={index}
+            icon="school-outline"
+            title={institutionName}
+            detail={describeEndDate(endsAt, !active)}
+            trailing={<StateBadge state={!active ? 'expired' : trial ? 'trial' : 'active'} />}
+          />
+        ))}
+        {role === 'admin' && (
+          <ListRow
+            icon="shield-account-outline"
+            title="License"
+            detail="Seats, educators and the license code"
+            onPress={() => router.push('/license')}
+          />
+        )}
+        {entitlement && !hasPremium && (
+          <ListRow
+            icon="lock-open-outline"
+            title="Free plan"
+            detail="See plans to unlock everything"
+            onPress={() => router.push('/paywall')}
+          />
+        )}
+        <ListRow icon="qrcode-scan" title="Join a class" onPress={() => router.push('/join')} />
         <ListRow
-          key={index}
-          icon="school-outline"
-          title={institutionName}
-          detail={describeEndDate(endsAt, !active)}
-          trailing={<StateBadge state={!active ? 'expired' : trial ? 'trial' : 'active'} />}
+          icon="key-outline"
+          title="Enter a license code"
+          onPress={() => router.push('/license-code')}
         />
-      ))}
-      {role === 'admin' && (
-        <ListRow
-          icon="shield-account-outline"
-          title="License"
-          detail="Seats, educators and the license code"
-          onPress={() => router.push('/license')}
-        />
-      )}
-      {!hasPremium && (
-        <ListRow
-          icon="lock-open-outline"
-          title="Free plan"
-          detail="See plans to unlock everything"
-          onPress={() => router.push('/paywall')}
-        />
-      )}
-      <ListRow icon="qrcode-scan" title="Join a class" onPress={() => router.push('/join')} />
-      <ListRow
-        icon="key-outline"
-        title="Enter a license code"
-        onPress={() => router.push('/license-code')}
-      />
-    </RowGroup>
+      </RowGroup>
+    </>
   );
 }

@@ -18,6 +18,7 @@ import {
   lessonTypeIcons,
   lessonTypePluralNames,
 } from '@/src/data/lessons/lessonTypes';
+import { categoryNames } from '@/src/theme';
 
 const FILTERS = [
   { value: 'all', label: 'All' },
@@ -31,6 +32,19 @@ function matchesFilter({ type, curated }: LessonSummary, filter: Filter): boolea
   return filter === 'all' || filter === type || (filter === 'own' && !curated);
 }
 
+/** Includes the category's ID, because educators also search for "cardiac" and "pulmonary". */
+function getSearchableText({ title, summary, type, category }: LessonSummary): string {
+  return [
+    title,
+    summary,
+    lessonTypePluralNames[type],
+    category,
+    category && categoryNames[category],
+  ]
+    .join(' ')
+    .toLowerCase();
+}
+
 type Props = { selectedId: string; onSelect: (lessonId: string) => void; onClose: () => void };
 
 export function LessonPickerSheet({ selectedId, onSelect, onClose }: Props): ReactElement {
@@ -40,9 +54,7 @@ export function LessonPickerSheet({ selectedId, onSelect, onClose }: Props): Rea
 
   const needle = searchText.trim().toLowerCase();
   const matches = (query.data ?? []).filter(
-    (lesson) =>
-      matchesFilter(lesson, filter) &&
-      `${lesson.title} ${lesson.summary}`.toLowerCase().includes(needle),
+    (lesson) => matchesFilter(lesson, filter) && getSearchableText(lesson).includes(needle),
   );
 
   const renderRow = ({

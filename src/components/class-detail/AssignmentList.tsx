@@ -5,7 +5,7 @@ import { Fragment, type ReactElement } from 'react';
 import { useCanEditClass } from '@/src/components/classes/useCanEditClass';
 import { QueryContent } from '@/src/components/shared/QueryContent';
 import { Button, EmptyState, ListRow, RowGroup, SectionLabel, Text } from '@/src/components/ui';
-import { type Assignment, useListAssignmentsQuery } from '@/src/data/api';
+import { type Assignment, type Class, useListAssignmentsQuery } from '@/src/data/api';
 import { lessonTypeIcons, lessonTypeNames } from '@/src/data/lessons/lessonTypes';
 import { useNow } from '@/src/hooks/useNow';
 import { hasOpened } from '@/src/services/classResults';
@@ -14,8 +14,9 @@ import { formatCount, formatDateTime } from '@/src/services/formatText';
 const PHASES = ['Open now', 'Scheduled', 'Closed', 'Archived'] as const;
 type Phase = (typeof PHASES)[number];
 
-function getPhase(assignment: Assignment, now: Date): Phase {
+function getPhase(assignment: Assignment, classInfo: Class, now: Date): Phase {
   if (assignment.archived) return 'Archived';
+  if (classInfo.archived) return 'Closed';
   if (!hasOpened(assignment, now)) return 'Scheduled';
   return new Date(assignment.dueAt) > now ? 'Open now' : 'Closed';
 }
@@ -26,14 +27,17 @@ function describeSchedule({ opensAt, dueAt }: Assignment, phase: Phase): string 
     : `Due ${formatDateTime(dueAt)}`;
 }
 
-type Props = { classId: string };
+type Props = { classInfo: Class };
 
-export function AssignmentList({ classId }: Props): ReactElement {
+export function AssignmentList({ classInfo }: Props): ReactElement {
+  const { id: classId, archived } = classInfo;
   const query = useListAssignmentsQuery({ classId });
   const canEdit = useCanEditClass(classId);
   const now = useNow();
 
-  const assignmentsByPhase = groupBy(query.data, (assignment) => getPhase(assignment, now));
+  const assignmentsByPhase = groupBy(query.data, (assignment) =>
+    getPhase(assignment, classInfo, now),
+  );
   const newAction = {
     label: 'New assignment',
     disabled: !canEdit,
@@ -63,18 +67,20 @@ export function AssignmentList({ classId }: Props): ReactElement {
   );
 
   return (
-    <QueryContent query={query}>
+    <QueryContent query={query} errorTitle="The assignments didn’t load">
       {(assignments) =>
         assignments.length === 0 ? (
-          <EmptyState
-            icon="clipboard-text-outline"
-            title="Nothing assigned yet"
-            message="Assigned work leads each student’s Learn tab, with its due date."
-            action={newAction}
-          />
+          <RowGroup>
+            <EmptyState
+              icon="clipboard-text-outline"
+              title="Nothing assigned yet"
+              message="Work that you assign appears at the top of each student’s Learn tab, with its due date."
+              action={newAction}
+            />
+          </RowGroup>
         ) : (
           <>
-            <Button icon="plus" variant="secondary" compact {...newAction} />
+            {!archived && <Button icon="plus" variant="secondary" compact {...newAction} />}
             {PHASES.filter((phase) => phase in assignmentsByPhase).map(renderPhase)}
           </>
         )

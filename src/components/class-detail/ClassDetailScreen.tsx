@@ -54,7 +54,7 @@ export function ClassDetailScreen(): ReactElement {
         />
       }
     >
-      <QueryContent query={query} skeleton={skeleton}>
+      <QueryContent query={query} errorTitle="This class didn’t load" skeleton={skeleton}>
         {(classInfo) => (
           <>
             {isWide ? (
@@ -90,7 +90,7 @@ function SinglePane({ classInfo, section, onSectionChange }: SinglePaneProps): R
         value={section}
         onChange={onSectionChange}
       />
-      {section === 'assignments' && <AssignmentList classId={classInfo.id} />}
+      {section === 'assignments' && <AssignmentList classInfo={classInfo} />}
     </RosterList>
   );
 }
@@ -100,7 +100,7 @@ function TwoPanes({ classInfo }: PaneProps): ReactElement {
     <View style={styles.panes}>
       <ScrollView style={styles.pane} contentContainerStyle={styles.paneContent}>
         <ClassOverview classInfo={classInfo} />
-        <AssignmentList classId={classInfo.id} />
+        <AssignmentList classInfo={classInfo} />
       </ScrollView>
       <View style={styles.pane}>
         <RosterList classInfo={classInfo} />

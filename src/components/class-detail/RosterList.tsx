@@ -6,10 +6,10 @@ import { RosterRow } from '@/src/components/classes/RosterRow';
 import { searchRoster } from '@/src/components/classes/searchRoster';
 import { useCanEditClass } from '@/src/components/classes/useCanEditClass';
 import { QueryContent } from '@/src/components/shared/QueryContent';
-import { Button, EmptyState, RowGroupItem, SearchField, Text } from '@/src/components/ui';
+import { Button, EmptyState, RowGroup, RowGroupItem, SearchField, Text } from '@/src/components/ui';
 import { type Class, type RosterEntry, useGetRosterQuery } from '@/src/data/api';
 import { useLiveClass } from '@/src/hooks/useLiveClass';
-import { formatCount, joinDetails } from '@/src/services/formatText';
+import { formatCount } from '@/src/services/formatText';
 import { spacing } from '@/src/theme';
 
 import { InvitationSheet } from './InvitationSheet';
@@ -21,18 +21,25 @@ type Props = {
   children?: ReactNode;
 };
 
-function describeRoster(roster: RosterEntry[]): string {
+function RosterCount({ roster }: { roster: RosterEntry[] }): ReactElement {
   const invitedCount = roster.filter(({ status }) => status === 'invited').length;
-  return joinDetails([
-    formatCount(roster.length - invitedCount, 'student'),
-    invitedCount > 0 && formatCount(invitedCount, 'invited', 'invited'),
-  ]);
+  return (
+    <View aria-live="polite" style={styles.count}>
+      <Text variant="bodyStrong">{formatCount(roster.length - invitedCount, 'student')}</Text>
+      {invitedCount > 0 && (
+        <Text variant="caption" tone="secondary">
+          {formatCount(invitedCount, 'invited', 'invited')}
+        </Text>
+      )}
+    </View>
+  );
 }
 
 export function RosterList({ classInfo, isRosterHidden, children }: Props): ReactElement {
   const classId = classInfo.id;
   const query = useGetRosterQuery({ classId });
-  const canInvite = useCanEditClass(classId) && !classInfo.licenseEnded;
+  const canEdit = useCanEditClass(classId);
+  const acceptsStudents = !classInfo.archived && !classInfo.licenseEnded;
   const [searchText, setSearchText] = useState('');
   const [invitation, setInvitation] = useState<RosterEntry | null>(null);
   useLiveClass(classId, query.refetch);
@@ -40,7 +47,7 @@ export function RosterList({ classInfo, isRosterHidden, children }: Props): Reac
   const entries = isRosterHidden ? [] : searchRoster(query.data ?? [], searchText);
   const importAction = {
     label: 'Import roster',
-    disabled: !canInvite,
+    disabled: !canEdit,
     onPress: () => router.push(`/classes/${classId}/import`),
   };
 
@@ -51,19 +58,25 @@ export function RosterList({ classInfo, isRosterHidden, children }: Props): Reac
 
   const renderToolbar = (roster: RosterEntry[]): ReactElement =>
     roster.length === 0 ? (
-      <EmptyState
-        icon="account-plus-outline"
-        title="No students yet"
-        message="Show the QR code in class, or invite students by email. They appear here as they join."
-        action={importAction}
-      />
+      <RowGroup>
+        <EmptyState
+          icon="account-plus-outline"
+          title="No students yet"
+          message={
+            acceptsStudents
+              ? 'Show the QR code in class, or invite students by email. They appear here as they join.'
+              : 'Nobody can join this class now.'
+          }
+          action={acceptsStudents ? importAction : undefined}
+        />
+      </RowGroup>
     ) : (
       <>
         <View style={styles.toolbar}>
-          <Text variant="bodyStrong" aria-live="polite" style={styles.count}>
-            {describeRoster(roster)}
-          </Text>
-          <Button icon="account-plus-outline" variant="secondary" compact {...importAction} />
+          <RosterCount roster={roster} />
+          {acceptsStudents && (
+            <Button icon="account-plus-outline" variant="secondary" compact {...importAction} />
+          )}
         </View>
         <SearchField
           placeholder="Search students"

@@ -1,14 +1,15 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { ListRow, Text } from '@/src/components/ui';
+import { Badge, ListRow, Text } from '@/src/components/ui';
 import type { Class } from '@/src/data/api';
 import { formatCount, formatDateTime, joinDetails } from '@/src/services/formatText';
 
 type Props = { classInfo: Class };
 
 export function ClassRow({ classInfo }: Props): ReactElement {
-  const { id, name, archived, studentCount, openAssignmentCount, nextDueAt } = classInfo;
+  const { id, name, archived, licenseEnded, studentCount, openAssignmentCount, nextDueAt } =
+    classInfo;
   return (
     <ListRow
       icon={archived ? 'archive-outline' : 'account-group-outline'}
@@ -20,7 +21,8 @@ export function ClassRow({ classInfo }: Props): ReactElement {
       ])}
       onPress={() => router.push(`/classes/${id}`)}
     >
-      {!archived && nextDueAt && (
+      {!archived && licenseEnded && <Badge label="License ended" family="warning" />}
+      {!archived && !licenseEnded && nextDueAt && (
         <Text variant="caption" tone="secondary">
           Next due {formatDateTime(nextDueAt)}
         </Text>

@@ -47,7 +47,11 @@ export function ClassesScreen(): ReactElement {
 
   return (
     <TabScreen title="Classes">
-      <QueryContent query={query} skeleton={<SkeletonRows rowCount={2} />}>
+      <QueryContent
+        query={query}
+        errorTitle="Your classes didn’t load"
+        skeleton={<SkeletonRows rowCount={2} />}
+      >
         {() =>
           currentClasses.length > 0 ? (
             <>

@@ -135,7 +135,7 @@ export function DashboardScreen(): ReactElement {
         />
       }
     >
-      <QueryContent query={query} skeleton={skeleton}>
+      <QueryContent query={query} errorTitle="The results didn’t load" skeleton={skeleton}>
         {() => <View style={styles.bleed}>{renderContent()}</View>}
       </QueryContent>
     </StackScreen>

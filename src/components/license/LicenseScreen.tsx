@@ -10,40 +10,37 @@ import {
   SkeletonRows,
   StackScreen,
 } from '@/src/components/ui';
-import { useGetLicenseOverviewQuery } from '@/src/data/api';
+import { type LicenseOverview, useGetLicenseOverviewQuery } from '@/src/data/api';
 import { radii } from '@/src/theme';
 
 import { EducatorSection } from './EducatorSection';
 import { InvitationSection } from './InvitationSection';
 import { IS_LICENSE_EDITABLE } from './isLicenseEditable';
 import { LicenseCodeCard } from './LicenseCodeCard';
-import { LicenseLoadError } from './LicenseLoadError';
+import { LicenseQueryContent } from './LicenseQueryContent';
 import { LicenseSummary } from './LicenseSummary';
 import { UnownedWorkSection } from './UnownedWorkSection';
 
 export function LicenseScreen(): ReactElement {
-  const {
-    data: license,
-    error,
-    refetch,
-  } = useGetLicenseOverviewQuery(undefined, { refetchOnMountOrArgChange: true });
-
-  if (!license) {
-    return (
-      <StackScreen title="License">
-        {error ? (
-          <LicenseLoadError error={error} onRetry={refetch} />
-        ) : (
-          <>
-            <Skeleton height={176} radius={radii.card} />
-            <SkeletonRows rowCount={4} />
-          </>
-        )}
-      </StackScreen>
-    );
-  }
+  const query = useGetLicenseOverviewQuery(undefined, { refetchOnMountOrArgChange: true });
+  const skeleton = (
+    <>
+      <Skeleton height={176} radius={radii.card} />
+      <SkeletonRows rowCount={4} />
+    </>
+  );
   return (
     <StackScreen title="License">
+      <LicenseQueryContent query={query} skeleton={skeleton} errorTitle="The license didn’t load">
+        {(license) => <LicenseDetails license={license} />}
+      </LicenseQueryContent>
+    </StackScreen>
+  );
+}
+
+function LicenseDetails({ license }: { license: LicenseOverview }): ReactElement {
+  return (
+    <>
       <LicenseSummary license={license} />
       {!IS_LICENSE_EDITABLE && (
         <Banner
@@ -54,7 +51,7 @@ export function LicenseScreen(): ReactElement {
       <UnownedWorkSection work={license.unownedWork} educators={license.educators} />
 
       <SectionLabel>Learners</SectionLabel>
-      <LicenseCodeCard code={license.code} />
+      {license.state !== 'expired' && <LicenseCodeCard code={license.code} />}
       <RowGroup>
         <ListRow
           icon="account-group-outline"
@@ -65,6 +62,6 @@ export function LicenseScreen(): ReactElement {
 
       <EducatorSection educators={license.educators} />
       <InvitationSection invitations={license.invitations} />
-    </StackScreen>
+    </>
   );
 }

@@ -20,7 +20,7 @@ export function LicenseSummary({ license }: Props): ReactElement {
           {institutionName}
         </Text>
         <View style={styles.state}>
-          <StateBadge state={state} />
+          {!hasEnded && <StateBadge state={state} />}
           <Text variant="caption" tone="secondary">
             {describeEndDate(endsAt, hasEnded)}
           </Text>
@@ -34,21 +34,21 @@ export function LicenseSummary({ license }: Props): ReactElement {
         <ProgressBar
           label="Seats used"
           fraction={usedSeats / seats}
-          family={isFull ? 'warning' : 'brand'}
+          family={hasEnded ? 'neutral' : isFull ? 'warning' : 'brand'}
         />
       </Card>
       {hasEnded && (
         <Banner
           family="error"
           title="This license has ended"
-          message="Results stay readable and exportable. Premium content and joining have stopped."
+          message="Premium content and joining have stopped until it’s renewed. Educators can still read and export results."
         />
       )}
       {isFull && !hasEnded && (
         <Banner
           family="warning"
           title="Every seat is taken"
-          message="Nobody new can join until a seat is freed or added."
+          message="Nobody new can join. To free seats, remove learners who have left, or ask educators to archive finished classes."
         />
       )}
     </>

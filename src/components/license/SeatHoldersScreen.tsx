@@ -1,17 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  Button,
-  EmptyState,
-  SearchField,
-  SkeletonRows,
-  StackScreen,
-  Text,
-} from '@/src/components/ui';
-import { useListSeatHoldersQuery } from '@/src/data/api';
+import { Button, EmptyState, SearchField, StackScreen, Text } from '@/src/components/ui';
+import { type SeatHolder, useListSeatHoldersQuery } from '@/src/data/api';
 
-import { LicenseLoadError } from './LicenseLoadError';
+import { LicenseQueryContent } from './LicenseQueryContent';
 import { SeatHolderRows } from './SeatHolderRows';
 
 export function SeatHoldersScreen(): ReactElement {
@@ -23,10 +16,8 @@ export function SeatHoldersScreen(): ReactElement {
     refetch,
   } = useListSeatHoldersQuery(query, { refetchOnMountOrArgChange: true });
 
-  function renderPage(): ReactElement {
-    if (error) return <LicenseLoadError error={error} onRetry={refetch} />;
-    if (!page) return <SkeletonRows />;
-    if (page.items.length > 0) return <SeatHolderRows holders={page.items} />;
+  function renderHolders(holders: SeatHolder[]): ReactElement {
+    if (holders.length > 0) return <SeatHolderRows holders={holders} />;
     return search || pageIndex > 0 ? (
       <EmptyState
         icon="magnify"
@@ -76,7 +67,10 @@ export function SeatHoldersScreen(): ReactElement {
       }
       footer={pager}
     >
-      {renderPage()}
+      {/* The previous page stays visible while a search loads, unless that search fails. */}
+      <LicenseQueryContent query={{ currentData: error ? undefined : page, error, refetch }}>
+        {({ items }) => renderHolders(items)}
+      </LicenseQueryContent>
     </StackScreen>
   );
 }

@@ -44,7 +44,7 @@ function PreviewRow({ row }: { row: Row }): ReactElement {
     <ListRow
       leading={<Icon name="check-circle-outline" tone="success" />}
       title={row.name || row.email}
-      detail={joinDetails([`Line ${row.lineNumber}`, row.name && row.email, describeStudent(row)])}
+      detail={joinDetails([row.name && row.email, describeStudent(row)])}
     />
   );
 }

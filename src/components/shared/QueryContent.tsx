@@ -8,6 +8,7 @@ import { useIsOnline } from '@/src/hooks/useIsOnline';
 type Props<Data> = {
   query: { currentData?: Data; error?: unknown; refetch: () => unknown };
   skeleton?: ReactNode;
+  errorTitle?: string;
   children: (data: Data) => ReactNode;
 };
 
@@ -15,6 +16,7 @@ type Props<Data> = {
 export function QueryContent<Data>({
   query,
   skeleton = <SkeletonRows />,
+  errorTitle,
   children,
 }: Props<Data>): ReactNode {
   const isOnline = useIsOnline();
@@ -31,5 +33,9 @@ export function QueryContent<Data>({
       />
     );
   }
-  return error ? <ErrorState message={getErrorMessage(error)} onRetry={refetch} /> : skeleton;
+  return error ? (
+    <ErrorState title={errorTitle} message={getErrorMessage(error)} onRetry={refetch} />
+  ) : (
+    skeleton
+  );
 }

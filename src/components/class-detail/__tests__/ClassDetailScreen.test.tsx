@@ -41,7 +41,8 @@ test('an unchanged poll keeps the roster', async () => {
   act(() => jest.advanceTimersByTime(3000));
   await flushUpdates();
 
-  expect(screen.getByText('1 student · 1 invited')).toBeVisible();
+  expect(screen.getByText('1 student')).toBeVisible();
+  expect(screen.getByText('1 invited')).toBeVisible();
 });
 
 test('search ignores accents', async () => {
