@@ -53,7 +53,8 @@ pub fn build_router(state: AppState) -> Router {
     if let Some(directory) = &state.config.web_directory {
         // The web app routes on the client, so every other path gets its one page.
         let page = ServeFile::new(directory.join("index.html"));
-        router = router.fallback_service(ServeDir::new(directory).fallback(page));
+        let files = ServeDir::new(directory).precompressed_br();
+        router = router.fallback_service(files.fallback(page));
     }
     middleware::apply_common_layers(router.with_state(state))
 }
