@@ -8,7 +8,7 @@ type Fixtures = {
 };
 
 function collectErrors(context: BrowserContext, errors: string[]): void {
-  context.on('weberror', (webError) => errors.push(String(webError.error().stack)));
+  context.on('weberror', (webError) => errors.push(webError.error().stack || webError.error().message));
   context.on('response', (response) => {
     if (response.status() >= 500) errors.push(`${response.status()} from ${response.url()}`);
   });
