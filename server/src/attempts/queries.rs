@@ -96,7 +96,8 @@ pub async fn lock_user_results(
     transaction: &mut PgTransaction<'_>,
     user_id: Uuid,
 ) -> sqlx::Result<()> {
-    let lock_key = user_id.as_u64_pair().0.cast_signed();
+    let (high_bits, low_bits) = user_id.as_u64_pair();
+    let lock_key = (high_bits ^ low_bits).cast_signed();
     sqlx::query!("SELECT FROM pg_advisory_xact_lock($1)", lock_key)
         .execute(&mut **transaction)
         .await?;
