@@ -2,6 +2,7 @@ import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Provider } from 'react-redux';
 
 import { restoreStore, type RestoredStore } from '@/src/data/store';
+import { ignoreInterruptedPlay } from '@/src/services/audio/interruptedPlay';
 import { startConnectivityMonitor } from '@/src/services/connectivity';
 import { startSessionWatcher } from '@/src/services/sessionWatcher';
 import { startSubmissionSender } from '@/src/services/submissionSender';
@@ -20,6 +21,7 @@ export function StoreProvider({ children }: Props): ReactElement | null {
   useEffect(() => restored && startConnectivityMonitor(restored.store), [restored]);
   useEffect(() => restored && startSubmissionSender(restored), [restored]);
   useEffect(() => restored && startSessionWatcher(restored), [restored]);
+  useEffect(() => ignoreInterruptedPlay(), []);
   useWriteFailureToast();
 
   return restored ? <Provider store={restored.store}>{children}</Provider> : null;
