@@ -13,6 +13,8 @@ const UNTRANSPILED_PACKAGES = [
 module.exports = {
   // With a cold cache, a file's first test includes the transformation of React Native.
   testTimeout: 120_000,
+  // The default leaves a core idle, which halves the speed on two.
+  maxWorkers: '100%',
   projects: ['ios', 'android'].map((platform) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,
