@@ -8,7 +8,9 @@ type Fixtures = {
 };
 
 function collectErrors(context: BrowserContext, errors: string[]): void {
-  context.on('weberror', (webError) => errors.push(webError.error().stack || webError.error().message));
+  context.on('weberror', (webError) =>
+    errors.push(webError.error().stack || webError.error().message),
+  );
   context.on('response', (response) => {
     if (response.status() >= 500) errors.push(`${response.status()} from ${response.url()}`);
   });
