@@ -26,6 +26,8 @@ pub fn init_logging() {
 
 /// Serves until SIGINT or SIGTERM, then finishes the requests and jobs in flight.
 pub async fn serve(state: AppState) -> anyhow::Result<()> {
+    // Each connection takes a file descriptor, and the usual limit of 1,024 is one large class.
+    rlimit::increase_nofile_limit(u64::MAX).context("cannot raise the open-file limit")?;
     let address = (state.config.bind_address, state.config.port);
     let listener = TcpListener::bind(address)
         .await

@@ -2,14 +2,17 @@
 
 use garde::Validate;
 use serde::{Deserialize, Serialize};
-use sqlx::PgExecutor;
 use sqlx::types::Json;
+use sqlx::{PgExecutor, PgPool};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::deadlines::GRACE_PERIOD;
+use crate::auth::sessions::diagnose_missing_row;
 use crate::error::{ApiError, ApiResult};
 use crate::lessons::content::{MAX_BLOCK_ID_LENGTH, MAX_CHOICE_COUNT};
+
+pub(super) const UNKNOWN_QUESTION_MESSAGE: &str = "This is not a question of the attempt.";
 
 #[derive(Clone, Debug, Serialize, Deserialize, Validate, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -23,48 +26,45 @@ pub struct Answer {
     pub selected_indexes: Vec<i32>,
 }
 
-/// Saves one answer in one statement: this is the busiest write of an exam.
+/// Checks the session and saves one answer in one statement: this is the busiest write of an exam.
 pub async fn save_answer(
-    executor: impl PgExecutor<'_>,
-    user_id: Uuid,
+    pool: &PgPool,
+    session_id: Uuid,
     attempt_id: Uuid,
     answer: &Answer,
 ) -> ApiResult<()> {
     // The share lock makes a concurrent submission either score this answer or make it late.
     let is_known_question = sqlx::query_scalar!(
-        r#"WITH attempt AS (
-               SELECT attempts.id, $3 = ANY(question_ids) AS is_known_question,
-                      status <> 'in_progress' OR coalesce(
-                          type = 'assessment' AND now() - make_interval(secs => $6) > least(time_limit_at, due_at),
+        r#"WITH locked AS (
+               SELECT status FROM attempts
+               WHERE id = $1 AND user_id = (SELECT user_id FROM live_sessions WHERE id = $2)
+               FOR SHARE),
+           attempt AS (
+               SELECT $3 = ANY(question_ids) AS is_known_question,
+                      locked.status <> 'in_progress' OR coalesce(
+                          lesson_type = 'assessment' AND now() - make_interval(secs => $6) > least(time_limit_at, due_at),
                           false) AS late
-               FROM attempts
-               JOIN lesson_versions ON lesson_versions.id = lesson_version_id
-               JOIN attempt_deadlines ON attempt_id = attempts.id
-               WHERE attempts.id = $1 AND user_id = $2
-               FOR SHARE OF attempts),
+               FROM locked, attempt_details WHERE id = $1),
            saved AS (
                INSERT INTO answers (attempt_id, block_id, late, sequence, selected_indexes)
-               SELECT id, $3, late, $4, $5 FROM attempt WHERE is_known_question
+               SELECT $1, $3, late, $4, $5 FROM attempt WHERE is_known_question
                ON CONFLICT (attempt_id, block_id, late) DO UPDATE
                SET sequence = $4, selected_indexes = $5 WHERE answers.sequence < $4)
            SELECT is_known_question AS "is_known_question!" FROM attempt"#,
         attempt_id,
-        user_id,
+        session_id,
         answer.block_id,
         answer.sequence,
         &answer.selected_indexes,
         GRACE_PERIOD.as_seconds_f64(),
     )
-    .fetch_optional(executor)
-    .await?
-    .ok_or(ApiError::NotFound)?;
-    if !is_known_question {
-        return Err(ApiError::invalid_field(
-            "blockId",
-            "This is not a question of the attempt.",
-        ));
+    .fetch_optional(pool)
+    .await?;
+    match is_known_question {
+        Some(true) => Ok(()),
+        Some(false) => Err(ApiError::invalid_field("blockId", UNKNOWN_QUESTION_MESSAGE)),
+        None => Err(diagnose_missing_row(pool, session_id).await),
     }
-    Ok(())
 }
 
 /// Saves the answers of a submission, whose attempt the caller has locked.

@@ -8,6 +8,7 @@ use super::scoring::{completes_item, compute_score};
 use super::{Attempt, AttemptStatus};
 use crate::error::ApiResult;
 use crate::practice::queries::{extract_identifications, record_identifications};
+use crate::progress::items::{ItemType, insert_completion};
 use crate::state::AppState;
 
 /// Scores the stored answers, marks the attempt submitted and records the user's progress.
@@ -24,20 +25,24 @@ pub(super) async fn complete_attempt(
     let answers = list_answers(&mut **transaction, attempt.id).await?;
     let score = compute_score(&version.content, &answers);
     sqlx::query!(
-        "WITH attempt AS (
-             UPDATE attempts
-             SET status = 'submitted', submitted_at = $2, received_at = coalesce(received_at, now()), score = $3
-             WHERE id = $1 RETURNING user_id, lesson_id)
-         INSERT INTO progress (user_id, item_type, item_id)
-         SELECT user_id, 'lesson', lesson_id FROM attempt WHERE $4
-         ON CONFLICT DO NOTHING",
+        "UPDATE attempts
+         SET status = 'submitted', submitted_at = $2, received_at = coalesce(received_at, now()), score = $3
+         WHERE id = $1",
         attempt.id,
         submitted_at,
         score,
-        completes_item(&version.content, score),
     )
     .execute(&mut **transaction)
     .await?;
+    if completes_item(&version.content, score) {
+        insert_completion(
+            &mut **transaction,
+            attempt.user_id,
+            ItemType::Lesson,
+            &attempt.lesson_id,
+        )
+        .await?;
+    }
 
     // Practice hints from an assessment would reveal its answers.
     if !version.is_assessment() && attempt.status != AttemptStatus::Submitted {

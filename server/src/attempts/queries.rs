@@ -50,15 +50,13 @@ pub async fn list_attempts_by_id(
 ) -> sqlx::Result<Vec<Attempt>> {
     sqlx::query_as!(
         Attempt,
-        r#"SELECT attempts.id, user_id, attempts.lesson_id, lesson_version_id, title AS lesson_title,
-                  type AS "lesson_type: LessonType", pass_mark, assignment_id,
-                  status AS "status: AttemptStatus", started_at, submitted_at, received_at, score,
-                  time_limit_at, due_at AS "due_at?"
-           FROM attempts
-           JOIN lesson_versions ON lesson_versions.id = lesson_version_id
-           JOIN attempt_deadlines ON attempt_id = attempts.id
-           WHERE attempts.id = ANY($1)
-           ORDER BY started_at DESC, attempts.id DESC"#,
+        r#"SELECT id AS "id!", user_id AS "user_id!", lesson_id AS "lesson_id!",
+                  lesson_version_id AS "lesson_version_id!", lesson_title AS "lesson_title!",
+                  lesson_type AS "lesson_type!: LessonType", pass_mark AS "pass_mark!", assignment_id,
+                  status AS "status!: AttemptStatus", started_at AS "started_at!", submitted_at,
+                  received_at, score, time_limit_at, due_at
+           FROM attempt_details WHERE id = ANY($1)
+           ORDER BY started_at DESC, id DESC"#,
         ids,
     )
     .fetch_all(executor)
@@ -166,16 +164,18 @@ pub(super) async fn insert_attempt(
     get_attempt(&mut **transaction, attempt.id).await
 }
 
-/// Returns the lesson version of the user's attempt, if that attempt is in progress.
+/// Returns the lesson version of an attempt that is in progress and belongs to a live session's user.
 pub(super) async fn find_open_version_id(
     executor: impl PgExecutor<'_>,
-    user_id: Uuid,
+    session_id: Uuid,
     attempt_id: Uuid,
 ) -> sqlx::Result<Option<Uuid>> {
     sqlx::query_scalar!(
-        "SELECT lesson_version_id FROM attempts WHERE id = $1 AND user_id = $2 AND status = 'in_progress'",
+        "SELECT lesson_version_id FROM attempts
+         WHERE id = $1 AND status = 'in_progress'
+           AND user_id = (SELECT user_id FROM live_sessions WHERE id = $2)",
         attempt_id,
-        user_id,
+        session_id,
     )
     .fetch_optional(executor)
     .await

@@ -15,13 +15,14 @@ use super::deadlines::enforce_deadline;
 use super::start::{StartAttemptRequest, start_or_resume};
 use super::submission::{SubmitAttemptRequest, submit};
 use super::{Answer, Attempt, AttemptStatus, answers, queries};
-use crate::auth::CurrentUser;
+use crate::auth::sessions::diagnose_missing_row;
+use crate::auth::{CurrentUser, UncheckedSessionId};
 use crate::error::{ApiError, ApiResult};
 use crate::http::ApiRouter;
 use crate::http::extract::{Json, Path, Query};
 use crate::lessons::queries::require_lesson_access;
 use crate::lessons::routes::Lesson;
-use crate::media_access::MediaUser;
+use crate::media_access::UncheckedMediaSessionId;
 use crate::state::AppState;
 
 const PAGE_SIZE: usize = 20;
@@ -117,11 +118,11 @@ async fn get_attempt(
 #[utoipa::path(put, path = "/attempts/{attemptId}/answers", tag = "answers", params(("attemptId" = Uuid, Path)), responses((status = 204)))]
 async fn save_answer(
     State(state): State<AppState>,
-    user: CurrentUser,
+    UncheckedSessionId(session_id): UncheckedSessionId,
     Path(attempt_id): Path<Uuid>,
     Json(answer): Json<Answer>,
 ) -> ApiResult<StatusCode> {
-    answers::save_answer(&state.pool, user.id, attempt_id, &answer).await?;
+    answers::save_answer(&state.pool, session_id, attempt_id, &answer).await?;
     Ok(StatusCode::NO_CONTENT)
 }
 
@@ -189,14 +190,18 @@ async fn list_my_assignments(
 )]
 async fn get_attempt_audio(
     State(state): State<AppState>,
-    MediaUser(user): MediaUser,
+    UncheckedMediaSessionId(session_id): UncheckedMediaSessionId,
     Path((attempt_id, block_index, clip_index)): Path<(Uuid, usize, usize)>,
     headers: HeaderMap,
 ) -> ApiResult<Response> {
-    let version_id = queries::find_open_version_id(&state.pool, user.id, attempt_id).await?;
+    let Some(version_id) =
+        queries::find_open_version_id(&state.pool, session_id, attempt_id).await?
+    else {
+        return Err(diagnose_missing_row(&state.pool, session_id).await);
+    };
     let version = state
         .lesson_versions
-        .load_version(&state.pool, version_id.ok_or(ApiError::NotFound)?)
+        .load_version(&state.pool, version_id)
         .await?;
     let block = version
         .content

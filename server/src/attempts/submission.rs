@@ -8,7 +8,7 @@ use sqlx::PgTransaction;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::answers::save_answers;
+use super::answers::{UNKNOWN_QUESTION_MESSAGE, save_answers};
 use super::assignments::{ATTEMPTS_EXHAUSTED, choose_assignment, list_student_assignments};
 use super::completion::{complete_attempt, expire_attempt};
 use super::deadlines::{GRACE_PERIOD, end_if_overdue};
@@ -76,7 +76,7 @@ fn require_known_questions(version: &LessonVersion, answers: &[Answer]) -> ApiRe
     match answers.iter().position(is_unknown) {
         Some(index) => Err(ApiError::invalid_field(
             format!("answers[{index}].blockId"),
-            "This is not a question of the attempt.",
+            UNKNOWN_QUESTION_MESSAGE,
         )),
         None => Ok(()),
     }

@@ -1,5 +1,6 @@
 //! Extractors that require a signed-in user.
 
+use axum::RequestPartsExt;
 use axum::extract::FromRequestParts;
 use axum::http::request::Parts;
 use axum_extra::headers::authorization::Bearer;
@@ -11,6 +12,23 @@ use super::sessions::authenticate_session;
 use super::tokens::TokenScope;
 use crate::error::{ApiError, ApiResult};
 use crate::state::AppState;
+
+/// The session that a signed bearer token names, which may have ended. An exam's busiest routes
+/// take it and join `live_sessions` in their one statement; every other route takes `CurrentUser`.
+pub struct UncheckedSessionId(pub Uuid);
+
+impl FromRequestParts<AppState> for UncheckedSessionId {
+    type Rejection = ApiError;
+
+    async fn from_request_parts(parts: &mut Parts, state: &AppState) -> ApiResult<Self> {
+        let bearer: Authorization<Bearer> =
+            parts.headers.typed_get().ok_or(ApiError::Unauthorized)?;
+        let session_id = state
+            .token_keys
+            .decode_session_id(bearer.token(), TokenScope::Session)?;
+        Ok(Self(session_id))
+    }
+}
 
 #[derive(Clone, Copy)]
 pub struct CurrentUser {
@@ -24,11 +42,7 @@ impl FromRequestParts<AppState> for CurrentUser {
     type Rejection = ApiError;
 
     async fn from_request_parts(parts: &mut Parts, state: &AppState) -> ApiResult<Self> {
-        let bearer: Authorization<Bearer> =
-            parts.headers.typed_get().ok_or(ApiError::Unauthorized)?;
-        let session_id = state
-            .token_keys
-            .decode_session_id(bearer.token(), TokenScope::Session)?;
+        let UncheckedSessionId(session_id) = parts.extract_with_state(state).await?;
         authenticate_session(&state.pool, session_id).await
     }
 }

@@ -12,5 +12,5 @@ pub mod tokens;
 pub mod users;
 pub mod verification;
 
-pub use extract::{Admin, CurrentUser, Educator};
+pub use extract::{Admin, CurrentUser, Educator, UncheckedSessionId};
 pub use users::{Role, User};

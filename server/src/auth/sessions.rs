@@ -11,8 +11,6 @@ use super::{CurrentUser, Role, User};
 use crate::error::{ApiError, ApiResult};
 use crate::state::AppState;
 
-const IDLE_TIMEOUT_DAYS: i32 = 90;
-
 #[derive(Serialize, ToSchema)]
 pub struct Session {
     pub token: String,
@@ -37,13 +35,10 @@ pub async fn create_session(state: &AppState, user_id: Uuid) -> ApiResult<Sessio
 /// Finds the user of a live session, and extends the session.
 pub async fn authenticate_session(pool: &PgPool, session_id: Uuid) -> ApiResult<CurrentUser> {
     let session = sqlx::query!(
-        r#"SELECT users.id, users.role AS "role: Role", users.institution_id,
-                  sessions.last_used_at < now() - interval '1 hour' AS "is_stale!"
-           FROM sessions JOIN users ON users.id = sessions.user_id
-           WHERE sessions.id = $1 AND users.deleted_at IS NULL
-             AND sessions.last_used_at > now() - make_interval(days => $2)"#,
+        r#"SELECT user_id AS "user_id!", role AS "role!: Role", institution_id,
+                  last_used_at < now() - interval '1 hour' AS "is_stale!"
+           FROM live_sessions WHERE id = $1"#,
         session_id,
-        IDLE_TIMEOUT_DAYS,
     )
     .fetch_optional(pool)
     .await?
@@ -59,11 +54,18 @@ pub async fn authenticate_session(pool: &PgPool, session_id: Uuid) -> ApiResult<
         .await?;
     }
     Ok(CurrentUser {
-        id: session.id,
+        id: session.user_id,
         session_id,
         role: session.role,
         institution_id: session.institution_id,
     })
+}
+
+/// The error for a statement that joined `live_sessions` and found no row: 401 if the session has
+/// ended, and otherwise 404.
+pub async fn diagnose_missing_row(pool: &PgPool, session_id: Uuid) -> ApiError {
+    let session = authenticate_session(pool, session_id).await;
+    session.err().unwrap_or(ApiError::NotFound)
 }
 
 pub async fn delete_session(executor: impl PgExecutor<'_>, session_id: Uuid) -> sqlx::Result<()> {
@@ -74,11 +76,8 @@ pub async fn delete_session(executor: impl PgExecutor<'_>, session_id: Uuid) -> 
 }
 
 pub async fn delete_expired_sessions(pool: &PgPool) -> sqlx::Result<()> {
-    sqlx::query!(
-        "DELETE FROM sessions WHERE last_used_at < now() - make_interval(days => $1)",
-        IDLE_TIMEOUT_DAYS,
-    )
-    .execute(pool)
-    .await?;
+    sqlx::query!("DELETE FROM sessions WHERE is_session_expired(last_used_at)")
+        .execute(pool)
+        .await?;
     Ok(())
 }

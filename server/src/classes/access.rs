@@ -20,7 +20,7 @@ pub async fn require_own_class(
     class_id: Uuid,
 ) -> ApiResult<i64> {
     sqlx::query_scalar!(
-        r#"SELECT coalesce(revision, 0) AS "revision!"
+        r#"SELECT coalesce(revision, 0) + (SELECT count(*) FROM pending_class_changes WHERE class_id = $1) AS "revision!"
            FROM classes LEFT JOIN class_revisions ON class_id = id
            WHERE id = $1 AND educator_id = $2"#,
         class_id,

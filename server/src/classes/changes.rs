@@ -1,4 +1,5 @@
-//! The two signals that a class changed: its revision, and a notification. Triggers write both.
+//! The two signals that a class changed: its revision, and a notification. Triggers record the
+//! changes in `pending_class_changes`.
 
 use std::time::Duration;
 
@@ -18,6 +19,7 @@ use crate::http::extract::Json;
 
 const CHANNEL: &str = "class_changes";
 const BUFFERED_CHANGE_COUNT: usize = 1024;
+const PUBLISH_INTERVAL: Duration = Duration::from_millis(200);
 const RECONNECT_DELAY: Duration = Duration::from_secs(1);
 
 /// Responds with 304 if the client holds the class's revision, and only otherwise awaits `body`.
@@ -51,12 +53,48 @@ impl ClassChanges {
     }
 }
 
+/// Moves the pending changes into their classes' revisions, and notifies every instance once for
+/// each class. Does nothing while another instance is doing the same.
+pub async fn publish_pending_changes(pool: &PgPool) -> sqlx::Result<()> {
+    sqlx::query!(
+        "WITH changes AS (
+             DELETE FROM pending_class_changes
+             WHERE (SELECT pg_try_advisory_xact_lock(hashtext($1))) RETURNING class_id),
+         revisions AS (
+             INSERT INTO class_revisions (class_id, revision)
+             SELECT class_id, count(*) FROM changes JOIN classes ON id = class_id GROUP BY class_id
+             ON CONFLICT (class_id) DO UPDATE SET revision = class_revisions.revision + excluded.revision
+             RETURNING class_id)
+         SELECT FROM revisions, pg_notify($1, class_id::text)",
+        CHANNEL,
+    )
+    .execute(pool)
+    .await?;
+    Ok(())
+}
+
 async fn start_listener(pool: &PgPool) -> sqlx::Result<broadcast::Sender<Uuid>> {
+    // Changes from before the first subscriber concern no socket.
+    publish_pending_changes(pool).await?;
     let mut listener = PgListener::connect_with(pool).await?;
     listener.listen(CHANNEL).await?;
     let sender = broadcast::Sender::new(BUFFERED_CHANGE_COUNT);
     tokio::spawn(forward_notifications(listener, sender.clone()));
+    tokio::spawn(run_publish_loop(pool.clone(), sender.clone()));
     Ok(sender)
+}
+
+/// While no instance has a socket open, the job worker's periodic cleanup publishes instead.
+async fn run_publish_loop(pool: PgPool, sender: broadcast::Sender<Uuid>) {
+    while !pool.is_closed() {
+        tokio::time::sleep(PUBLISH_INTERVAL).await;
+        if sender.receiver_count() > 0
+            && let Err(error) = publish_pending_changes(&pool).await
+        {
+            tracing::warn!(%error, "cannot publish class changes");
+            tokio::time::sleep(RECONNECT_DELAY).await;
+        }
+    }
 }
 
 /// Notifications during a lost connection are dropped; the app's poll picks those changes up.

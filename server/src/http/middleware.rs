@@ -55,14 +55,11 @@ pub fn apply_api_layers(router: Router<AppState>) -> Router<AppState> {
             .map(MatchedPath::as_str);
         tracing::info_span!("request", method = %request.method(), route)
     });
-    router
-        .layer(CatchPanicLayer::new())
-        .layer(SetResponseHeaderLayer::if_not_present(
-            header::CACHE_CONTROL,
-            HeaderValue::from_static("no-store"),
-        ))
-        .layer(cors)
-        .layer(trace)
+    let no_store = SetResponseHeaderLayer::if_not_present(
+        header::CACHE_CONTROL,
+        HeaderValue::from_static("no-store"),
+    );
+    router.layer((trace, cors, no_store, CatchPanicLayer::new()))
 }
 
 pub fn apply_common_layers(router: Router) -> Router {
@@ -70,9 +67,7 @@ pub fn apply_common_layers(router: Router) -> Router {
     let compression = CompressionLayer::new()
         .quality(CompressionLevel::Precise(3))
         .compress_when(SizeAbove::new(MIN_COMPRESSED_BYTES.into()).and(is_compressible));
-    router
-        .layer(map_response(add_default_headers))
-        .layer(compression)
+    router.layer((compression, map_response(add_default_headers)))
 }
 
 fn is_compressible(_: StatusCode, _: Version, headers: &HeaderMap, _: &Extensions) -> bool {

@@ -13,6 +13,7 @@ use uuid::Uuid;
 use super::{DEFAULT_QUEUE, Job, MAIL_QUEUE, MAX_ATTEMPTS};
 use crate::auth::one_time_tokens::delete_expired_tokens;
 use crate::auth::sessions::delete_expired_sessions;
+use crate::classes::changes::publish_pending_changes;
 use crate::mail::delete_expired_mails;
 use crate::state::AppState;
 use crate::throttle::delete_expired_throttles;
@@ -101,6 +102,7 @@ async fn delete_expired_rows(pool: &PgPool) -> sqlx::Result<()> {
     sqlx::query("DELETE FROM apalis.jobs WHERE status = 'Done'")
         .execute(pool)
         .await?;
+    publish_pending_changes(pool).await?;
     delete_expired_mails(pool).await?;
     delete_expired_sessions(pool).await?;
     delete_expired_tokens(pool).await?;

@@ -4,5 +4,5 @@ mod extract;
 mod response;
 pub mod routes;
 
-pub use extract::MediaUser;
+pub use extract::{MediaUser, UncheckedMediaSessionId};
 pub use response::{MEDIA_HEADERS, serve_file};

@@ -2,10 +2,11 @@
 
 use std::io::Cursor;
 
+use axum::body::Body;
 use axum::http::HeaderMap;
 use axum::http::header::CONTENT_TYPE;
 use axum::response::{IntoResponse, Response};
-use axum_extra::headers::HeaderMapExt;
+use axum_extra::headers::{ContentRange, HeaderMapExt};
 use axum_range::{KnownSize, Ranged};
 use bytes::Bytes;
 use serde::Serialize;
@@ -60,12 +61,23 @@ impl EncodedClip {
     /// Honors `Range`. The response headers are alike for every clip, so they reveal nothing about it.
     pub fn to_audio_response(&self, request_headers: &HeaderMap) -> Response {
         let body = KnownSize::sized(Cursor::new(self.wav.clone()), self.wav.len() as u64);
-        (
-            [(CONTENT_TYPE, "audio/wav")],
-            MEDIA_HEADERS,
-            Ranged::new(request_headers.typed_get(), body),
-        )
-            .into_response()
+        let ranged = match Ranged::new(request_headers.typed_get(), body).try_respond() {
+            Ok(ranged) => ranged,
+            Err(unsatisfiable) => return unsatisfiable.into_response(),
+        };
+        // The library's stream copies the clip in 64 KB chunks. A slice shares the cached bytes.
+        let wav = match ranged
+            .content_range
+            .as_ref()
+            .and_then(ContentRange::bytes_range)
+        {
+            Some((first_index, last_index)) => {
+                self.wav.slice(first_index as usize..=last_index as usize)
+            }
+            None => self.wav.clone(),
+        };
+        let response = ranged.into_response().map(|_| Body::from(wav));
+        ([(CONTENT_TYPE, "audio/wav")], MEDIA_HEADERS, response).into_response()
     }
 
     pub fn to_waveform_response(&self) -> Response {

@@ -98,3 +98,18 @@ async fn another_learner_cannot_answer(pool: PgPool) {
 
     response.assert_error(StatusCode::NOT_FOUND, "not_found");
 }
+
+#[sqlx::test]
+async fn signed_out_session_saves_no_answer(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let assessment = app.create_assigned_lesson("assessment").await;
+    let attempt_id = assessment.start_attempt().await;
+    assessment.student.post("/auth/signout").await;
+
+    let response = assessment
+        .save_answer(attempt_id, build_answer(0, 1, 0))
+        .await;
+
+    response.assert_status_unauthorized();
+    assert_eq!(app.count_rows("answers").await, 0);
+}

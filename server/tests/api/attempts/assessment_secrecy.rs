@@ -115,3 +115,15 @@ async fn question_audio_ends_with_the_attempt(pool: PgPool) {
         .await
         .assert_error(StatusCode::NOT_FOUND, "not_found");
 }
+
+#[sqlx::test]
+async fn signed_out_session_gets_no_audio(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let assessment = app.create_assigned_lesson("assessment").await;
+    let audio_url = get_first_audio_url(&assessment, assessment.start_attempt().await).await;
+    assessment.student.post("/auth/signout").await;
+
+    let response = assessment.student.get(&audio_url).await;
+
+    response.assert_status_unauthorized();
+}

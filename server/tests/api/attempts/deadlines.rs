@@ -49,6 +49,19 @@ async fn due_time_shortens_the_time_limit(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn removed_student_keeps_the_due_time(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let (assessment, attempt_id) = start_with_one_answer(&app).await;
+    app.set_due_in(TimeDelta::minutes(5)).await;
+
+    app.execute_sql("UPDATE memberships SET status = 'removed'")
+        .await;
+
+    let detail = assessment.get_detail(attempt_id).await;
+    assert_eq!(get_remaining_minutes(&detail), 5.0);
+}
+
+#[sqlx::test]
 async fn extra_time_extends_the_time_limit(pool: PgPool) {
     let app = TestApp::new(pool).await;
     let assessment = app.create_assigned_lesson("assessment").await;

@@ -1,5 +1,6 @@
 use axum::http::{HeaderValue, StatusCode, header};
 use axum_test::{TestResponse, TestServer};
+use bellside_server::classes::changes::publish_pending_changes;
 use bellside_server::http::build_router;
 use serde_json::json;
 use sqlx::PgPool;
@@ -156,4 +157,18 @@ async fn socket_opens_only_for_the_owner(pool: PgPool) {
     open_socket(&server, &colleague, &path)
         .await
         .assert_status_not_found();
+}
+
+#[sqlx::test]
+async fn publishing_changes_keeps_the_revision(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let assigned = app.create_assigned_lesson("quiz").await;
+    publish_pending_changes(&app.pool).await.unwrap();
+    assigned.start_attempt().await;
+    let etag = get_etag(&assigned).await;
+
+    publish_pending_changes(&app.pool).await.unwrap();
+
+    assert_eq!(app.count_rows("pending_class_changes").await, 0);
+    assert_eq!(get_etag(&assigned).await, etag);
 }

@@ -1,0 +1,59 @@
+CREATE FUNCTION is_session_expired(last_used_at timestamptz) RETURNS boolean STABLE
+RETURN last_used_at <= now() - interval '90 days';
+
+CREATE VIEW live_sessions AS
+SELECT sessions.id, user_id, role, institution_id, last_used_at
+FROM sessions JOIN users ON users.id = user_id
+WHERE deleted_at IS NULL AND NOT is_session_expired(last_used_at);
+
+-- An assignment's due time for one student. The last two arguments are the student's accommodation.
+CREATE FUNCTION get_student_due_at(due_at timestamptz, extended_due_at timestamptz, extra_time_min integer)
+RETURNS timestamptz STABLE
+RETURN greatest(due_at, extended_due_at) + make_interval(mins => coalesce(extra_time_min, 0));
+
+-- Each assignment as it applies to each active student, with that student's accommodation.
+CREATE OR REPLACE VIEW student_assignments AS
+SELECT
+    assignments.id AS assignment_id,
+    memberships.user_id,
+    assignments.class_id,
+    assignments.lesson_id,
+    assignments.opens_at,
+    get_student_due_at(assignments.due_at, accommodations.due_at, extra_time_min) AS due_at,
+    coalesce(extra_time_min, 0) AS extra_time_min,
+    assignments.max_attempts + coalesce(extra_attempts, 0) AS max_attempts,
+    assignments.archived_at IS NOT NULL OR classes.archived_at IS NOT NULL AS archived
+FROM assignments
+JOIN classes ON classes.id = assignments.class_id
+JOIN memberships ON memberships.class_id = assignments.class_id AND memberships.status = 'active'
+LEFT JOIN accommodations
+    ON accommodations.assignment_id = assignments.id AND accommodations.user_id = memberships.user_id;
+
+-- Deadlines are derived, so that a changed due date or accommodation reaches open attempts. They
+-- do not depend on the membership: a student who is removed during an attempt keeps them.
+DROP VIEW attempt_deadlines;
+CREATE VIEW attempt_details AS
+SELECT
+    attempts.*,
+    version.title AS lesson_title,
+    version.type AS lesson_type,
+    version.pass_mark,
+    version.question_ids,
+    started_at + make_interval(mins => time_limit_min + coalesce(extra_time_min, 0)) AS time_limit_at,
+    get_student_due_at(assignments.due_at, accommodations.due_at, extra_time_min) AS due_at
+FROM attempts
+JOIN lesson_versions AS version ON version.id = lesson_version_id
+LEFT JOIN assignments ON assignments.id = attempts.assignment_id
+LEFT JOIN accommodations
+    ON accommodations.assignment_id = attempts.assignment_id AND accommodations.user_id = attempts.user_id;
+
+-- Changes only append here, and the server moves them to `class_revisions` and notifies. A shared
+-- row or a NOTIFY would lock until the commit reaches the disk, so students would start in turn.
+-- A class's revision is its `class_revisions.revision` plus its number of rows here.
+CREATE TABLE pending_class_changes (class_id uuid NOT NULL);
+CREATE INDEX ON pending_class_changes (class_id);
+
+CREATE OR REPLACE FUNCTION record_class_change(changed_class_id uuid) RETURNS void LANGUAGE plpgsql AS $$
+BEGIN
+    INSERT INTO pending_class_changes VALUES (changed_class_id);
+END $$;
