@@ -31,6 +31,7 @@ LEFT JOIN accommodations
 
 -- Deadlines are derived, so that a changed due date or accommodation reaches open attempts. They
 -- do not depend on the membership: a student who is removed during an attempt keeps them.
+-- Each LIMIT makes its join a lookup by key, whatever the statistics were when it was planned.
 DROP VIEW attempt_deadlines;
 CREATE VIEW attempt_details AS
 SELECT
@@ -40,12 +41,15 @@ SELECT
     version.pass_mark,
     version.question_ids,
     started_at + make_interval(mins => time_limit_min + coalesce(extra_time_min, 0)) AS time_limit_at,
-    get_student_due_at(assignments.due_at, accommodations.due_at, extra_time_min) AS due_at
+    assignment.due_at
 FROM attempts
-JOIN lesson_versions AS version ON version.id = lesson_version_id
-LEFT JOIN assignments ON assignments.id = attempts.assignment_id
-LEFT JOIN accommodations
-    ON accommodations.assignment_id = attempts.assignment_id AND accommodations.user_id = attempts.user_id;
+CROSS JOIN LATERAL (SELECT * FROM lesson_versions WHERE id = lesson_version_id LIMIT 1) AS version
+LEFT JOIN LATERAL (
+    SELECT get_student_due_at(assignments.due_at, accommodations.due_at, extra_time_min) AS due_at, extra_time_min
+    FROM assignments
+    LEFT JOIN accommodations ON assignment_id = assignments.id AND user_id = attempts.user_id
+    WHERE assignments.id = attempts.assignment_id LIMIT 1
+) AS assignment ON true;
 
 -- Changes only append here, and the server moves them to `class_revisions` and notifies. A shared
 -- row or a NOTIFY would lock until the commit reaches the disk, so students would start in turn.
