@@ -51,6 +51,10 @@ LEFT JOIN LATERAL (
     WHERE assignments.id = attempts.assignment_id LIMIT 1
 ) AS assignment ON true;
 
+-- On an empty table, the planner would read all of an index that ends in `id` to find one attempt.
+DROP INDEX attempts_user_id_started_at_id_idx;
+CREATE INDEX ON attempts (user_id, started_at DESC);
+
 -- Changes only append here, and the server moves them to `class_revisions` and notifies. A shared
 -- row or a NOTIFY would lock until the commit reaches the disk, so students would start in turn.
 -- A class's revision is its `class_revisions.revision` plus its number of rows here.
