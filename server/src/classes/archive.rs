@@ -12,7 +12,7 @@ use crate::auth::Educator;
 use crate::error::{ApiError, ApiResult};
 use crate::http::ApiRouter;
 use crate::http::extract::Path;
-use crate::licenses::seats::{SeatClaim, SeatSource, claim_seat, release_class_seats};
+use crate::licenses::seats::{SeatClaim, SeatSource, claim_seats, release_class_seats};
 use crate::state::AppState;
 
 const NOT_ENOUGH_SEATS: ApiError = ApiError::refused(
@@ -64,19 +64,18 @@ async fn restore_class(
     Path(class_id): Path<Uuid>,
 ) -> ApiResult<StatusCode> {
     let mut transaction = state.pool.begin().await?;
-    for user_id in set_archived(&mut transaction, educator, class_id, false).await? {
-        let claim = claim_seat(
-            &mut transaction,
-            educator.institution_id,
-            user_id,
-            SeatSource::Class,
-        )
-        .await?;
-        match claim {
-            SeatClaim::Granted => {}
-            SeatClaim::LicenseFull => return Err(NOT_ENOUGH_SEATS),
-            SeatClaim::LicenseEnded => return Err(LICENSE_ENDED),
-        }
+    let student_ids = set_archived(&mut transaction, educator, class_id, false).await?;
+    let claim = claim_seats(
+        &mut transaction,
+        educator.institution_id,
+        &student_ids,
+        SeatSource::Class,
+    )
+    .await?;
+    match claim {
+        SeatClaim::Granted => {}
+        SeatClaim::LicenseFull => return Err(NOT_ENOUGH_SEATS),
+        SeatClaim::LicenseEnded => return Err(LICENSE_ENDED),
     }
     transaction.commit().await?;
     Ok(StatusCode::NO_CONTENT)

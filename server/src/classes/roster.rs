@@ -69,6 +69,7 @@ pub async fn list_roster(
     executor: impl PgExecutor<'_>,
     class_id: Uuid,
 ) -> sqlx::Result<Vec<RosterEntry>> {
+    // `LIMIT 1` forces one index lookup per member. A plain join can read every user.
     sqlx::query_as!(
         RosterEntry,
         r#"SELECT CASE WHEN user_id IS NULL THEN 'invited' WHEN invitation.id IS NULL THEN 'active'
@@ -78,8 +79,10 @@ pub async fn list_roster(
                   coalesce(invitation.student_id, member.student_id) AS student_id,
                   coalesce(invitation.group_name, member.group_name) AS group_name
            FROM (SELECT user_id, display_name, email, student_id, group_name
-                 FROM memberships JOIN users ON users.id = user_id
-                 WHERE class_id = $1 AND status = 'active' AND deleted_at IS NULL) AS member
+                 FROM memberships CROSS JOIN LATERAL (
+                     SELECT display_name, email FROM users
+                     WHERE id = user_id AND deleted_at IS NULL LIMIT 1) AS account
+                 WHERE class_id = $1 AND status = 'active') AS member
            FULL JOIN (SELECT * FROM class_invitations WHERE class_id = $1) AS invitation USING (email)
            ORDER BY lower(coalesce(display_name, nullif(invitation.name, ''), email)), email"#,
         class_id,

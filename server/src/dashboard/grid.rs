@@ -10,9 +10,9 @@ use utoipa::ToSchema;
 use utoipa_axum::routes;
 use uuid::Uuid;
 
+use super::queries::{AttemptArrays, list_accommodated_due_times, list_attempt_arrays};
 use super::results::{AssignmentResult, is_late_arrival};
 use crate::assignments::queries::{Assignment, list_class_assignments};
-use crate::attempts::AttemptStatus;
 use crate::auth::Educator;
 use crate::classes::changes::respond_if_changed;
 use crate::classes::roster::{RosterEntry, list_roster};
@@ -42,111 +42,60 @@ struct StudentProgress {
     results: Vec<AssignmentResult>,
 }
 
-/// Addresses the results of a `ClassProgress` by user ID and assignment ID.
-struct Grid {
-    progress: ClassProgress,
-    row_indexes: HashMap<Uuid, usize>,
-    column_indexes: HashMap<Uuid, usize>,
-}
-
-impl Grid {
-    fn new(roster: Vec<RosterEntry>, assignments: Vec<Assignment>) -> Self {
-        let row_indexes = roster
-            .iter()
-            .enumerate()
-            .filter_map(|(index, entry)| Some((entry.user_id?, index)))
-            .collect();
-        let column_indexes = assignments
-            .iter()
-            .enumerate()
-            .map(|(index, assignment)| (assignment.id, index))
-            .collect();
-        let results = vec![AssignmentResult::default(); assignments.len()];
-        let students = roster
-            .into_iter()
-            .map(|entry| StudentProgress {
-                entry,
-                results: results.clone(),
-            })
-            .collect();
-        Self {
-            progress: ClassProgress {
-                assignments,
-                students,
-            },
-            row_indexes,
-            column_indexes,
-        }
-    }
-
-    /// Returns `None` for a student who has left the class.
-    fn find_cell(
-        &mut self,
-        user_id: Uuid,
-        assignment_id: Uuid,
-    ) -> Option<(&Assignment, &mut AssignmentResult)> {
-        let row_index = *self.row_indexes.get(&user_id)?;
-        let column_index = *self.column_indexes.get(&assignment_id)?;
-        let ClassProgress {
-            assignments,
-            students,
-        } = &mut self.progress;
-        Some((
-            &assignments[column_index],
-            &mut students[row_index].results[column_index],
-        ))
-    }
-}
-
 async fn load_class_progress(pool: &PgPool, class_id: Uuid) -> sqlx::Result<ClassProgress> {
-    let mut assignments = list_class_assignments(pool, class_id).await?;
+    let mut connection = pool.acquire().await?;
+    let roster = list_roster(&mut *connection, class_id).await?;
+    let mut assignments = list_class_assignments(&mut *connection, class_id).await?;
     assignments.retain(|assignment| !assignment.archived);
     let assignment_ids: Vec<Uuid> = assignments.iter().map(|assignment| assignment.id).collect();
+    let due_times = list_accommodated_due_times(&mut connection, &assignment_ids).await?;
+    let attempt_arrays = list_attempt_arrays(&mut connection, &assignment_ids).await?;
+    drop(connection);
 
-    let (roster, due_times, attempts, late_answers) = tokio::try_join!(
-        list_roster(pool, class_id),
-        sqlx::query!(
-            "SELECT user_id, assignment_id, student_assignments.due_at
-             FROM accommodations JOIN student_assignments USING (assignment_id, user_id)
-             WHERE assignment_id = ANY($1)",
-            &assignment_ids,
-        )
-        .fetch_all(pool),
-        sqlx::query!(
-            r#"SELECT user_id, assignment_id AS "assignment_id!", status AS "status: AttemptStatus", score, received_at
-               FROM attempts WHERE assignment_id = ANY($1)"#,
-            &assignment_ids,
-        )
-        .fetch_all(pool),
-        sqlx::query!(
-            r#"SELECT DISTINCT user_id, assignment_id AS "assignment_id!"
-               FROM late_answers JOIN attempts ON attempts.id = attempt_id WHERE assignment_id = ANY($1)"#,
-            &assignment_ids,
-        )
-        .fetch_all(pool),
-    )?;
+    let mut students: Vec<StudentProgress> = roster
+        .into_iter()
+        .map(|entry| {
+            let build_result = |&assignment_id: &Uuid| {
+                let key = entry.user_id.map(|user_id| (user_id, assignment_id));
+                AssignmentResult::new(key.and_then(|key| due_times.get(&key).copied()))
+            };
+            let results = assignment_ids.iter().map(build_result).collect();
+            StudentProgress { entry, results }
+        })
+        .collect();
+    add_attempts(&mut students, &assignments, &attempt_arrays);
+    Ok(ClassProgress {
+        assignments,
+        students,
+    })
+}
 
-    let mut grid = Grid::new(roster, assignments);
-    for row in due_times {
-        if let Some((_, result)) = grid.find_cell(row.user_id, row.assignment_id) {
-            result.due_at = row.due_at;
-        }
-    }
-    for attempt in attempts {
-        if let Some((assignment, result)) = grid.find_cell(attempt.user_id, attempt.assignment_id) {
-            let arrived_late = is_late_arrival(
-                attempt.received_at,
-                result.due_at.unwrap_or(assignment.due_at),
+/// Skips the attempts of students who have left the class.
+fn add_attempts(
+    students: &mut [StudentProgress],
+    assignments: &[Assignment],
+    attempt_arrays: &[AttemptArrays],
+) {
+    let mut rows: HashMap<Uuid, &mut [AssignmentResult]> = students
+        .iter_mut()
+        .filter_map(|student| Some((student.entry.user_id?, student.results.as_mut_slice())))
+        .collect();
+    for (column_index, attempts) in attempt_arrays.iter().enumerate() {
+        for (index, user_id) in attempts.user_ids.iter().enumerate() {
+            let Some(row) = rows.get_mut(user_id) else {
+                continue;
+            };
+            let result = &mut row[column_index];
+            let due_at = result.due_at.unwrap_or(assignments[column_index].due_at);
+            let arrived_late = is_late_arrival(attempts.received_times[index], due_at);
+            result.add_attempt(
+                attempts.statuses[index],
+                attempts.scores[index],
+                arrived_late,
             );
-            result.add_attempt(attempt.status, attempt.score, arrived_late);
+            result.has_late_answers |= attempts.late_answer_flags[index];
         }
     }
-    for row in late_answers {
-        if let Some((_, result)) = grid.find_cell(row.user_id, row.assignment_id) {
-            result.has_late_answers = true;
-        }
-    }
-    Ok(grid.progress)
 }
 
 /// Answers 304 while the class is unchanged. Nothing in it depends on the current time.

@@ -1,6 +1,7 @@
 //! What an educator reads about a class's work: the grid, each question, and each attempt.
 
 mod grid;
+mod queries;
 mod questions;
 mod results;
 mod review;

@@ -6,11 +6,11 @@ use std::collections::{BTreeMap, BTreeSet};
 use axum::extract::State;
 use garde::Validate;
 use serde::{Deserialize, Serialize};
-use sqlx::PgPool;
 use utoipa::{IntoParams, ToSchema};
 use utoipa_axum::routes;
 use uuid::Uuid;
 
+use super::queries::{SelectionCount, count_selections, list_first_attempts};
 use crate::assignments::queries::get_assignment;
 use crate::attempts::scoring::is_correct;
 use crate::auth::Educator;
@@ -48,33 +48,46 @@ struct WrongAnswer {
 }
 
 /// Counts the selections of one question, across the lesson versions that ask it unchanged.
-struct Tally {
+struct QuestionCounter {
     block_id: String,
     question: Question,
     number: Option<usize>,
-    /// An unanswered question counts under the empty selection.
+    student_count: i64,
     selection_counts: BTreeMap<Vec<i32>, i64>,
 }
 
-impl Tally {
+impl QuestionCounter {
     fn new(block_id: &str, question: &Question, number: Option<usize>) -> Self {
         Self {
             block_id: block_id.to_owned(),
             question: question.clone(),
             number,
+            student_count: 0,
             selection_counts: BTreeMap::new(),
         }
     }
 
-    fn covers(&self, block_id: &str, question: &Question) -> bool {
+    fn is_same_question(&self, block_id: &str, question: &Question) -> bool {
         self.block_id == block_id
             && self.question.prompt == question.prompt
             && self.question.choices == question.choices
             && is_correct(&self.question, &question.correct_indexes)
     }
 
+    /// `selections` holds the answers of `student_count` students to every question of one version.
+    fn add_students(&mut self, student_count: usize, selections: &[SelectionCount]) {
+        self.student_count += student_count as i64;
+        for row in selections
+            .iter()
+            .filter(|row| row.block_id == self.block_id)
+        {
+            let indexes = BTreeSet::from_iter(row.selected_indexes.iter().copied());
+            let count = self.selection_counts.entry(Vec::from_iter(indexes));
+            *count.or_default() += row.student_count;
+        }
+    }
+
     fn into_statistics(self) -> QuestionStatistics {
-        let student_count = self.selection_counts.values().sum();
         let (correct, wrong): (Vec<_>, Vec<_>) = self
             .selection_counts
             .into_iter()
@@ -90,44 +103,11 @@ impl Tally {
         QuestionStatistics {
             question: self.question,
             number: self.number,
-            student_count,
+            student_count: self.student_count,
             correct_count: correct.iter().map(|(_, count)| count).sum(),
             commonest_wrong_answer,
         }
     }
-}
-
-struct SelectionCount {
-    lesson_version_id: Uuid,
-    block_id: String,
-    selected_indexes: Vec<i32>,
-    student_count: i64,
-}
-
-/// Covers each student's first submitted attempt, because later ones follow the quiz's feedback.
-async fn count_selections(
-    pool: &PgPool,
-    assignment_id: Uuid,
-    user_ids: &[Uuid],
-) -> sqlx::Result<Vec<SelectionCount>> {
-    sqlx::query_as!(
-        SelectionCount,
-        r#"WITH first_attempt AS (
-               SELECT DISTINCT ON (user_id) id, lesson_version_id FROM attempts
-               WHERE assignment_id = $1 AND user_id = ANY($2) AND status = 'submitted'
-               ORDER BY user_id, submitted_at, id)
-           SELECT lesson_version_id, question_id AS "block_id!",
-                  coalesce(selected_indexes, '{}') AS "selected_indexes!", count(*) AS "student_count!"
-           FROM first_attempt
-           JOIN lesson_versions ON lesson_versions.id = lesson_version_id
-           CROSS JOIN unnest(question_ids) AS question_id
-           LEFT JOIN answers ON attempt_id = first_attempt.id AND block_id = question_id AND NOT late
-           GROUP BY 1, 2, 3 ORDER BY 1, 2"#,
-        assignment_id,
-        user_ids,
-    )
-    .fetch_all(pool)
-    .await
 }
 
 #[derive(Deserialize, Validate, IntoParams)]
@@ -163,34 +143,32 @@ async fn list_question_statistics(
         .load_version(pool, assignment.lesson_version_id)
         .await?;
     let numbered_questions = published.content.iter_questions().zip(1..);
-    let mut tallies: Vec<Tally> = numbered_questions
-        .map(|((block_id, question), number)| Tally::new(block_id, question, Some(number)))
+    let mut counters: Vec<QuestionCounter> = numbered_questions
+        .map(|((block_id, question), number)| {
+            QuestionCounter::new(block_id, question, Some(number))
+        })
         .collect();
-    for row in count_selections(pool, assignment_id, &user_ids).await? {
-        let version = versions.load_version(pool, row.lesson_version_id).await?;
-        let Some((block_id, question)) = version
-            .content
-            .iter_questions()
-            .find(|(id, _)| *id == row.block_id)
-        else {
-            continue;
-        };
-        let index = tallies
-            .iter()
-            .position(|tally| tally.covers(block_id, question))
-            .unwrap_or_else(|| {
-                tallies.push(Tally::new(block_id, question, None));
-                tallies.len() - 1
-            });
-        let selection = BTreeSet::from_iter(row.selected_indexes)
-            .into_iter()
-            .collect();
-        *tallies[index]
-            .selection_counts
-            .entry(selection)
-            .or_default() += row.student_count;
+    // Only first attempts count, because later ones follow the quiz's feedback.
+    for attempts in list_first_attempts(pool, assignment_id, &user_ids).await? {
+        let version = versions
+            .load_version(pool, attempts.lesson_version_id)
+            .await?;
+        let selections = count_selections(pool, &attempts.attempt_ids).await?;
+        for (block_id, question) in version.content.iter_questions() {
+            let index = counters
+                .iter()
+                .position(|counter| counter.is_same_question(block_id, question))
+                .unwrap_or_else(|| {
+                    counters.push(QuestionCounter::new(block_id, question, None));
+                    counters.len() - 1
+                });
+            counters[index].add_students(attempts.attempt_ids.len(), &selections);
+        }
     }
     Ok(Json(
-        tallies.into_iter().map(Tally::into_statistics).collect(),
+        counters
+            .into_iter()
+            .map(QuestionCounter::into_statistics)
+            .collect(),
     ))
 }

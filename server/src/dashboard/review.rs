@@ -3,11 +3,12 @@
 use axum::extract::State;
 use axum::http::StatusCode;
 use serde::Serialize;
-use sqlx::{PgExecutor, PgPool};
+use sqlx::PgPool;
 use utoipa::ToSchema;
 use utoipa_axum::routes;
 use uuid::Uuid;
 
+use super::queries::{find_attempt_user_id, list_late_attempt_ids, list_student_attempt_ids};
 use super::results::is_late_arrival;
 use crate::attempts::answers::{list_answers, list_late_answers};
 use crate::attempts::completion::accept_late_work;
@@ -44,34 +45,19 @@ struct ClassAttempt {
     has_late_answers: bool,
 }
 
-/// Lists the class's attempts by the student `user_id`, or the one with `attempt_id`.
 async fn list_class_attempts(
     pool: &PgPool,
-    class_id: Uuid,
-    user_id: Option<Uuid>,
-    attempt_id: Option<Uuid>,
+    attempt_ids: &[Uuid],
 ) -> sqlx::Result<Vec<ClassAttempt>> {
-    let rows = sqlx::query!(
-        r#"SELECT attempts.id, EXISTS (SELECT FROM late_answers WHERE attempt_id = attempts.id) AS "has_late_answers!"
-           FROM attempts JOIN assignments ON assignments.id = assignment_id
-           WHERE class_id = $1 AND (user_id = $2 OR attempts.id = $3)"#,
-        class_id,
-        user_id,
-        attempt_id,
-    )
-    .fetch_all(pool)
-    .await?;
-    let ids: Vec<Uuid> = rows.iter().map(|row| row.id).collect();
-    let attempts = list_attempts_by_id(pool, &ids)
+    let late_attempt_ids = list_late_attempt_ids(pool, attempt_ids).await?;
+    let attempts = list_attempts_by_id(pool, attempt_ids)
         .await?
         .into_iter()
         .map(|attempt| ClassAttempt {
             arrived_late: attempt
                 .due_at
                 .is_some_and(|due_at| is_late_arrival(attempt.received_at, due_at)),
-            has_late_answers: rows
-                .iter()
-                .any(|row| row.id == attempt.id && row.has_late_answers),
+            has_late_answers: late_attempt_ids.contains(&attempt.id),
             attempt,
         });
     Ok(attempts.collect())
@@ -91,9 +77,8 @@ async fn list_student_attempts(
     Path((class_id, user_id)): Path<(Uuid, Uuid)>,
 ) -> ApiResult<Json<Vec<ClassAttempt>>> {
     require_own_class(&state.pool, educator, class_id).await?;
-    Ok(Json(
-        list_class_attempts(&state.pool, class_id, Some(user_id), None).await?,
-    ))
+    let attempt_ids = list_student_attempt_ids(&state.pool, class_id, user_id).await?;
+    Ok(Json(list_class_attempts(&state.pool, &attempt_ids).await?))
 }
 
 #[derive(Serialize, ToSchema)]
@@ -152,7 +137,10 @@ async fn get_attempt_review(
 ) -> ApiResult<Json<AttemptReview>> {
     let pool = &state.pool;
     require_own_class(pool, educator, class_id).await?;
-    let attempt = list_class_attempts(pool, class_id, None, Some(attempt_id))
+    find_attempt_user_id(pool, class_id, attempt_id)
+        .await?
+        .ok_or(ApiError::NotFound)?;
+    let attempt = list_class_attempts(pool, &[attempt_id])
         .await?
         .pop()
         .ok_or(ApiError::NotFound)?;
@@ -182,22 +170,6 @@ async fn get_attempt_review(
         score_if_accepted: compute_score(&version.content, &[late_answers, answers].concat()),
         attempt,
     }))
-}
-
-/// Returns `None` unless the attempt is at one of the class's assignments.
-async fn find_attempt_user_id(
-    executor: impl PgExecutor<'_>,
-    class_id: Uuid,
-    attempt_id: Uuid,
-) -> sqlx::Result<Option<Uuid>> {
-    sqlx::query_scalar!(
-        "SELECT user_id FROM attempts JOIN assignments ON assignments.id = assignment_id
-         WHERE class_id = $1 AND attempts.id = $2",
-        class_id,
-        attempt_id,
-    )
-    .fetch_optional(executor)
-    .await
 }
 
 /// Scores an expired attempt, and counts an ended attempt's late answers.

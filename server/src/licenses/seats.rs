@@ -20,12 +20,22 @@ pub enum SeatClaim {
     LicenseEnded,
 }
 
-/// Gives the user a seat unless they hold one. Locks the license until `transaction` ends, so that
-/// concurrent claims cannot exceed the seat count.
 pub async fn claim_seat(
     transaction: &mut PgTransaction<'_>,
     institution_id: Uuid,
     user_id: Uuid,
+    source: SeatSource,
+) -> sqlx::Result<SeatClaim> {
+    claim_seats(transaction, institution_id, &[user_id], source).await
+}
+
+/// Gives a seat to each of the distinct `user_ids` that holds none, or to nobody if too few are
+/// free. Locks the license until `transaction` ends, so that concurrent claims cannot exceed the
+/// seat count.
+pub async fn claim_seats(
+    transaction: &mut PgTransaction<'_>,
+    institution_id: Uuid,
+    user_ids: &[Uuid],
     source: SeatSource,
 ) -> sqlx::Result<SeatClaim> {
     let seat_count = sqlx::query_scalar!(
@@ -40,21 +50,25 @@ pub async fn claim_seat(
 
     let result = sqlx::query!(
         "INSERT INTO seats (institution_id, user_id, source)
-         SELECT $1, $2, $3
-         WHERE EXISTS (SELECT FROM seats WHERE institution_id = $1 AND user_id = $2)
-            OR (SELECT count(*) FROM seats WHERE institution_id = $1) < $4
+         SELECT $1, unnest($2::uuid[]), $3
+         FROM (SELECT count(*) AS missing_count FROM unnest($2::uuid[]) AS claimant (id)
+               WHERE (SELECT source FROM seats WHERE institution_id = $1 AND user_id = claimant.id) IS NULL
+              ) AS claimants
+         WHERE missing_count = 0
+            OR missing_count + (SELECT count(*) FROM seats WHERE institution_id = $1) <= $4
          ON CONFLICT (institution_id, user_id)
          DO UPDATE SET source = greatest(seats.source, excluded.source)",
         institution_id,
-        user_id,
+        user_ids,
         source as SeatSource,
         i64::from(seat_count),
     )
     .execute(&mut **transaction)
     .await?;
-    Ok(match result.rows_affected() {
-        0 => SeatClaim::LicenseFull,
-        _ => SeatClaim::Granted,
+    Ok(if result.rows_affected() == user_ids.len() as u64 {
+        SeatClaim::Granted
+    } else {
+        SeatClaim::LicenseFull
     })
 }
 

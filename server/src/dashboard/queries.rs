@@ -1,0 +1,158 @@
+//! A class is a small part of each table. These queries use lateral and scalar subqueries, which
+//! look rows up by index whatever the statistics say, where a plain join can read a whole table.
+
+use std::collections::HashMap;
+
+use chrono::{DateTime, Utc};
+use sqlx::{PgConnection, PgExecutor};
+use uuid::Uuid;
+
+use crate::attempts::AttemptStatus;
+
+/// One assignment's attempts as parallel arrays. A large class has 40,000 attempts, which take
+/// several times as long to send and decode as rows.
+pub struct AttemptArrays {
+    pub user_ids: Vec<Uuid>,
+    pub statuses: Vec<AttemptStatus>,
+    pub scores: Vec<Option<i32>>,
+    pub received_times: Vec<Option<DateTime<Utc>>>,
+    pub late_answer_flags: Vec<bool>,
+}
+
+/// Returns one element for each of `assignment_ids`, in that order.
+pub async fn list_attempt_arrays(
+    connection: &mut PgConnection,
+    assignment_ids: &[Uuid],
+) -> sqlx::Result<Vec<AttemptArrays>> {
+    sqlx::query_as!(
+        AttemptArrays,
+        r#"SELECT coalesce(user_ids, '{}') AS "user_ids!",
+                  coalesce(statuses, '{}') AS "statuses!: _",
+                  coalesce(scores, '{}') AS "scores!: _",
+                  coalesce(received_times, '{}') AS "received_times!: _",
+                  coalesce(late_answer_flags, '{}') AS "late_answer_flags!"
+           FROM unnest($1::uuid[]) WITH ORDINALITY AS assignment (id, position)
+           CROSS JOIN LATERAL (
+               SELECT array_agg(user_id) AS user_ids, array_agg(status) AS statuses,
+                      array_agg(score) AS scores, array_agg(received_at) AS received_times,
+                      array_agg(EXISTS (SELECT FROM late_answers WHERE attempt_id = attempts.id))
+                          AS late_answer_flags
+               FROM attempts WHERE assignment_id = assignment.id) AS arrays
+           ORDER BY position"#,
+        assignment_ids,
+    )
+    .fetch_all(connection)
+    .await
+}
+
+/// Returns the due time of each accommodation, by user ID and assignment ID.
+pub async fn list_accommodated_due_times(
+    connection: &mut PgConnection,
+    assignment_ids: &[Uuid],
+) -> sqlx::Result<HashMap<(Uuid, Uuid), DateTime<Utc>>> {
+    let rows = sqlx::query!(
+        r#"SELECT user_id, assignment_id, student_assignment.due_at AS "due_at!"
+           FROM accommodations CROSS JOIN LATERAL (
+               SELECT due_at FROM student_assignments
+               WHERE assignment_id = accommodations.assignment_id AND user_id = accommodations.user_id
+               LIMIT 1) AS student_assignment
+           WHERE assignment_id = ANY($1)"#,
+        assignment_ids,
+    )
+    .map(|row| ((row.user_id, row.assignment_id), row.due_at))
+    .fetch_all(connection)
+    .await?;
+    Ok(HashMap::from_iter(rows))
+}
+
+pub struct VersionAttempts {
+    pub lesson_version_id: Uuid,
+    pub attempt_ids: Vec<Uuid>,
+}
+
+/// Groups the first submitted attempt of each of `user_ids` by its lesson version.
+pub async fn list_first_attempts(
+    executor: impl PgExecutor<'_>,
+    assignment_id: Uuid,
+    user_ids: &[Uuid],
+) -> sqlx::Result<Vec<VersionAttempts>> {
+    sqlx::query_as!(
+        VersionAttempts,
+        r#"SELECT lesson_version_id, array_agg(first_attempt.id) AS "attempt_ids!"
+           FROM unnest($2::uuid[]) AS student (id)
+           CROSS JOIN LATERAL (
+               SELECT id, lesson_version_id FROM attempts
+               WHERE assignment_id = $1 AND user_id = student.id AND status = 'submitted'
+               ORDER BY submitted_at, id LIMIT 1) AS first_attempt
+           GROUP BY 1 ORDER BY 1"#,
+        assignment_id,
+        user_ids,
+    )
+    .fetch_all(executor)
+    .await
+}
+
+pub struct SelectionCount {
+    pub block_id: String,
+    pub selected_indexes: Vec<i32>,
+    pub student_count: i64,
+}
+
+pub async fn count_selections(
+    executor: impl PgExecutor<'_>,
+    attempt_ids: &[Uuid],
+) -> sqlx::Result<Vec<SelectionCount>> {
+    sqlx::query_as!(
+        SelectionCount,
+        r#"SELECT block_id, selected_indexes, count(*) AS "student_count!"
+           FROM answers WHERE attempt_id = ANY($1) AND NOT late GROUP BY 1, 2"#,
+        attempt_ids,
+    )
+    .fetch_all(executor)
+    .await
+}
+
+pub async fn list_student_attempt_ids(
+    executor: impl PgExecutor<'_>,
+    class_id: Uuid,
+    user_id: Uuid,
+) -> sqlx::Result<Vec<Uuid>> {
+    sqlx::query_scalar!(
+        r#"SELECT unnest(ARRAY(SELECT id FROM attempts WHERE assignment_id = assignments.id AND user_id = $2)) AS "id!"
+           FROM assignments WHERE class_id = $1"#,
+        class_id,
+        user_id,
+    )
+    .fetch_all(executor)
+    .await
+}
+
+/// Returns those of `attempt_ids` that have late answers.
+pub async fn list_late_attempt_ids(
+    executor: impl PgExecutor<'_>,
+    attempt_ids: &[Uuid],
+) -> sqlx::Result<Vec<Uuid>> {
+    sqlx::query_scalar!(
+        r#"SELECT id AS "id!" FROM unnest($1::uuid[]) AS attempt (id)
+           CROSS JOIN LATERAL (SELECT FROM late_answers WHERE attempt_id = attempt.id LIMIT 1) AS late_answer"#,
+        attempt_ids,
+    )
+    .fetch_all(executor)
+    .await
+}
+
+/// Returns `None` unless the attempt is at one of the class's assignments.
+pub async fn find_attempt_user_id(
+    executor: impl PgExecutor<'_>,
+    class_id: Uuid,
+    attempt_id: Uuid,
+) -> sqlx::Result<Option<Uuid>> {
+    sqlx::query_scalar!(
+        "SELECT user_id FROM attempts
+         WHERE id = $2 AND $1 = (SELECT class_id FROM assignments WHERE id = assignment_id)",
+        class_id,
+        attempt_id,
+    )
+    .fetch_optional(executor)
+    .await
+}
