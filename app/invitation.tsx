@@ -1,1 +1,1 @@
-export { InvitationScreen as default } from '@/src/components/mail-links/InvitationScreen';
+export { InvitationScreen as default } from '@/src/components/auth/mail-links/InvitationScreen';

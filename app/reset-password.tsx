@@ -1,1 +1,1 @@
-export { ResetPasswordScreen as default } from '@/src/components/mail-links/ResetPasswordScreen';
+export { ResetPasswordScreen as default } from '@/src/components/auth/mail-links/ResetPasswordScreen';

@@ -1,1 +1,1 @@
-export { VerifyEmailScreen as default } from '@/src/components/mail-links/VerifyEmailScreen';
+export { VerifyEmailScreen as default } from '@/src/components/auth/mail-links/VerifyEmailScreen';

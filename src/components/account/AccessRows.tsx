@@ -1,13 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { PLAN_NAMES } from '@/src/components/paywall/planText';
+import { describeEndDate } from '@/src/components/shared/licenses/describeEndDate';
+import { PLAN_NAMES } from '@/src/components/shared/licenses/planNames';
+import { StateBadge } from '@/src/components/shared/licenses/StateBadge';
 import { Banner, ListRow, RowGroup, SkeletonRows } from '@/src/components/ui';
 import { useGetEntitlementQuery, type Role } from '@/src/data/api';
 import { useEntitlement } from '@/src/hooks/useEntitlement';
-
-import { describeEndDate } from './describeEndDate';
-import { StateBadge } from './StateBadge';
 
 type Props = { role: Role };
 

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { formatFileSize } from '@/src/components/downloads/formatFileSize';
+import { formatFileSize } from '@/src/components/shared/formatFileSize';
 import { UnsyncedResults } from '@/src/components/submissions/UnsyncedResults';
 import { ListRow, RowGroup, SectionLabel, StackScreen } from '@/src/components/ui';
 import { selectCachedMediaSize } from '@/src/data/media/mediaCacheSlice';

@@ -3,14 +3,10 @@ import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { newPasswordSchema } from '@/src/components/auth/credentialSchemas';
-import {
-  newPasswordFieldProps,
-  nextFieldProps,
-  passwordInputProps,
-} from '@/src/components/auth/inputProps';
+import { CredentialField } from '@/src/components/shared/credentials/CredentialField';
+import { newPasswordSchema } from '@/src/components/shared/credentials/credentialSchemas';
 import { FormScreen } from '@/src/components/shared/FormScreen';
-import { FormTextField, navigateBack, showToast } from '@/src/components/ui';
+import { showToast } from '@/src/components/ui';
 import { useChangePasswordMutation } from '@/src/data/api';
 import { setFormErrors } from '@/src/data/errorMessages';
 import { useCurrentUser } from '@/src/hooks/useCurrentUser';
@@ -34,9 +30,8 @@ export function ChangePasswordScreen(): ReactElement {
 
   const submitForm = form.handleSubmit(async (changePasswordRequest) => {
     const { error } = await changePassword({ changePasswordRequest });
-    if (error) return setFormErrors(form, error);
-    showToast('Password saved');
-    navigateBack();
+    if (error) setFormErrors(form, error);
+    else showToast('Password saved');
   });
 
   return (
@@ -48,23 +43,15 @@ export function ChangePasswordScreen(): ReactElement {
       onSubmit={submitForm}
     >
       {hasPassword && (
-        <FormTextField
-          control={form.control}
+        <CredentialField
+          form={form}
           name="currentPassword"
+          kind="currentPassword"
           label="Current password"
-          {...passwordInputProps}
-          {...nextFieldProps}
-          autoComplete="current-password"
-          onSubmitEditing={() => form.setFocus('newPassword')}
+          nextName="newPassword"
         />
       )}
-      <FormTextField
-        control={form.control}
-        name="newPassword"
-        label="New password"
-        {...newPasswordFieldProps}
-        onSubmitEditing={() => submitForm()}
-      />
+      <CredentialField form={form} name="newPassword" kind="newPassword" onSubmit={submitForm} />
     </FormScreen>
   );
 }

@@ -3,9 +3,10 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { displayNameSchema } from '@/src/components/auth/credentialSchemas';
+import { CredentialField } from '@/src/components/shared/credentials/CredentialField';
+import { displayNameSchema } from '@/src/components/shared/credentials/credentialSchemas';
 import { FormScreen } from '@/src/components/shared/FormScreen';
-import { FormTextField, navigateBack, showToast } from '@/src/components/ui';
+import { showToast } from '@/src/components/ui';
 import { useUpdateMeMutation } from '@/src/data/api';
 import { setFormErrors } from '@/src/data/errorMessages';
 import { useCurrentUser } from '@/src/hooks/useCurrentUser';
@@ -19,9 +20,8 @@ export function EditNameScreen(): ReactElement {
 
   const submitForm = form.handleSubmit(async (updateMeRequest) => {
     const { error } = await updateMe({ updateMeRequest });
-    if (error) return setFormErrors(form, error);
-    showToast('Name saved');
-    navigateBack();
+    if (error) setFormErrors(form, error);
+    else showToast('Name saved');
   });
 
   return (
@@ -32,15 +32,13 @@ export function EditNameScreen(): ReactElement {
       submitLabel="Save"
       onSubmit={submitForm}
     >
-      <FormTextField
-        control={form.control}
+      <CredentialField
+        form={form}
         name="displayName"
-        label="Name"
-        autoCapitalize="words"
-        autoComplete="name"
+        kind="name"
         autoFocus
         enterKeyHint="done"
-        onSubmitEditing={() => submitForm()}
+        onSubmit={submitForm}
       />
     </FormScreen>
   );

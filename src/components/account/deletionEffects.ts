@@ -1,7 +1,7 @@
 import type { Role } from '@/src/data/api';
 import type { IconName } from '@/src/theme';
 
-export type DeletionEffect = { icon: IconName; title: string; detail: string };
+type DeletionEffect = { icon: IconName; title: string; detail: string };
 
 type DeletionEffects = { erased: DeletionEffect[]; kept: DeletionEffect[] };
 
@@ -17,7 +17,7 @@ const RESULTS: DeletionEffect = {
 };
 const MEMBERSHIPS: DeletionEffect = {
   icon: 'school-outline',
-  title: 'Your places and seats',
+  title: 'Your classes and seat',
   detail: 'You leave your classes, and your license seat is freed.',
 };
 const UPLOADS: DeletionEffect = {

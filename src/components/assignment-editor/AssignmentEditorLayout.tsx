@@ -1,8 +1,8 @@
-import { type ReactElement, type ReactNode, useEffect } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { type Control, useFormState } from 'react-hook-form';
 
-import { DiscardGuard } from '@/src/components/navigation/DiscardGuard';
-import { Banner, Button, navigateBack, StackScreen } from '@/src/components/ui';
+import { FormExitGuard } from '@/src/components/shared/FormExitGuard';
+import { Banner, Button, StackScreen } from '@/src/components/ui';
 
 import type { AssignmentValues } from './assignmentForm';
 
@@ -15,7 +15,6 @@ type Props = {
   children: ReactNode;
 };
 
-/** Closes once the form has been saved, and asks before it discards changes. */
 export function AssignmentEditorLayout({
   title,
   control,
@@ -24,10 +23,7 @@ export function AssignmentEditorLayout({
   onSubmit,
   children,
 }: Props): ReactElement {
-  const { errors, isDirty, isSubmitting, isSubmitSuccessful } = useFormState({ control });
-  useEffect(() => {
-    if (isSubmitSuccessful) navigateBack();
-  }, [isSubmitSuccessful]);
+  const { errors, isSubmitting } = useFormState({ control });
 
   const footer = (
     <>
@@ -38,7 +34,7 @@ export function AssignmentEditorLayout({
   return (
     <StackScreen title={title} modal footer={footer}>
       {children}
-      <DiscardGuard isDirty={isDirty && !isSubmitSuccessful} />
+      <FormExitGuard control={control} />
     </StackScreen>
   );
 }

@@ -1,27 +1,11 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 
-import { useCanEditClass } from '@/src/components/classes/useCanEditClass';
 import { QueryContent } from '@/src/components/shared/QueryContent';
-import { reportOutcome } from '@/src/components/shared/reportOutcome';
-import { useConfirmation } from '@/src/components/shared/useConfirmation';
-import { Banner, EmptyState, ListRow, RowGroup, showToast, StackScreen } from '@/src/components/ui';
-import {
-  type Assignment,
-  useListAssignmentsQuery,
-  useUpdateAssignmentMutation,
-} from '@/src/data/api';
-import { setFormErrors } from '@/src/data/errorMessages';
-import { lessonTypeIcons, lessonTypeNames } from '@/src/data/lessons/lessonTypes';
-import { joinDetails } from '@/src/services/formatText';
+import { EmptyState, StackScreen } from '@/src/components/ui';
+import { useListAssignmentsQuery } from '@/src/data/api';
 
-import { AccommodationList } from './AccommodationList';
-import { AssignmentEditorLayout } from './AssignmentEditorLayout';
-import { assignmentSchema, serializeSchedule } from './assignmentForm';
-import { GradingNote } from './GradingNote';
-import { ScheduleFields } from './ScheduleFields';
+import { EditAssignmentForm } from './EditAssignmentForm';
 
 const TITLE = 'Edit assignment';
 
@@ -32,7 +16,7 @@ export function EditAssignmentScreen(): ReactElement {
   }>();
   const query = useListAssignmentsQuery({ classId });
   const assignment = query.data?.find(({ id }) => id === assignmentId);
-  if (assignment) return <EditAssignmentForm assignment={assignment} />;
+  if (assignment) return <EditAssignmentForm title={TITLE} assignment={assignment} />;
   return (
     <StackScreen title={TITLE} modal>
       <QueryContent query={query}>
@@ -46,113 +30,5 @@ export function EditAssignmentScreen(): ReactElement {
         )}
       </QueryContent>
     </StackScreen>
-  );
-}
-
-function EditAssignmentForm({ assignment }: { assignment: Assignment }): ReactElement {
-  const {
-    id: assignmentId,
-    classId,
-    lessonId,
-    lessonTitle,
-    lessonType,
-    timeLimitMin,
-    passMark,
-    maxAttempts,
-    archived,
-  } = assignment;
-  const canEditClass = useCanEditClass(classId);
-  const [updateAssignment] = useUpdateAssignmentMutation();
-  const { requestConfirmation, dialog } = useConfirmation();
-  const form = useForm({
-    resolver: zodResolver(assignmentSchema),
-    defaultValues: {
-      classId,
-      lessonId,
-      maxAttempts,
-      opensAt: new Date(assignment.opensAt),
-      dueAt: new Date(assignment.dueAt),
-    },
-  });
-  const canEdit = canEditClass && !archived;
-
-  const submitForm = form.handleSubmit(async (values) => {
-    const { error } = await updateAssignment({
-      classId,
-      assignmentId,
-      updateAssignmentRequest: serializeSchedule(values),
-    });
-    if (error) setFormErrors(form, error);
-    else showToast('Assignment saved');
-  });
-
-  const setArchived = (isArchived: boolean): Promise<unknown> =>
-    updateAssignment({
-      classId,
-      assignmentId,
-      updateAssignmentRequest: { archived: isArchived },
-    }).unwrap();
-
-  const confirmArchiving = (): void =>
-    requestConfirmation({
-      title: 'Archive this assignment?',
-      message:
-        'Students can no longer start it, and it leaves the dashboard and the export. Its attempts are kept, and you can restore it.',
-      confirmLabel: 'Archive',
-      successMessage: 'Assignment archived',
-      runAction: () => setArchived(true),
-    });
-
-  return (
-    <AssignmentEditorLayout
-      title={TITLE}
-      control={form.control}
-      submitLabel="Save"
-      disabled={!canEdit}
-      onSubmit={submitForm}
-    >
-      <RowGroup>
-        <ListRow
-          icon={lessonTypeIcons[lessonType]}
-          title={lessonTitle}
-          detail={joinDetails([
-            lessonTypeNames[lessonType],
-            timeLimitMin !== null && `${timeLimitMin} min`,
-            lessonType !== 'lesson' && `Pass mark ${passMark}`,
-          ])}
-        />
-      </RowGroup>
-      {archived ? (
-        <Banner
-          family="warning"
-          icon="archive-outline"
-          title="Archived"
-          message="Students can’t start it, and it isn’t on the dashboard."
-        />
-      ) : (
-        <GradingNote lessonType={lessonType} />
-      )}
-      <ScheduleFields control={form.control} disabled={!canEdit} />
-      <AccommodationList assignment={assignment} disabled={!canEdit} />
-      <RowGroup>
-        {archived ? (
-          <ListRow
-            icon="archive-arrow-up-outline"
-            title="Restore assignment"
-            disabled={!canEditClass}
-            onPress={() => reportOutcome(setArchived(false), 'Assignment restored')}
-          />
-        ) : (
-          <ListRow
-            icon="archive-outline"
-            title="Archive assignment"
-            destructive
-            disabled={!canEditClass}
-            onPress={confirmArchiving}
-          />
-        )}
-      </RowGroup>
-      {dialog}
-    </AssignmentEditorLayout>
   );
 }

@@ -1,8 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 
-import { RosterRow } from '@/src/components/classes/RosterRow';
-import { searchRoster } from '@/src/components/classes/searchRoster';
+import { RosterRow } from '@/src/components/shared/classes/RosterRow';
+import { searchRoster } from '@/src/components/shared/classes/searchRoster';
 import { QueryContent } from '@/src/components/shared/QueryContent';
 import { EmptyState, RowGroupItem, SearchField } from '@/src/components/ui';
 import { useGetRosterQuery } from '@/src/data/api';

@@ -3,13 +3,13 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 
-import { Button, FormTextField, Text } from '@/src/components/ui';
+import { CredentialField } from '@/src/components/shared/credentials/CredentialField';
+import { emailFormSchema } from '@/src/components/shared/credentials/credentialSchemas';
+import { Button, Text } from '@/src/components/ui';
 import { useRequestPasswordResetMutation } from '@/src/data/api';
 import { setFormErrors } from '@/src/data/errorMessages';
 
 import { AuthLayout } from './AuthLayout';
-import { emailFormSchema } from './credentialSchemas';
-import { emailInputProps } from './inputProps';
 
 export function ForgotPasswordScreen(): ReactElement {
   const { email = '' } = useLocalSearchParams<{ email?: string }>();
@@ -26,13 +26,12 @@ export function ForgotPasswordScreen(): ReactElement {
   return (
     <AuthLayout title="Forgot your password?" error={errors.root?.message}>
       <Text tone="secondary">We’ll email you a link and a code to choose a new one.</Text>
-      <FormTextField
-        control={form.control}
+      <CredentialField
+        form={form}
         name="email"
-        label="Email"
-        {...emailInputProps}
+        kind="email"
         enterKeyHint="send"
-        onSubmitEditing={() => submitForm()}
+        onSubmit={submitForm}
       />
       <Button label="Send reset email" loading={isSubmitting} onPress={submitForm} />
       <Button

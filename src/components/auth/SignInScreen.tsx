@@ -4,15 +4,15 @@ import type { ReactElement } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
-import { Button, FormTextField } from '@/src/components/ui';
+import { CredentialField } from '@/src/components/shared/credentials/CredentialField';
+import { signInSchema } from '@/src/components/shared/credentials/credentialSchemas';
+import { Button } from '@/src/components/ui';
 import { useSignInMutation } from '@/src/data/api';
 import { setFormErrors } from '@/src/data/errorMessages';
 import { spacing } from '@/src/theme';
 
 import { AuthLayout } from './AuthLayout';
-import { signInSchema } from './credentialSchemas';
 import { FederatedLoginButton } from './FederatedLoginButton';
-import { emailInputProps, nextFieldProps, passwordInputProps } from './inputProps';
 
 export function SignInScreen(): ReactElement {
   const { email = '' } = useLocalSearchParams<{ email?: string }>();
@@ -28,37 +28,24 @@ export function SignInScreen(): ReactElement {
     if (error) setFormErrors(form, error);
   });
 
+  function openWithEmail(pathname: '/forgot-password' | '/sign-up'): void {
+    router.push({ pathname, params: { email: form.getValues('email') || undefined } });
+  }
+
   return (
     <AuthLayout title="Sign in" error={errors.root?.message}>
-      <FormTextField
-        control={form.control}
-        name="email"
-        label="Email"
-        {...emailInputProps}
-        {...nextFieldProps}
-        onSubmitEditing={() => form.setFocus('password')}
-      />
-      <FormTextField
-        control={form.control}
-        name="password"
-        label="Password"
-        {...passwordInputProps}
-        autoComplete="current-password"
-        enterKeyHint="go"
-        onSubmitEditing={() => submitForm()}
-      />
+      <CredentialField form={form} name="email" kind="email" nextName="password" />
+      <CredentialField form={form} name="password" kind="currentPassword" onSubmit={submitForm} />
       <Button
         label="Forgot your password?"
         variant="plain"
         compact
         style={styles.forgotButton}
-        onPress={() =>
-          router.push({ pathname: '/forgot-password', params: { email: form.getValues('email') } })
-        }
+        onPress={() => openWithEmail('/forgot-password')}
       />
       <Button label="Sign in" loading={isSubmitting} onPress={submitForm} />
       <FederatedLoginButton />
-      <Button label="Create an account" variant="plain" onPress={() => router.push('/sign-up')} />
+      <Button label="Create an account" variant="plain" onPress={() => openWithEmail('/sign-up')} />
     </AuthLayout>
   );
 }

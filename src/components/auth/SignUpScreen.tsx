@@ -3,14 +3,14 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 
-import { Button, FormTextField } from '@/src/components/ui';
+import { CredentialField } from '@/src/components/shared/credentials/CredentialField';
+import { signUpSchema } from '@/src/components/shared/credentials/credentialSchemas';
+import { Button } from '@/src/components/ui';
 import { useSignUpMutation } from '@/src/data/api';
 import { setFormErrors } from '@/src/data/errorMessages';
 
 import { AuthLayout } from './AuthLayout';
-import { signUpSchema } from './credentialSchemas';
 import { FederatedLoginButton } from './FederatedLoginButton';
-import { emailInputProps, newPasswordFieldProps, nextFieldProps } from './inputProps';
 
 export function SignUpScreen(): ReactElement {
   const { email = '' } = useLocalSearchParams<{ email?: string }>();
@@ -28,29 +28,14 @@ export function SignUpScreen(): ReactElement {
 
   return (
     <AuthLayout title="Create your account" error={errors.root?.message} isLongForm>
-      <FormTextField
-        control={form.control}
-        name="displayName"
-        label="Name"
-        autoCapitalize="words"
-        autoComplete="name"
-        {...nextFieldProps}
-        onSubmitEditing={() => form.setFocus('email')}
-      />
-      <FormTextField
-        control={form.control}
-        name="email"
-        label="Email"
-        {...emailInputProps}
-        {...nextFieldProps}
-        onSubmitEditing={() => form.setFocus('password')}
-      />
-      <FormTextField
-        control={form.control}
+      <CredentialField form={form} name="displayName" kind="name" nextName="email" />
+      <CredentialField form={form} name="email" kind="email" nextName="password" />
+      <CredentialField
+        form={form}
         name="password"
+        kind="newPassword"
         label="Password"
-        {...newPasswordFieldProps}
-        onSubmitEditing={() => submitForm()}
+        onSubmit={submitForm}
       />
       <Button label="Create account" loading={isSubmitting} onPress={submitForm} />
       <FederatedLoginButton />

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import groupBy from 'lodash/groupBy';
 import { Fragment, type ReactElement } from 'react';
 
-import { useCanEditClass } from '@/src/components/classes/useCanEditClass';
+import { useCanEditClass } from '@/src/components/shared/classes/useCanEditClass';
 import { QueryContent } from '@/src/components/shared/QueryContent';
 import { Button, EmptyState, ListRow, RowGroup, SectionLabel, Text } from '@/src/components/ui';
 import { type Assignment, type Class, useListAssignmentsQuery } from '@/src/data/api';

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { useCanEditClass } from '@/src/components/classes/useCanEditClass';
+import { useCanEditClass } from '@/src/components/shared/classes/useCanEditClass';
 import { QueryContent } from '@/src/components/shared/QueryContent';
 import {
   IconButton,

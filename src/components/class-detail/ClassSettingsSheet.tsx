@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { ClassNameSheet } from '@/src/components/classes/ClassNameSheet';
+import { NameSheet } from '@/src/components/shared/NameSheet';
 import { useConfirmation } from '@/src/components/shared/useConfirmation';
 import { ListRow, RowGroup } from '@/src/components/ui';
 import { type Class, useArchiveClassMutation, useRenameClassMutation } from '@/src/data/api';
@@ -26,24 +26,29 @@ export function ClassSettingsSheet({ classInfo, onClose }: Props): ReactElement 
     });
 
   return (
-    <ClassNameSheet
+    <NameSheet
       title="Class settings"
       submitLabel="Save"
+      noun="class"
       initialName={classInfo.name}
       onSubmit={(name) => renameClass({ classId, classNameRequest: { name } }).unwrap()}
       onClose={onClose}
-    >
-      <RowGroup>
-        <ListRow
-          icon="archive-outline"
-          title="Archive class"
-          detail="For the end of term. Frees its seats."
-          destructive
-          disabled={!isOnline}
-          onPress={confirmArchiving}
-        />
-      </RowGroup>
-      {dialog}
-    </ClassNameSheet>
+      renderActions={() => (
+        <>
+          {' '}
+          <RowGroup>
+            <ListRow
+              icon="archive-outline"
+              title="Archive class"
+              detail="For the end of term. Frees its seats."
+              destructive
+              disabled={!isOnline}
+              onPress={confirmArchiving}
+            />
+          </RowGroup>
+          {dialog}
+        </>
+      )}
+    />
   );
 }

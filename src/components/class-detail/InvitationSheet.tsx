@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { describeStudent } from '@/src/components/classes/RosterRow';
-import { useCanEditClass } from '@/src/components/classes/useCanEditClass';
+import { describeStudent } from '@/src/components/shared/classes/describeStudent';
+import { useCanEditClass } from '@/src/components/shared/classes/useCanEditClass';
 import { reportOutcome } from '@/src/components/shared/reportOutcome';
 import { useConfirmation } from '@/src/components/shared/useConfirmation';
 import { ListRow, RowGroup, Sheet, Text } from '@/src/components/ui';

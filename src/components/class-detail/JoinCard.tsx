@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { JoinQrCode } from '@/src/components/classes/JoinQrCode';
 import { useConfirmation } from '@/src/components/shared/useConfirmation';
 import { Badge, Button, Card, IconButton, showToast, Text } from '@/src/components/ui';
 import { type Class, useRegenerateJoinCodeMutation } from '@/src/data/api';
@@ -10,6 +9,8 @@ import { useIsOnline } from '@/src/hooks/useIsOnline';
 import { formatJoinCode } from '@/src/services/joinInput';
 import { shareLink } from '@/src/services/shareLink';
 import { spacing } from '@/src/theme';
+
+import { JoinQrCode } from './JoinQrCode';
 
 const QR_CODE_SIZE = 76;
 

@@ -3,13 +3,14 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { JoinQrCode } from '@/src/components/classes/JoinQrCode';
 import { QueryContent } from '@/src/components/shared/QueryContent';
 import { Badge, Banner, Skeleton, StackScreen, Text } from '@/src/components/ui';
 import { useGetClassQuery } from '@/src/data/api';
 import { useLiveClass } from '@/src/hooks/useLiveClass';
 import { formatJoinCode } from '@/src/services/joinInput';
 import { columnWidths, PAGE_MARGIN, radii, spacing } from '@/src/theme';
+
+import { JoinQrCode } from './JoinQrCode';
 
 const HEADER_HEIGHT = 110;
 const CAPTION_HEIGHT = 200;

@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { RosterRow } from '@/src/components/classes/RosterRow';
-import { searchRoster } from '@/src/components/classes/searchRoster';
-import { useCanEditClass } from '@/src/components/classes/useCanEditClass';
+import { RosterRow } from '@/src/components/shared/classes/RosterRow';
+import { searchRoster } from '@/src/components/shared/classes/searchRoster';
+import { useCanEditClass } from '@/src/components/shared/classes/useCanEditClass';
 import { QueryContent } from '@/src/components/shared/QueryContent';
 import { Button, EmptyState, RowGroup, RowGroupItem, SearchField, Text } from '@/src/components/ui';
 import { type Class, type RosterEntry, useGetRosterQuery } from '@/src/data/api';

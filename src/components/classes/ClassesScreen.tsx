@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import partition from 'lodash/partition';
 import { type ReactElement, useState } from 'react';
 
+import { NameSheet } from '@/src/components/shared/NameSheet';
 import { QueryContent } from '@/src/components/shared/QueryContent';
 import {
   Button,
@@ -21,7 +22,6 @@ import {
 import { useIsOnline } from '@/src/hooks/useIsOnline';
 import { useRefetchOnScreenFocus } from '@/src/hooks/useRefetchOnScreenFocus';
 
-import { ClassNameSheet } from './ClassNameSheet';
 import { ClassRow } from './ClassRow';
 
 export function ClassesScreen(): ReactElement {
@@ -97,9 +97,11 @@ export function ClassesScreen(): ReactElement {
       )}
 
       {isCreating && (
-        <ClassNameSheet
+        <NameSheet
           title="New class"
           submitLabel="Create class"
+          noun="class"
+          hint="Students see this when they join."
           onSubmit={createAndOpenClass}
           onClose={() => setIsCreating(false)}
         />

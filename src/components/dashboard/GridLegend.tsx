@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { resultMarks } from '@/src/components/shared/classes/outcomeStyles';
 import { Icon, Text } from '@/src/components/ui';
 import { PAGE_MARGIN, spacing } from '@/src/theme';
-
-import { resultMarks } from './outcomeStyles';
 
 export function GridLegend(): ReactElement {
   return (

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { outcomeFamilies, resultMarks } from '@/src/components/shared/classes/outcomeStyles';
 import { Icon, Text, Touchable } from '@/src/components/ui';
 import type { Assignment, AssignmentResult, StudentProgress } from '@/src/data/api';
 import { describeResult, getOutcome, outcomeNames } from '@/src/services/classResults';
 import { radii, spacing, useTheme } from '@/src/theme';
 
 import { CELL_GAP, type ColumnWindow, ROW_PADDING, sliceColumns } from './gridLayout';
-import { outcomeFamilies, resultMarks } from './outcomeStyles';
 
 type CellProps = { result: AssignmentResult; assignment: Assignment; now: Date; width: number };
 

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AnswerLine } from '@/src/components/shared/classes/AnswerLine';
 import { ProgressBar, Text } from '@/src/components/ui';
 import type { QuestionStatistics } from '@/src/data/api';
 import { type FamilyName, spacing } from '@/src/theme';
-
-import { AnswerLine } from './AnswerLine';
 
 function getFamily(correctFraction: number): FamilyName {
   if (correctFraction < 0.5) return 'error';

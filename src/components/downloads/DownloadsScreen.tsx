@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { formatFileSize } from '@/src/components/shared/formatFileSize';
 import { useConfirmation } from '@/src/components/shared/useConfirmation';
 import {
   Button,
@@ -27,7 +28,6 @@ import {
   type FamilyName,
 } from '@/src/theme';
 
-import { formatFileSize } from './formatFileSize';
 import { groupDownloads, type DownloadGroup } from './groupDownloads';
 
 const GROUP_NAMES = { ...categoryNames, other: 'Lessons and cases' };

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { OpenInAppButton } from '@/src/components/mail-links/OpenInAppButton';
+import { OpenInAppButton } from '@/src/components/shared/OpenInAppButton';
 import { Banner, Button, EmptyState, RowGroup, Text } from '@/src/components/ui';
 import { type JoinableClass, type JoinRequest, useJoinClassMutation } from '@/src/data/api';
 import { getErrorMessage } from '@/src/data/errorMessages';

@@ -1,12 +1,12 @@
 import { type ReactElement, useState } from 'react';
 
+import { openBlockEditor } from '@/src/components/shared/authoring/navigation';
 import { Button, ListRow, RowGroup, Sheet } from '@/src/components/ui';
 import type { BlockKind } from '@/src/data/api';
 import { createBlock, LIMITS } from '@/src/data/authoring/lessonContent';
 
 import { BLOCK_KINDS, blockKinds } from './blockKinds';
 import type { Draft } from './DraftGuard';
-import { openBlockEditor } from './navigation';
 
 type Props = { draft: Draft };
 

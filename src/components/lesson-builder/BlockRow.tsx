@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Sortable from 'react-native-sortables';
 
+import { openBlockEditor } from '@/src/components/shared/authoring/navigation';
 import { Icon, ListRow, ProgressBar, RowGroup, Text } from '@/src/components/ui';
 import type { Block } from '@/src/data/api';
 import { selectUpload } from '@/src/data/authoring/uploadsSlice';
@@ -14,7 +15,6 @@ import { joinDetails } from '@/src/services/formatText';
 import { MIN_TOUCH_SIZE, spacing } from '@/src/theme';
 
 import { blockKinds, questionTypeNames } from './blockKinds';
-import { openBlockEditor } from './navigation';
 
 type Props = {
   lessonId: string;

@@ -1,6 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import {
+  openAssignmentEditor,
+  openBlockEditor,
+} from '@/src/components/shared/authoring/navigation';
 import { Banner, Button, Text } from '@/src/components/ui';
 import { selectIsUploading } from '@/src/data/authoring/uploadsSlice';
 import { useIsKeyboardVisible } from '@/src/hooks/useIsKeyboardVisible';
@@ -10,7 +14,6 @@ import { formatCount } from '@/src/services/formatText';
 import { spacing } from '@/src/theme';
 
 import type { Draft } from './DraftGuard';
-import { openAssignmentEditor, openBlockEditor } from './navigation';
 import type { Problem } from './problems';
 import type { DraftActions } from './useDraftActions';
 

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
-import { Button, ConfirmDialog } from '@/src/components/ui';
+import { DiscardDialog } from '@/src/components/shared/DiscardDialog';
+import { Button } from '@/src/components/ui';
 import { useIsOnline } from '@/src/hooks/useIsOnline';
 
 type Props = { onDiscard: () => void };
@@ -17,13 +18,9 @@ export function DiscardChangesButton({ onDiscard }: Props): ReactElement {
         disabled={!isOnline}
         onPress={() => setIsConfirming(true)}
       />
-      <ConfirmDialog
+      <DiscardDialog
         visible={isConfirming}
-        title="Discard your changes?"
         message="You go back to what was last saved."
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
-        destructive
         onConfirm={() => {
           setIsConfirming(false);
           onDiscard();

@@ -1,11 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import type Animated from 'react-native-reanimated';
 import { useAnimatedRef } from 'react-native-reanimated';
+import type Animated from 'react-native-reanimated';
 
 import { IconButton, SectionLabel, StackScreen, Text } from '@/src/components/ui';
-import { spacing } from '@/src/theme';
 
 import { AddBlockButton } from './AddBlockButton';
 import { BlockList } from './BlockList';
@@ -29,7 +27,6 @@ function LessonBuilder({ draft }: { draft: Draft }): ReactElement {
       title="Lesson Builder"
       modal
       scrollRef={scrollRef}
-      contentStyle={styles.content}
       action={
         <IconButton
           icon="eye-outline"
@@ -53,7 +50,3 @@ function LessonBuilder({ draft }: { draft: Draft }): ReactElement {
     </StackScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { gap: spacing.md },
-});

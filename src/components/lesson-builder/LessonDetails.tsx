@@ -6,7 +6,7 @@ import { LIMITS } from '@/src/data/authoring/lessonContent';
 import { CATEGORIES, categoryNames } from '@/src/theme';
 
 import type { Draft } from './DraftGuard';
-import { listMinuteOptions } from './LessonSettings';
+import { listMinuteOptions } from './minuteOptions';
 
 type Props = { draft: Draft };
 

@@ -1,10 +1,8 @@
-import sortBy from 'lodash/sortBy';
-import union from 'lodash/union';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { lessonTypeHints } from '@/src/components/shared/authoring/lessonTypeHints';
 import {
-  type Option,
   RowGroup,
   SegmentedControl,
   SelectRow,
@@ -12,31 +10,18 @@ import {
   Text,
   TextField,
 } from '@/src/components/ui';
-import type { LessonType } from '@/src/data/api';
 import { BUILDABLE_TYPES, LIMITS, setLessonType } from '@/src/data/authoring/lessonContent';
 import { lessonTypeNames } from '@/src/data/lessons/lessonTypes';
 import { spacing } from '@/src/theme';
 
 import type { Draft } from './DraftGuard';
+import { listMinuteOptions } from './minuteOptions';
 import type { Problem } from './problems';
 
 type Props = { draft: Draft; problems: Problem[] };
 
-const COMMON_MINUTES = [1, 2, 5, 10, 15, 20, 25, 30, 40, 45, 50, 60, 75, 90, 120, 180];
 const PASS_MARK_STEP = 5;
 const TYPE_OPTIONS = BUILDABLE_TYPES.map((value) => ({ value, label: lessonTypeNames[value] }));
-
-export const lessonTypeHints: Partial<Record<LessonType, string>> = {
-  lesson: 'Teach step by step. Questions are optional.',
-  quiz: 'Practice, with feedback after each question.',
-  assessment: 'Timed, with hidden answers. Use it for grades.',
-};
-
-/** A copy of a curated lesson can have a duration that is not among the common ones. */
-export function listMinuteOptions(currentMinutes: number): Option<number>[] {
-  const minutes = sortBy(union(COMMON_MINUTES, [currentMinutes]));
-  return minutes.map((value) => ({ value, label: `${value} min` }));
-}
 
 export function LessonSettings({ draft, problems }: Props): ReactElement {
   const { content, saved, update } = draft;

@@ -1,7 +1,7 @@
 import { isPast } from 'date-fns/isPast';
 import type { ReactElement } from 'react';
 
-import { describeEndDate } from '@/src/components/account/describeEndDate';
+import { describeEndDate } from '@/src/components/shared/licenses/describeEndDate';
 import { reportOutcome } from '@/src/components/shared/reportOutcome';
 import { useConfirmation } from '@/src/components/shared/useConfirmation';
 import { ListRow, RowGroup, SectionLabel } from '@/src/components/ui';

@@ -2,10 +2,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { emailFormSchema } from '@/src/components/auth/credentialSchemas';
-import { emailInputProps } from '@/src/components/auth/inputProps';
+import { CredentialField } from '@/src/components/shared/credentials/CredentialField';
+import { emailFormSchema } from '@/src/components/shared/credentials/credentialSchemas';
 import { FormScreen } from '@/src/components/shared/FormScreen';
-import { FormTextField, navigateBack, showToast } from '@/src/components/ui';
+import { showToast } from '@/src/components/ui';
 import { useInviteEducatorMutation } from '@/src/data/api';
 import { setFormErrors } from '@/src/data/errorMessages';
 
@@ -15,9 +15,8 @@ export function InviteEducatorScreen(): ReactElement {
 
   const submitForm = form.handleSubmit(async (inviteEducatorRequest) => {
     const { error } = await inviteEducator({ inviteEducatorRequest });
-    if (error) return setFormErrors(form, error);
-    showToast('Invitation sent');
-    navigateBack();
+    if (error) setFormErrors(form, error);
+    else showToast('Invitation sent');
   });
 
   return (
@@ -28,15 +27,16 @@ export function InviteEducatorScreen(): ReactElement {
       submitLabel="Send invitation"
       onSubmit={submitForm}
     >
-      <FormTextField
-        control={form.control}
+      <CredentialField
+        form={form}
         name="email"
+        kind="email"
         label="Educator’s email"
-        {...emailInputProps}
         autoComplete="off"
+        textContentType="none"
         autoFocus
         enterKeyHint="send"
-        onSubmitEditing={() => submitForm()}
+        onSubmit={submitForm}
       />
     </FormScreen>
   );

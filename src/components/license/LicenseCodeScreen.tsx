@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { codeSchema } from '@/src/components/auth/credentialSchemas';
-import { codeInputProps } from '@/src/components/auth/inputProps';
+import { CredentialField } from '@/src/components/shared/credentials/CredentialField';
+import { codeSchema } from '@/src/components/shared/credentials/credentialSchemas';
 import { FormScreen } from '@/src/components/shared/FormScreen';
-import { FormTextField, navigateBack, showToast } from '@/src/components/ui';
+import { showToast } from '@/src/components/ui';
 import { useRedeemLicenseCodeMutation } from '@/src/data/api';
 import { setFormErrors } from '@/src/data/errorMessages';
 
@@ -18,9 +18,8 @@ export function LicenseCodeScreen(): ReactElement {
 
   const submitForm = form.handleSubmit(async (redeemLicenseCodeRequest) => {
     const { error } = await redeemLicenseCode({ redeemLicenseCodeRequest });
-    if (error) return setFormErrors(form, error);
-    showToast('You now have full access');
-    navigateBack();
+    if (error) setFormErrors(form, error);
+    else showToast('You now have full access');
   });
 
   return (
@@ -31,15 +30,14 @@ export function LicenseCodeScreen(): ReactElement {
       submitLabel="Unlock Bellside"
       onSubmit={submitForm}
     >
-      <FormTextField
-        control={form.control}
+      <CredentialField
+        form={form}
         name="code"
+        kind="code"
         label="License code"
         hint="12 letters and numbers. For an 8-character code, choose Join a class."
-        {...codeInputProps}
         autoFocus
-        enterKeyHint="go"
-        onSubmitEditing={() => submitForm()}
+        onSubmit={submitForm}
       />
     </FormScreen>
   );

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { describeEndDate } from '@/src/components/account/describeEndDate';
-import { StateBadge } from '@/src/components/account/StateBadge';
+import { describeEndDate } from '@/src/components/shared/licenses/describeEndDate';
+import { StateBadge } from '@/src/components/shared/licenses/StateBadge';
 import { Banner, Card, ProgressBar, Text } from '@/src/components/ui';
 import type { License } from '@/src/data/api';
 import { spacing, textStyles } from '@/src/theme';

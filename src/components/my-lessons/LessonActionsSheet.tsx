@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { openAssignmentEditor } from '@/src/components/lesson-builder/navigation';
+import { openAssignmentEditor } from '@/src/components/shared/authoring/navigation';
 import { Banner, ConfirmDialog, ListRow, RowGroup, Sheet } from '@/src/components/ui';
 import { useRemoveOwnLessonMutation, useRestoreOwnLessonMutation } from '@/src/data/api';
 import {

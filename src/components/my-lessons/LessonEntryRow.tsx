@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { openBuilder } from '@/src/components/lesson-builder/navigation';
+import { openBuilder } from '@/src/components/shared/authoring/navigation';
 import { Badge, IconButton, ListRow } from '@/src/components/ui';
 import { lessonTypeIcons, lessonTypeNames } from '@/src/data/lessons/lessonTypes';
 import { formatCount, joinDetails } from '@/src/services/formatText';

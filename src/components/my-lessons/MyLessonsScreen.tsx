@@ -1,6 +1,5 @@
 import partition from 'lodash/partition';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { QueryContent } from '@/src/components/shared/QueryContent';
 import { Button, EmptyState, RowGroup, SectionLabel, StackScreen } from '@/src/components/ui';
@@ -8,7 +7,6 @@ import { useListOwnLessonsQuery } from '@/src/data/api';
 import { selectLessonEdits } from '@/src/data/authoring/lessonEditsSlice';
 import { useIsOnline } from '@/src/hooks/useIsOnline';
 import { useAppSelector } from '@/src/hooks/useStore';
-import { spacing } from '@/src/theme';
 
 import { LessonActionsSheet } from './LessonActionsSheet';
 import { type LessonEntry, listLessonEntries } from './lessonEntries';
@@ -35,7 +33,6 @@ export function MyLessonsScreen(): ReactElement {
   return (
     <StackScreen
       title="My lessons"
-      contentStyle={styles.content}
       footer={
         <Button
           label="New lesson"
@@ -70,7 +67,3 @@ export function MyLessonsScreen(): ReactElement {
     </StackScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { gap: spacing.md },
-});

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
-import { lessonTypeHints } from '@/src/components/lesson-builder/LessonSettings';
-import { openBuilder } from '@/src/components/lesson-builder/navigation';
+import { lessonTypeHints } from '@/src/components/shared/authoring/lessonTypeHints';
+import { openBuilder } from '@/src/components/shared/authoring/navigation';
 import { describeLessonSummary } from '@/src/components/shared/describeLessonSummary';
 import { QueryContent } from '@/src/components/shared/QueryContent';
 import { SearchableRows } from '@/src/components/shared/SearchableRows';

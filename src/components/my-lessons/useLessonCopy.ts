@@ -1,4 +1,4 @@
-import { openBuilder } from '@/src/components/lesson-builder/navigation';
+import { openBuilder } from '@/src/components/shared/authoring/navigation';
 import { useCopyLessonMutation } from '@/src/data/api';
 
 type LessonCopy = { copyLesson: (lessonId: string) => void; isCopying: boolean; error: unknown };

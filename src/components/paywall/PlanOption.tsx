@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { PLAN_NAMES } from '@/src/components/shared/licenses/planNames';
 import { Badge, Card, Icon, Text } from '@/src/components/ui';
 import type { Plan } from '@/src/services/billing/BillingService';
 import { spacing, useTheme } from '@/src/theme';
 
-import { describeBilling, formatPrice, PLAN_NAMES } from './planText';
+import { describeBilling, formatPrice } from './planText';
 
 type Props = { plan: Plan; savingsPercent: number; isSelected: boolean; onSelect: () => void };
 

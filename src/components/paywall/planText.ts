@@ -1,6 +1,5 @@
 import type { Plan, PlanId } from '@/src/services/billing/BillingService';
 
-export const PLAN_NAMES: Record<PlanId, string> = { annual: 'Annual', monthly: 'Monthly' };
 export const PLAN_PERIODS: Record<PlanId, string> = { annual: 'year', monthly: 'month' };
 
 const MONTHS_PER_YEAR = 12;

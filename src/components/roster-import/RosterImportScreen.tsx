@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
-import { useCanEditClass } from '@/src/components/classes/useCanEditClass';
-import { DiscardGuard } from '@/src/components/navigation/DiscardGuard';
+import { useCanEditClass } from '@/src/components/shared/classes/useCanEditClass';
+import { DiscardGuard } from '@/src/components/shared/DiscardGuard';
 import { Banner, Button, navigateBack, StackScreen } from '@/src/components/ui';
 import { useImportRosterMutation } from '@/src/data/api';
 import { getErrorMessage } from '@/src/data/errorMessages';

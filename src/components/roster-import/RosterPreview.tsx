@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
-import { describeStudent } from '@/src/components/classes/RosterRow';
+import { describeStudent } from '@/src/components/shared/classes/describeStudent';
 import { Icon, ListRow, RowGroupItem, SectionLabel } from '@/src/components/ui';
 import { formatCount, joinDetails } from '@/src/services/formatText';
 import type { InvalidRow, ValidRow } from '@/src/services/parseRoster';

@@ -6,6 +6,8 @@ import { Banner, Button, Card, StackScreen, Text } from '@/src/components/ui';
 import { useIsOnline } from '@/src/hooks/useIsOnline';
 import { spacing } from '@/src/theme';
 
+import { FormExitGuard } from './FormExitGuard';
+
 type Props<Values extends FieldValues> = {
   title: string;
   description: string;
@@ -15,7 +17,7 @@ type Props<Values extends FieldValues> = {
   children: ReactNode;
 };
 
-/** A pushed screen with a short form that needs a connection. */
+/** A pushed screen with a short form. It needs a connection. */
 export function FormScreen<Values extends FieldValues>({
   title,
   description,
@@ -26,6 +28,7 @@ export function FormScreen<Values extends FieldValues>({
 }: Props<Values>): ReactElement {
   const isOnline = useIsOnline();
   const { errors, isSubmitting } = useFormState({ control });
+
   return (
     <StackScreen title={title} width="narrow">
       <Card style={styles.card}>
@@ -39,6 +42,7 @@ export function FormScreen<Values extends FieldValues>({
           onPress={onSubmit}
         />
       </Card>
+      <FormExitGuard control={control} />
     </StackScreen>
   );
 }

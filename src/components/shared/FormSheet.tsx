@@ -1,8 +1,10 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { type Control, type FieldValues, useFormState } from 'react-hook-form';
 
 import { Banner, Button, Sheet } from '@/src/components/ui';
 import { useIsOnline } from '@/src/hooks/useIsOnline';
+
+import { DiscardDialog } from './DiscardDialog';
 
 type Props<Values extends FieldValues> = {
   title: string;
@@ -13,7 +15,7 @@ type Props<Values extends FieldValues> = {
   children: ReactNode;
 };
 
-/** A sheet with a form's fields, its error and its button. Mount it only while it is open. */
+/** A sheet with a form, which asks before it discards input. Mount it only while it is open. */
 export function FormSheet<Values extends FieldValues>({
   title,
   submitLabel,
@@ -23,12 +25,13 @@ export function FormSheet<Values extends FieldValues>({
   children,
 }: Props<Values>): ReactElement {
   const isOnline = useIsOnline();
-  const { errors, isSubmitting } = useFormState({ control });
+  const { errors, isDirty, isSubmitting } = useFormState({ control });
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   return (
     <Sheet
       visible
       title={title}
-      onClose={onClose}
+      onClose={isDirty ? () => setIsConfirmingDiscard(true) : onClose}
       footer={
         <Button
           label={submitLabel}
@@ -40,6 +43,11 @@ export function FormSheet<Values extends FieldValues>({
     >
       {errors.root?.message && <Banner family="error" message={errors.root.message} />}
       {children}
+      <DiscardDialog
+        visible={isConfirmingDiscard}
+        onConfirm={onClose}
+        onCancel={() => setIsConfirmingDiscard(false)}
+      />
     </Sheet>
   );
 }

@@ -17,6 +17,7 @@ import { useIsWideLayout } from '@/src/theme';
 import { CommandBar } from './connection/CommandBar';
 import { DeviceRow } from './connection/DeviceRow';
 import { DeviceSheet } from './connection/DeviceSheet';
+import { useCommands } from './connection/useCommands';
 import { useSimulator } from './connection/useSimulator';
 import { RateCards } from './RateCards';
 import { SaveScenarioSheet } from './scenarios/SaveScenarioSheet';
@@ -45,13 +46,16 @@ function SimulatorControl(): ReactElement {
   const isWide = useIsWideLayout();
   const catalog = useSoundCatalog();
   const simulator = useSimulator();
+  const commands = useCommands(simulator);
   const editor = useEditor(simulator.state);
   const [openSheet, setOpenSheet] = useState<'devices' | 'save' | null>(null);
   const openDevices = (): void => setOpenSheet('devices');
   const openSave = (): void => setOpenSheet('save');
   const closeSheet = (): void => setOpenSheet(null);
 
-  const commandBar = <CommandBar simulator={simulator} editor={editor} onPair={openDevices} />;
+  const commandBar = (
+    <CommandBar simulator={simulator} commands={commands} editor={editor} onPair={openDevices} />
+  );
   const offlineBanner = !isOnline && (
     <Banner
       family="warning"

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useCanEditClass } from '@/src/components/classes/useCanEditClass';
+import { useCanEditClass } from '@/src/components/shared/classes/useCanEditClass';
 import { useConfirmation } from '@/src/components/shared/useConfirmation';
 import { Button, Card, Text } from '@/src/components/ui';
 import { type AttemptReview, useAcceptAttemptMutation } from '@/src/data/api';

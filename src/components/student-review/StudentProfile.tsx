@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { describeStudent } from '@/src/components/classes/RosterRow';
+import { describeStudent } from '@/src/components/shared/classes/describeStudent';
 import { reportOutcome } from '@/src/components/shared/reportOutcome';
 import { Banner, IconButton, ListRow, RowGroup } from '@/src/components/ui';
 import { type StudentProgress, useResendClassInvitationMutation } from '@/src/data/api';

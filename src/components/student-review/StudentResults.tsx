@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { outcomeFamilies, resultMarks } from '@/src/components/dashboard/outcomeStyles';
 import { ScoreBadge } from '@/src/components/lesson';
+import { outcomeFamilies, resultMarks } from '@/src/components/shared/classes/outcomeStyles';
 import { Badge, EmptyState, ListRow, RowGroup, SectionLabel, Text } from '@/src/components/ui';
 import type { Assignment, AssignmentResult, ClassAttempt } from '@/src/data/api';
 import { useNow } from '@/src/hooks/useNow';

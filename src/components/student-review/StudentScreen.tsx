@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useCallback } from 'react';
 
-import { useCanEditClass } from '@/src/components/classes/useCanEditClass';
+import { useCanEditClass } from '@/src/components/shared/classes/useCanEditClass';
 import { QueryContent } from '@/src/components/shared/QueryContent';
 import { useConfirmation } from '@/src/components/shared/useConfirmation';
 import { EmptyState, ListRow, navigateBack, RowGroup, StackScreen } from '@/src/components/ui';

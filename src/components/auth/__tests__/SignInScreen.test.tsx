@@ -55,3 +55,13 @@ test('says when the server cannot be reached', async () => {
 
   expect(await screen.findByText(/Check your connection/)).toBeVisible();
 });
+
+test('passes the typed email on to sign-up', async () => {
+  await renderSignIn(null);
+  fireEvent.changeText(screen.getByLabelText('Email'), 'learner@example.com');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Create an account' }));
+
+  expect(screen).toHavePathname('/sign-up');
+  expect(screen).toHaveSearchParams(expect.objectContaining({ email: 'learner@example.com' }));
+});

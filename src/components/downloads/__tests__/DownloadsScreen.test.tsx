@@ -1,5 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 
+import { formatFileSize } from '@/src/components/shared/formatFileSize';
 import { mediaCached, selectCachedFiles } from '@/src/data/media/mediaCacheSlice';
 import { pressControl } from '@/src/testing/interactions';
 import { renderScreen } from '@/src/testing/renderScreen';
@@ -7,7 +8,6 @@ import { catalogRoutes, fineCrackles, mitralRegurgitation } from '@/src/testing/
 import { createTestStore } from '@/src/testing/testStore';
 
 import { DownloadsScreen } from '../DownloadsScreen';
-import { formatFileSize } from '../formatFileSize';
 
 async function renderDownloads() {
   const testStore = await createTestStore({ routes: catalogRoutes });

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { createFakeTransport } from '@/dev/simulator/fakeTransport';
 import { createErrorResponse, networkError } from '@/src/testing/fakeApi';
@@ -97,6 +98,38 @@ test('recovers from a timeout with Reconnect', async () => {
 
   await pressControl('Reconnect');
   expect(screen.getByText('Connected')).toBeVisible();
+});
+
+test('a refusal stays visible when the layout changes', async () => {
+  const transport = createFakeTransport();
+  const open = (host, listeners) => ({
+    ...transport.open(host, listeners),
+    send: (text) =>
+      listeners.onMessage(
+        JSON.stringify({ type: 'error', id: JSON.parse(text).id, code: 'unknown_sound' }),
+      ),
+  });
+  const phoneWindow = Dimensions.get('window');
+  await renderSimulator({ transport: { ...transport, open } });
+  await pairManikin('adult-basic.test');
+  await pressControl('Send');
+
+  act(() => Dimensions.set({ window: { ...phoneWindow, width: 1024 } }));
+  const refusal = screen.queryByText(/doesn’t have one of these sounds/);
+  act(() => Dimensions.set({ window: phoneWindow }));
+
+  expect(refusal).not.toBeNull();
+});
+
+test('closing the save sheet asks before it discards the typed name', async () => {
+  await renderSimulator();
+  await pressControl('Save scenario');
+  fireEvent.changeText(screen.getByLabelText('Scenario name'), 'Station 4');
+
+  await pressControl('Close');
+  await pressControl('Keep editing');
+
+  expect(screen.getByLabelText('Scenario name')).toHaveDisplayValue('Station 4');
 });
 
 test('a sound chosen for a site is unsent until Send', async () => {

@@ -1,22 +1,22 @@
-import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 import { useKeepAwake } from 'expo-keep-awake';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Banner, Button } from '@/src/components/ui';
 import { restrictSetup } from '@/src/data/simulator/setup';
-import type { Command, NamedSetup } from '@/src/services/simulator/protocol';
+import type { NamedSetup } from '@/src/services/simulator/protocol';
 import { spacing } from '@/src/theme';
 
 import type { Editor } from '../useEditor';
 import { describeRefusal, failureNotices } from './connectionText';
 import { PlayingStatus } from './PlayingStatus';
+import type { Commands } from './useCommands';
 import type { Simulator } from './useSimulator';
 
-type Props = { simulator: Simulator; editor: Editor; onPair: () => void };
+type Props = { simulator: Simulator; commands: Commands; editor: Editor; onPair: () => void };
 
 /** The next step is always in the same position, under the thumb. */
-export function CommandBar({ simulator, editor, onPair }: Props): ReactElement {
+export function CommandBar({ simulator, commands, editor, onPair }: Props): ReactElement {
   const { state } = simulator;
   return (
     <View style={styles.bar}>
@@ -31,41 +31,23 @@ export function CommandBar({ simulator, editor, onPair }: Props): ReactElement {
         </>
       )}
       {state.status === 'connected' && (
-        <Commands playing={state.playing} editor={editor} sendCommand={simulator.sendCommand} />
+        <ConnectedControls playing={state.playing} editor={editor} commands={commands} />
       )}
     </View>
   );
 }
 
-type CommandsProps = Pick<Simulator, 'sendCommand'> & {
-  playing: NamedSetup | null;
-  editor: Editor;
-};
+type ConnectedControlsProps = Pick<Props, 'commands' | 'editor'> & { playing: NamedSetup | null };
 
-function Commands({ playing, editor, sendCommand }: CommandsProps): ReactElement {
-  const [pendingCommands, setPendingCommands] = useState({ apply: false, stop: false });
-  const [refusalCode, setRefusalCode] = useState<string | null>(null);
+function ConnectedControls({ playing, editor, commands }: ConnectedControlsProps): ReactElement {
+  const { isPending, refusalCode, runCommand, dismissRefusal } = commands;
   // Locking the phone would close the socket.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-
-  async function runCommand(command: Command): Promise<void> {
-    setPendingCommands((current) => ({ ...current, [command.type]: true }));
-    const result = await sendCommand(command);
-    setPendingCommands((current) => ({ ...current, [command.type]: false }));
-    setRefusalCode(result.outcome === 'refused' ? result.code : null);
-    const { Success, Error } = NotificationFeedbackType;
-    void notificationAsync(result.outcome === 'acknowledged' ? Success : Error);
-  }
-
   const scenario = { name: editor.name, ...restrictSetup(editor.setup, editor.siteIds) };
   return (
     <>
       {refusalCode !== null && (
-        <Banner
-          family="error"
-          message={describeRefusal(refusalCode)}
-          onDismiss={() => setRefusalCode(null)}
-        />
+        <Banner family="error" message={describeRefusal(refusalCode)} onDismiss={dismissRefusal} />
       )}
       <PlayingStatus playing={playing} editor={editor} />
       <View style={styles.buttons}>
@@ -74,14 +56,14 @@ function Commands({ playing, editor, sendCommand }: CommandsProps): ReactElement
           icon="stop"
           variant="secondary"
           family="error"
-          loading={pendingCommands.stop}
+          loading={isPending.stop}
           onPress={() => runCommand({ type: 'stop' })}
           style={styles.stopButton}
         />
         <Button
           label="Send"
           icon="send"
-          loading={pendingCommands.apply}
+          loading={isPending.apply}
           onPress={() => runCommand({ type: 'apply', scenario })}
           style={styles.sendButton}
         />

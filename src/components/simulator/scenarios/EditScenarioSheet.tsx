@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
+import { MAX_NAME_LENGTH, NameSheet } from '@/src/components/shared/NameSheet';
 import { ConfirmDialog, ListRow, RowGroup } from '@/src/components/ui';
 import {
   type Scenario,
@@ -7,8 +8,6 @@ import {
   useDeleteScenarioMutation,
   useUpdateScenarioMutation,
 } from '@/src/data/api';
-
-import { MAX_NAME_LENGTH, ScenarioNameSheet } from './ScenarioNameSheet';
 
 type Props = { scenario: Scenario; onClose: () => void };
 
@@ -27,9 +26,10 @@ export function EditScenarioSheet({ scenario, onClose }: Props): ReactElement {
     [...scenario.name].slice(0, MAX_NAME_LENGTH - COPY_SUFFIX.length).join('') + COPY_SUFFIX;
 
   return (
-    <ScenarioNameSheet
+    <NameSheet
       title={scenario.name}
       submitLabel="Rename"
+      noun="scenario"
       initialName={scenario.name}
       onSubmit={(name) =>
         updateScenario({ scenarioId, scenarioRequest: { ...request, name } }).unwrap()

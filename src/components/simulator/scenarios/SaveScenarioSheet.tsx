@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { NameSheet } from '@/src/components/shared/NameSheet';
 import { ListRow, RowGroup, showToast } from '@/src/components/ui';
 import {
   type Scenario,
@@ -8,7 +9,6 @@ import {
 } from '@/src/data/api';
 
 import type { Editor } from '../useEditor';
-import { ScenarioNameSheet } from './ScenarioNameSheet';
 
 type Props = { editor: Editor; onClose: () => void };
 
@@ -32,10 +32,10 @@ export function SaveScenarioSheet({ editor, onClose }: Props): ReactElement {
   }
 
   return (
-    <ScenarioNameSheet
+    <NameSheet
       title="Save scenario"
       submitLabel="Save as new"
-      initialName=""
+      noun="scenario"
       onSubmit={saveAsNew}
       onClose={onClose}
       renderActions={(runAction) =>

@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 
+import { DiscardDialog } from '@/src/components/shared/DiscardDialog';
 import {
   Banner,
-  ConfirmDialog,
   Icon,
   IconButton,
   ListRow,
@@ -101,13 +101,10 @@ export function ScenarioList({ editor, onSave }: Props): ReactElement {
         <EditScenarioSheet scenario={editedScenario} onClose={() => setEditedScenario(null)} />
       )}
       {requestedScenario && (
-        <ConfirmDialog
+        <DiscardDialog
           visible
-          title="Discard your changes?"
           message={`${editor.name} isn’t saved. Opening ${requestedScenario.name} replaces it.`}
           confirmLabel="Discard and open"
-          cancelLabel="Keep editing"
-          destructive
           onConfirm={() => loadScenario(requestedScenario)}
           onCancel={() => setRequestedScenario(null)}
         />

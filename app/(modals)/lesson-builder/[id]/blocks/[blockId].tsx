@@ -1,1 +1,1 @@
-export { BlockEditorScreen as default } from '@/src/components/block-editor/BlockEditorScreen';
+export { BlockEditorScreen as default } from '@/src/components/lesson-builder/block-editor/BlockEditorScreen';

@@ -1,1 +1,1 @@
-export { AttemptReviewScreen as default } from '@/src/components/student-review/AttemptReviewScreen';
+export { StudentAttemptScreen as default } from '@/src/components/student-review/StudentAttemptScreen';

@@ -1,12 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { AuthLayout } from '@/src/components/auth/AuthLayout';
 import { Button, Skeleton, Text } from '@/src/components/ui';
 import { useGetStaffInvitationQuery } from '@/src/data/api';
 import { getErrorMessage } from '@/src/data/errorMessages';
 import { hasErrorCode } from '@/src/data/requestError';
 
+import { AuthLayout } from '../AuthLayout';
 import { InvitationOffer } from './InvitationOffer';
 import { LeaveLinkButton } from './LeaveLinkButton';
 

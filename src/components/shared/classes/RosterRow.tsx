@@ -10,13 +10,6 @@ const STATUS_BADGES = {
   invited: <Badge label="Invited" />,
 };
 
-export function describeStudent({
-  studentId,
-  groupName,
-}: Partial<Pick<RosterEntry, 'studentId' | 'groupName'>>): string {
-  return joinDetails([studentId ?? undefined, groupName ?? undefined]);
-}
-
 type Props = { entry: RosterEntry; onPress: () => void };
 
 export function RosterRow({ entry, onPress }: Props): ReactElement {

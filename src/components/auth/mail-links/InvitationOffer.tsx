@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { AuthLayout } from '@/src/components/auth/AuthLayout';
+import { OpenInAppButton } from '@/src/components/shared/OpenInAppButton';
 import { Banner, Button, showToast, Text } from '@/src/components/ui';
 import { useAcceptStaffInvitationMutation, type StaffInvitation } from '@/src/data/api';
 import { getErrorMessage } from '@/src/data/errorMessages';
@@ -10,8 +10,8 @@ import { signOut } from '@/src/data/session/signOut';
 import { useCurrentUser } from '@/src/hooks/useCurrentUser';
 import { useAppDispatch } from '@/src/hooks/useStore';
 
+import { AuthLayout } from '../AuthLayout';
 import { LeaveLinkButton } from './LeaveLinkButton';
-import { OpenInAppButton } from './OpenInAppButton';
 
 type Props = { invitation: StaffInvitation; token: string };
 

@@ -1,12 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { AuthLayout } from '@/src/components/auth/AuthLayout';
 import { Button, Text } from '@/src/components/ui';
 import { useVerifyEmailMutation } from '@/src/data/api';
 import { getErrorMessage } from '@/src/data/errorMessages';
 import { hasErrorCode } from '@/src/data/requestError';
 
+import { AuthLayout } from '../AuthLayout';
 import { LeaveLinkButton } from './LeaveLinkButton';
 
 /** Waits for a press, because mail scanners open links and must not confirm a stranger's sign-up. */

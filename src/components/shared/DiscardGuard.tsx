@@ -2,7 +2,7 @@ import { type NavigationAction, usePreventRemove } from '@react-navigation/nativ
 import { useNavigation } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
-import { ConfirmDialog } from '@/src/components/ui';
+import { DiscardDialog } from './DiscardDialog';
 
 type Props = { isDirty: boolean };
 
@@ -18,13 +18,8 @@ export function DiscardGuard({ isDirty }: Props): ReactElement {
   }
 
   return (
-    <ConfirmDialog
+    <DiscardDialog
       visible={blockedAction !== null}
-      title="Discard your changes?"
-      message="They haven’t been saved."
-      confirmLabel="Discard"
-      cancelLabel="Keep editing"
-      destructive
       onConfirm={discardChanges}
       onCancel={() => setBlockedAction(null)}
     />

@@ -4,7 +4,7 @@ import { buildStudent } from '@/src/testing/classFixtures';
 import { pressControl } from '@/src/testing/interactions';
 import { renderClassScreen } from '@/src/testing/renderClassScreen';
 
-import { AttemptReviewScreen } from '../AttemptReviewScreen';
+import { StudentAttemptScreen } from '../StudentAttemptScreen';
 
 const ACCEPT = 'POST /classes/class-1/attempts/attempt-1/accept';
 const review = {
@@ -35,7 +35,7 @@ function renderReview() {
     'GET /classes/class-1/roster': [buildStudent('Ana')],
     [ACCEPT]: null,
   };
-  return renderClassScreen(<AttemptReviewScreen />, routes, 'attemptId=attempt-1');
+  return renderClassScreen(<StudentAttemptScreen />, routes, 'attemptId=attempt-1');
 }
 
 test('shows a late answer beside the counted one, with the score that it would give', async () => {

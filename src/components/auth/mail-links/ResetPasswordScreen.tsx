@@ -3,21 +3,17 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 
-import { AuthLayout } from '@/src/components/auth/AuthLayout';
-import { resetPasswordSchema } from '@/src/components/auth/credentialSchemas';
-import {
-  codeInputProps,
-  newPasswordFieldProps,
-  nextFieldProps,
-} from '@/src/components/auth/inputProps';
-import { Button, FormTextField, navigateBack, showToast, Text } from '@/src/components/ui';
+import { CredentialField } from '@/src/components/shared/credentials/CredentialField';
+import { resetPasswordSchema } from '@/src/components/shared/credentials/credentialSchemas';
+import { OpenInAppButton } from '@/src/components/shared/OpenInAppButton';
+import { Button, navigateBack, showToast, Text } from '@/src/components/ui';
 import { useRequestPasswordResetMutation, useResetPasswordMutation } from '@/src/data/api';
 import { setFormErrors } from '@/src/data/errorMessages';
 import { signOut } from '@/src/data/session/signOut';
 import { useCurrentUser } from '@/src/hooks/useCurrentUser';
 import { useAppDispatch } from '@/src/hooks/useStore';
 
-import { OpenInAppButton } from './OpenInAppButton';
+import { AuthLayout } from '../AuthLayout';
 
 /** Opens from the mail's link with its code, or from "Forgot your password?" without one. */
 export function ResetPasswordScreen(): ReactElement {
@@ -60,21 +56,8 @@ export function ResetPasswordScreen(): ReactElement {
           : `If ${email} has an account, an email is on its way. Open its link, or enter its code here.`}
         {isOtherUserSignedIn && ` ${user.email} will be signed out here.`}
       </Text>
-      <FormTextField
-        control={form.control}
-        name="code"
-        label="Code"
-        {...codeInputProps}
-        {...nextFieldProps}
-        onSubmitEditing={() => form.setFocus('password')}
-      />
-      <FormTextField
-        control={form.control}
-        name="password"
-        label="New password"
-        {...newPasswordFieldProps}
-        onSubmitEditing={() => submitForm()}
-      />
+      <CredentialField form={form} name="code" kind="code" nextName="password" />
+      <CredentialField form={form} name="password" kind="newPassword" onSubmit={submitForm} />
       <Button label="Save and sign in" loading={isSubmitting} onPress={submitForm} />
       <Button
         label="Send a new code"

@@ -1,14 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ComponentType, ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { blockKinds } from '@/src/components/lesson-builder/blockKinds';
-import { type Draft, DraftGuard } from '@/src/components/lesson-builder/DraftGuard';
 import { Banner, Button, navigateBack, StackScreen } from '@/src/components/ui';
 import type { BlockKind } from '@/src/data/api';
 import { patchBlock } from '@/src/data/authoring/lessonContent';
-import { spacing } from '@/src/theme';
 
+import { blockKinds } from '../blockKinds';
+import { type Draft, DraftGuard } from '../DraftGuard';
 import { BlockActions } from './BlockActions';
 import type { BlockFieldProps } from './blockFields';
 import { ImageFields } from './ImageFields';
@@ -47,7 +45,6 @@ function BlockEditor({ draft }: { draft: Draft }): ReactElement {
   return (
     <StackScreen
       title={blockKinds[block.kind].name}
-      contentStyle={styles.content}
       subheader={problem && <Banner family="error" message={problem.message} />}
       footer={<Button label="Done" onPress={navigateBack} />}
     >
@@ -63,7 +60,3 @@ function BlockEditor({ draft }: { draft: Draft }): ReactElement {
     </StackScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { gap: spacing.md },
-});

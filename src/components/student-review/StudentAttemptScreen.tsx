@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AnswerLine } from '@/src/components/dashboard/AnswerLine';
+import { AnswerLine } from '@/src/components/shared/classes/AnswerLine';
 import { QueryContent } from '@/src/components/shared/QueryContent';
 import { RowGroup, SectionLabel, StackScreen, Text } from '@/src/components/ui';
 import { type ReviewedQuestion, useGetAttemptReviewQuery } from '@/src/data/api';
@@ -49,7 +49,7 @@ function QuestionRow({
   );
 }
 
-export function AttemptReviewScreen(): ReactElement {
+export function StudentAttemptScreen(): ReactElement {
   const { classId, attemptId } = useLocalSearchParams<{ classId: string; attemptId: string }>();
   const query = useGetAttemptReviewQuery({ classId, attemptId });
   useLiveClass(classId, query.refetch);

@@ -1,7 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { type ReactElement, useState } from 'react';
 
-import type { Draft } from '@/src/components/lesson-builder/DraftGuard';
 import {
   ConfirmDialog,
   IconButton,
@@ -15,6 +14,8 @@ import type { Block } from '@/src/data/api';
 import { insertBlock, LIMITS, moveBlock } from '@/src/data/authoring/lessonContent';
 import { cancelUpload } from '@/src/data/authoring/uploadFile';
 import { useAppDispatch } from '@/src/hooks/useStore';
+
+import type { Draft } from '../DraftGuard';
 
 type Props = { draft: Draft; block: Block };
 
