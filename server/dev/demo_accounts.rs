@@ -2,7 +2,8 @@
 //! entitlement.
 
 use bellside_server::auth::Role;
-use bellside_server::auth::users::{find_credentials, insert_user};
+use bellside_server::auth::credentials::find_credentials;
+use bellside_server::auth::users::insert_user;
 use bellside_server::state::AppState;
 use uuid::Uuid;
 

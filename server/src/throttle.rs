@@ -1,28 +1,37 @@
-//! Limits on guessing. A throttle counts by account, never by IP address, because a whole lecture
-//! hall shares one address. Counts live in PostgreSQL, so that all instances share them.
+//! Limits on guessing and on mail. A throttle never counts by IP address, because a whole lecture
+//! hall shares one. Counts live in PostgreSQL, so that all instances share them.
 
-use sqlx::PgPool;
+use sqlx::{PgExecutor, PgPool};
 
 use crate::codes::hash_token;
 use crate::error::{ApiError, ApiResult};
 
-const MAX_ATTEMPTS: i32 = 10;
+const DEFAULT_MAX_ATTEMPTS: i32 = 10;
 const WINDOW_MIN: i32 = 15;
 
 pub struct Throttle {
     key_hash: Vec<u8>,
+    max_attempts: i32,
 }
 
 impl Throttle {
-    /// `action` names what is guessed, and `subject` is the email address or user ID that guesses.
+    /// Attempts at `action` are counted for each `subject`, such as an email address or a user ID.
     pub fn new(action: &str, subject: impl std::fmt::Display) -> Self {
         Self {
             key_hash: hash_token(&format!("{action}:{subject}")),
+            max_attempts: DEFAULT_MAX_ATTEMPTS,
+        }
+    }
+
+    pub fn with_max_attempts(self, max_attempts: i32) -> Self {
+        Self {
+            max_attempts,
+            ..self
         }
     }
 
     /// Counts an attempt before its outcome is known, so that parallel guesses cannot pass the limit.
-    pub async fn count_attempt(&self, pool: &PgPool) -> ApiResult<()> {
+    pub async fn count_attempt(&self, executor: impl PgExecutor<'_>) -> ApiResult<()> {
         let row = sqlx::query!(
             r#"INSERT INTO throttles (key_hash, attempt_count, expires_at)
                VALUES ($1, 1, now() + make_interval(mins => $2))
@@ -36,9 +45,9 @@ impl Throttle {
             self.key_hash,
             WINDOW_MIN,
         )
-        .fetch_one(pool)
+        .fetch_one(executor)
         .await?;
-        if row.attempt_count > MAX_ATTEMPTS {
+        if row.attempt_count > self.max_attempts {
             return Err(ApiError::Throttled {
                 retry_after_sec: row.retry_after_sec,
             });

@@ -1,7 +1,8 @@
 //! Deletion in two steps: the request disables the account, and a job erases its data.
 
+use anyhow::ensure;
 use chrono::{DateTime, Utc};
-use sqlx::PgTransaction;
+use sqlx::{PgPool, PgTransaction};
 use uuid::Uuid;
 
 use crate::auth::credentials::revoke_credentials;
@@ -14,6 +15,7 @@ use crate::uploads::storage::erase_owner_files;
 struct DeletedUser {
     id: Uuid,
     email: String,
+    email_verified: bool,
     deleted_at: DateTime<Utc>,
 }
 
@@ -41,20 +43,45 @@ pub async fn disable_account(
 pub async fn erase_deleted_accounts(state: &AppState) -> anyhow::Result<()> {
     let users = sqlx::query_as!(
         DeletedUser,
-        r#"SELECT id, email, deleted_at AS "deleted_at!" FROM users
-           WHERE deleted_at IS NOT NULL ORDER BY deleted_at"#,
+        r#"SELECT id, email, email_verified_at IS NOT NULL AS "email_verified!", deleted_at AS "deleted_at!"
+           FROM users WHERE deleted_at IS NOT NULL ORDER BY deleted_at"#,
     )
     .fetch_all(&state.pool)
     .await?;
+    let mut failure_count = 0;
     for user in users {
-        erase_account(state, &user).await?;
+        if let Err(error) = erase_account(state, &user).await {
+            tracing::warn!("cannot erase an account: {error:#}");
+            failure_count += 1;
+        }
     }
+    ensure!(
+        failure_count == 0,
+        "{failure_count} deleted accounts are not erased yet"
+    );
     Ok(())
 }
 
 /// Deletes the user's row last, so that a retry finds an interrupted erasure. Every other table
 /// that names the user cascades from that row.
 async fn erase_account(state: &AppState, user: &DeletedUser) -> anyhow::Result<()> {
+    // Anyone can sign up with another person's address, so an unverified one erases nothing.
+    if user.email_verified {
+        erase_address(&state.pool, user).await?;
+    }
+    erase_owner_files(&state.config, user.id).await?;
+    sqlx::query!(
+        "WITH drafts AS (DELETE FROM lessons WHERE owner_id = $1 AND published_version_id IS NULL)
+         DELETE FROM users WHERE id = $1",
+        user.id,
+    )
+    .execute(&state.pool)
+    .await?;
+    Ok(())
+}
+
+/// Erases the invitations to the address, and their mail.
+async fn erase_address(pool: &PgPool, user: &DeletedUser) -> sqlx::Result<()> {
     // The address is free again, so rows newer than the deletion belong to its next account.
     sqlx::query!(
         "WITH invitations AS (DELETE FROM staff_invitations WHERE email = $1 AND created_at <= $2),
@@ -65,16 +92,7 @@ async fn erase_account(state: &AppState, user: &DeletedUser) -> anyhow::Result<(
         user.email,
         user.deleted_at,
     )
-    .execute(&state.pool)
-    .await?;
-
-    erase_owner_files(&state.config, user.id).await?;
-    sqlx::query!(
-        "WITH drafts AS (DELETE FROM lessons WHERE owner_id = $1 AND published_version_id IS NULL)
-         DELETE FROM users WHERE id = $1",
-        user.id,
-    )
-    .execute(&state.pool)
+    .execute(pool)
     .await?;
     Ok(())
 }

@@ -6,7 +6,7 @@ use utoipa::ToSchema;
 use utoipa_axum::routes;
 
 use super::deletion::disable_account;
-use crate::auth::credentials::replace_password;
+use crate::auth::credentials::{lock_credentials, replace_password};
 use crate::auth::passwords::{MAX_PASSWORD_LENGTH, check_password, validate_new_password};
 use crate::auth::sessions::{Session, create_session};
 use crate::auth::users::{MAX_DISPLAY_NAME_LENGTH, get_user};
@@ -75,10 +75,10 @@ struct ChangePasswordRequest {
 #[utoipa::path(put, path = "/me/password", tag = "auth", responses((status = 200, body = Session)))]
 async fn change_password(
     State(state): State<AppState>,
-    user: CurrentUser,
+    current_user: CurrentUser,
     Json(request): Json<ChangePasswordRequest>,
 ) -> ApiResult<Json<Session>> {
-    let user = get_user(&state.pool, user.id).await?;
+    let user = get_user(&state.pool, current_user.id).await?;
     if user.has_password {
         check_password(&state, &user.email, request.current_password)
             .await?
@@ -90,11 +90,19 @@ async fn change_password(
         .password_hasher
         .hash_password(request.new_password)
         .await?;
-    replace_password(
-        &mut *state.pool.acquire().await?,
-        user.id,
-        Some(&password_hash),
+
+    let mut transaction = state.pool.begin().await?;
+    lock_credentials(&mut transaction, &user.email).await?;
+    // A reset can have revoked the session while the hashes were computed.
+    sqlx::query!(
+        "SELECT id FROM sessions WHERE id = $1",
+        current_user.session_id
     )
-    .await?;
-    Ok(Json(create_session(&state, user.id).await?))
+    .fetch_optional(&mut *transaction)
+    .await?
+    .ok_or(ApiError::Unauthorized)?;
+    replace_password(&mut transaction, user.id, Some(&password_hash)).await?;
+    let session = create_session(&state.token_keys, &mut transaction, user.id).await?;
+    transaction.commit().await?;
+    Ok(Json(session))
 }

@@ -1,39 +1,80 @@
-//! Changes to the ways into an account.
+//! The ways into an account, and changes to them.
 
-use sqlx::{PgConnection, PgTransaction};
+use sqlx::{PgExecutor, PgTransaction};
 use uuid::Uuid;
 
 use super::verification::mark_email_verified;
 use crate::error::ApiResult;
 
-/// Also revokes every session and reset code, which the old password's holder could still use.
+#[derive(PartialEq)]
+pub struct Credentials {
+    pub user_id: Uuid,
+    pub password_hash: Option<String>,
+}
+
+pub async fn find_credentials(
+    executor: impl PgExecutor<'_>,
+    email: &str,
+) -> sqlx::Result<Option<Credentials>> {
+    sqlx::query_as!(
+        Credentials,
+        "SELECT id AS user_id, password_hash FROM users WHERE email = $1 AND deleted_at IS NULL",
+        email,
+    )
+    .fetch_optional(executor)
+    .await
+}
+
+/// Keeps the credentials from changing until `transaction` ends.
+pub async fn lock_credentials(
+    transaction: &mut PgTransaction<'_>,
+    email: &str,
+) -> sqlx::Result<Option<Credentials>> {
+    sqlx::query_as!(
+        Credentials,
+        "SELECT id AS user_id, password_hash FROM users WHERE email = $1 AND deleted_at IS NULL
+         FOR NO KEY UPDATE",
+        email,
+    )
+    .fetch_optional(&mut **transaction)
+    .await
+}
+
+/// Also revokes every session and login code, which the old password's holder could still use.
 pub async fn replace_password(
-    connection: &mut PgConnection,
+    transaction: &mut PgTransaction<'_>,
     user_id: Uuid,
     password_hash: Option<&str>,
 ) -> sqlx::Result<()> {
+    // This waits for each sign-in that has locked the credentials or redeemed a code. Only a later
+    // statement sees their sessions.
     sqlx::query!(
-        "WITH sessions AS (DELETE FROM sessions WHERE user_id = $1),
-              tokens AS (DELETE FROM one_time_tokens WHERE user_id = $1 AND purpose <> 'email_verification')
+        "WITH tokens AS (DELETE FROM one_time_tokens WHERE user_id = $1 AND purpose <> 'email_verification')
          UPDATE users SET password_hash = $2 WHERE id = $1",
         user_id,
         password_hash,
     )
-    .execute(connection)
+    .execute(&mut **transaction)
     .await?;
+    sqlx::query!("DELETE FROM sessions WHERE user_id = $1", user_id)
+        .execute(&mut **transaction)
+        .await?;
     Ok(())
 }
 
 /// Removes the password, the sessions and the federated identities.
-pub async fn revoke_credentials(connection: &mut PgConnection, user_id: Uuid) -> sqlx::Result<()> {
-    replace_password(connection, user_id, None).await?;
+pub async fn revoke_credentials(
+    transaction: &mut PgTransaction<'_>,
+    user_id: Uuid,
+) -> sqlx::Result<()> {
+    // First, so that `replace_password` sees the code of a federated login that this waits for.
     sqlx::query!(
         "DELETE FROM federated_identities WHERE user_id = $1",
         user_id
     )
-    .execute(connection)
+    .execute(&mut **transaction)
     .await?;
-    Ok(())
+    replace_password(transaction, user_id, None).await
 }
 
 /// Gives the account to someone who has proved its address without signing in. Anyone can sign up

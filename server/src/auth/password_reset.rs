@@ -9,17 +9,16 @@ use url::Url;
 use utoipa::ToSchema;
 use utoipa_axum::routes;
 
-use super::credentials::{claim_account, replace_password};
+use super::credentials::{claim_account, find_credentials, lock_credentials, replace_password};
 use super::one_time_tokens::{TokenPurpose, redeem_token, store_token};
 use super::passwords::{build_password_throttle, validate_new_password};
 use super::sessions::{Session, create_session};
-use super::users::find_credentials;
 use crate::codes::{format_code, generate_code, normalize_code};
 use crate::error::{ApiError, ApiResult};
 use crate::http::ApiRouter;
 use crate::http::extract::Json;
 use crate::http::validation::deserialize_email;
-use crate::mail::{Mail, MailContent, build_link, queue_mails};
+use crate::mail::{Mail, MailContent, build_link, queue_mail};
 use crate::state::AppState;
 use crate::throttle::Throttle;
 
@@ -60,8 +59,12 @@ async fn request_password_reset(
             CODE_LIFETIME,
         )
         .await?;
-        let mail = build_reset_mail(&state.config.public_url, email, format_code(&code));
-        queue_mails(&mut transaction, [mail]).await?;
+        let mail = Mail {
+            content: build_mail_content(&state.config.public_url, &email, format_code(&code)),
+            recipient: email,
+            user_id: Some(credentials.user_id),
+        };
+        queue_mail(&mut transaction, mail).await?;
     }
     transaction.commit().await?;
     Ok(StatusCode::NO_CONTENT)
@@ -92,19 +95,22 @@ async fn reset_password(
         .await?;
 
     let mut transaction = state.pool.begin().await?;
+    // Locks the user before the code, as a password change does, so that the two cannot deadlock.
+    lock_credentials(&mut transaction, &request.email).await?;
     let token = build_token(&request.email, &normalize_code(&request.code));
     let user_id = redeem_token(&mut *transaction, TokenPurpose::PasswordReset, &token)
         .await?
         .ok_or_else(|| ApiError::invalid_field("code", INVALID_CODE_MESSAGE))?;
     claim_account(&mut transaction, user_id).await?;
     replace_password(&mut transaction, user_id, Some(&password_hash)).await?;
+    let session = create_session(&state.token_keys, &mut transaction, user_id).await?;
     transaction.commit().await?;
 
     throttle.refund_attempt(&state.pool).await?;
     build_password_throttle(&request.email)
         .clear_attempts(&state.pool)
         .await?;
-    Ok(Json(create_session(&state, user_id).await?))
+    Ok(Json(session))
 }
 
 /// Ties the code to the address, so that the address's throttle limits every guess at it.
@@ -112,8 +118,8 @@ fn build_token(email: &str, code: &str) -> String {
     format!("{email}:{code}")
 }
 
-fn build_reset_mail(public_url: &Url, email: String, code: String) -> Mail {
-    let content = MailContent {
+fn build_mail_content(public_url: &Url, email: &str, code: String) -> MailContent {
+    MailContent {
         subject: "Reset your Bellside password".to_owned(),
         heading: "Reset your password".to_owned(),
         paragraphs: vec![format!(
@@ -123,7 +129,7 @@ fn build_reset_mail(public_url: &Url, email: String, code: String) -> Mail {
         action_url: build_link(
             public_url,
             "/reset-password",
-            &[("email", &email), ("code", &code)],
+            &[("email", email), ("code", &code)],
         ),
         code: Some(code),
         footnote: format!(
@@ -131,9 +137,5 @@ fn build_reset_mail(public_url: &Url, email: String, code: String) -> Mail {
              this email and your password stays the same.",
             CODE_LIFETIME.num_minutes(),
         ),
-    };
-    Mail {
-        recipient: email,
-        content,
     }
 }

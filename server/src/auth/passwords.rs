@@ -6,9 +6,8 @@ use argon2::Argon2;
 use argon2::password_hash::phc::PasswordHash;
 use argon2::password_hash::{PasswordHasher as _, PasswordVerifier};
 use tokio::sync::Semaphore;
-use uuid::Uuid;
 
-use super::users::find_credentials;
+use super::credentials::{Credentials, find_credentials};
 use crate::error::ApiResult;
 use crate::state::AppState;
 use crate::throttle::Throttle;
@@ -87,26 +86,26 @@ pub fn build_password_throttle(email: &str) -> Throttle {
     Throttle::new("password", email)
 }
 
-/// Returns the ID of the account that has `email` and `password`. Wrong guesses are throttled.
+/// Returns the credentials that `email` and `password` match. Wrong guesses are throttled.
 pub async fn check_password(
     state: &AppState,
     email: &str,
     password: String,
-) -> ApiResult<Option<Uuid>> {
+) -> ApiResult<Option<Credentials>> {
     let throttle = build_password_throttle(email);
     throttle.count_attempt(&state.pool).await?;
 
     let credentials = find_credentials(&state.pool, email).await?;
-    let (user_id, hash) = credentials
-        .map(|found| (found.user_id, found.password_hash))
-        .unzip();
+    let hash = credentials
+        .as_ref()
+        .and_then(|found| found.password_hash.clone());
     if !state
         .password_hasher
-        .verify_password(password, hash.flatten())
+        .verify_password(password, hash)
         .await?
     {
         return Ok(None);
     }
     throttle.refund_attempt(&state.pool).await?;
-    Ok(user_id)
+    Ok(credentials)
 }

@@ -5,6 +5,7 @@ use serde::Deserialize;
 use utoipa::ToSchema;
 use utoipa_axum::routes;
 
+use super::credentials::lock_credentials;
 use super::passwords::{MAX_PASSWORD_LENGTH, check_password, validate_new_password};
 use super::sessions::{Session, create_session, delete_session};
 use super::users::{MAX_DISPLAY_NAME_LENGTH, insert_user};
@@ -77,8 +78,9 @@ async fn sign_up(
         &request.email,
     )
     .await?;
+    let session = create_session(&state.token_keys, &mut transaction, user_id).await?;
     transaction.commit().await?;
-    Ok(Json(create_session(&state, user_id).await?))
+    Ok(Json(session))
 }
 
 #[derive(Deserialize, Validate, ToSchema)]
@@ -95,10 +97,18 @@ async fn sign_in(
     State(state): State<AppState>,
     Json(request): Json<SignInRequest>,
 ) -> ApiResult<Json<Session>> {
-    let user_id = check_password(&state, &request.email, request.password)
+    let checked_credentials = check_password(&state, &request.email, request.password)
         .await?
         .ok_or(INVALID_CREDENTIALS)?;
-    Ok(Json(create_session(&state, user_id).await?))
+    let mut transaction = state.pool.begin().await?;
+    // The password can have been replaced while its hash was computed.
+    let credentials = lock_credentials(&mut transaction, &request.email)
+        .await?
+        .filter(|credentials| *credentials == checked_credentials)
+        .ok_or(INVALID_CREDENTIALS)?;
+    let session = create_session(&state.token_keys, &mut transaction, credentials.user_id).await?;
+    transaction.commit().await?;
+    Ok(Json(session))
 }
 
 /// Revokes the session of this request.

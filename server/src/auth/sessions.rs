@@ -1,15 +1,14 @@
 //! Session rows. Deleting one revokes its tokens at once.
 
 use serde::Serialize;
-use sqlx::{PgExecutor, PgPool};
+use sqlx::{PgConnection, PgExecutor, PgPool};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::tokens::TokenScope;
+use super::tokens::{TokenKeys, TokenScope};
 use super::users::get_user;
 use super::{CurrentUser, Role, User};
 use crate::error::{ApiError, ApiResult};
-use crate::state::AppState;
 
 #[derive(Serialize, ToSchema)]
 pub struct Session {
@@ -17,18 +16,21 @@ pub struct Session {
     pub user: User,
 }
 
-pub async fn create_session(state: &AppState, user_id: Uuid) -> ApiResult<Session> {
+/// Call in the transaction that checks the credential, so that its revocation cannot miss the session.
+pub async fn create_session(
+    token_keys: &TokenKeys,
+    connection: &mut PgConnection,
+    user_id: Uuid,
+) -> ApiResult<Session> {
     let session_id = sqlx::query_scalar!(
         "INSERT INTO sessions (user_id) VALUES ($1) RETURNING id",
         user_id
     )
-    .fetch_one(&state.pool)
+    .fetch_one(&mut *connection)
     .await?;
     Ok(Session {
-        token: state
-            .token_keys
-            .encode_token(session_id, TokenScope::Session, None)?,
-        user: get_user(&state.pool, user_id).await?,
+        token: token_keys.encode_token(session_id, TokenScope::Session, None)?,
+        user: get_user(connection, user_id).await?,
     })
 }
 

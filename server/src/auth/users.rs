@@ -32,11 +32,6 @@ pub struct User {
     pub created_at: DateTime<Utc>,
 }
 
-pub struct Credentials {
-    pub user_id: Uuid,
-    pub password_hash: Option<String>,
-}
-
 pub async fn get_user(executor: impl PgExecutor<'_>, user_id: Uuid) -> sqlx::Result<User> {
     sqlx::query_as!(
         User,
@@ -47,19 +42,6 @@ pub async fn get_user(executor: impl PgExecutor<'_>, user_id: Uuid) -> sqlx::Res
         user_id,
     )
     .fetch_one(executor)
-    .await
-}
-
-pub async fn find_credentials(
-    executor: impl PgExecutor<'_>,
-    email: &str,
-) -> sqlx::Result<Option<Credentials>> {
-    sqlx::query_as!(
-        Credentials,
-        "SELECT id AS user_id, password_hash FROM users WHERE email = $1 AND deleted_at IS NULL",
-        email,
-    )
-    .fetch_optional(executor)
     .await
 }
 

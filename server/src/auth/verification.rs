@@ -19,7 +19,7 @@ use crate::codes::generate_token;
 use crate::error::{ApiError, ApiResult};
 use crate::http::ApiRouter;
 use crate::http::extract::Json;
-use crate::mail::{Mail, MailContent, build_link, queue_mails};
+use crate::mail::{Mail, MailContent, build_link, queue_mail};
 use crate::state::AppState;
 use crate::throttle::Throttle;
 
@@ -44,9 +44,6 @@ async fn resend_verification_mail(
 ) -> ApiResult<StatusCode> {
     let user = get_user(&state.pool, user.id).await?;
     if !user.email_verified {
-        Throttle::new("verification_mail", &user.email)
-            .count_attempt(&state.pool)
-            .await?;
         let mut transaction = state.pool.begin().await?;
         queue_verification_mail(
             &mut transaction,
@@ -86,12 +83,16 @@ async fn verify_email(
 }
 
 /// The mail omits the display name: whoever signs up chooses it, and the address may not be theirs.
+/// It is throttled by address, which also limits signing up and deleting the account in a loop.
 pub async fn queue_verification_mail(
     transaction: &mut PgTransaction<'_>,
     public_url: &Url,
     user_id: Uuid,
     email: &str,
-) -> anyhow::Result<()> {
+) -> ApiResult<()> {
+    Throttle::new("verification_mail", email)
+        .count_attempt(&mut **transaction)
+        .await?;
     let token = generate_token();
     let purpose = TokenPurpose::EmailVerification;
     store_token(&mut **transaction, user_id, purpose, &token, TOKEN_LIFETIME).await?;
@@ -110,8 +111,12 @@ pub async fn queue_verification_mail(
             TOKEN_LIFETIME.num_days(),
         ),
     };
-    let recipient = email.to_owned();
-    queue_mails(transaction, [Mail { recipient, content }]).await
+    let mail = Mail {
+        recipient: email.to_owned(),
+        user_id: Some(user_id),
+        content,
+    };
+    Ok(queue_mail(transaction, mail).await?)
 }
 
 /// Records the proof, and gives the account what was waiting for that address.

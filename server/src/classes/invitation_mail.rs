@@ -59,6 +59,7 @@ impl<'a> InvitationSender<'a> {
         };
         Mail {
             recipient: email.to_owned(),
+            user_id: None,
             content: MailContent {
                 subject: format!("Join {} on Bellside", class.name),
                 heading: format!("Join {}", class.name),

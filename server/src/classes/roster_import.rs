@@ -19,7 +19,7 @@ use crate::error::ApiResult;
 use crate::http::ApiRouter;
 use crate::http::extract::{Json, Path};
 use crate::http::validation::{deserialize_email, deserialize_trimmed};
-use crate::mail::queue_mails;
+use crate::mail::queue_bulk_mails;
 use crate::state::AppState;
 
 const MAX_ROW_COUNT: usize = 2000;
@@ -143,7 +143,7 @@ async fn import_roster(
         .zip(&tokens)
         .map(|(row, token)| sender.build_mail(&row.email, &row.name, token))
         .collect();
-    queue_mails(&mut transaction, mails).await?;
+    queue_bulk_mails(&mut transaction, mails).await?;
     transaction.commit().await?;
     Ok(Json(RosterImport {
         invited_count: rows.len(),

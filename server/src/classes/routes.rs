@@ -7,7 +7,7 @@ use uuid::Uuid;
 
 use super::access::begin_class_change;
 use super::queries::{Class, generate_join_code, get_own_class, insert_class, list_own_classes};
-use super::{archive, change_socket, invitations, joining, roster, roster_import};
+use super::{archive, change_socket, invitation_routes, joining, roster, roster_import};
 use crate::auth::Educator;
 use crate::error::ApiResult;
 use crate::http::ApiRouter;
@@ -23,7 +23,7 @@ pub fn build_router() -> ApiRouter {
         .routes(routes!(regenerate_join_code))
         .merge(archive::build_router())
         .merge(change_socket::build_router())
-        .merge(invitations::build_router())
+        .merge(invitation_routes::build_router())
         .merge(joining::build_router())
         .merge(roster::build_router())
         .merge(roster_import::build_router())

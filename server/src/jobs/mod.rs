@@ -1,5 +1,7 @@
 //! Background jobs, on apalis. A job can run more than once, so each is idempotent.
 
+mod cleanup;
+mod queue;
 mod worker;
 
 use std::collections::HashMap;
@@ -12,12 +14,11 @@ use serde::{Deserialize, Serialize};
 use sqlx::PgConnection;
 use uuid::Uuid;
 
+pub use self::cleanup::delete_expired_data;
+use self::queue::{BULK_MAIL_QUEUE, DEFAULT_QUEUE, MAIL_QUEUE, Queue};
 pub use self::worker::run_worker;
 use crate::state::AppState;
 
-const DEFAULT_QUEUE: &str = "bellside";
-/// Has its own worker, so that a large roster on a slow SMTP server delays no assessment deadline.
-const MAIL_QUEUE: &str = "bellside-mail";
 /// With the worker's backoff, this covers an outage of several days.
 const MAX_ATTEMPTS: usize = 1000;
 
@@ -28,6 +29,7 @@ pub enum Job {
     EnforceDeadline { attempt_id: Uuid },
     EraseDeletedAccounts,
     SendMail { mail_id: Uuid },
+    SendBulkMail { mail_id: Uuid },
 }
 
 impl Job {
@@ -39,14 +41,17 @@ impl Job {
             Self::EraseDeletedAccounts => {
                 crate::account::deletion::erase_deleted_accounts(state).await
             }
-            Self::SendMail { mail_id } => crate::mail::send_queued_mail(state, mail_id).await,
+            Self::SendMail { mail_id } | Self::SendBulkMail { mail_id } => {
+                crate::mail::send_queued_mail(state, mail_id).await
+            }
         }
     }
 
-    fn get_queue(&self) -> &'static str {
+    fn get_queue(&self) -> Queue {
         match self {
             Self::EnforceDeadline { .. } | Self::EraseDeletedAccounts => DEFAULT_QUEUE,
             Self::SendMail { .. } => MAIL_QUEUE,
+            Self::SendBulkMail { .. } => BULK_MAIL_QUEUE,
         }
     }
 }
@@ -57,7 +62,7 @@ pub async fn enqueue_jobs(
     jobs: impl IntoIterator<Item = Job>,
     run_at: DateTime<Utc>,
 ) -> anyhow::Result<()> {
-    let mut tasks_by_queue: HashMap<&str, Vec<_>> = HashMap::new();
+    let mut tasks_by_queue: HashMap<Queue, Vec<_>> = HashMap::new();
     for job in jobs {
         let task = TaskBuilder::new(serde_json::to_vec(&job)?)
             .run_at_time(run_at.into())
@@ -68,7 +73,7 @@ pub async fn enqueue_jobs(
             .push(task.build());
     }
     for (queue, tasks) in tasks_by_queue {
-        push_tasks(&mut *connection, queue, tasks)
+        push_tasks(&mut *connection, queue.name, tasks)
             .await
             .context("cannot enqueue jobs")?;
     }

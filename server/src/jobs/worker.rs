@@ -1,4 +1,4 @@
-//! The workers that run jobs, one for each queue, and the periodic deletion of expired rows.
+//! The workers that run jobs, one for each queue.
 
 use std::time::Duration;
 
@@ -6,20 +6,15 @@ use apalis::layers::retry::backoff::{ExponentialBackoffMaker, MakeBackoff};
 use apalis::layers::retry::{HasherRng, RetryPolicy};
 use apalis::prelude::*;
 use apalis_postgres::{Config, PostgresStorage};
-use sqlx::PgPool;
+use futures_util::future::join_all;
 use tokio_util::sync::CancellationToken;
 use uuid::Uuid;
 
-use super::{DEFAULT_QUEUE, Job, MAIL_QUEUE, MAX_ATTEMPTS};
-use crate::auth::one_time_tokens::delete_expired_tokens;
-use crate::auth::sessions::delete_expired_sessions;
-use crate::classes::changes::publish_pending_changes;
-use crate::mail::delete_expired_mails;
+use super::cleanup::run_cleanup_loop;
+use super::queue::{QUEUES, Queue};
+use super::{Job, MAX_ATTEMPTS};
 use crate::state::AppState;
-use crate::throttle::delete_expired_throttles;
 
-const QUEUES: [&str; 2] = [DEFAULT_QUEUE, MAIL_QUEUE];
-const BATCH_SIZE: usize = 200;
 const CONCURRENCY: usize = 4;
 const POLL_INTERVAL: Duration = Duration::from_secs(1);
 const HEARTBEAT_INTERVAL: Duration = Duration::from_secs(5);
@@ -27,17 +22,38 @@ const MISSED_HEARTBEATS: usize = 6;
 const MIN_BACKOFF: Duration = Duration::from_secs(1);
 const MAX_BACKOFF: Duration = Duration::from_secs(300);
 const BACKOFF_JITTER: f64 = 0.5;
+const RESTART_DELAY: Duration = Duration::from_secs(1);
 const SHUTDOWN_TIMEOUT: Duration = Duration::from_secs(10);
-const CLEANUP_INTERVAL: Duration = Duration::from_secs(60);
 
-/// Runs jobs until `shutdown` is cancelled.
+/// Runs jobs and the cleanup until `shutdown` is cancelled.
 pub async fn run_worker(state: AppState, shutdown: CancellationToken) -> anyhow::Result<()> {
-    tokio::spawn(
-        shutdown
-            .clone()
-            .run_until_cancelled_owned(run_cleanup_loop(state.pool.clone())),
+    tokio::join!(
+        shutdown.run_until_cancelled(run_cleanup_loop(state.clone())),
+        join_all(QUEUES.map(|queue| supervise_queue(&state, queue, &shutdown))),
     );
+    Ok(())
+}
 
+/// A worker ends on any database error, such as a lost connection. `Monitor::should_restart` has
+/// no delay, so a lasting error would occupy a core and fill the log.
+async fn supervise_queue(state: &AppState, queue: Queue, shutdown: &CancellationToken) {
+    while !shutdown.is_cancelled() {
+        if let Err(error) = run_queue(state.clone(), queue, shutdown).await {
+            tracing::warn!(
+                queue = queue.name,
+                error = error.to_string(),
+                "restarting the job worker"
+            );
+            tokio::time::sleep(RESTART_DELAY).await;
+        }
+    }
+}
+
+async fn run_queue(
+    state: AppState,
+    queue: Queue,
+    shutdown: &CancellationToken,
+) -> anyhow::Result<()> {
     let backoff = ExponentialBackoffMaker::new(
         MIN_BACKOFF,
         MAX_BACKOFF,
@@ -46,11 +62,11 @@ pub async fn run_worker(state: AppState, shutdown: CancellationToken) -> anyhow:
     )?
     .make_backoff();
     Monitor::new()
-        .register_n(QUEUES.len(), move |queue_index, _| {
-            // By default, the jobs of a killed worker are recovered only after 5 minutes.
+        .register(move |_| {
             let config = Config::default()
-                .queue(QUEUES[queue_index])
-                .batch_size(BATCH_SIZE)
+                .queue(queue.name)
+                .batch_size(queue.batch_size)
+                // By default, the jobs of a killed worker are recovered only after 5 minutes.
                 .heartbeat_interval(HEARTBEAT_INTERVAL)
                 .missed_heartbeats(MISSED_HEARTBEATS);
             // Without a poll interval, a scheduled job never runs.
@@ -60,19 +76,15 @@ pub async fn run_worker(state: AppState, shutdown: CancellationToken) -> anyhow:
             // A worker that reuses a killed worker's name leaves that worker's jobs running forever.
             WorkerBuilder::new(format!("worker-{}", Uuid::new_v4()))
                 .backend(storage)
-                // The default retries at once, which spends every attempt in a short outage.
+                // The default retries at once, which spends every attempt in a short outage. In
+                // this order, a job that waits for its retry does not count toward the concurrency.
                 .retry(RetryPolicy::retries(MAX_ATTEMPTS).with_backoff(backoff.clone()))
                 .concurrency(CONCURRENCY)
                 .data(state.clone())
                 .build(run_job)
         })
-        // A worker ends when it loses its database connection.
-        .should_restart(|_, error| {
-            tracing::warn!(%error, "restarting the job worker");
-            true
-        })
         .shutdown_timeout(SHUTDOWN_TIMEOUT)
-        .run_with_signal(async move {
+        .run_with_signal(async {
             shutdown.cancelled().await;
             Ok(())
         })
@@ -85,26 +97,4 @@ async fn run_job(job: Job, state: Data<AppState>) -> Result<(), BoxDynError> {
         tracing::warn!("job failed and will be retried: {error:#}");
         error.into()
     })
-}
-
-async fn run_cleanup_loop(pool: PgPool) {
-    let mut interval = tokio::time::interval(CLEANUP_INTERVAL);
-    loop {
-        interval.tick().await;
-        if let Err(error) = delete_expired_rows(&pool).await {
-            tracing::warn!(%error, "cannot delete expired rows");
-        }
-    }
-}
-
-async fn delete_expired_rows(pool: &PgPool) -> sqlx::Result<()> {
-    // A finished job keeps its payload. The table is apalis's, so `query!` cannot check this one.
-    sqlx::query("DELETE FROM apalis.jobs WHERE status = 'Done'")
-        .execute(pool)
-        .await?;
-    publish_pending_changes(pool).await?;
-    delete_expired_mails(pool).await?;
-    delete_expired_sessions(pool).await?;
-    delete_expired_tokens(pool).await?;
-    delete_expired_throttles(pool).await
 }

@@ -1,6 +1,5 @@
 //! Invitations to be an institution's educator or admin. An invitation holds no seat.
 
-use axum::http::StatusCode;
 use chrono::{DateTime, TimeDelta, Utc};
 use serde::Serialize;
 use sqlx::{PgPool, PgTransaction};
@@ -9,19 +8,11 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::license::get_license;
-use super::redemption::require_seat;
-use super::seats::{SeatSource, claim_seat};
 use crate::auth::Role;
 use crate::codes::{generate_token, hash_token};
-use crate::error::{ApiError, ApiResult};
-use crate::mail::{Mail, MailContent, build_link, queue_mails};
+use crate::mail::{Mail, MailContent, build_link, queue_mail};
 
 const LIFETIME: TimeDelta = TimeDelta::days(14);
-const STAFF_ELSEWHERE: ApiError = ApiError::refused(
-    StatusCode::CONFLICT,
-    "staff_elsewhere",
-    "This account already teaches at another institution. Accept with a different account.",
-);
 
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -75,9 +66,12 @@ pub async fn invite_staff(
     .await?;
 
     let link = build_link(public_url, "/invitation", &[("token", &token)]);
-    let content = build_mail_content(&license.institution_name, role, link);
-    let recipient = email.to_owned();
-    queue_mails(transaction, [Mail { recipient, content }]).await
+    let mail = Mail {
+        recipient: email.to_owned(),
+        user_id: None,
+        content: build_mail_content(&license.institution_name, role, link),
+    };
+    queue_mail(transaction, mail).await
 }
 
 fn build_mail_content(institution_name: &str, role: Role, link: Url) -> MailContent {
@@ -115,32 +109,5 @@ fn build_mail_content(institution_name: &str, role: Role, link: Url) -> MailCont
             "The link works once, for {} days. Don't forward it: whoever accepts it gets your place.",
             LIFETIME.num_days(),
         ),
-    }
-}
-
-/// Gives `role`, unless the user has a higher one, and a seat.
-pub async fn grant_staff_role(
-    transaction: &mut PgTransaction<'_>,
-    institution_id: Uuid,
-    user_id: Uuid,
-    role: Role,
-) -> ApiResult<()> {
-    sqlx::query!(
-        "UPDATE users SET role = greatest(role, $3), institution_id = $2
-         WHERE id = $1 AND coalesce(institution_id, $2) = $2 RETURNING id",
-        user_id,
-        institution_id,
-        role as Role,
-    )
-    .fetch_optional(&mut **transaction)
-    .await?
-    .ok_or(STAFF_ELSEWHERE)?;
-
-    let claim = claim_seat(transaction, institution_id, user_id, SeatSource::Staff).await?;
-    // An admin gets in even without a seat, because only an admin can free one.
-    if role == Role::Admin {
-        Ok(())
-    } else {
-        require_seat(claim)
     }
 }

@@ -2,6 +2,7 @@
 
 mod administration;
 pub mod cli;
+mod invitation_acceptance;
 mod invitation_routes;
 mod invitations;
 mod license;
@@ -14,6 +15,7 @@ use crate::http::ApiRouter;
 
 pub fn build_router() -> ApiRouter {
     administration::build_router()
+        .merge(invitation_acceptance::build_router())
         .merge(invitation_routes::build_router())
         .merge(ownership::build_router())
         .merge(redemption::build_router())

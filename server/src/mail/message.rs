@@ -5,10 +5,13 @@ use lettre::Message;
 use lettre::message::{Mailbox, MultiPart};
 use serde::{Deserialize, Serialize};
 use url::Url;
+use uuid::Uuid;
 
 pub struct Mail {
     /// A normalized email address.
     pub recipient: String,
+    /// The account that the mail is about, and is erased with. An invitation has none.
+    pub user_id: Option<Uuid>,
     pub content: MailContent,
 }
 

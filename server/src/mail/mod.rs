@@ -6,4 +6,4 @@ mod outbox;
 
 pub use delivery::{Mailer, send_queued_mail};
 pub use message::{Mail, MailContent, build_link};
-pub use outbox::{delete_expired_mails, queue_mails};
+pub use outbox::{delete_expired_mails, queue_bulk_mails, queue_mail};

@@ -6,8 +6,6 @@ use anyhow::Context;
 use axum::extract::multipart::{Field, MultipartError, MultipartRejection};
 use axum::extract::{DefaultBodyLimit, Multipart, State};
 use axum::http::StatusCode;
-use chrono::{DateTime, Utc};
-use sqlx::PgPool;
 use tempfile::NamedTempFile;
 use tokio::io::AsyncWriteExt;
 use tower_http::timeout::RequestBodyTimeoutLayer;
@@ -16,8 +14,9 @@ use utoipa_axum::routes;
 use uuid::Uuid;
 
 use super::asset::{MediaAsset, build_media_url};
-use super::file_type::{FileType, detect_allowed_type};
-use super::storage::{create_file, erase_unused_uploads};
+use super::file_type::detect_allowed_type;
+use super::quota::insert_within_quota;
+use super::storage::{create_partial_file, persist_file};
 use crate::auth::Educator;
 use crate::error::{ApiError, ApiResult};
 use crate::http::ApiRouter;
@@ -26,7 +25,6 @@ use crate::state::AppState;
 
 const MAX_FILE_SIZE_BYTES: usize = 100 << 20;
 const MAX_MULTIPART_OVERHEAD_BYTES: usize = 64 << 10;
-const QUOTA_BYTES: i64 = 5 << 30;
 /// The longest pause between two chunks. The request as a whole has no deadline.
 const IDLE_TIMEOUT: Duration = Duration::from_secs(60);
 
@@ -39,11 +37,6 @@ const UNSUPPORTED_FILE_TYPE: ApiError = ApiError::refused(
     StatusCode::UNSUPPORTED_MEDIA_TYPE,
     "unsupported_file_type",
     "This file isn't audio, an image, an MP4 video or a PDF.",
-);
-const QUOTA_EXCEEDED: ApiError = ApiError::refused(
-    StatusCode::CONFLICT,
-    "quota_exceeded",
-    "This file would take your uploads past 5 GB.",
 );
 const UPLOAD_INTERRUPTED: ApiError = ApiError::refused(
     StatusCode::BAD_REQUEST,
@@ -89,8 +82,7 @@ async fn upload_media(
         .filter(|field| field.name() == Some("file"))
         .ok_or_else(create_missing_file_error)?;
 
-    let id = Uuid::new_v4();
-    let file = create_file(&state.config, educator.id, id)
+    let file = create_partial_file(&state.config)
         .await
         .context("cannot create the upload's file")?;
     let size_bytes = write_field(field, &file).await?;
@@ -101,10 +93,15 @@ async fn upload_media(
         .context("cannot read the upload's file")?
         .ok_or(UNSUPPORTED_FILE_TYPE)?;
 
-    erase_unused_uploads(&state, educator.id).await?;
+    let id = Uuid::new_v4();
+    let mut transaction = state.pool.begin().await?;
     let created_at =
-        insert_within_quota(&state.pool, id, educator.id, &file_type, size_bytes).await?;
-    file.keep().context("cannot keep the upload's file")?;
+        insert_within_quota(&mut transaction, id, educator.id, &file_type, size_bytes).await?;
+    // Before the commit, so that no row lacks its file.
+    persist_file(&state.config, file, educator.id, id)
+        .await
+        .context("cannot persist the upload's file")?;
+    transaction.commit().await?;
     let asset = MediaAsset {
         id,
         owner_id: educator.id,
@@ -138,40 +135,4 @@ fn convert_multipart_error(error: MultipartError) -> ApiError {
         StatusCode::PAYLOAD_TOO_LARGE => FILE_TOO_LARGE,
         _ => UPLOAD_INTERRUPTED,
     }
-}
-
-async fn insert_within_quota(
-    pool: &PgPool,
-    id: Uuid,
-    owner_id: Uuid,
-    file_type: &FileType,
-    size_bytes: i64,
-) -> ApiResult<DateTime<Utc>> {
-    let mut transaction = pool.begin().await?;
-    // The lock serializes one owner's concurrent uploads, and an account deletion during an upload.
-    sqlx::query_scalar!(
-        "SELECT id FROM users WHERE id = $1 AND deleted_at IS NULL FOR NO KEY UPDATE",
-        owner_id,
-    )
-    .fetch_optional(&mut *transaction)
-    .await?
-    .ok_or(ApiError::Unauthorized)?;
-    let created_at = sqlx::query_scalar!(
-        "INSERT INTO media_assets (id, owner_id, mime, extension, size_bytes)
-         SELECT $1, $2, $3, $4, $5::bigint
-         WHERE (SELECT coalesce(sum(size_bytes), 0) FROM media_assets WHERE owner_id = $2)
-               + $5::bigint <= $6::bigint
-         RETURNING created_at",
-        id,
-        owner_id,
-        file_type.mime,
-        file_type.extension,
-        size_bytes,
-        QUOTA_BYTES,
-    )
-    .fetch_optional(&mut *transaction)
-    .await?
-    .ok_or(QUOTA_EXCEEDED)?;
-    transaction.commit().await?;
-    Ok(created_at)
 }

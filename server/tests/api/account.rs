@@ -3,10 +3,9 @@ use axum_test::TestResponse;
 use serde_json::json;
 use sqlx::PgPool;
 
-use crate::support::{PASSWORD, ResponseExt, TestApp, TestUser};
+use crate::support::{NEW_PASSWORD, PASSWORD, ResponseExt, TestApp, TestUser};
 
 const EMAIL: &str = "ana@example.edu";
-const NEW_PASSWORD: &str = "battery staple";
 
 async fn change_password(user: &TestUser, current_password: &str) -> TestResponse {
     let body = json!({ "currentPassword": current_password, "newPassword": NEW_PASSWORD });

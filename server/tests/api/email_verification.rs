@@ -1,7 +1,7 @@
 use axum::http::StatusCode;
 use sqlx::PgPool;
 
-use crate::support::{ResponseExt, TestApp};
+use crate::support::{PASSWORD, ResponseExt, TestApp};
 
 const EMAIL: &str = "ana@example.edu";
 
@@ -58,5 +58,18 @@ async fn resending_stops_after_ten_mails(pool: PgPool) {
         user.post("/me/verification-mail").await;
     }
 
+    assert_eq!(app.take_mails(EMAIL).await.len(), 10);
+}
+
+#[sqlx::test]
+async fn signing_up_again_and_again_stops_after_ten_mails(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    for _ in 0..10 {
+        app.create_password_user(EMAIL).await.delete("/me").await;
+    }
+
+    let response = app.sign_up(EMAIL, PASSWORD).await;
+
+    response.assert_error(StatusCode::TOO_MANY_REQUESTS, "throttled");
     assert_eq!(app.take_mails(EMAIL).await.len(), 10);
 }

@@ -3,8 +3,15 @@
 use axum::http::StatusCode;
 use serde_json::json;
 use sqlx::PgPool;
+use tempfile::TempDir;
 
 use crate::support::{ResponseExt, TestApp};
+
+fn create_web_directory() -> TempDir {
+    let directory = TempDir::new().unwrap();
+    std::fs::write(directory.path().join("index.html"), "<p>App</p>").unwrap();
+    directory
+}
 
 #[sqlx::test]
 async fn health_succeeds_with_a_database(pool: PgPool) {
@@ -71,19 +78,34 @@ async fn oversized_body_is_refused(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn responses_forbid_content_sniffing(pool: PgPool) {
+async fn every_kind_of_response_has_the_security_headers(pool: PgPool) {
+    let web_directory = create_web_directory();
+    let path = web_directory.path().to_owned();
+    let app = TestApp::with_config(pool, |config| config.web_directory = Some(path)).await;
+
+    for path in ["/", "/api/health", "/api/me", "/api/unknown"] {
+        let response = app.server.get(path).await;
+
+        response.assert_header("referrer-policy", "no-referrer");
+        response.assert_header("strict-transport-security", "max-age=31536000");
+        response.assert_header("x-content-type-options", "nosniff");
+        let policy = response.header("content-security-policy");
+        assert!(policy.to_str().unwrap().contains("frame-ancestors 'none'"));
+    }
+}
+
+#[sqlx::test]
+async fn personal_data_is_not_cached(pool: PgPool) {
     let app = TestApp::new(pool).await;
 
-    app.server
-        .get("/api/health")
-        .await
-        .assert_header("x-content-type-options", "nosniff");
+    let response = app.create_learner().await.get("/me").await;
+
+    response.assert_header("cache-control", "no-store");
 }
 
 #[sqlx::test]
 async fn client_route_gets_the_web_app(pool: PgPool) {
-    let web_directory = tempfile::tempdir().unwrap();
-    std::fs::write(web_directory.path().join("index.html"), "<p>App</p>").unwrap();
+    let web_directory = create_web_directory();
     let path = web_directory.path().to_owned();
     let app = TestApp::with_config(pool, |config| config.web_directory = Some(path)).await;
 

@@ -20,11 +20,13 @@ async fn create_app(pool: PgPool, seat_count: i32) -> (TestApp, TestUser) {
     (app, admin)
 }
 
+async fn send_invitation(admin: &TestUser, email: &str) -> TestResponse {
+    let body = json!({ "email": email });
+    admin.post("/license/invitations").json(&body).await
+}
+
 async fn invite_educator(app: &TestApp, admin: &TestUser) -> Invitation {
-    admin
-        .post("/license/invitations")
-        .json(&json!({ "email": EMAIL }))
-        .await;
+    send_invitation(admin, EMAIL).await;
     let token = app.take_link_parameter(EMAIL, "token").await;
     let path = format!("/api/staff-invitations?token={token}");
     let id = app.server.get(&path).await.expect_json()["id"]
@@ -235,4 +237,30 @@ async fn resent_admin_invitation_keeps_its_role(pool: PgPool) {
 
     let license = admin.get("/license").await.expect_json();
     assert_eq!(license["invitations"][0]["role"], "admin");
+}
+
+#[sqlx::test]
+async fn invitations_to_one_address_stop_after_ten(pool: PgPool) {
+    let (_app, admin) = create_app(pool, 5).await;
+    for _ in 0..10 {
+        send_invitation(&admin, EMAIL).await.assert_status_success();
+    }
+
+    let response = send_invitation(&admin, EMAIL).await;
+
+    response.assert_error(StatusCode::TOO_MANY_REQUESTS, "throttled");
+}
+
+#[sqlx::test]
+async fn invitations_from_one_institution_stop_after_100(pool: PgPool) {
+    let (_app, admin) = create_app(pool, 5).await;
+    for index in 0..100 {
+        send_invitation(&admin, &format!("prof{index}@example.edu"))
+            .await
+            .assert_status_success();
+    }
+
+    let response = send_invitation(&admin, EMAIL).await;
+
+    response.assert_error(StatusCode::TOO_MANY_REQUESTS, "throttled");
 }

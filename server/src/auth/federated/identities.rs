@@ -5,8 +5,8 @@ use url::Url;
 use uuid::Uuid;
 
 use super::provider::Profile;
-use crate::auth::credentials::claim_account;
-use crate::auth::users::{MAX_DISPLAY_NAME_LENGTH, find_credentials, insert_user};
+use crate::auth::credentials::{claim_account, find_credentials};
+use crate::auth::users::{MAX_DISPLAY_NAME_LENGTH, insert_user};
 use crate::auth::verification::{mark_email_verified, queue_verification_mail};
 use crate::error::ApiResult;
 
@@ -24,7 +24,7 @@ pub async fn find_or_create_account(
     profile: &Profile,
 ) -> ApiResult<AccountMatch> {
     let linked_user_id = sqlx::query_scalar!(
-        "SELECT user_id FROM federated_identities WHERE provider_host = $1 AND subject = $2",
+        "SELECT user_id FROM federated_identities WHERE provider_host = $1 AND subject = $2 FOR SHARE",
         provider_host,
         profile.sub,
     )

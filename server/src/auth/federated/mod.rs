@@ -5,6 +5,7 @@
 //! 3. The app exchanges the code and the secret for a session. Without the secret, a code that
 //!    leaks from the URL, or that someone plants in a link, is useless.
 
+mod callback;
 mod identities;
 mod provider;
 pub mod routes;

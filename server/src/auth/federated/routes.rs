@@ -1,6 +1,5 @@
 use axum::extract::State;
 use axum::http::StatusCode;
-use axum::response::Redirect;
 use axum::routing::get;
 use chrono::{TimeDelta, Utc};
 use garde::Validate;
@@ -8,20 +7,16 @@ use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 use utoipa_axum::routes;
 
-use super::Provider;
-use super::identities::{AccountMatch, find_or_create_account};
-use crate::auth::one_time_tokens::{TokenPurpose, redeem_token, store_token};
+use super::callback::{build_token, build_web_return_url, get_provider, handle_callback};
+use crate::auth::one_time_tokens::{TokenPurpose, redeem_token};
 use crate::auth::sessions::{Session, create_session};
 use crate::codes::{generate_token, hash_token};
 use crate::error::{ApiError, ApiResult};
 use crate::http::ApiRouter;
-use crate::http::extract::{Json, Query};
-use crate::mail::build_link;
+use crate::http::extract::Json;
 use crate::state::AppState;
 
 const REQUEST_LIFETIME: TimeDelta = TimeDelta::minutes(15);
-const CODE_LIFETIME: TimeDelta = TimeDelta::minutes(2);
-const WEB_RETURN_PATH: &str = "/federated-login";
 const NATIVE_RETURN_URL: &str = "bellside://federated-login";
 const INVALID_CODE: ApiError = ApiError::refused(
     StatusCode::UNAUTHORIZED,
@@ -107,89 +102,6 @@ async fn start_federated_login(
     }))
 }
 
-#[derive(Deserialize, Validate)]
-struct CallbackQuery {
-    #[serde(default)]
-    #[garde(length(max = 100))]
-    state: String,
-    /// Absent when the user or the provider refused.
-    #[garde(length(max = 8192))]
-    code: Option<String>,
-}
-
-struct PendingRequest {
-    pkce_verifier: String,
-    login_secret_hash: Vec<u8>,
-    return_url: String,
-}
-
-async fn handle_callback(
-    State(state): State<AppState>,
-    Query(query): Query<CallbackQuery>,
-) -> ApiResult<Redirect> {
-    let request = sqlx::query_as!(
-        PendingRequest,
-        "DELETE FROM federated_requests WHERE state_hash = $1 AND expires_at > now()
-         RETURNING pkce_verifier, login_secret_hash, return_url",
-        hash_token(&query.state),
-    )
-    .fetch_optional(&state.pool)
-    .await?;
-    let Some(request) = request else {
-        return Ok(Redirect::to(&format!(
-            "{}?error=expired",
-            build_web_return_url(&state)
-        )));
-    };
-    let return_query = match query.code {
-        Some(code) => authenticate_code(&state, &request, code)
-            .await
-            .unwrap_or_else(|error| {
-                tracing::warn!("federated login failed: {error:#}");
-                "error=failed".to_owned()
-            }),
-        None => "error=canceled".to_owned(),
-    };
-    Ok(Redirect::to(&format!(
-        "{}?{return_query}",
-        request.return_url
-    )))
-}
-
-/// Returns the query string for the app's return address.
-async fn authenticate_code(
-    state: &AppState,
-    request: &PendingRequest,
-    provider_code: String,
-) -> anyhow::Result<String> {
-    let provider = get_provider(state)?;
-    let profile = provider
-        .fetch_profile(provider_code, request.pkce_verifier.clone())
-        .await?;
-
-    let mut transaction = state.pool.begin().await?;
-    let public_url = &state.config.public_url;
-    let (user_id, is_new_account) =
-        match find_or_create_account(&mut transaction, public_url, &provider.host, &profile).await?
-        {
-            AccountMatch::Existing(user_id) => (user_id, false),
-            AccountMatch::Created(user_id) => (user_id, true),
-            AccountMatch::EmailUnverified => return Ok("error=email_unverified".to_owned()),
-        };
-    let code = generate_token();
-    let token = build_token(&request.login_secret_hash, &code);
-    store_token(
-        &mut *transaction,
-        user_id,
-        TokenPurpose::FederatedLogin,
-        &token,
-        CODE_LIFETIME,
-    )
-    .await?;
-    transaction.commit().await?;
-    Ok(format!("code={code}&isNewAccount={is_new_account}"))
-}
-
 #[derive(Deserialize, Validate, ToSchema)]
 #[serde(rename_all = "camelCase")]
 struct FinishFederatedLoginRequest {
@@ -205,20 +117,11 @@ async fn finish_federated_login(
     Json(request): Json<FinishFederatedLoginRequest>,
 ) -> ApiResult<Json<Session>> {
     let token = build_token(&hash_token(&request.login_secret), &request.code);
-    let user_id = redeem_token(&state.pool, TokenPurpose::FederatedLogin, &token)
+    let mut transaction = state.pool.begin().await?;
+    let user_id = redeem_token(&mut *transaction, TokenPurpose::FederatedLogin, &token)
         .await?
         .ok_or(INVALID_CODE)?;
-    Ok(Json(create_session(&state, user_id).await?))
-}
-
-fn get_provider(state: &AppState) -> ApiResult<&Provider> {
-    state.oauth_provider.as_ref().ok_or(ApiError::NotFound)
-}
-
-fn build_web_return_url(state: &AppState) -> String {
-    build_link(&state.config.public_url, WEB_RETURN_PATH, &[]).into()
-}
-
-fn build_token(login_secret_hash: &[u8], code: &str) -> String {
-    format!("{}:{code}", hex::encode(login_secret_hash))
+    let session = create_session(&state.token_keys, &mut transaction, user_id).await?;
+    transaction.commit().await?;
+    Ok(Json(session))
 }

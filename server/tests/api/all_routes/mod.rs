@@ -2,5 +2,6 @@
 
 mod authorization;
 mod bad_input;
+mod bad_values;
 mod operations;
 mod school;

@@ -1,13 +1,17 @@
 //! Builds a well-formed request for each operation, from its schemas.
 
+use std::sync::LazyLock;
+
 use axum::http::Method;
-use axum_test::TestResponse;
+use axum_test::{TestRequest, TestResponse};
 use bellside_server::http::build_openapi;
 use serde_json::{Map, Value, json};
 use url::form_urlencoded::byte_serialize;
 use uuid::Uuid;
 
 use crate::support::TestApp;
+
+static DOCUMENT: LazyLock<Value> = LazyLock::new(|| serde_json::to_value(build_openapi()).unwrap());
 
 #[derive(Clone)]
 pub struct Operation {
@@ -26,47 +30,45 @@ pub struct ExampleBuilder<'a> {
 
 impl ExampleBuilder<'_> {
     pub fn list_operations(&self) -> Vec<Operation> {
-        let document = serde_json::to_value(build_openapi()).unwrap();
         let mut operations = Vec::new();
-        for (route, item) in document["paths"].as_object().unwrap() {
+        for (route, item) in DOCUMENT["paths"].as_object().unwrap() {
             for (method, operation) in item.as_object().unwrap() {
                 operations.push(Operation {
                     id: operation["operationId"].as_str().unwrap().to_owned(),
                     method: method.to_uppercase().parse().unwrap(),
                     route: route.clone(),
-                    input: self.build_input(&document, operation),
+                    input: self.build_input(operation),
                 });
             }
         }
         operations
     }
 
-    fn build_input(&self, document: &Value, operation: &Value) -> Value {
+    fn build_input(&self, operation: &Value) -> Value {
         let mut input = json!({ "parameters": {} });
         for parameter in operation["parameters"].as_array().into_iter().flatten() {
             let name = parameter["name"].as_str().unwrap();
             if self.includes_optional || parameter["required"] == true {
-                input["parameters"][name] =
-                    self.build_named_example(document, name, &parameter["schema"]);
+                input["parameters"][name] = self.build_named_example(name, &parameter["schema"]);
             }
         }
         if let Some(schema) = operation.pointer("/requestBody/content/application~1json/schema") {
-            input["body"] = self.build_example(document, schema);
+            input["body"] = self.build_example(schema);
         }
         input
     }
 
-    fn build_named_example(&self, document: &Value, name: &str, schema: &Value) -> Value {
+    fn build_named_example(&self, name: &str, schema: &Value) -> Value {
         self.values
             .get(name)
             .cloned()
-            .unwrap_or_else(|| self.build_example(document, schema))
+            .unwrap_or_else(|| self.build_example(schema))
     }
 
-    fn build_example(&self, document: &Value, schema: &Value) -> Value {
-        let build = |schema: &Value| self.build_example(document, schema);
+    fn build_example(&self, schema: &Value) -> Value {
+        let build = |schema: &Value| self.build_example(schema);
         if let Some(reference) = schema["$ref"].as_str() {
-            return build(document.pointer(&reference[1..]).unwrap());
+            return build(DOCUMENT.pointer(&reference[1..]).unwrap());
         }
         if let Some(alternatives) = schema["oneOf"].as_array() {
             return build(
@@ -88,7 +90,7 @@ impl ExampleBuilder<'_> {
         }
         let type_name = schema["type"].get(0).unwrap_or(&schema["type"]);
         match (type_name.as_str().unwrap(), schema["format"].as_str()) {
-            ("object", _) => self.build_object(document, schema),
+            ("object", _) => self.build_object(schema),
             ("array", _) => json!([build(&schema["items"])]),
             ("boolean", _) => json!(false),
             ("integer" | "number", _) => json!(1),
@@ -98,7 +100,7 @@ impl ExampleBuilder<'_> {
         }
     }
 
-    fn build_object(&self, document: &Value, schema: &Value) -> Value {
+    fn build_object(&self, schema: &Value) -> Value {
         let is_included = |name: &str| {
             self.includes_optional
                 || schema["required"]
@@ -108,12 +110,7 @@ impl ExampleBuilder<'_> {
         let properties = schema["properties"].as_object().into_iter().flatten();
         properties
             .filter(|(name, _)| is_included(name))
-            .map(|(name, property)| {
-                (
-                    name.clone(),
-                    self.build_named_example(document, name, property),
-                )
-            })
+            .map(|(name, property)| (name.clone(), self.build_named_example(name, property)))
             .collect::<Map<_, _>>()
             .into()
     }
@@ -121,6 +118,10 @@ impl ExampleBuilder<'_> {
 
 impl Operation {
     pub async fn send(&self, app: &TestApp, token: Option<&str>) -> TestResponse {
+        self.build_request(app, token).await
+    }
+
+    pub fn build_request(&self, app: &TestApp, token: Option<&str>) -> TestRequest {
         let mut path = format!("/api{}?", self.route);
         for (name, value) in self.input["parameters"].as_object().unwrap() {
             let text = value
@@ -143,8 +144,8 @@ impl Operation {
                 .add_header("sec-websocket-protocol", protocols);
         }
         match self.input.get("body") {
-            Some(body) => request.json(body).await,
-            None => request.await,
+            Some(body) => request.json(body),
+            None => request,
         }
     }
 }

@@ -14,8 +14,9 @@ pub struct School {
     pub values: Value,
 }
 
-async fn select_text(app: &TestApp, column: &str, table: &str) -> String {
-    let sql = sqlx::AssertSqlSafe(format!("SELECT {column}::text FROM {table}"));
+/// `rows` is a table and a condition.
+async fn select_id(app: &TestApp, rows: &str) -> Uuid {
+    let sql = sqlx::AssertSqlSafe(format!("SELECT id FROM {rows}"));
     sqlx::query_scalar(sql).fetch_one(&app.pool).await.unwrap()
 }
 
@@ -25,7 +26,12 @@ impl School {
         app.execute_sql("UPDATE users SET role = 'admin' WHERE role = 'educator'")
             .await;
         let admin = &assessment.educator;
-        let class_id = select_text(app, "id", "classes").await;
+        let class_id = assessment.class_id;
+        let institution_id = admin.get("/me").await.expect_json()["institutionId"]
+            .as_str()
+            .unwrap()
+            .parse()
+            .unwrap();
 
         let roster = json!({ "rows": [{ "email": "invited@example.edu", "name": "Invited" }] });
         admin
@@ -54,8 +60,8 @@ impl School {
             "email": "someone@example.edu",
             "fileName": upload["url"].as_str().unwrap().rsplit('/').next(),
             "heartRate": 72,
-            "id": select_text(app, "id", "staff_invitations").await,
-            "invitationId": select_text(app, "id", "class_invitations").await,
+            "id": select_id(app, &format!("staff_invitations WHERE institution_id = '{institution_id}'")).await,
+            "invitationId": select_id(app, &format!("class_invitations WHERE class_id = '{class_id}'")).await,
             "lessonId": assessment.lesson_id,
             "lessonIds": [assessment.lesson_id],
             "lessonVersionId": assessment.version_id,
@@ -68,10 +74,6 @@ impl School {
             "versionId": assessment.version_id,
             "videoId": "echo-normal",
         });
-        let institution_id = select_text(app, "id", "institutions")
-            .await
-            .parse()
-            .unwrap();
         Self {
             assessment,
             institution_id,

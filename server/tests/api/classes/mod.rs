@@ -1,7 +1,9 @@
 mod assignments;
 mod changes;
 mod dashboard;
+mod invitation_merging;
 mod invitations;
 mod joining;
 mod management;
 mod review;
+mod roster_import;

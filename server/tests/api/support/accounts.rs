@@ -60,7 +60,10 @@ impl TestApp {
     }
 
     pub async fn start_session(&self, user_id: Uuid) -> TestUser {
-        let session = create_session(&self.state, user_id).await.unwrap();
+        let mut connection = self.pool.acquire().await.unwrap();
+        let session = create_session(&self.state.token_keys, &mut connection, user_id)
+            .await
+            .unwrap();
         TestUser {
             id: user_id,
             email: session.user.email,

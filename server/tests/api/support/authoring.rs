@@ -52,8 +52,12 @@ impl TestApp {
         self.create_educator(self.create_institution(5).await).await
     }
 
+    pub fn list_stored_files(&self) -> Vec<PathBuf> {
+        list_files(self.media_directory.path())
+    }
+
     pub fn count_stored_files(&self) -> usize {
-        list_files(self.media_directory.path()).len()
+        self.list_stored_files().len()
     }
 }
 

@@ -71,10 +71,27 @@ impl TestClass {
             .expect_json()
     }
 
+    /// The status, student ID and group of each roster entry.
+    pub async fn summarize_roster(&self) -> Value {
+        let roster = self.get_roster().await;
+        let entries = roster.as_array().unwrap().iter();
+        entries
+            .map(|entry| json!([entry["status"], entry["studentId"], entry["groupName"]]))
+            .collect()
+    }
+
     pub async fn import_rows(&self, rows: Value) -> TestResponse {
         self.educator
             .post(&self.build_path("invitations"))
             .json(&json!({ "rows": rows }))
+            .await
+    }
+
+    /// Imports rows for `student0@example.edu`, `student1@example.edu` and so on.
+    pub async fn import_students(&self, row_count: usize) -> TestResponse {
+        let build_row =
+            |index| json!({ "email": format!("student{index}@example.edu"), "name": "" });
+        self.import_rows((0..row_count).map(build_row).collect())
             .await
     }
 

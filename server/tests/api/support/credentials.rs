@@ -4,6 +4,7 @@ use serde_json::json;
 use super::{ResponseExt, TestApp, TestUser};
 
 pub const PASSWORD: &str = "correct horse";
+pub const NEW_PASSWORD: &str = "battery staple";
 
 impl TestApp {
     pub async fn sign_up(&self, email: &str, password: &str) -> TestResponse {
@@ -33,6 +34,20 @@ impl TestApp {
         user.post("/me/verification-mail").await;
         let token = self.take_link_parameter(&user.email, "token").await;
         self.verify_email(&token).await.assert_status_success();
+    }
+
+    pub async fn request_reset(&self, email: &str) -> TestResponse {
+        let body = json!({ "email": email });
+        self.server.post("/api/auth/reset-codes").json(&body).await
+    }
+
+    /// Sets the password to `NEW_PASSWORD`.
+    pub async fn reset_password(&self, email: &str, code: &str) -> TestResponse {
+        let body = json!({ "email": email, "code": code, "password": NEW_PASSWORD });
+        self.server
+            .post("/api/auth/reset-password")
+            .json(&body)
+            .await
     }
 
     pub async fn exhaust_password_attempts(&self, email: &str) {

@@ -1,9 +1,28 @@
-use bellside_server::mail::MailContent;
+use bellside_server::mail::{Mail, MailContent, queue_mail};
 use sqlx::types::Json;
 
 use super::TestApp;
 
 impl TestApp {
+    /// `text` is the subject and the body.
+    pub async fn queue_mail(&self, recipient: &str, text: &str) {
+        let mail = Mail {
+            recipient: recipient.to_owned(),
+            user_id: None,
+            content: MailContent {
+                subject: text.to_owned(),
+                heading: "Heading".to_owned(),
+                paragraphs: vec![text.to_owned()],
+                action_label: "Open".to_owned(),
+                action_url: "https://bellside.example/".parse().unwrap(),
+                code: None,
+                footnote: "Footnote".to_owned(),
+            },
+        };
+        let mut connection = self.pool.acquire().await.unwrap();
+        queue_mail(&mut connection, mail).await.unwrap();
+    }
+
     /// Removes the mails that are queued for `recipient`, and returns them, oldest first.
     pub async fn take_mails(&self, recipient: &str) -> Vec<MailContent> {
         let contents: Vec<Json<MailContent>> = sqlx::query_scalar(

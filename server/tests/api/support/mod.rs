@@ -1,16 +1,15 @@
-// Builders stay available to every test module, whether or not one uses them today.
-#![allow(dead_code)]
-
 mod accounts;
 mod app;
 mod assertions;
 pub mod authoring;
 pub mod classes;
+pub mod connection;
 mod credentials;
 mod institutions;
 pub mod lessons;
 mod mail;
 mod oauth;
+pub mod process;
 mod receipts;
 pub mod recordings;
 mod schema;
@@ -21,6 +20,6 @@ mod worker;
 pub use accounts::TestUser;
 pub use app::TestApp;
 pub use assertions::ResponseExt;
-pub use credentials::PASSWORD;
+pub use credentials::{NEW_PASSWORD, PASSWORD};
 pub use oauth::start_oauth_provider;
 pub use worker::wait_until;

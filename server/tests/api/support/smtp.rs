@@ -1,13 +1,17 @@
 use std::sync::{Arc, Mutex};
+use std::time::Duration;
 
 use tokio::io::{AsyncBufReadExt, AsyncWriteExt, BufReader};
 use tokio::net::{TcpListener, TcpStream};
+
+const STALL_POLL_INTERVAL: Duration = Duration::from_millis(20);
 
 #[derive(Default)]
 struct SmtpState {
     messages: Vec<String>,
     refusal: Option<&'static str>,
-    connection_count: usize,
+    recipients: Vec<String>,
+    stalled_prefix: Option<&'static str>,
 }
 
 /// An SMTP server on a free loopback port that keeps what it receives.
@@ -24,7 +28,6 @@ impl TestSmtpServer {
         let shared_state = state.clone();
         tokio::spawn(async move {
             while let Ok((stream, _)) = listener.accept().await {
-                shared_state.lock().unwrap().connection_count += 1;
                 tokio::spawn(serve_connection(stream, shared_state.clone()));
             }
         });
@@ -36,8 +39,14 @@ impl TestSmtpServer {
         self.state.lock().unwrap().refusal = refusal;
     }
 
-    pub fn get_connection_count(&self) -> usize {
-        self.state.lock().unwrap().connection_count
+    /// Withholds the reply to each recipient that begins with `prefix`; `None` sends the replies.
+    pub fn set_stalled_prefix(&self, prefix: Option<&'static str>) {
+        self.state.lock().unwrap().stalled_prefix = prefix;
+    }
+
+    /// The recipient of each delivery attempt, whatever its outcome.
+    pub fn list_recipients(&self) -> Vec<String> {
+        self.state.lock().unwrap().recipients.clone()
     }
 
     /// The raw messages, with quoted-printable's soft line breaks removed.
@@ -52,8 +61,9 @@ async fn serve_connection(stream: TcpStream, state: Arc<Mutex<SmtpState>>) -> st
     writer.write_all(b"220 Ready\r\n").await?;
     while let Some(command) = lines.next_line().await? {
         let mut reply = "250 OK";
-        if command.starts_with("RCPT") {
-            reply = state.lock().unwrap().refusal.unwrap_or(reply);
+        if let Some(recipient) = command.strip_prefix("RCPT TO:") {
+            let recipient = recipient.trim_matches(['<', '>']);
+            reply = find_refusal(&state, recipient).await.unwrap_or(reply);
         } else if command == "DATA" {
             writer.write_all(b"354 Continue\r\n").await?;
             let mut message = String::new();
@@ -66,4 +76,13 @@ async fn serve_connection(stream: TcpStream, state: Arc<Mutex<SmtpState>>) -> st
         writer.write_all(format!("{reply}\r\n").as_bytes()).await?;
     }
     Ok(())
+}
+
+async fn find_refusal(state: &Mutex<SmtpState>, recipient: &str) -> Option<&'static str> {
+    state.lock().unwrap().recipients.push(recipient.to_owned());
+    let get_stalled_prefix = || state.lock().unwrap().stalled_prefix;
+    while get_stalled_prefix().is_some_and(|prefix| recipient.starts_with(prefix)) {
+        tokio::time::sleep(STALL_POLL_INTERVAL).await;
+    }
+    state.lock().unwrap().refusal
 }

@@ -16,6 +16,11 @@ impl TestApp {
         shutdown.drop_guard()
     }
 
+    /// Returns once every queued job has succeeded.
+    pub async fn wait_for_jobs(&self) {
+        wait_until(async || self.count_rows("apalis.jobs WHERE status <> 'Done'").await == 0).await;
+    }
+
     /// Returns once a statement in this test's database waits for a lock.
     pub async fn wait_for_blocked_statement(&self) {
         let blocked_statements =
