@@ -1,5 +1,5 @@
 // Fails unless the native projects from `expo prebuild` allow ws:// to a manikin in a release build,
-// and ask for exactly the permissions that the app uses.
+// ask for exactly the permissions that the app uses, and remove ML Kit's metrics backend.
 const { AndroidConfig } = require('expo/config-plugins');
 const assert = require('node:assert/strict');
 const fs = require('node:fs');
@@ -9,12 +9,13 @@ const { dependencies } = require('../package.json');
 
 const ANDROID_PERMISSIONS = [
   'ACCESS_NETWORK_STATE', // The offline banner
-  'ACCESS_WIFI_STATE', // The offline banner
   'CAMERA', // QR codes
   'INTERNET',
   'MODIFY_AUDIO_SETTINGS', // The audio mode
   'VIBRATE', // Haptics
 ];
+// Declared by androidx.biometric, which Gradle fetches for expo-secure-store.
+const MAVEN_PERMISSIONS = ['USE_BIOMETRIC', 'USE_FINGERPRINT'];
 const IOS_USAGE_KEYS = [
   'NSCameraUsageDescription', // QR codes
   'NSLocalNetworkUsageDescription', // Simulator Control
@@ -36,10 +37,17 @@ async function checkAndroidManifest() {
   const entries = files.flatMap(({ manifest }) => manifest['uses-permission'] ?? []);
   const getName = ({ $ }) => $['android:name'].replace('android.permission.', '');
   const removedNames = entries.filter(({ $ }) => $['tools:node'] === 'remove').map(getName);
-  const permissions = new Set(entries.map(getName).filter((name) => !removedNames.includes(name)));
+  const permissions = new Set(
+    [...entries.map(getName), ...MAVEN_PERMISSIONS].filter((name) => !removedNames.includes(name)),
+  );
 
   assert.deepEqual([...permissions].sort(), ANDROID_PERMISSIONS);
-  assert.equal(files[0].manifest.application[0].$['android:usesCleartextTraffic'], 'true');
+  const [application] = files[0].manifest.application;
+  assert.equal(application.$['android:usesCleartextTraffic'], 'true');
+  const metricsService = application.service.find((service) =>
+    getName(service).endsWith('.TransportBackendDiscovery'),
+  );
+  assert.equal(metricsService.$['tools:node'], 'remove');
   console.log(`android: cleartext allowed, ${permissions.size} permissions`);
 }
 
