@@ -1,5 +1,7 @@
 import { API_URL } from '@/src/data/apiUrl';
 
+import { closeSocket } from './closeSocket';
+
 const POLL_INTERVAL_MS = 3000;
 
 type Options = {
@@ -48,6 +50,6 @@ export function watchClass({ classId, token, refresh }: Options): () => void {
   return () => {
     clearInterval(timer);
     isStale = false;
-    socket?.close();
+    if (socket) closeSocket(socket);
   };
 }

@@ -1,4 +1,5 @@
 import type { AudioStatus } from 'expo-audio';
+import { Platform } from 'react-native';
 
 import { fakeFiles } from './fakeFileSystem';
 
@@ -25,8 +26,9 @@ export class FakeAudioPlayer {
     this.duration = file?.content ? 10 : 0;
   }
 
+  /** As natively, a player at the end of its file stays paused. */
   play(): void {
-    this.paused = false;
+    this.paused = this.currentTime >= this.duration;
   }
 
   pause(): void {
@@ -35,6 +37,8 @@ export class FakeAudioPlayer {
   }
 
   async seekTo(seconds: number): Promise<void> {
+    // On iOS, a seek takes effect after the synchronous calls that follow it.
+    if (Platform.OS === 'ios') await Promise.resolve();
     this.currentTime = seconds;
   }
 

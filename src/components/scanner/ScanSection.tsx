@@ -1,9 +1,13 @@
 import { Camera } from 'expo-camera';
 import { type ReactElement, useState } from 'react';
+import { Linking } from 'react-native';
 
 import { Banner, Button } from '@/src/components/ui';
 
 import { QrScanner, type ScanProps } from './QrScanner';
+
+/** `blocked` means that the system no longer shows its permission prompt. */
+type CameraStatus = 'off' | 'on' | 'unavailable' | 'blocked';
 
 type Props<Value> = ScanProps<Value> & {
   /** Rendered while the camera is off. */
@@ -17,11 +21,17 @@ export function ScanSection<Value>({
   onScan,
   renderPrompt,
 }: Props<Value>): ReactElement {
-  const [cameraStatus, setCameraStatus] = useState<'off' | 'on' | 'unavailable'>('off');
+  const [cameraStatus, setCameraStatus] = useState<CameraStatus>('off');
 
   async function startCamera(): Promise<void> {
-    const { granted } = await Camera.requestCameraPermissionsAsync();
-    setCameraStatus(granted ? 'on' : 'unavailable');
+    const { granted, canAskAgain } = await Camera.requestCameraPermissionsAsync();
+    if (granted) setCameraStatus('on');
+    else setCameraStatus(canAskAgain ? 'unavailable' : 'blocked');
+  }
+
+  function openSettings(): void {
+    setCameraStatus('off');
+    void Linking.openSettings();
   }
 
   function finishScan(value: Value): void {
@@ -47,16 +57,18 @@ export function ScanSection<Value>({
       </>
     );
   }
-  if (cameraStatus === 'unavailable') {
-    return (
-      <Banner
-        family="warning"
-        icon="camera-off-outline"
-        title="Bellside can’t use the camera"
-        message={`${text.alternative}, or allow camera access in your settings.`}
-        action={{ label: 'Retry', onPress: startCamera }}
-      />
-    );
-  }
-  return renderPrompt(startCamera);
+  if (cameraStatus === 'off') return renderPrompt(startCamera);
+  return (
+    <Banner
+      family="warning"
+      icon="camera-off-outline"
+      title="Bellside can’t use the camera"
+      message={`${text.alternative}, or allow camera access in your settings.`}
+      action={
+        cameraStatus === 'blocked'
+          ? { label: 'Settings', onPress: openSettings }
+          : { label: 'Retry', onPress: startCamera }
+      }
+    />
+  );
 }

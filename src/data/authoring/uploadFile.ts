@@ -28,8 +28,6 @@ const { sendFile } = api.injectEndpoints({
         url: '/media',
         method: 'POST',
         body: formData,
-        // Android needs the header; the platform adds the boundary.
-        headers: { 'Content-Type': 'multipart/form-data' },
         timeout: 0,
         onUploadProgress: ({ progress = 0 }: AxiosProgressEvent) => onProgress(progress),
       }),

@@ -1,4 +1,4 @@
-import { installFakeSockets } from '@/src/testing/renderClassScreen';
+import { installFakeSockets } from '@/src/testing/fakeSockets';
 
 import { watchClass } from '../classWatcher';
 
@@ -55,4 +55,14 @@ test('stopping closes the socket and ends the poll', async () => {
 
   expect(sockets[0].close).toHaveBeenCalled();
   expect(refresh).toHaveBeenCalledTimes(1);
+});
+
+test('closes a socket that Android opens after the stop', async () => {
+  const { sockets, stop } = await startWatching();
+  stop();
+  sockets[0].close.mockClear();
+
+  sockets[0].onopen();
+
+  expect(sockets[0].close).toHaveBeenCalledTimes(1);
 });

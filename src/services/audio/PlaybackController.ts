@@ -27,9 +27,6 @@ type Dependencies = {
 
 const IDLE_STATE: PlaybackState = { clip: undefined, status: 'idle', durationSec: 0 };
 
-// The native loop on iOS resets the playback rate, so there `handleFinish` restarts the clip.
-const HAS_NATIVE_LOOP = Platform.OS !== 'ios';
-
 /** Native players report their rate as a 32-bit float. */
 const RATE_TOLERANCE = 0.01;
 
@@ -43,6 +40,7 @@ export class PlaybackController {
   private readonly standbyPlayers: StandbyPlayers;
   private statusSubscription: { remove(): void } | undefined;
   private pendingLoad: { shouldPlay: boolean } | undefined;
+  private isRewinding = false;
   private listening: { soundId: string; coverage: PlayedCoverage; isReported: boolean } | undefined;
   private readonly listeners = new Set<() => void>();
 
@@ -90,12 +88,12 @@ export class PlaybackController {
     this.setState({ status: 'paused' });
   };
 
-  seek = (positionSec: number): void => {
+  seek = async (positionSec: number): Promise<void> => {
     const targetSec = clamp(positionSec, 0, this.state.durationSec);
     this.listening?.coverage.recordSeek(targetSec);
     this.playhead.stopAt(targetSec);
     // Without the zero tolerances, iOS may seek to any position.
-    void this.player?.seekTo(targetSec, 0, 0);
+    await this.player?.seekTo(targetSec, 0, 0);
   };
 
   /** Releases the native player. The controller can play again afterwards. */
@@ -110,7 +108,8 @@ export class PlaybackController {
   configure(settings: PlaybackSettings): void {
     this.settings = settings;
     if (!this.player) return;
-    this.player.loop = settings.loop && HAS_NATIVE_LOOP;
+    // The native loop on iOS resets the rate to 1, so at another speed `handleFinish` loops instead.
+    this.player.loop = settings.loop && (Platform.OS !== 'ios' || settings.speed === 1);
     // The web player corrects pitch only at the 'high' quality.
     this.player.setPlaybackRate(settings.speed, 'high');
   }
@@ -196,10 +195,10 @@ export class PlaybackController {
   }
 
   private handleStatus(player: AudioPlayer, status: AudioStatus): void {
-    if (this.pendingLoad) return;
+    if (this.pendingLoad || this.isRewinding) return;
     this.recordPosition(status.currentTime);
     if (status.didJustFinish) {
-      this.handleFinish(player);
+      void this.handleFinish(player);
     } else if (!player.paused) {
       // iOS resumes at a rate of 1 after the background or a call.
       if (Math.abs(status.playbackRate - this.settings.speed) > RATE_TOLERANCE) {
@@ -209,7 +208,7 @@ export class PlaybackController {
       if (this.state.status !== 'playing') claimAudioFocus(this);
       this.setState({ status: 'playing' });
     } else if (!status.playing && !status.isBuffering && this.state.status === 'playing') {
-      // The system paused the player: a call, unplugged headphones or a move to the background.
+      // The system paused the player: a call, the background or, on iOS, unplugged headphones.
       // `player.paused` alone is not enough: on Android it is also true during a seek.
       this.playhead.stopAt(player.currentTime);
       this.setState({ status: 'paused' });
@@ -225,13 +224,14 @@ export class PlaybackController {
     }
   }
 
-  private handleFinish(player: AudioPlayer): void {
-    if (!this.settings.loop) {
-      player.pause();
-      this.setState({ status: 'paused' });
-    }
-    this.seek(0);
-    if (this.settings.loop) this.startPlayer();
+  private async handleFinish(player: AudioPlayer): Promise<void> {
+    if (!this.settings.loop) player.pause();
+    this.setState({ status: this.settings.loop ? 'playing' : 'paused' });
+    // `play` is synchronous and `seekTo` is not, so without the wait iOS would play from the end.
+    this.isRewinding = true;
+    await this.seek(0);
+    this.isRewinding = false;
+    if (this.player === player && this.state.status === 'playing') player.play();
   }
 
   private setState(changes: Partial<PlaybackState>): void {

@@ -2,20 +2,21 @@ import type { AudioPlayer } from 'expo-audio';
 
 import { loadPlayer, releasePlayer } from './nativePlayer';
 
+type StandbyEntry = { player: AudioPlayer; subscription: { remove(): void } };
+
 /** Holds loaded, paused players by URL, so that switching to one needs no loading. */
 export class StandbyPlayers {
   private urls: string[] = [];
-  private readonly players = new Map<string, AudioPlayer>();
+  private readonly players = new Map<string, StandbyEntry>();
 
   constructor(private readonly getLocalUri: (url: string) => Promise<string>) {}
 
   /** Releases every other player, then loads `urls` one at a time until the next call. */
   async setUrls(urls: string[]): Promise<void> {
     this.urls = urls;
-    for (const [url, player] of this.players) {
-      if (urls.includes(url)) continue;
-      this.players.delete(url);
-      releasePlayer(player);
+    for (const url of this.players.keys()) {
+      const player = urls.includes(url) ? undefined : this.takePlayer(url);
+      if (player) releasePlayer(player);
     }
     for (const url of urls) {
       if (this.urls !== urls) return;
@@ -29,15 +30,20 @@ export class StandbyPlayers {
   }
 
   takePlayer(url: string): AudioPlayer | undefined {
-    const player = this.players.get(url);
+    const entry = this.players.get(url);
     this.players.delete(url);
-    return player;
+    entry?.subscription.remove();
+    return entry?.player;
   }
 
   /** Keeps `player` if `url` should be on standby, and releases it otherwise. */
   returnPlayer(url: string, player: AudioPlayer): void {
     if (!this.urls.includes(url) || this.players.has(url)) return releasePlayer(player);
     player.pause();
-    this.players.set(url, player);
+    // On return to the foreground, expo-audio resumes any player that the system once paused.
+    const subscription = player.addListener('playbackStatusUpdate', ({ playing }) => {
+      if (playing) player.pause();
+    });
+    this.players.set(url, { player, subscription });
   }
 }

@@ -1,11 +1,18 @@
 import { type AudioPlayer, createAudioPlayer, setAudioModeAsync } from 'expo-audio';
-import once from 'lodash/once';
+import { Platform } from 'react-native';
 
 const STATUS_INTERVAL_MS = 100;
 const LOAD_POLL_INTERVAL_MS = 5;
 const LOAD_TIMEOUT_MS = 8000;
 
-const configureAudioMode = once(() => setAudioModeAsync({ playsInSilentMode: true }));
+/**
+ * By default, iOS obeys the silent switch and mixes other apps' music into the sound. expo-video
+ * turns mixing back on whenever a video stops, so each load sets the mode again.
+ */
+async function configureAudioMode(): Promise<void> {
+  if (Platform.OS !== 'ios') return;
+  await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'doNotMix' });
+}
 
 export function releasePlayer(player: AudioPlayer): void {
   player.pause();

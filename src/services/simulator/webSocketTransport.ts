@@ -1,3 +1,4 @@
+import { closeSocket } from '../closeSocket';
 import { isCleartextAllowed } from './isCleartextAllowed';
 import type { SimulatorTransport } from './SimulatorTransport';
 
@@ -8,6 +9,6 @@ export const webSocketTransport: SimulatorTransport = {
     socket.onmessage = ({ data }) => onMessage(data);
     socket.onerror = onClose;
     socket.onclose = onClose;
-    return socket;
+    return { send: (text) => socket.send(text), close: () => closeSocket(socket) };
   },
 };

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Camera } from 'expo-camera';
+import { Linking } from 'react-native';
 
 import { createErrorResponse } from '@/src/testing/fakeApi';
 import { flushUpdates, pressControl } from '@/src/testing/interactions';
@@ -79,6 +80,20 @@ test('offers manual entry when the camera is denied', async () => {
 
   expect(screen.getByText(/Enter the class code below/)).toBeVisible();
   expect(screen.getByLabelText('Class code or link')).toBeVisible();
+});
+
+test('opens the settings when the system no longer asks for the camera', async () => {
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+  Camera.requestCameraPermissionsAsync.mockResolvedValueOnce({
+    granted: false,
+    canAskAgain: false,
+  });
+  await renderJoinScreen();
+  await pressControl('Scan QR code');
+
+  await pressControl('Settings');
+
+  expect(openSettings).toHaveBeenCalledTimes(1);
 });
 
 test('an invitation link goes straight to the class', async () => {

@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { freeEntitlement } from '@/src/testing/entitlements';
 import { getAudiblePlayers, listAudibleUrls } from '@/src/testing/fakeAudio';
 import { fakeDownload } from '@/src/testing/fakeFileSystem';
-import { pressControl } from '@/src/testing/interactions';
+import { flushUpdates, pressControl } from '@/src/testing/interactions';
 import { renderScreen } from '@/src/testing/renderScreen';
 import { catalogRoutes } from '@/src/testing/soundFixtures';
 
@@ -65,6 +65,7 @@ test('a screen reader can seek', async () => {
   fireEvent(screen.getByRole('slider', { name: 'Position' }), 'accessibilityAction', {
     nativeEvent: { actionName: 'increment' },
   });
+  await flushUpdates();
   expect(getAudiblePlayers()[0].currentTime).toBe(1);
 });
 
