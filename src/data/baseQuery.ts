@@ -29,7 +29,11 @@ export const baseQuery: BaseQueryFn<Request, unknown, RequestError, ExtraOptions
       signal,
     });
     const serverTime = Date.parse(response.headers.date);
-    if (serverTime) dispatch(serverTimeReceived({ serverTime, deviceTime: Date.now() }));
+    // A response from the platform's HTTP cache has the `Date` of its first delivery.
+    const isCacheable = String(response.headers['cache-control']).includes('max-age');
+    if (serverTime && !isCacheable) {
+      dispatch(serverTimeReceived({ serverTime, deviceTime: Date.now() }));
+    }
     // RTK Query rejects an undefined result.
     return { data: response.data ?? null };
   } catch (cause) {

@@ -37,3 +37,9 @@ export function toRequestError(error: unknown): RequestError {
     retryAfterSec: Number(headers['retry-after']) || undefined,
   };
 }
+
+/** True if no response arrived or the status is 5xx, so that the same request may succeed later. */
+export function isServerFailure(error: unknown): boolean {
+  const { status } = toRequestError(error);
+  return status === null || status >= 500;
+}

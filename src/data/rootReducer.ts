@@ -2,6 +2,7 @@ import { combineReducers } from '@reduxjs/toolkit';
 
 import { api } from './api';
 import { attemptsReducer } from './attempts/attemptsSlice';
+import { suspendedAttemptsReducer } from './attempts/suspendedAttemptsSlice';
 import { lessonEditsReducer } from './authoring/lessonEditsSlice';
 import { uploadsReducer } from './authoring/uploadsSlice';
 import { connectivityReducer } from './connectivitySlice';
@@ -41,6 +42,7 @@ export const rootReducer = combineReducers({
   simulator: simulatorReducer,
   soundCatalog: soundCatalogReducer,
   submissions: submissionsReducer,
+  suspendedAttempts: suspendedAttemptsReducer,
   uploads: uploadsReducer,
   videoLibrary: videoLibraryReducer,
 });

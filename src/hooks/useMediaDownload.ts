@@ -2,6 +2,7 @@ import chunk from 'lodash/chunk';
 import { useRef, useState } from 'react';
 
 import { cacheMedia } from '@/src/data/media/mediaCache';
+import { mediaPinned } from '@/src/data/media/mediaCacheSlice';
 
 import { useAppDispatch } from './useStore';
 
@@ -15,15 +16,21 @@ export type MediaDownload = {
 
 const CONCURRENT_DOWNLOAD_COUNT = 4;
 
+/** Downloads files at the user's request. Unlike files that were only played, they are never evicted. */
 export function useMediaDownload(): MediaDownload {
   const dispatch = useAppDispatch();
   const [isDownloading, setIsDownloading] = useState(false);
   const isCanceled = useRef(false);
 
+  async function downloadFile(url: string): Promise<void> {
+    await dispatch(cacheMedia(url));
+    dispatch(mediaPinned(url));
+  }
+
   async function downloadBatches(urls: string[]): Promise<void> {
     for (const batch of chunk(urls, CONCURRENT_DOWNLOAD_COUNT)) {
       if (isCanceled.current) return;
-      await Promise.all(batch.map((url) => dispatch(cacheMedia(url))));
+      await Promise.all(batch.map(downloadFile));
     }
   }
 

@@ -1,7 +1,7 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { PersistConfig, PersistedState, Storage } from 'redux-persist';
 import type { ZodType } from 'zod';
 
+import { createStateStorage } from './stateStorage';
 import { reportWriteFailure } from './writeFailures';
 
 // SecureStore rejects the colon in the default prefix.
@@ -20,7 +20,7 @@ export type StorageOptions<State> = {
 
 export function createPersistConfig<State extends object>(
   key: string,
-  { schema, migrations = [], storage = AsyncStorage }: StorageOptions<State>,
+  { schema, migrations = [], storage = createStateStorage() }: StorageOptions<State>,
 ): PersistConfig<State> {
   async function migrate(stored: PersistedState): Promise<PersistedState> {
     if (!stored) return undefined;

@@ -2,6 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Storage } from 'redux-persist';
 import { z } from 'zod';
 
+import { serializeCalls } from './serializeCalls';
+
 const itemsSchema = z.array(z.looseObject({ id: z.string() }));
 
 type Items = z.infer<typeof itemsSchema>;
@@ -22,7 +24,6 @@ function parseItems(serializedState: string | null): Items {
  */
 export function createQueueStorage(): Storage {
   const writtenIds = new Set<string>();
-  let lastWrite: Promise<unknown> = Promise.resolve();
 
   async function mergeItems(key: string, serializedState: string): Promise<void> {
     const items = parseItems(serializedState);
@@ -38,11 +39,7 @@ export function createQueueStorage(): Storage {
   return {
     getItem: (key) => AsyncStorage.getItem(key),
     removeItem: (key) => AsyncStorage.removeItem(key),
-    setItem: (key, serializedState) => {
-      // A merge reads before it writes, so merges must not overlap.
-      const write = lastWrite.then(() => mergeItems(key, serializedState));
-      lastWrite = write.catch(() => undefined);
-      return write;
-    },
+    // A merge reads before it writes, so merges must not overlap.
+    setItem: serializeCalls(mergeItems),
   };
 }

@@ -80,11 +80,14 @@ class File {
     fakeFiles.set(this.uri, { content });
   }
 
-  move(directory: Directory): void {
-    if (!directory.exists) throw new Error(`Directory ${directory.uri} does not exist.`);
+  move(destination: Directory | File): void {
+    const isDirectory = destination instanceof Directory;
+    if (isDirectory && !destination.exists) throw new Error(`${destination.uri} does not exist.`);
+    const uri = destination.uri + (isDirectory ? this.uri.slice(this.uri.lastIndexOf('/')) : '');
+    if (fakeFiles.has(uri)) throw new Error(`File ${uri} already exists.`);
     const file = this.read();
     this.delete();
-    this.uri = directory.uri + this.uri.slice(this.uri.lastIndexOf('/'));
+    this.uri = uri;
     fakeFiles.set(this.uri, file);
   }
 

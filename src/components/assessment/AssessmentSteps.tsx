@@ -3,8 +3,8 @@ import { type ReactElement, useState } from 'react';
 import { type StepFrame, StepScreen } from '@/src/components/lesson';
 import { listUploadUrls } from '@/src/components/lesson/lessonMedia';
 import { ConfirmDialog, navigateBack } from '@/src/components/ui';
+import type { AssessmentBlock } from '@/src/data/api';
 import { findSelection } from '@/src/data/attempts/answers';
-import type { TimedAttempt } from '@/src/data/attempts/assessmentApi';
 import { finishAttempt, recordAnswer } from '@/src/data/attempts/attemptActions';
 import { stepChanged } from '@/src/data/attempts/attemptsSlice';
 import type { OpenAttempt } from '@/src/data/attempts/openAttempt';
@@ -13,15 +13,13 @@ import { useAppDispatch } from '@/src/hooks/useStore';
 
 import { AssessmentBlockView } from './AssessmentBlockView';
 import { AssessmentOverview } from './AssessmentOverview';
-import { Countdown } from './Countdown';
 
-type Props = { detail: TimedAttempt; attempt: OpenAttempt };
+type Props = { attempt: OpenAttempt; blocks: AssessmentBlock[]; timer: ReactElement };
 
-export function AssessmentSteps({ detail, attempt }: Props): ReactElement {
+export function AssessmentSteps({ attempt, blocks, timer }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const [isOverviewShown, setIsOverviewShown] = useState(false);
   const [isLeaving, setIsLeaving] = useState(false);
-  const { assessmentBlocks: blocks, deadlineMs } = detail;
   const { id: attemptId, stepIndex, answers } = attempt;
   const block = blocks[stepIndex];
   const selectedIndexes = findSelection(answers, block.id) ?? [];
@@ -48,7 +46,7 @@ export function AssessmentSteps({ detail, attempt }: Props): ReactElement {
     stepIndex,
     stepCount: blocks.length,
     onClose: () => setIsLeaving(true),
-    headerAction: <Countdown deadlineMs={deadlineMs} />,
+    headerAction: timer,
   };
   const isSkipping = block.question !== undefined && selectedIndexes.length === 0;
   const action =

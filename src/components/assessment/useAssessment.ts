@@ -3,9 +3,16 @@ import { useEffect } from 'react';
 import { showToast } from '@/src/components/ui';
 import { type TimedAttempt, useGetAssessmentQuery } from '@/src/data/attempts/assessmentApi';
 import { finishAttempt } from '@/src/data/attempts/attemptActions';
+import { isServerFailure } from '@/src/data/requestError';
+import { useIsOnline } from '@/src/hooks/useIsOnline';
 import { useAppDispatch } from '@/src/hooks/useStore';
 
-type Assessment = { detail: TimedAttempt | undefined; error: unknown; refetch: () => void };
+type Assessment = {
+  detail: TimedAttempt | undefined;
+  isServerUnreachable: boolean;
+  error: unknown;
+  refetch: () => void;
+};
 
 /** Picks up extra time or a new due date that the educator sets during the attempt. */
 const RESYNC_INTERVAL_MS = 60_000;
@@ -19,6 +26,7 @@ export function useAssessment(attemptId: string): Assessment {
   const { currentData, error, isFetching, refetch } = useGetAssessmentQuery(attemptId, {
     pollingInterval: RESYNC_INTERVAL_MS,
   });
+  const isOnline = useIsOnline();
   const deadlineMs = currentData?.deadlineMs;
 
   useEffect(() => {
@@ -29,5 +37,10 @@ export function useAssessment(attemptId: string): Assessment {
     return () => clearTimeout(timer);
   }, [dispatch, attemptId, deadlineMs]);
 
-  return { detail: currentData, error: isFetching ? undefined : error, refetch };
+  return {
+    detail: currentData,
+    isServerUnreachable: !isOnline || (error !== undefined && isServerFailure(error)),
+    error: isFetching ? undefined : error,
+    refetch,
+  };
 }

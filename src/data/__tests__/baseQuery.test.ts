@@ -60,6 +60,14 @@ test("corrects the device's clock by the Date header", async () => {
   expect(getServerTime(state).toISOString()).toBe('2026-03-01T13:30:00.000Z');
 });
 
+test('ignores the Date header of a response that may come from a cache', async () => {
+  const headers = { date: 'Sun, 01 Mar 2026 13:30:00 GMT', 'cache-control': 'max-age=3600' };
+
+  const { state } = await requestProfile(new FakeResponse(200, learner, headers));
+
+  expect(getServerTime(state).getTime()).toBe(Date.now());
+});
+
 test("words a proxy's error page without its content", async () => {
   const { error } = await requestProfile(new FakeResponse(502, '<h1>Bad Gateway</h1>'));
 

@@ -1,21 +1,35 @@
+import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { randomUUID } from 'expo-crypto';
 
 import { api, type AttemptDetail } from '../api';
-import type { AppThunk } from '../store';
+import { getServerTime } from '../serverClockSlice';
+import type { AppThunk, RootState } from '../store';
 
-/** `deadlineMs` is on the `performance.now()` clock, which a change of the device's time does not move. */
-export type TimedAttempt = AttemptDetail & { deadlineMs: number };
+export type TimedAttempt = AttemptDetail & {
+  /** On the `performance.now()` clock, which a change of the device's time does not move. */
+  deadlineMs: number;
+  /** The same deadline on the server's clock. Unlike `deadlineMs`, it is valid after a restart. */
+  endsAt: string;
+};
 
-function addDeadline(detail: AttemptDetail): TimedAttempt {
-  return { ...detail, deadlineMs: performance.now() + (detail.remainingMs ?? 0) };
+function addDeadline(detail: AttemptDetail, serverTime: Date): TimedAttempt {
+  const remainingMs = detail.remainingMs ?? 0;
+  return {
+    ...detail,
+    deadlineMs: performance.now() + remainingMs,
+    endsAt: addMilliseconds(serverTime, remainingMs).toISOString(),
+  };
 }
 
 /** `getAttempt` with its time left fixed on arrival, so that a cached response stays correct. */
 const assessmentApi = api.injectEndpoints({
   endpoints: (build) => ({
     getAssessment: build.query<TimedAttempt, string>({
-      query: (attemptId) => ({ url: `/attempts/${attemptId}` }),
-      transformResponse: addDeadline,
+      async queryFn(attemptId, { getState }, _extraOptions, sendRequest) {
+        const { data, error } = await sendRequest({ url: `/attempts/${attemptId}` });
+        if (error) return { error };
+        return { data: addDeadline(data as AttemptDetail, getServerTime(getState() as RootState)) };
+      },
       async onQueryStarted(_attemptId, { dispatch, queryFulfilled }) {
         const response = await queryFulfilled.catch(() => undefined);
         if (response && response.data.attempt.status !== 'in_progress') {
@@ -31,15 +45,14 @@ export const isAssessmentReceived = assessmentApi.endpoints.getAssessment.matchF
 
 /** Starts the timer, or joins the attempt that is open on another device. Resolves to its ID. */
 export function startAssessment(lessonId: string): AppThunk<Promise<string>> {
-  return async (dispatch) => {
+  return async (dispatch, getState) => {
     const startAttemptRequest = { id: randomUUID(), lessonId };
     const detail = await dispatch(
       api.endpoints.startAttempt.initiate({ startAttemptRequest }, { track: false }),
     ).unwrap();
     const attemptId = detail.attempt.id;
-    await dispatch(
-      assessmentApi.util.upsertQueryData('getAssessment', attemptId, addDeadline(detail)),
-    );
+    const timedAttempt = addDeadline(detail, getServerTime(getState()));
+    await dispatch(assessmentApi.util.upsertQueryData('getAssessment', attemptId, timedAttempt));
     return attemptId;
   };
 }

@@ -84,7 +84,8 @@ const attemptsSlice = createSlice({
         if (detail.attempt.status !== 'in_progress') return endAttempt(state, detail.attempt);
         // A response that was in flight during the submission must not reopen the attempt.
         if (state.latestResult?.id === detail.attempt.id) return;
-        storeOpenAttempt(state, toOpenAttempt(detail));
+        const assessment = { blocks: detail.assessmentBlocks, endsAt: detail.endsAt };
+        storeOpenAttempt(state, { ...toOpenAttempt(detail), assessment });
       });
   },
   selectors: {

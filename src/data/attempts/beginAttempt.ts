@@ -6,7 +6,7 @@ import { findLessonAssignment, listOpenAssignments } from '../lessons/assignment
 import { selectAssignments } from '../lessons/lessonCatalogSlice';
 import { lessonStored, selectStoredLesson } from '../lessons/lessonContentSlice';
 import { listSteps } from '../lessons/steps';
-import { type RequestError, toRequestError } from '../requestError';
+import { isServerFailure, type RequestError, toRequestError } from '../requestError';
 import { getServerTime } from '../serverClockSlice';
 import type { AppThunk } from '../store';
 import { attemptDiscarded, attemptOpened, selectOpenAttempt } from './attemptsSlice';
@@ -87,7 +87,7 @@ export function beginAttempt(lessonId: string): AppThunk<Promise<void>> {
       } catch (error) {
         const { status } = toRequestError(error);
         if (saved && CLOSED_STATUSES.includes(status)) dispatch(attemptDiscarded(saved.id));
-        if (status !== null && status < 500) throw error;
+        if (!isServerFailure(error)) throw error;
       }
     }
     // The same ID, in case the start reached the server and only its response was lost.

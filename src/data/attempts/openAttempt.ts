@@ -1,9 +1,10 @@
 import pick from 'lodash/pick';
 import { z } from 'zod';
 
-import type { AttemptDetail } from '../api';
+import type { AssessmentBlock, AttemptDetail } from '../api';
 import { LESSON_TYPES } from '../lessons/lessonTypes';
 import { findResumeIndex, listSteps } from '../lessons/steps';
+import { createResponseSchema } from '../responseSchema';
 
 const identitySchema = z.object({
   id: z.string(),
@@ -24,6 +25,10 @@ export const openAttemptSchema = identitySchema.extend({
   ),
   stepIndex: z.number(),
   stepCount: z.number(),
+  /** An assessment's questions, which have no answer key, and its deadline on the server's clock. */
+  assessment: z
+    .object({ blocks: z.array(createResponseSchema<AssessmentBlock>()), endsAt: z.string() })
+    .optional(),
 });
 
 export const attemptResultSchema = identitySchema.extend({

@@ -5,7 +5,11 @@ import { deleteMediaFile, downloadMediaFile, getMediaFileUri } from '@/src/stora
 import { API_URL } from '../apiUrl';
 import { selectToken } from '../session/sessionSlice';
 import type { AppThunk } from '../store';
-import { mediaCached, mediaRemoved, selectCachedFiles } from './mediaCacheSlice';
+import { listEvictedUrls } from './eviction';
+import { mediaCached, mediaRemoved, mediaUsed, selectCachedFiles } from './mediaCacheSlice';
+
+/** Each change of `usedAt` stores the whole index, so a use within this interval is not recorded. */
+const USE_RESOLUTION_MS = 60 * 60_000;
 
 const pendingDownloads = new Map<string, Promise<string>>();
 
@@ -27,7 +31,8 @@ function downloadMedia(url: string): AppThunk<Promise<string>> {
       await deleteMediaFile(fileName);
       throw new Error(`The session ended during the download of ${url}.`);
     }
-    dispatch(mediaCached({ [url]: { fileName, sizeBytes } }));
+    dispatch(mediaCached({ [url]: { fileName, sizeBytes, isPinned: false, usedAt: Date.now() } }));
+    await dispatch(removeCachedMedia(listEvictedUrls(selectCachedFiles(getState()), url)));
     return uri;
   };
 }
@@ -40,6 +45,8 @@ export function cacheMedia(url: string): AppThunk<Promise<string>> {
   return async (dispatch, getState) => {
     const cachedFile = selectCachedFiles(getState())[url];
     if (cachedFile) {
+      const usedAt = Date.now();
+      if (usedAt - cachedFile.usedAt > USE_RESOLUTION_MS) dispatch(mediaUsed({ url, usedAt }));
       const uri = await getMediaFileUri(cachedFile.fileName);
       if (uri) return uri;
       dispatch(mediaRemoved([url]));
@@ -57,6 +64,7 @@ export function removeCachedMedia(urls?: string[]): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const files = selectCachedFiles(getState());
     const removedUrls = urls ?? Object.keys(files);
+    if (removedUrls.length === 0) return;
     dispatch(mediaRemoved(removedUrls));
     await Promise.all(
       removedUrls.flatMap((url) => files[url]?.fileName ?? []).map(deleteMediaFile),

@@ -1,4 +1,5 @@
-import { createSelector, createSlice } from '@reduxjs/toolkit';
+import { createSelector, createSlice, original } from '@reduxjs/toolkit';
+import isEqual from 'lodash/isEqual';
 import keyBy from 'lodash/keyBy';
 import { z } from 'zod';
 
@@ -18,7 +19,8 @@ const soundCatalogSlice = createSlice({
   extraReducers: (builder) => {
     builder
       .addMatcher(api.endpoints.listSounds.matchFulfilled, (state, { payload }) => {
-        state.sounds = payload;
+        // An unchanged catalog keeps its identity, so it is not stored and indexed again.
+        if (!isEqual(original(state)?.sounds, payload)) state.sounds = payload;
       })
       .addMatcher(api.endpoints.listSites.matchFulfilled, (state, { payload }) => {
         state.sites = payload;

@@ -1,11 +1,14 @@
 import { act, screen } from 'expo-router/testing-library';
+import { AppState } from 'react-native';
 
 import { LearnScreen } from '@/src/components/learn/LearnScreen';
 import { PlayerScreen } from '@/src/components/player/PlayerScreen';
 import type { AssessmentBlock, Lesson } from '@/src/data/api';
-import { appForegrounded, wentOffline } from '@/src/data/connectivitySlice';
+import { selectUnsyncedAttempts } from '@/src/data/attempts/unsyncedAttempts';
+import { wentOffline, wentOnline } from '@/src/data/connectivitySlice';
 import { selectCachedFiles } from '@/src/data/media/mediaCacheSlice';
-import type { FakeRoutes } from '@/src/testing/fakeApi';
+import { startConnectivityMonitor } from '@/src/services/connectivity';
+import { type FakeRoutes, networkError } from '@/src/testing/fakeApi';
 import { flushFrames, pressControl } from '@/src/testing/interactions';
 import {
   ATTEMPT_ID,
@@ -112,8 +115,12 @@ test.each([
 test('takes the time left from the server on return to the foreground', async () => {
   const { store, fakeApi } = await startAssessment();
   fakeApi.routes[ATTEMPT_ROUTE] = buildOpenDetail(12_000);
+  const stopMonitor = startConnectivityMonitor(store);
+  const emitAppState = AppState.addEventListener.mock.lastCall[1];
 
-  act(() => void store.dispatch(appForegrounded()));
+  act(() => emitAppState('background'));
+  act(() => emitAppState('active'));
+  stopMonitor();
   await flushFrames();
   await advanceTime(300);
 
@@ -177,4 +184,57 @@ test('an app closed before the time limit shows the score when it is opened afte
 
   expect(screen.getByLabelText('Score 50 out of 100')).toBeVisible();
   expect(screen.queryByText('Review answers')).toBeNull();
+});
+
+describe('after an offline restart', () => {
+  async function restartOffline(elapsedMs: number) {
+    const { persistor } = await startAssessment();
+    await pressControl('Second', 'radio');
+    await persistor.flush();
+    const restartTime = Date.now() + elapsedMs;
+    screen.unmount();
+    const context = await renderScreen(<PlayerScreen />, {
+      user: null,
+      isOnline: false,
+      path: 'lessons/[id]',
+      url: '/lessons/exam',
+      routes: { ...buildLessonRoutes(assessment), [ATTEMPT_ROUTE]: networkError },
+    });
+    jest.setSystemTime(restartTime);
+    await advanceTime(15_000);
+    return context;
+  }
+
+  test('shows the question and its answer', async () => {
+    await restartOffline(0);
+
+    expect(screen.getByRole('radio', { name: 'Second' })).toBeChecked();
+  });
+
+  test('shows the end time until the server gives the time left', async () => {
+    const { store, fakeApi } = await restartOffline(0);
+    expect(screen.getByText(/^Ends \d+:\d\d [AP]M$/)).toBeVisible();
+    fakeApi.routes[ATTEMPT_ROUTE] = buildOpenDetail(12_000);
+
+    act(() => void store.dispatch(wentOnline()));
+    await flushFrames();
+
+    expect(screen.getByLabelText('0:12 left')).toBeVisible();
+  });
+
+  test('handing in returns to Learn', async () => {
+    await restartOffline(0);
+
+    await pressControl('All questions');
+    await pressControl('Hand in anyway');
+
+    expect(screen).toHavePathname('/learn');
+  });
+
+  test('a device clock past the deadline hides the questions and submits nothing', async () => {
+    const { store } = await restartOffline(60 * MINUTE_MS);
+
+    expect(screen.getByText('Your answers are saved. Go online to continue.')).toBeVisible();
+    expect(selectUnsyncedAttempts(store.getState())).toEqual([]);
+  });
 });

@@ -1,12 +1,16 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
 import { fakeDownload, fakeFiles } from '@/src/testing/fakeFileSystem';
 import { createTestStore } from '@/src/testing/testStore';
 
 import { API_URL } from '../../apiUrl';
 import { signedOut } from '../../session/signedOut';
 import { cacheMedia, removeCachedMedia } from '../mediaCache';
-import { selectCachedMediaSize, selectIsMediaCached } from '../mediaCacheSlice';
+import { selectCachedFiles, selectCachedMediaSize } from '../mediaCacheSlice';
 
 const url = '/sounds/s3-gallop/audio.wav?v=1';
+
+beforeEach(() => jest.useFakeTimers());
 
 test('downloads with the bearer header to a file that keeps the extension', async () => {
   const { store } = await createTestStore();
@@ -38,7 +42,7 @@ test('an interrupted download leaves no file and no cache entry', async () => {
   fakeDownload.mockRejectedValueOnce(new Error('Connection reset'));
   await expect(store.dispatch(cacheMedia(url))).rejects.toThrow('Connection reset');
   expect(fakeFiles.size).toBe(0);
-  expect(selectIsMediaCached(store.getState(), url)).toBe(false);
+  expect(selectCachedFiles(store.getState())).toEqual({});
 });
 
 test('a file that has disappeared is downloaded again', async () => {
@@ -70,5 +74,15 @@ test('a download that finishes after sign-out is discarded', async () => {
   const download = store.dispatch(cacheMedia(url));
   store.dispatch(signedOut());
   await expect(download).rejects.toThrow('The session ended');
+  expect(fakeFiles.size).toBe(0);
+});
+
+test('files that a backup restored without their index are deleted at launch', async () => {
+  const { store } = await createTestStore();
+  await store.dispatch(cacheMedia(url));
+  await AsyncStorage.clear();
+
+  await createTestStore();
+
   expect(fakeFiles.size).toBe(0);
 });

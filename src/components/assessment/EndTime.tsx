@@ -1,0 +1,15 @@
+import { format } from 'date-fns/format';
+import type { ReactElement } from 'react';
+
+import { Text } from '@/src/components/ui';
+
+type Props = { endsAt: string };
+
+/** Replaces the countdown after an offline restart, when only the device's clock could drive it. */
+export function EndTime({ endsAt }: Props): ReactElement {
+  return (
+    <Text variant="label" tone="brand" tabular maxFontSizeMultiplier={1.5}>
+      Ends {format(endsAt, 'h:mm a')}
+    </Text>
+  );
+}
