@@ -29,3 +29,6 @@ export const textStyles = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof textStyles;
+
+/** The limit for text in bars and controls, which cannot scroll away or wrap freely. */
+export const MAX_CONTROL_FONT_SCALE = 1.4;

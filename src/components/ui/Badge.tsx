@@ -1,7 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type FamilyName, type IconName, radii, spacing, useTheme } from '@/src/theme';
+import {
+  type FamilyName,
+  type IconName,
+  MAX_CONTROL_FONT_SCALE,
+  radii,
+  spacing,
+  useTheme,
+} from '@/src/theme';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -15,7 +22,7 @@ export function Badge({ label, family = 'neutral', icon }: Props): ReactElement 
     <View style={styles.container}>
       <View style={[styles.pill, { backgroundColor }]}>
         {icon && <Icon name={icon} size={14} tone={family} />}
-        <Text variant="captionStrong" tone={family} maxFontSizeMultiplier={1.5}>
+        <Text variant="captionStrong" tone={family} maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
           {label}
         </Text>
       </View>

@@ -1,5 +1,11 @@
 import type { ReactElement } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import {
+  type StyleProp,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from 'react-native';
 
 import {
   type FamilyName,
@@ -25,6 +31,9 @@ type Props = {
   style?: StyleProp<ViewStyle>;
 };
 
+/** The action moves under the text when it would leave the text less than this. */
+const MIN_TEXT_WIDTH = 176;
+
 const DEFAULT_ICONS: Partial<Record<FamilyName, IconName>> = {
   error: 'alert-circle-outline',
   warning: 'alert-outline',
@@ -40,6 +49,7 @@ export function Banner({
   onDismiss,
   style,
 }: Props): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const backgroundColor = useTheme().families[family].tint;
   return (
     <View
@@ -48,19 +58,13 @@ export function Banner({
       style={[styles.banner, { backgroundColor }, style]}
     >
       <Icon name={icon ?? DEFAULT_ICONS[family] ?? 'information-outline'} size={20} tone={family} />
-      <View style={styles.text}>
-        {title ? <Text variant="label">{title}</Text> : null}
-        <Text variant="caption">{message}</Text>
+      <View style={styles.body}>
+        <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+          {title ? <Text variant="label">{title}</Text> : null}
+          <Text variant="caption">{message}</Text>
+        </View>
+        {action && <Button {...action} variant="plain" family={family} compact />}
       </View>
-      {action && (
-        <Button
-          label={action.label}
-          onPress={action.onPress}
-          variant="plain"
-          family={family}
-          compact
-        />
-      )}
       {onDismiss && <IconButton icon="close" label="Dismiss" tone={family} onPress={onDismiss} />}
     </View>
   );
@@ -74,5 +78,12 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.md,
     borderRadius: radii.control,
   },
-  text: { flex: 1, padding: spacing.md },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    marginVertical: spacing.xs,
+  },
+  text: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
 });

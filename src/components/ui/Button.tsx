@@ -1,7 +1,14 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
-import { type FamilyName, type IconName, MIN_TOUCH_SIZE, radii, spacing } from '@/src/theme';
+import {
+  type FamilyName,
+  type IconName,
+  MAX_CONTROL_FONT_SCALE,
+  MIN_TOUCH_SIZE,
+  radii,
+  spacing,
+} from '@/src/theme';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -60,6 +67,7 @@ export function Button({
       <Text
         variant={compact ? 'label' : 'bodyStrong'}
         align="center"
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
         style={[styles.label, { color }]}
       >
         {label}

@@ -1,7 +1,14 @@
-import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactElement, useRef } from 'react';
+import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from 'react-native';
 
-import { MIN_TOUCH_SIZE, PAGE_MARGIN, radii, spacing, useTheme } from '@/src/theme';
+import {
+  MAX_CONTROL_FONT_SCALE,
+  MIN_TOUCH_SIZE,
+  PAGE_MARGIN,
+  radii,
+  spacing,
+  useTheme,
+} from '@/src/theme';
 
 import type { SelectionProps } from './option';
 import { Text } from './Text';
@@ -12,6 +19,9 @@ type Props<Value> = SelectionProps<Value> & {
   wrap?: boolean;
 };
 
+/** Keeps the end of the previous chip in view, as a sign that the row scrolls. */
+const REVEAL_OFFSET = 120;
+
 export function ChipRow<Value extends string | number>({
   label,
   options,
@@ -20,6 +30,15 @@ export function ChipRow<Value extends string | number>({
   wrap,
 }: Props<Value>): ReactElement {
   const { colors } = useTheme();
+  const scrollRef = useRef<ScrollView>(null);
+
+  function revealChip({ nativeEvent }: LayoutChangeEvent): void {
+    scrollRef.current?.scrollTo({
+      x: Math.max(0, nativeEvent.layout.x - REVEAL_OFFSET),
+      animated: false,
+    });
+  }
+
   const chips = (
     <View
       role="radiogroup"
@@ -35,12 +54,17 @@ export function ChipRow<Value extends string | number>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
+            onLayout={isSelected ? revealChip : undefined}
             style={[
               styles.chip,
               { backgroundColor, borderColor: isSelected ? backgroundColor : colors.border },
             ]}
           >
-            <Text variant="label" style={isSelected && { color: colors.page }}>
+            <Text
+              variant="label"
+              maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+              style={isSelected && { color: colors.page }}
+            >
               {option.label}
             </Text>
           </Touchable>
@@ -51,6 +75,7 @@ export function ChipRow<Value extends string | number>({
   if (wrap) return chips;
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

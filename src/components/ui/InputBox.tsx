@@ -5,11 +5,17 @@ import { radii, spacing, textStyles, useTheme } from '@/src/theme';
 
 export type InputBoxProps = TextInputProps & { ref?: Ref<TextInput> };
 
-type Props = InputBoxProps & { borderColor: string; leading?: ReactNode; trailing?: ReactNode };
+type Props = InputBoxProps & {
+  borderColor: string;
+  isInvalid?: boolean;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+};
 
 /** The framed input of TextField and SearchField. The frame is the focus indicator. */
 export function InputBox({
   borderColor,
+  isInvalid,
   leading,
   trailing,
   onFocus,
@@ -19,7 +25,7 @@ export function InputBox({
 }: Props): ReactElement {
   const { scheme, colors, families } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
-  const focusColor = families.brand.foreground;
+  const focusColor = families[isInvalid ? 'error' : 'brand'].foreground;
   return (
     <View
       style={[

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type FamilyName, type IconName, spacing } from '@/src/theme';
+import { type FamilyName, type IconName, spacing, useIsLargeText } from '@/src/theme';
 
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
@@ -11,7 +11,7 @@ import { Touchable } from './Touchable';
 type Props = {
   title: string;
   detail?: string;
-  /** Shown in a tinted tile before the title. */
+  /** Shown in a tinted tile before the title, except at large text sizes. */
   icon?: IconName;
   /** Shown after the title. A pressable row with nothing trailing shows a chevron. */
   trailingIcon?: IconName;
@@ -48,25 +48,28 @@ export function ListRow({
   accessibilityLabel,
   testID,
 }: Props): ReactElement {
+  const isLargeText = useIsLargeText();
   const iconFamily = destructive ? 'error' : family;
   const hasChevron =
     onPress !== undefined && !trailing && !trailingIcon && !trailingAction && !destructive;
   const content = (
     <>
-      {icon && <IconTile icon={icon} family={iconFamily} size={40} />}
+      {icon && !isLargeText && <IconTile icon={icon} family={iconFamily} size={40} />}
       {leading}
-      <View style={styles.text}>
-        <Text variant="bodyStrong" tone={destructive ? 'error' : 'primary'}>
-          {title}
-        </Text>
-        {detail ? (
-          <Text variant="caption" tone="secondary">
-            {detail}
+      <View style={[styles.body, isLargeText && styles.wrappingBody]}>
+        <View style={[styles.text, isLargeText && styles.largeText]}>
+          <Text variant="bodyStrong" tone={destructive ? 'error' : 'primary'}>
+            {title}
           </Text>
-        ) : null}
-        {children}
+          {detail ? (
+            <Text variant="caption" tone="secondary">
+              {detail}
+            </Text>
+          ) : null}
+          {children}
+        </View>
+        {trailing}
       </View>
-      {trailing}
       {trailingIcon && <Icon name={trailingIcon} tone={iconFamily} />}
       {hasChevron && <Icon name="chevron-right" tone="secondary" />}
     </>
@@ -103,5 +106,9 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.md,
   },
-  text: { flex: 1 },
+  body: { flex: 1, flexDirection: 'row', alignItems: 'center', columnGap: spacing.md },
+  wrappingBody: { flexWrap: 'wrap', rowGap: spacing.xs },
+  text: { flexGrow: 1, flexBasis: 0, minWidth: 0 },
+  // Leaves room for a trailing icon, and moves a badge under the text.
+  largeText: { flexBasis: '75%' },
 });

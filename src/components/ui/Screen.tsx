@@ -9,7 +9,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { type ColumnWidth, spacing, useTheme } from '@/src/theme';
+import { type ColumnWidth, columnWidths, spacing, useIsSidebarLayout, useTheme } from '@/src/theme';
 
 import { Column } from './Column';
 import { KeyboardAvoider } from './KeyboardAvoider';
@@ -21,10 +21,13 @@ export type ScreenContentProps = {
   children: ReactNode;
   /** Stays visible below the content and above the keyboard. */
   footer?: ReactNode;
+  /** A pane beside the children in the sidebar layout, and otherwise content above them. */
+  sidebar?: ReactNode;
   /** When false the children fill the screen and do their own scrolling. */
   scroll?: boolean;
   width?: ColumnWidth;
   contentStyle?: StyleProp<ViewStyle>;
+  /** Receives the scroll view that holds the first content. */
   scrollRef?: Ref<ScrollView>;
   refresh?: { refreshing: boolean; onRefresh: () => void };
 };
@@ -39,6 +42,7 @@ export function Screen({
   header,
   children,
   footer,
+  sidebar,
   scroll = true,
   width,
   contentStyle,
@@ -49,8 +53,18 @@ export function Screen({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const banner = use(ScreenBannerContext);
+  const hasSidebarPane = useIsSidebarLayout() && sidebar !== undefined;
+  const columnWidth = hasSidebarPane ? 'wide' : width;
   const bottomInset = hasTabBar ? 0 : insets.bottom;
   const contentInset = footer ? 0 : bottomInset;
+  const scrollPadding = { paddingBottom: contentInset + spacing.xl };
+  const content = (
+    <>
+      {!hasSidebarPane && sidebar}
+      {children}
+    </>
+  );
+
   return (
     <KeyboardAvoider
       style={[
@@ -63,29 +77,38 @@ export function Screen({
         },
       ]}
     >
-      <Column width={width} style={styles.header}>
+      <Column width={columnWidth} style={styles.header}>
         {header}
         {banner}
       </Column>
-      {scroll ? (
-        <ScrollView
-          ref={scrollRef}
-          keyboardShouldPersistTaps="handled"
-          refreshControl={refresh && <RefreshControl {...refresh} />}
-          contentContainerStyle={styles.grow}
-        >
-          <Column
-            width={width}
-            style={[styles.grow, { paddingBottom: contentInset + spacing.xl }, contentStyle]}
-          >
-            {children}
-          </Column>
-        </ScrollView>
-      ) : (
-        <Column width={width} style={[styles.fill, { paddingBottom: contentInset }, contentStyle]}>
-          {children}
-        </Column>
-      )}
+      <View style={[styles.fill, hasSidebarPane && styles.panes]}>
+        {hasSidebarPane && (
+          <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" style={styles.sidebar}>
+            <Column style={[styles.sidebarColumn, scrollPadding]}>{sidebar}</Column>
+          </ScrollView>
+        )}
+        <View style={styles.fill}>
+          {scroll ? (
+            <ScrollView
+              ref={hasSidebarPane ? undefined : scrollRef}
+              keyboardShouldPersistTaps="handled"
+              refreshControl={refresh && <RefreshControl {...refresh} />}
+              contentContainerStyle={styles.grow}
+            >
+              <Column width={columnWidth} style={[styles.grow, scrollPadding, contentStyle]}>
+                {content}
+              </Column>
+            </ScrollView>
+          ) : (
+            <Column
+              width={columnWidth}
+              style={[styles.fill, { paddingBottom: contentInset }, contentStyle]}
+            >
+              {content}
+            </Column>
+          )}
+        </View>
+      </View>
       {footer && (
         <View
           style={[
@@ -97,7 +120,7 @@ export function Screen({
             },
           ]}
         >
-          <Column width={width} style={styles.footerColumn}>
+          <Column width="narrow" style={styles.footerColumn}>
             {footer}
           </Column>
         </View>
@@ -110,6 +133,9 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   grow: { flexGrow: 1 },
   header: { gap: spacing.sm, paddingVertical: spacing.sm },
+  panes: { width: '100%', maxWidth: columnWidths.wide, flexDirection: 'row', alignSelf: 'center' },
+  sidebar: { flexGrow: 0, width: 380 },
+  sidebarColumn: { paddingRight: spacing.sm },
   footer: { paddingTop: spacing.md, borderTopWidth: 1 },
   footerColumn: { gap: spacing.sm },
 });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useTheme } from '@/src/theme';
+import { MAX_CONTROL_FONT_SCALE, useTheme } from '@/src/theme';
 
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -25,6 +25,7 @@ export function SearchField(props: Props): ReactElement {
       autoCorrect={false}
       enterKeyHint="search"
       maxLength={MAX_QUERY_LENGTH}
+      maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
       borderColor={useTheme().colors.surface}
       leading={<Icon name="magnify" size={22} tone="secondary" />}
       trailing={

@@ -1,7 +1,15 @@
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { type FamilyName, MIN_TOUCH_SIZE, radii, spacing, useTheme } from '@/src/theme';
+import {
+  type FamilyName,
+  MAX_CONTROL_FONT_SCALE,
+  MIN_TOUCH_SIZE,
+  radii,
+  spacing,
+  useIsLargeText,
+  useTheme,
+} from '@/src/theme';
 
 import type { SelectionProps } from './option';
 import { Text } from './Text';
@@ -26,6 +34,9 @@ export function SegmentedControl<Value extends string | number>({
   style,
 }: Props<Value>): ReactElement {
   const { colors, families } = useTheme();
+  const isLargeText = useIsLargeText();
+  // Otherwise each segment's width follows its label, so that no word breaks.
+  const hasEqualSegments = options.length === 2 && !isLargeText;
   const family = solidFamily && families[solidFamily];
   const palette = family
     ? {
@@ -55,12 +66,13 @@ export function SegmentedControl<Value extends string | number>({
             aria-checked={isSelected}
             disabled={disabled}
             onPress={() => onChange(option.value)}
-            style={styles.segment}
+            style={[styles.segment, hasEqualSegments && styles.equalSegment]}
           >
             <View style={[styles.thumb, isSelected && { backgroundColor: palette.thumb }]}>
               <Text
                 variant="label"
                 align="center"
+                maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
                 style={{ color: isSelected ? palette.selected : palette.unselected }}
               >
                 {option.label}
@@ -74,12 +86,23 @@ export function SegmentedControl<Value extends string | number>({
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', paddingHorizontal: TRACK_PADDING, borderRadius: radii.control },
-  segment: { flex: 1, minHeight: MIN_TOUCH_SIZE, paddingVertical: TRACK_PADDING },
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    paddingHorizontal: TRACK_PADDING,
+    borderRadius: radii.control,
+  },
+  segment: {
+    flexGrow: 1,
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingVertical: TRACK_PADDING,
+  },
+  equalSegment: { flexBasis: 0 },
   thumb: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: spacing.xs / 2,
+    paddingHorizontal: spacing.xs,
     borderRadius: radii.control - TRACK_PADDING,
   },
 });

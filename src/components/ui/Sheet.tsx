@@ -27,7 +27,7 @@ export function Sheet({
   footer,
   scroll = true,
 }: Props): ReactElement {
-  const backgroundColor = useTheme().colors.page;
+  const { colors } = useTheme();
   const isWide = useIsWideLayout();
   const bottomInset = useSafeAreaInsets().bottom;
   return (
@@ -40,7 +40,7 @@ export function Sheet({
       <View
         style={[
           styles.sheet,
-          { backgroundColor },
+          { backgroundColor: colors.page, boxShadow: `0 0 0 1px ${colors.border}` },
           isWide ? styles.centered : { paddingBottom: bottomInset },
           !scroll && styles.fixedHeight,
         ]}

@@ -1,13 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MIN_TOUCH_SIZE, spacing } from '@/src/theme';
+import { MAX_CONTROL_FONT_SCALE, MIN_TOUCH_SIZE, spacing } from '@/src/theme';
 
 import { AndroidBackHandler } from './AndroidBackHandler';
 import { IconButton } from './IconButton';
 import { navigateBack } from './navigateBack';
 import { Screen, type ScreenContentProps } from './Screen';
 import { Text } from './Text';
+import { useLayoutWidth } from './useLayoutWidth';
 
 type Props = ScreenContentProps & {
   title: string;
@@ -30,10 +31,11 @@ export function StackScreen({
   subheader,
   ...contentProps
 }: Props): ReactElement {
+  const [actionWidth, handleActionLayout] = useLayoutWidth();
   const header = (
     <>
       <View style={styles.header}>
-        <View style={styles.side}>
+        <View style={[styles.side, styles.leading, { width: actionWidth }]}>
           <IconButton
             icon={modal ? 'close' : 'chevron-left'}
             label={modal ? 'Close' : 'Back'}
@@ -47,11 +49,14 @@ export function StackScreen({
           aria-level={title ? 1 : undefined}
           align="center"
           numberOfLines={2}
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
           style={styles.title}
         >
           {title}
         </Text>
-        <View style={[styles.side, styles.action]}>{action}</View>
+        <View onLayout={handleActionLayout} style={[styles.side, styles.action]}>
+          {action}
+        </View>
       </View>
       {subheader}
       {onBack && <AndroidBackHandler onBack={onBack} />}
@@ -64,6 +69,8 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   side: { minWidth: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center' },
   backButton: { marginLeft: -spacing.sm },
-  title: { flex: 1 },
+  // As wide as the action, which centers the title, unless the title needs the space.
+  leading: { flexShrink: 1000 },
+  title: { flexGrow: 1, flexShrink: 1 },
   action: { justifyContent: 'flex-end' },
 });

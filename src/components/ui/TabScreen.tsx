@@ -14,7 +14,14 @@ type Props = ScreenContentProps & { title: string; action?: ReactNode };
 export function TabScreen({ title, action, ...contentProps }: Props): ReactElement {
   const header = (
     <View style={styles.header}>
-      <Text variant="title" role="heading" aria-level={1} style={styles.title}>
+      <Text
+        variant="title"
+        role="heading"
+        aria-level={1}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={styles.title}
+      >
         {title}
       </Text>
       {action}

@@ -13,8 +13,13 @@ type Props = TextProps & {
   tabular?: boolean;
 };
 
-// At 200% a single title word would be wider than a 320 pt screen.
-const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { display: 1.3, title: 1.4 };
+// At 200% a single word in these variants would be wider than a 320 pt screen.
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.3,
+  title: 1.4,
+  heading: 1.6,
+  lead: 1.8,
+};
 
 export function Text({
   variant = 'body',

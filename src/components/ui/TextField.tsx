@@ -32,6 +32,7 @@ export function TextField({
       <InputBox
         aria-label={label}
         aria-invalid={error !== undefined}
+        isInvalid={Boolean(error)}
         accessibilityHint={message}
         secureTextEntry={secureTextEntry && !isRevealed}
         borderColor={error ? families.error.foreground : colors.controlBorder}
