@@ -6,6 +6,7 @@ import { suspendedAttemptsReducer } from './attempts/suspendedAttemptsSlice';
 import { lessonEditsReducer } from './authoring/lessonEditsSlice';
 import { uploadsReducer } from './authoring/uploadsSlice';
 import { connectivityReducer } from './connectivitySlice';
+import { learnFilterReducer } from './lessons/learnFilterSlice';
 import { lessonCatalogReducer } from './lessons/lessonCatalogSlice';
 import { lessonContentReducer } from './lessons/lessonContentSlice';
 import { manikinReducer } from './manikinSlice';
@@ -27,6 +28,7 @@ export const rootReducer = combineReducers({
   api: api.reducer,
   attempts: attemptsReducer,
   connectivity: connectivityReducer,
+  learnFilter: learnFilterReducer,
   lessonCatalog: lessonCatalogReducer,
   lessonContent: lessonContentReducer,
   lessonEdits: lessonEditsReducer,

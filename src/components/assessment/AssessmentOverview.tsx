@@ -7,7 +7,7 @@ import { Button, Icon, Text, Touchable } from '@/src/components/ui';
 import type { Answer, AssessmentBlock } from '@/src/data/api';
 import { findSelection } from '@/src/data/attempts/answers';
 import { formatCount } from '@/src/services/formatText';
-import { radii, spacing, useTheme } from '@/src/theme';
+import { radii, spacing, useIsWideLayout, useTheme } from '@/src/theme';
 
 type Props = {
   frame: StepFrame;
@@ -17,7 +17,7 @@ type Props = {
   onSubmit: () => void;
 };
 
-const COLUMN_COUNT = 5;
+const COLUMN_COUNTS = { phone: 5, wide: 10 };
 
 export function AssessmentOverview({
   frame,
@@ -27,6 +27,7 @@ export function AssessmentOverview({
   onSubmit,
 }: Props): ReactElement {
   const { colors, families } = useTheme();
+  const columnCount = useIsWideLayout() ? COLUMN_COUNTS.wide : COLUMN_COUNTS.phone;
   const questions = blocks.flatMap(({ id, question }, stepIndex) =>
     question ? { stepIndex, isAnswered: Boolean(findSelection(answers, id)?.length) } : [],
   );
@@ -59,7 +60,7 @@ export function AssessmentOverview({
       </Text>
       <View style={styles.grid}>
         {questions.map(({ stepIndex, isAnswered }, index) => (
-          <View key={stepIndex} style={styles.cell}>
+          <View key={stepIndex} style={[styles.cell, { width: `${100 / columnCount}%` }]}>
             <Touchable
               aria-label={`Question ${index + 1}, ${isAnswered ? 'answered' : 'unanswered'}`}
               onPress={() => onSelect(stepIndex)}
@@ -93,7 +94,7 @@ export function AssessmentOverview({
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
   submit: { marginTop: spacing.sm },
-  cell: { width: `${100 / COLUMN_COUNT}%`, padding: spacing.xs },
+  cell: { padding: spacing.xs },
   tile: {
     minHeight: 60,
     alignItems: 'center',

@@ -3,7 +3,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { formatClockTime } from '@/src/components/audio';
 import { Icon, Text } from '@/src/components/ui';
-import { radii, spacing, useTheme } from '@/src/theme';
+import { MAX_CONTROL_FONT_SCALE, radii, spacing, useTheme } from '@/src/theme';
 
 import { useRemainingSeconds } from './useRemainingSeconds';
 
@@ -29,7 +29,7 @@ export function Countdown({ deadlineMs }: Props): ReactElement {
       style={[styles.pill, { backgroundColor }]}
     >
       <Icon name={isEnding ? 'timer-alert-outline' : 'timer-outline'} size={16} tone={family} />
-      <Text variant="label" tone={family} tabular maxFontSizeMultiplier={1.5}>
+      <Text variant="label" tone={family} tabular maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
         {formatClockTime(seconds)}
       </Text>
     </View>

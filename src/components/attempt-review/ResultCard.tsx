@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, IconButton, IconTile, Text } from '@/src/components/ui';
-import { spacing } from '@/src/theme';
+import { spacing, useIsLargeText } from '@/src/theme';
 
 import type { Outcome } from './describeResult';
 import { ScoreRing } from './ScoreRing';
@@ -18,15 +18,16 @@ type Props = {
 
 export function ResultCard({ caption, outcome, onDismiss, children }: Props): ReactElement {
   const { verdict, message, family, icon, score } = outcome;
+  const isLargeText = useIsLargeText();
   return (
     <Card role="status" aria-label="Your result" aria-live="polite" style={styles.card}>
-      <View style={styles.row}>
+      <View style={isLargeText ? styles.column : styles.row}>
         {score === undefined ? (
           <IconTile icon={icon} family={family} size={64} round />
         ) : (
           <ScoreRing score={score} family={family} size={88} />
         )}
-        <View style={styles.text}>
+        <View style={[styles.text, !isLargeText && styles.fill]}>
           <Text variant="captionStrong" tone="secondary" style={onDismiss && styles.caption}>
             {caption}
           </Text>
@@ -55,7 +56,9 @@ export function ResultCard({ caption, outcome, onDismiss, children }: Props): Re
 const styles = StyleSheet.create({
   card: { gap: spacing.lg },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  text: { flex: 1, gap: spacing.xs / 2 },
+  column: { gap: spacing.md },
+  fill: { flex: 1 },
+  text: { gap: spacing.xs / 2 },
   caption: { marginRight: spacing.xl },
   dismiss: { position: 'absolute', top: 0, right: 0 },
 });

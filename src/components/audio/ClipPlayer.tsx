@@ -71,6 +71,11 @@ export function ClipPlayer({
           onPress={() => toggle(clip)}
         />
         <View style={styles.content}>
+          {!title && !waveformUrl && (
+            <Text variant="label" tone="secondary" aria-hidden>
+              {status === 'playing' ? 'Playing' : 'Press play to listen'}
+            </Text>
+          )}
           {title ? <Text variant="bodyStrong">{title}</Text> : trace}
           {detail ? (
             <Text variant="caption" tone="secondary">

@@ -31,7 +31,7 @@ export function CompactWaveform({
 }: Props): ReactElement {
   const [width, handleLayout] = useLayoutWidth();
   const color = useForegroundColor(tone);
-  const window = useWaveformWindow(
+  const timeWindow = useWaveformWindow(
     waveform,
     category,
     position,
@@ -41,7 +41,7 @@ export function CompactWaveform({
     <View aria-hidden onLayout={handleLayout} style={style}>
       <WaveformTrace
         waveform={waveform}
-        window={window}
+        timeWindow={timeWindow}
         position={position}
         width={width}
         height={height}

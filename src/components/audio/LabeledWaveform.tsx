@@ -39,7 +39,7 @@ export function LabeledWaveform({
 }: Props): ReactElement {
   const { colors, families } = useTheme();
   const [width, handleLayout] = useLayoutWidth();
-  const window = useWaveformWindow(
+  const timeWindow = useWaveformWindow(
     waveform,
     category,
     position,
@@ -57,7 +57,7 @@ export function LabeledWaveform({
   const renderLabelRow = (row: Annotation[]): ReactElement | false =>
     row.length > 0 && (
       <View style={styles.labelRow}>
-        {layOutLabels(row, window, width).map((box) => (
+        {layOutLabels(row, timeWindow, width).map((box) => (
           <WaveformLabel
             key={`${box.annotation.label}-${box.annotation.startMs}`}
             {...box}
@@ -80,7 +80,7 @@ export function LabeledWaveform({
         {renderLabelRow(findings)}
         <WaveformTrace
           waveform={waveform}
-          window={window}
+          timeWindow={timeWindow}
           position={position}
           width={width}
           height={height - 2 * paddingVertical - labelRowCount * (LABEL_HEIGHT + spacing.xs)}

@@ -14,7 +14,7 @@ import { computeBarLevels, type TimeWindow } from './waveformGeometry';
 
 type Props = {
   waveform: Waveform | undefined;
-  window: TimeWindow;
+  timeWindow: TimeWindow;
   position: SharedValue<number> | undefined;
   width: number;
   height: number;
@@ -28,7 +28,7 @@ const UNPLAYED_OPACITY = 0.45;
 /** One window of a waveform, with its played part in full color. Without data it is a flat line. */
 export function WaveformTrace({
   waveform,
-  window,
+  timeWindow,
   position,
   width,
   height,
@@ -37,11 +37,11 @@ export function WaveformTrace({
 }: Props): ReactElement {
   const barCount = Math.floor(width / BAR_PITCH);
   const levels = waveform
-    ? computeBarLevels(waveform, window, barCount)
+    ? computeBarLevels(waveform, timeWindow, barCount)
     : Array<number>(barCount).fill(0);
   const bars = <WaveformBars levels={levels} width={width} height={height} color={color} />;
 
-  const { startSec, durationSec } = window;
+  const { startSec, durationSec } = timeWindow;
   // Before playback starts, the whole trace is in full color.
   const playedWidth = useDerivedValue(() =>
     position?.get() ? clamp((position.get() - startSec) / durationSec, 0, 1) * width : width,

@@ -84,16 +84,16 @@ export function paginateWaveform(
   return { pageStartsSec, windowSec };
 }
 
-/** Returns the loudest peak, from 0 to 1, in each of `barCount` equal parts of `window`. */
+/** Returns the loudest peak, from 0 to 1, in each of `barCount` equal parts of `timeWindow`. */
 export function computeBarLevels(
   { peaks, peaksPerSec }: Waveform,
-  window: TimeWindow,
+  timeWindow: TimeWindow,
   barCount: number,
 ): number[] {
   const fullScalePeak = getFullScalePeak(peaks);
-  const peaksPerBar = (window.durationSec * peaksPerSec) / barCount;
+  const peaksPerBar = (timeWindow.durationSec * peaksPerSec) / barCount;
   return range(barCount).map((barIndex) => {
-    const start = window.startSec * peaksPerSec + barIndex * peaksPerBar;
+    const start = timeWindow.startSec * peaksPerSec + barIndex * peaksPerBar;
     const barPeaks = peaks.slice(
       Math.max(0, Math.floor(start)),
       Math.max(0, Math.ceil(start + peaksPerBar)),
@@ -108,16 +108,16 @@ const LABEL_CHARACTER_WIDTH = 6.8;
 const LABEL_PADDING = 8;
 
 /**
- * Centers a box over each annotation that is mostly inside `window`, then moves boxes apart where
+ * Centers a box over each annotation that is mostly inside `timeWindow`, then moves boxes apart where
  * they would overlap. If they exceed `width` in total, repeats of a label are dropped.
  */
 export function layOutLabels(
   annotations: Annotation[],
-  window: TimeWindow,
+  timeWindow: TimeWindow,
   width: number,
 ): LabelBox[] {
   const toX = (timeMs: number): number =>
-    ((timeMs / 1000 - window.startSec) / window.durationSec) * width;
+    ((timeMs / 1000 - timeWindow.startSec) / timeWindow.durationSec) * width;
   const centered = annotations
     .flatMap((annotation) => {
       const [startX, endX] = [toX(annotation.startMs), toX(annotation.endMs)];

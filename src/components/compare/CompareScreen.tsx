@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import sortBy from 'lodash/sortBy';
 import union from 'lodash/union';
 import { type ReactElement, useState } from 'react';
@@ -27,11 +27,11 @@ import { useLookAlikes } from './useLookAlikes';
 type Props = { sound: Sound };
 
 function Comparison({ sound }: Props): ReactElement {
-  const { sounds, soundsById } = useSoundCatalog();
+  const { sounds } = useSoundCatalog();
   const isLocked = useIsContentLocked();
   const lookAlikes = useLookAlikes(sound);
   const playback = usePlayback({ loop: true });
-  const [chosenId, setChosenId] = useState('');
+  const { otherSoundId = '' } = useLocalSearchParams<{ otherSoundId?: string }>();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   const candidates = sortBy(
@@ -39,7 +39,8 @@ function Comparison({ sound }: Props): ReactElement {
     isLocked,
     ({ category }) => category !== sound.category,
   );
-  const otherSound = soundsById[chosenId] ?? lookAlikes[0] ?? candidates[0];
+  const otherSound =
+    candidates.find(({ id }) => id === otherSoundId) ?? lookAlikes[0] ?? candidates[0];
   const nextSound = playback.clip?.soundId === sound.id ? otherSound : sound;
   const options = union(lookAlikes, [otherSound]).map(({ id, title }) => ({
     value: id,
@@ -48,7 +49,7 @@ function Comparison({ sound }: Props): ReactElement {
 
   function chooseSound(soundId: string): void {
     if (playback.clip?.soundId !== sound.id) playback.stop();
-    setChosenId(soundId);
+    router.setParams({ otherSoundId: soundId });
   }
 
   return (

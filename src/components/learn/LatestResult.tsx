@@ -78,5 +78,5 @@ export function LatestResult({ result }: Props): ReactElement | null {
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  action: { flexGrow: 1 },
+  action: { flexGrow: 1, minWidth: '40%' },
 });

@@ -3,32 +3,35 @@ import { type ReactElement, useCallback, useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
 
 import { DailyPracticeCard } from '@/src/components/practice/DailyPracticeCard';
-import { ChipRow, ErrorState, SkeletonRows, TabScreen } from '@/src/components/ui';
+import { ChipRow, ErrorState, type Option, SkeletonRows, TabScreen } from '@/src/components/ui';
 import { VideoLibrary } from '@/src/components/video';
-import type { LessonType } from '@/src/data/api';
 import { selectLatestResult } from '@/src/data/attempts/attemptsSlice';
 import { getErrorMessage } from '@/src/data/errorMessages';
+import {
+  type LearnFilter,
+  learnFilterChanged,
+  selectLearnFilter,
+} from '@/src/data/lessons/learnFilterSlice';
 import { LESSON_TYPES, lessonTypePluralNames } from '@/src/data/lessons/lessonTypes';
 import { useLessonCatalog } from '@/src/hooks/useLessonCatalog';
 import { useRefetchOnScreenFocus } from '@/src/hooks/useRefetchOnScreenFocus';
-import { useAppSelector } from '@/src/hooks/useStore';
+import { useAppDispatch, useAppSelector } from '@/src/hooks/useStore';
 
 import { AssignedList } from './AssignedList';
 import { LatestResult } from './LatestResult';
 import { LessonList } from './LessonList';
-import { ResumeCards } from './ResumeCards';
+import { LastOpenLesson, RunningAssessments } from './ResumeCards';
 
-type Section = LessonType | 'video';
-
-const SECTION_OPTIONS: { value: Section; label: string }[] = [
+const SECTION_OPTIONS: Option<LearnFilter['section']>[] = [
   ...LESSON_TYPES.map((type) => ({ value: type, label: lessonTypePluralNames[type] })),
   { value: 'video', label: 'Videos' },
 ];
 
 export function LearnScreen(): ReactElement {
+  const dispatch = useAppDispatch();
   const { lessons, status, error, refetch } = useLessonCatalog();
   const result = useAppSelector(selectLatestResult);
-  const [section, setSection] = useState<Section>('lesson');
+  const { section } = useAppSelector(selectLearnFilter);
   const [isRefreshing, setIsRefreshing] = useState(false);
   const scrollRef = useRef<ScrollView>(null);
   useRefetchOnScreenFocus(refetch);
@@ -62,12 +65,22 @@ export function LearnScreen(): ReactElement {
       title="Learn"
       scrollRef={scrollRef}
       refresh={{ refreshing: isRefreshing, onRefresh: refresh }}
+      sidebar={
+        <>
+          {result && <LatestResult result={result} />}
+          <RunningAssessments lessons={lessons} />
+          <AssignedList lessons={lessons} />
+          <DailyPracticeCard />
+          <LastOpenLesson lessons={lessons} />
+        </>
+      }
     >
-      {result && <LatestResult result={result} />}
-      <AssignedList lessons={lessons} />
-      <DailyPracticeCard />
-      <ResumeCards lessons={lessons} />
-      <ChipRow label="Section" options={SECTION_OPTIONS} value={section} onChange={setSection} />
+      <ChipRow
+        label="Section"
+        options={SECTION_OPTIONS}
+        value={section}
+        onChange={(value) => dispatch(learnFilterChanged({ section: value }))}
+      />
       {renderSection()}
     </TabScreen>
   );

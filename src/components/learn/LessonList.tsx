@@ -1,17 +1,30 @@
 import partition from 'lodash/partition';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
-import { EmptyState, RowGroup, SectionLabel, SegmentedControl, Text } from '@/src/components/ui';
+import {
+  EmptyState,
+  type Option,
+  RowGroup,
+  SectionLabel,
+  SegmentedControl,
+  Text,
+} from '@/src/components/ui';
 import type { LessonSummary, LessonType } from '@/src/data/api';
+import {
+  type LearnFilter,
+  learnFilterChanged,
+  selectLearnFilter,
+} from '@/src/data/lessons/learnFilterSlice';
 import { lessonTypeIcons, lessonTypePluralNames } from '@/src/data/lessons/lessonTypes';
 import { useIsContentLocked } from '@/src/hooks/useIsContentLocked';
+import { useAppDispatch, useAppSelector } from '@/src/hooks/useStore';
 
 import { LessonDownloadBar } from './LessonDownloadBar';
 import { LessonRow } from './LessonRow';
 
 type Props = { type: LessonType; lessons: LessonSummary[] };
 
-const TRACK_OPTIONS = [
+const TRACK_OPTIONS: Option<LearnFilter['track']>[] = [
   { value: 'full', label: 'Full course' },
   { value: 'nursing', label: 'Nursing track' },
 ];
@@ -19,7 +32,8 @@ const TRACK_OPTIONS = [
 /** The items of one type: the curriculum in its order, then those that educators wrote. */
 export function LessonList({ type, lessons }: Props): ReactElement {
   const isLocked = useIsContentLocked();
-  const [track, setTrack] = useState('full');
+  const dispatch = useAppDispatch();
+  const { track } = useAppSelector(selectLearnFilter);
   const typeLessons = lessons.filter((lesson) => lesson.type === type);
   if (typeLessons.length === 0) {
     return (
@@ -45,7 +59,12 @@ export function LessonList({ type, lessons }: Props): ReactElement {
 
   return (
     <>
-      <SegmentedControl label="Track" options={TRACK_OPTIONS} value={track} onChange={setTrack} />
+      <SegmentedControl
+        label="Track"
+        options={TRACK_OPTIONS}
+        value={track}
+        onChange={(value) => dispatch(learnFilterChanged({ track: value }))}
+      />
       {type === 'assessment' ? (
         <Text variant="caption" tone="secondary">
           Timed and scored. You need to be online to start one.

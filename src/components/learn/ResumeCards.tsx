@@ -1,4 +1,3 @@
-import partition from 'lodash/partition';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -61,18 +60,26 @@ function AssessmentCard(props: CardProps): ReactElement {
   );
 }
 
-/** Every assessment that is under way, or else the item that the learner left last. */
-export function ResumeCards({ lessons }: Props): ReactElement | ReactElement[] | undefined {
-  const items = useAppSelector(selectOpenAttempts).flatMap((attempt) => {
+/** Returns the attempts that the learner has begun, the one left last first. */
+function useStartedAttempts(lessons: LessonSummary[]): CardProps[] {
+  return useAppSelector(selectOpenAttempts).flatMap((attempt) => {
     const lesson = lessons.find(({ id }) => id === attempt.lessonId);
     return lesson && hasProgress(attempt) ? { attempt, lesson } : [];
   });
-  const [assessments, [latest]] = partition(
-    items,
-    ({ attempt }) => attempt.lessonType === 'assessment',
+}
+
+export function RunningAssessments({ lessons }: Props): ReactElement[] {
+  return useStartedAttempts(lessons)
+    .filter(({ attempt }) => attempt.lessonType === 'assessment')
+    .map((item) => <AssessmentCard key={item.attempt.id} {...item} />);
+}
+
+/** The lesson, quiz or case that the learner left last. */
+export function LastOpenLesson({ lessons }: Props): ReactElement | undefined {
+  const item = useStartedAttempts(lessons).find(
+    ({ attempt }) => attempt.lessonType !== 'assessment',
   );
-  if (assessments.length === 0) return latest && <ResumeCard {...latest} />;
-  return assessments.map((item) => <AssessmentCard key={item.attempt.id} {...item} />);
+  return item && <ResumeCard {...item} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,13 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { StepCounter } from '@/src/components/shared/StepCounter';
 import {
   Button,
   IconButton,
   ProgressBar,
   type ScreenContentProps,
   StackScreen,
-  Text,
 } from '@/src/components/ui';
 import { type IconName, radii, spacing } from '@/src/theme';
 
@@ -59,22 +59,19 @@ export function StepScreen({
   ...contentProps
 }: Props): ReactElement {
   const { title, stepIndex, stepCount, onClose, onPrevious, headerAction, notice } = frame;
-  const position = `${stepIndex + 1} of ${stepCount}`;
+
   return (
     <StackScreen
       title={title}
       modal
       onBack={onClose}
-      action={
-        headerAction ?? (
-          <Text variant="caption" tone="secondary" tabular>
-            {position}
-          </Text>
-        )
-      }
+      action={headerAction ?? <StepCounter stepIndex={stepIndex} stepCount={stepCount} />}
       subheader={
         <>
-          <ProgressBar label={`Step ${position}`} fraction={(stepIndex + 1) / stepCount} />
+          <ProgressBar
+            label={`Step ${stepIndex + 1} of ${stepCount}`}
+            fraction={(stepIndex + 1) / stepCount}
+          />
           {notice}
         </>
       }

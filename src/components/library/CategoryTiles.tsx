@@ -7,9 +7,10 @@ import { Card, Icon, Text, useForegroundColor, useLayoutWidth } from '@/src/comp
 import type { Category, Sound } from '@/src/data/api';
 import { selectHeardSoundIds } from '@/src/data/sounds/listeningSlice';
 import { useAppSelector } from '@/src/hooks/useStore';
-import { CATEGORIES, categoryNames, spacing, useIsWideLayout } from '@/src/theme';
+import { CATEGORIES, categoryNames, MAX_CONTROL_FONT_SCALE, spacing } from '@/src/theme';
 
 import { categoryArtwork } from './categoryArtwork';
+import { useTileColumnCount } from './useTileColumnCount';
 
 type TileProps = { category: Category; sounds: Sound[]; isSelected: boolean; onPress: () => void };
 
@@ -44,13 +45,18 @@ function CategoryTile({ category, sounds, isSelected, onPress }: TileProps): Rea
         <Text
           variant="heading"
           tone={isSelected ? 'onSolid' : 'primary'}
-          maxFontSizeMultiplier={1.5}
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
         >
           {categoryNames[category]}
         </Text>
         {isSelected && <Icon name="check-circle" size={20} tone="onSolid" />}
       </View>
-      <Text variant="captionStrong" tone={tone} tabular>
+      <Text
+        variant="captionStrong"
+        tone={tone}
+        tabular
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+      >
         {progress}
       </Text>
     </Card>
@@ -65,7 +71,7 @@ type Props = {
 
 /** Pressing the selected tile clears the filter. */
 export function CategoryTiles({ sounds, value, onChange }: Props): ReactElement {
-  const columnCount = useIsWideLayout() ? 4 : 2;
+  const columnCount = useTileColumnCount();
   return (
     <View role="group" aria-label="Category" style={styles.grid}>
       {chunk(CATEGORIES, columnCount).map((row) => (

@@ -13,7 +13,7 @@ import { SoundRow } from './SoundRow';
 
 type Props = {
   items: LibraryItem[];
-  header: ReactElement;
+  header: ReactElement | undefined;
   emptyState: ReactElement;
   /** The list scrolls to the top when this changes. */
   query: string;

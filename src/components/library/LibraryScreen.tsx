@@ -17,7 +17,7 @@ import { useIsContentLocked } from '@/src/hooks/useIsContentLocked';
 import { useSoundCatalog } from '@/src/hooks/useSoundCatalog';
 import { useSoundSearch } from '@/src/hooks/useSoundSearch';
 import { formatCount } from '@/src/services/formatText';
-import { CATEGORIES, categoryNames, spacing } from '@/src/theme';
+import { CATEGORIES, categoryNames, spacing, useIsSidebarLayout } from '@/src/theme';
 
 import { CategoryTiles } from './CategoryTiles';
 import { DownloadBar } from './DownloadBar';
@@ -41,6 +41,7 @@ export function LibraryScreen(): ReactElement {
   // The listening slice stores the response.
   useListCompletedItemsQuery();
   const isLocked = useIsContentLocked();
+  const hasSidebar = useIsSidebarLayout();
   const [typedQuery, setTypedQuery] = useState('');
   const [category, setCategory] = useState<Category | 'all'>('all');
   const [source, setSource] = useState<SoundSource | 'all'>('all');
@@ -51,18 +52,15 @@ export function LibraryScreen(): ReactElement {
       (source === 'all' || sound.source === source),
   );
 
-  if (status !== 'ready') {
+  if (status === 'loading') return <LibrarySkeleton />;
+  if (status === 'error') {
     return (
-      <TabScreen title="Library" scroll={status === 'error'} contentStyle={styles.clipped}>
-        {status === 'loading' ? (
-          <LibrarySkeleton />
-        ) : (
-          <ErrorState
-            title="The Library didn’t load"
-            message={getErrorMessage(error)}
-            onRetry={refetch}
-          />
-        )}
+      <TabScreen title="Library">
+        <ErrorState
+          title="The Library didn’t load"
+          message={getErrorMessage(error)}
+          onRetry={refetch}
+        />
       </TabScreen>
     );
   }
@@ -81,9 +79,9 @@ export function LibraryScreen(): ReactElement {
     setSource('all');
   }
 
-  const header = (
-    <View style={styles.header}>
-      {query ? (
+  const filters = (
+    <View style={styles.filters}>
+      {query && !hasSidebar ? (
         <ChipRow
           label="Category"
           options={CATEGORY_OPTIONS}
@@ -117,18 +115,22 @@ export function LibraryScreen(): ReactElement {
   );
 
   return (
-    <TabScreen title="Library" scroll={false}>
+    <TabScreen title="Library" scroll={false} sidebar={hasSidebar ? filters : undefined}>
       <SearchField
         placeholder="Search sounds and findings"
         value={typedQuery}
         onChangeText={setTypedQuery}
       />
-      <LibraryList items={buildItems()} header={header} emptyState={emptyState} query={query} />
+      <LibraryList
+        items={buildItems()}
+        header={hasSidebar ? undefined : filters}
+        emptyState={emptyState}
+        query={query}
+      />
     </TabScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  clipped: { overflow: 'hidden' },
-  header: { gap: spacing.md },
+  filters: { gap: spacing.md },
 });

@@ -1,14 +1,17 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Skeleton, SkeletonRows } from '@/src/components/ui';
-import { CATEGORIES, MIN_TOUCH_SIZE, radii, spacing, useIsWideLayout } from '@/src/theme';
+import { Skeleton, SkeletonRows, TabScreen } from '@/src/components/ui';
+import { CATEGORIES, MIN_TOUCH_SIZE, radii, spacing, useIsSidebarLayout } from '@/src/theme';
 
+import { useTileColumnCount } from './useTileColumnCount';
+
+/** The whole Library screen while it loads. */
 export function LibrarySkeleton(): ReactElement {
-  const flexBasis = useIsWideLayout() ? '20%' : '40%';
-  return (
+  const hasSidebar = useIsSidebarLayout();
+  const flexBasis = useTileColumnCount() === 4 ? '20%' : '40%';
+  const filters = (
     <>
-      <Skeleton height={48} radius={radii.control} />
       <View style={styles.grid}>
         {CATEGORIES.map((category) => (
           <View key={category} style={{ flexGrow: 1, flexBasis }}>
@@ -17,8 +20,14 @@ export function LibrarySkeleton(): ReactElement {
         ))}
       </View>
       <Skeleton height={MIN_TOUCH_SIZE} radius={radii.control} />
-      <SkeletonRows />
     </>
+  );
+  return (
+    <TabScreen title="Library" sidebar={hasSidebar ? filters : undefined}>
+      <Skeleton height={48} radius={radii.control} />
+      {!hasSidebar && filters}
+      <SkeletonRows />
+    </TabScreen>
   );
 }
 

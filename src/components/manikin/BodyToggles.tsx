@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SegmentedControl } from '@/src/components/ui';
 import type { AuscultationSite, ManikinSex, ManikinView } from '@/src/data/api';
-import { spacing } from '@/src/theme';
+import { spacing, useIsLargeText } from '@/src/theme';
 
 import { sexNames, viewNames, VIEWS } from './siteGroups';
 import { useManikinPreferences } from './useManikinPreferences';
@@ -23,6 +23,7 @@ const VIEW_OPTIONS = VIEWS.map((value) => ({ value, label: viewNames[value] }));
 
 export function BodyToggles({ sites, view, onViewChange, isSexFixed }: Props): ReactElement {
   const [preferences, updatePreferences] = useManikinPreferences();
+  const toggleStyle = useIsLargeText() ? styles.largeToggle : styles.toggle;
   return (
     <View style={styles.row}>
       {!isSexFixed && (
@@ -31,7 +32,7 @@ export function BodyToggles({ sites, view, onViewChange, isSexFixed }: Props): R
           options={SEX_OPTIONS}
           value={preferences.sex}
           onChange={(sex) => updatePreferences({ sex })}
-          style={styles.toggle}
+          style={toggleStyle}
         />
       )}
       <SegmentedControl
@@ -40,13 +41,14 @@ export function BodyToggles({ sites, view, onViewChange, isSexFixed }: Props): R
         value={view}
         onChange={(value) => value !== view && onViewChange(value)}
         disabled={sites.every((site) => site.view === view)}
-        style={styles.toggle}
+        style={toggleStyle}
       />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   toggle: { flex: 1 },
+  largeToggle: { flexGrow: 1 },
 });

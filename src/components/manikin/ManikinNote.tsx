@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/src/components/ui';
-import { type FamilyName, radii, spacing, useTheme } from '@/src/theme';
+import { type FamilyName, MAX_CONTROL_FONT_SCALE, radii, spacing, useTheme } from '@/src/theme';
 
 type Props = { text: string; family: FamilyName };
 
@@ -11,7 +11,12 @@ export function ManikinNote({ text, family }: Props): ReactElement {
   const backgroundColor = useTheme().colors.surface;
   return (
     <View style={[styles.note, { backgroundColor }]}>
-      <Text variant="captionStrong" tone={family} maxFontSizeMultiplier={1.4} tabular>
+      <Text
+        variant="captionStrong"
+        tone={family}
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        tabular
+      >
         {text}
       </Text>
     </View>

@@ -132,7 +132,7 @@ export function PlacementQuestion({
 }
 
 const styles = StyleSheet.create({
-  prompt: { paddingVertical: spacing.xs },
+  prompt: { paddingBottom: spacing.xs },
   // The row brings its own padding.
   hintRow: { margin: -spacing.md },
 });

@@ -1,15 +1,17 @@
 import { randomUUID } from 'expo-crypto';
 import { type ReactElement, useRef, useState } from 'react';
-import type { ScrollView } from 'react-native';
+import { type ScrollView, StyleSheet } from 'react-native';
 
 import { useManikinPreferences } from '@/src/components/manikin/useManikinPreferences';
-import { ProgressBar, ScrollEndAnchor, StackScreen, Text } from '@/src/components/ui';
+import { StepCounter } from '@/src/components/shared/StepCounter';
+import { ProgressBar, ScrollEndAnchor, StackScreen } from '@/src/components/ui';
 import type { ManikinSex, Sound } from '@/src/data/api';
 import { getServerTime } from '@/src/data/serverClockSlice';
 import type { AppThunk } from '@/src/data/store';
 import { enqueueSubmission } from '@/src/data/submissions/enqueueSubmission';
 import type { SoundCatalog } from '@/src/hooks/useSoundCatalog';
 import { useAppDispatch } from '@/src/hooks/useStore';
+import { spacing } from '@/src/theme';
 
 import { PlacementQuestion } from './PlacementQuestion';
 import { type Answer, createRound } from './round';
@@ -71,9 +73,8 @@ export function PlacementRound({ sounds, firstSoundId, catalog }: Props): ReactE
       modal
       width="wide"
       scrollRef={scrollRef}
-      action={
-        <Text variant="caption" tone="secondary" tabular>{`${index + 1} of ${round.length}`}</Text>
-      }
+      contentStyle={styles.content}
+      action={<StepCounter stepIndex={index} stepCount={round.length} />}
       subheader={<ProgressBar label="Round progress" fraction={answers.length / round.length} />}
     >
       <PlacementQuestion
@@ -91,3 +92,7 @@ export function PlacementRound({ sounds, firstSoundId, catalog }: Props): ReactE
     </StackScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { paddingTop: spacing.sm, paddingBottom: spacing.lg },
+});

@@ -1,22 +1,24 @@
 import { isToday } from 'date-fns/isToday';
+import range from 'lodash/range';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { WaveformBars } from '@/src/components/audio';
-import { formatCount } from '@/src/services/formatText';
 import { categoryArtwork } from '@/src/components/library/categoryArtwork';
 import { Card, Icon, Text, useLayoutWidth } from '@/src/components/ui';
 import type { PracticeRound } from '@/src/data/api';
 import { listSteps, type PracticeSession } from '@/src/data/practice/practiceSession';
 import { selectLastPracticeTime, selectPracticeSession } from '@/src/data/practice/practiceSlice';
 import { useAppSelector } from '@/src/hooks/useStore';
+import { formatCount } from '@/src/services/formatText';
 import { radii, spacing, useTheme } from '@/src/theme';
 
 import { useNextRound } from './useNextRound';
 import { useDiscardedClipRemoval, useRoundMedia } from './useRoundMedia';
 
-const ARTWORK_LEVELS = [...categoryArtwork.cardiac, ...categoryArtwork.cardiac];
+/** The width at which the artwork repeats. */
+const ARTWORK_PERIOD = 170;
 const ARTWORK_HEIGHT = 32;
 const PLAY_SIZE = 52;
 
@@ -70,7 +72,7 @@ export function DailyPracticeCard(): ReactElement {
       </View>
       <View onLayout={handleLayout} style={styles.artwork}>
         <WaveformBars
-          levels={ARTWORK_LEVELS}
+          levels={range(Math.round(width / ARTWORK_PERIOD)).flatMap(() => categoryArtwork.cardiac)}
           width={width}
           height={ARTWORK_HEIGHT}
           color={colors.onSolid}

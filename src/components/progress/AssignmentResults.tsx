@@ -3,8 +3,10 @@ import { isPast } from 'date-fns/isPast';
 import type { ReactElement } from 'react';
 
 import { ScoreBadge } from '@/src/components/lesson';
+import { openLesson } from '@/src/components/player/navigation';
 import { Badge, ListRow, RowGroup, SectionLabel } from '@/src/components/ui';
 import type { StudentAssignment } from '@/src/data/api';
+import { useOpenAssignments } from '@/src/hooks/useOpenAssignments';
 
 type Props = { assignments: StudentAssignment[] };
 
@@ -22,6 +24,9 @@ function renderResult({
 
 /** The best result of each assignment, the latest due date first. */
 export function AssignmentResults({ assignments }: Props): ReactElement | null {
+  const startableIds = useOpenAssignments()
+    .filter(({ attemptsLeft }) => attemptsLeft > 0)
+    .map(({ id }) => id);
   if (assignments.length === 0) return null;
   return (
     <>
@@ -33,6 +38,11 @@ export function AssignmentResults({ assignments }: Props): ReactElement | null {
             title={assignment.lessonTitle}
             detail={`${assignment.className} · Due ${format(assignment.dueAt, 'MMM d')}`}
             trailing={renderResult(assignment)}
+            onPress={
+              startableIds.includes(assignment.id)
+                ? () => openLesson(assignment.lessonId)
+                : undefined
+            }
           />
         ))}
       </RowGroup>

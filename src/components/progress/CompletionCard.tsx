@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card, ProgressBar, Text } from '@/src/components/ui';
 import type { ProgressSummary } from '@/src/data/api';
@@ -7,7 +7,12 @@ import { categoryNames, spacing } from '@/src/theme';
 
 type Props = { summary: ProgressSummary };
 
+/** Column widths at a font scale of 1, which keep the bars aligned. */
+const NAME_WIDTH = 52;
+const PERCENT_WIDTH = 36;
+
 export function CompletionCard({ summary: { overall, categories } }: Props): ReactElement {
+  const { fontScale } = useWindowDimensions();
   return (
     <Card>
       <View style={styles.headline}>
@@ -20,14 +25,20 @@ export function CompletionCard({ summary: { overall, categories } }: Props): Rea
       <View style={styles.categories}>
         {categories.map(({ category, percent }) => (
           <View key={category} style={styles.category}>
-            <Text style={styles.name}>{categoryNames[category]}</Text>
+            <Text style={{ minWidth: NAME_WIDTH * fontScale }}>{categoryNames[category]}</Text>
             <ProgressBar
               label={`${categoryNames[category]} progress`}
               fraction={percent / 100}
               family={category}
               style={styles.bar}
             />
-            <Text variant="caption" tone="secondary" align="right" tabular style={styles.percent}>
+            <Text
+              variant="caption"
+              tone="secondary"
+              align="right"
+              tabular
+              style={{ minWidth: PERCENT_WIDTH * fontScale }}
+            >
               {`${percent}%`}
             </Text>
           </View>
@@ -46,7 +57,6 @@ const styles = StyleSheet.create({
   },
   categories: { gap: spacing.md, marginTop: spacing.sm },
   category: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  name: { minWidth: 56 },
+
   bar: { flex: 1 },
-  percent: { minWidth: 36 },
 });

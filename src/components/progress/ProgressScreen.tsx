@@ -10,8 +10,9 @@ import { radii } from '@/src/theme';
 
 import { AssignmentResults } from './AssignmentResults';
 import { CompletionCard } from './CompletionCard';
+import { ConfusionRows } from './ConfusionRows';
+import { PlacementRow } from './PlacementRow';
 import { RecentAttempts } from './RecentAttempts';
-import { ConfusionRows, PlacementRow } from './SkillRows';
 
 export function ProgressScreen(): ReactElement {
   const summaryQuery = useGetProgressSummaryQuery();
@@ -26,31 +27,38 @@ export function ProgressScreen(): ReactElement {
     setIsRefreshing(false);
   }
 
-  function renderContent(): ReactElement {
-    if (summary) {
-      return (
-        <>
-          <CompletionCard summary={summary} />
-          <ConfusionRows confusions={summary.confusions} />
-          <RecentAttempts />
-          <AssignmentResults assignments={catalog.assignments} />
-          <PlacementRow {...summary.placement} />
-        </>
-      );
-    }
-    if (summaryQuery.error && !summaryQuery.isFetching) {
-      return <ErrorState message={getErrorMessage(summaryQuery.error)} onRetry={refresh} />;
-    }
+  const hasFailed = summaryQuery.error !== undefined && !summaryQuery.isFetching;
+
+  function renderSidebar(): ReactElement | undefined {
+    if (!summary) return hasFailed ? undefined : <Skeleton height={240} radius={radii.card} />;
     return (
       <>
-        <Skeleton height={240} radius={radii.card} />
-        <SkeletonRows rowCount={3} />
+        <CompletionCard summary={summary} />
+        <ConfusionRows confusions={summary.confusions} />
+        <PlacementRow {...summary.placement} />
       </>
     );
   }
 
+  function renderContent(): ReactElement {
+    if (summary) {
+      return (
+        <>
+          <RecentAttempts />
+          <AssignmentResults assignments={catalog.assignments} />
+        </>
+      );
+    }
+    if (!hasFailed) return <SkeletonRows rowCount={3} />;
+    return <ErrorState message={getErrorMessage(summaryQuery.error)} onRetry={refresh} />;
+  }
+
   return (
-    <TabScreen title="Progress" refresh={{ refreshing: isRefreshing, onRefresh: refresh }}>
+    <TabScreen
+      title="Progress"
+      refresh={{ refreshing: isRefreshing, onRefresh: refresh }}
+      sidebar={renderSidebar()}
+    >
       {renderContent()}
     </TabScreen>
   );

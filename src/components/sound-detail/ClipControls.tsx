@@ -2,25 +2,23 @@ import random from 'lodash/random';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { CHESTPIECE_OPTIONS } from '@/src/components/shared/sounds/chestpieceOptions';
 import {
-  Button,
-  Card,
   Icon,
   type Option,
   OptionSheet,
   SegmentedControl,
-  Sheet,
-  Slider,
   Text,
   Touchable,
 } from '@/src/components/ui';
-import type { Chestpiece, Maneuver, Sound } from '@/src/data/api';
+import type { Maneuver, Sound } from '@/src/data/api';
 import type { ClipParameters } from '@/src/data/sounds/clip';
-import { chestpieceNames, maneuverNames } from '@/src/data/sounds/soundNames';
+import { maneuverNames } from '@/src/data/sounds/soundNames';
 import { useSoundCatalog } from '@/src/hooks/useSoundCatalog';
 import { type IconName, radii, spacing, useTheme } from '@/src/theme';
 
 import { getRateControl, listSiteOptions } from './clipOptions';
+import { RateSheet } from './RateSheet';
 
 type Props = {
   sound: Sound;
@@ -30,11 +28,6 @@ type Props = {
 };
 
 const MAX_SEED = 999_999;
-
-const CHESTPIECE_OPTIONS: Option<Chestpiece>[] = (['diaphragm', 'bell'] as const).map((value) => ({
-  value,
-  label: chestpieceNames[value],
-}));
 
 /** The controls that change what is heard. Each appears only if it applies to `sound`. */
 export function ClipControls({ sound, parameters, onChange }: Props): ReactElement | null {
@@ -92,7 +85,7 @@ export function ClipControls({ sound, parameters, onChange }: Props): ReactEleme
         {rate &&
           rate.min < rate.max &&
           renderButton('speedometer', 'Rate', () => setOpenSheet('rate'))}
-        {renderButton('account-switch-outline', 'Another patient', () =>
+        {renderButton('account-switch-outline', 'New patient', () =>
           onChange({ seed: random(1, MAX_SEED) }),
         )}
       </View>
@@ -113,26 +106,14 @@ export function ClipControls({ sound, parameters, onChange }: Props): ReactEleme
         onChange={(value) => onChange({ maneuver: value === 'none' ? undefined : value })}
       />
       {rate && (
-        <Sheet visible={openSheet === 'rate'} onClose={closeSheet} title="Rate">
-          <Card>
-            <Slider
-              label={rate.label}
-              value={parameters[rate.parameter] ?? rate.default}
-              min={rate.min}
-              max={rate.max}
-              family={sound.category}
-              formatValue={(value) => `${value} a minute`}
-              onChange={(value) => onChange({ [rate.parameter]: value })}
-            />
-          </Card>
-          <Button
-            label={`Reset to ${rate.default}`}
-            variant="secondary"
-            family={sound.category}
-            disabled={parameters[rate.parameter] === rate.default}
-            onPress={() => onChange({ [rate.parameter]: undefined })}
-          />
-        </Sheet>
+        <RateSheet
+          visible={openSheet === 'rate'}
+          rate={rate}
+          value={parameters[rate.parameter] ?? rate.default}
+          family={sound.category}
+          onChange={(value) => onChange({ [rate.parameter]: value })}
+          onClose={closeSheet}
+        />
       )}
     </View>
   );
@@ -143,7 +124,7 @@ const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   button: {
     flexGrow: 1,
-    minWidth: 48,
+    minWidth: '21%',
     minHeight: 52,
     alignItems: 'center',
     justifyContent: 'center',

@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DownloadButton } from '@/src/components/library/DownloadButton';
 import { Column, IconButton, navigateBack, Text } from '@/src/components/ui';
 import type { Sound } from '@/src/data/api';
-import { radii, spacing, useIsWideLayout, useTheme } from '@/src/theme';
+import { MAX_CONTROL_FONT_SCALE, radii, spacing, useIsWideLayout, useTheme } from '@/src/theme';
 
 import { SoundGuard } from './SoundGuard';
 import { SoundInformation } from './SoundInformation';
@@ -53,6 +53,7 @@ function SoundDetail({ sound }: Props): ReactElement {
               tone="onSolid"
               align="center"
               numberOfLines={1}
+              maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
               style={styles.title}
             >
               {sound.title}

@@ -61,7 +61,10 @@ export function PlayerCard({
     <View
       role="group"
       aria-label={`Video: ${title}`}
-      style={[styles.card, { backgroundColor: families[family].solid }]}
+      style={[
+        styles.card,
+        { backgroundColor: families[family].solid, boxShadow: `0 0 0 1px ${colors.border}` },
+      ]}
     >
       <View
         style={[

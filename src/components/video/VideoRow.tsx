@@ -8,7 +8,7 @@ import type { Video } from '@/src/data/api';
 import { selectWatchedVideoIds } from '@/src/data/videos/videoLibrarySlice';
 import { useIsContentLocked } from '@/src/hooks/useIsContentLocked';
 import { useAppSelector } from '@/src/hooks/useStore';
-import { radii, spacing, useTheme } from '@/src/theme';
+import { radii, spacing, useIsLargeText, useTheme } from '@/src/theme';
 
 import { describeVideo } from './describeVideo';
 import { VideoPoster } from './VideoPoster';
@@ -23,20 +23,21 @@ const MAX_THUMBNAIL_WIDTH = 112;
 const THUMBNAIL_WINDOW_FRACTION = 0.25;
 
 function Thumbnail({ video }: Pick<Props, 'video'>): ReactElement {
-  const { colors } = useTheme();
+  const { colors, families } = useTheme();
+  const backgroundColor = video.posterUrl ? colors.videoBackground : families[video.category].tint;
   const width = Math.min(
     MAX_THUMBNAIL_WIDTH,
     useWindowDimensions().width * THUMBNAIL_WINDOW_FRACTION,
   );
   return (
-    <View style={[styles.thumbnail, { width, backgroundColor: colors.videoBackground }]}>
+    <View style={[styles.thumbnail, { width, backgroundColor }]}>
       {video.posterUrl ? (
         <VideoPoster url={video.posterUrl} contentFit="cover" />
       ) : (
-        <Icon name="heart-pulse" size={28} tone="onSolid" />
+        <Icon name="heart-pulse" size={28} tone={video.category} />
       )}
       <View style={[styles.duration, { backgroundColor: colors.videoBackground }]}>
-        <Text variant="captionStrong" tone="onSolid" tabular maxFontSizeMultiplier={1}>
+        <Text variant="captionStrong" tone="onSolid" tabular allowFontScaling={false}>
           {video.source === 'real' ? 'Loop' : formatClockTime(video.durationSec)}
         </Text>
       </View>
@@ -47,6 +48,7 @@ function Thumbnail({ video }: Pick<Props, 'video'>): ReactElement {
 export function VideoRow({ video, showsSummary }: Props): ReactElement {
   const isLocked = useIsContentLocked()(video);
   const isWatched = useAppSelector((state) => selectWatchedVideoIds(state).includes(video.id));
+  const isLargeText = useIsLargeText();
   const detail = describeVideo(video);
   const labelParts = [video.title, detail, isWatched && 'watched', isLocked && 'locked'];
   return (
@@ -55,7 +57,7 @@ export function VideoRow({ video, showsSummary }: Props): ReactElement {
       title={video.title}
       detail={showsSummary ? undefined : detail}
       accessibilityLabel={labelParts.filter(Boolean).join(', ')}
-      leading={<Thumbnail video={video} />}
+      leading={!isLargeText && <Thumbnail video={video} />}
       trailing={
         isLocked ? (
           <Icon name="lock-outline" size={22} tone="secondary" />
@@ -66,7 +68,7 @@ export function VideoRow({ video, showsSummary }: Props): ReactElement {
       onPress={() => router.push(isLocked ? '/paywall' : `/videos/${video.id}`)}
     >
       {showsSummary && (
-        <Text variant="caption" tone="secondary" numberOfLines={2}>
+        <Text variant="caption" tone="secondary" numberOfLines={3}>
           {video.summary}
         </Text>
       )}

@@ -7,10 +7,10 @@ import { catalogRoutes } from '@/src/testing/soundFixtures';
 
 import { CompareScreen } from '../CompareScreen';
 
-const renderComparison = () =>
+const renderComparison = (search = '') =>
   renderScreen(<CompareScreen />, {
     path: 'sounds/[soundId]/compare',
-    url: '/sounds/mitral-regurgitation/compare',
+    url: `/sounds/mitral-regurgitation/compare${search}`,
     routes: catalogRoutes,
   });
 
@@ -26,4 +26,19 @@ test('another sound can be chosen', async () => {
   await pressControl('Choose another sound');
   await pressControl(/^Holosystolic murmur/);
   expect(screen.getByRole('heading', { name: 'Holosystolic murmur' })).toBeOnTheScreen();
+});
+
+test('the address holds the chosen sound', async () => {
+  await renderComparison();
+  await pressControl('Choose another sound');
+  await pressControl(/^Aortic stenosis/);
+  expect(screen).toHaveSearchParams({
+    soundId: 'mitral-regurgitation',
+    otherSoundId: 'aortic-stenosis',
+  });
+});
+
+test('a link that names the same sound twice falls back to the closest look-alike', async () => {
+  await renderComparison('?otherSoundId=mitral-regurgitation');
+  expect(screen.getByRole('heading', { name: 'Aortic stenosis' })).toBeOnTheScreen();
 });

@@ -134,3 +134,15 @@ test('lists the stored items after a restart, offline', async () => {
 
   expect(screen.getByText('3 questions · 8 min')).toBeVisible();
 });
+
+test('keeps the section and the track after a restart', async () => {
+  const { persistor } = await renderLearn();
+  await pressControl('Nursing track', 'radio');
+  await act(() => persistor.flush());
+  screen.unmount();
+
+  await renderScreen(<LearnScreen />, { user: null, routes: buildLessonRoutes(quiz) });
+
+  expect(screen.getByRole('radio', { name: 'Quizzes' })).toBeChecked();
+  expect(screen.getByRole('radio', { name: 'Nursing track' })).toBeChecked();
+});

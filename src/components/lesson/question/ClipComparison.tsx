@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CompactWaveform, usePlaybackErrorMessage } from '@/src/components/audio';
 import { Card, Icon, Text } from '@/src/components/ui';
@@ -15,8 +15,12 @@ type Props = { correct: ComparedClip; chosen: ComparedClip };
 
 type TileProps = ComparedClip & { label: string; playback: Playback };
 
+/** Fits the longer label on one line. Narrower tiles stack. */
+const MIN_TILE_WIDTH = 140;
+
 function ClipTile({ clip, category, label, playback }: TileProps): ReactElement {
   const waveform = useWaveform(clip.waveformUrl);
+  const flexBasis = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
   const isCurrent = playback.clip?.audioUrl === clip.audioUrl;
   const isActive = isCurrent && (playback.status === 'playing' || playback.status === 'loading');
   return (
@@ -24,7 +28,7 @@ function ClipTile({ clip, category, label, playback }: TileProps): ReactElement 
       family={category}
       aria-label={`${isActive ? 'Pause' : 'Play'} ${label.toLowerCase()}`}
       onPress={() => playback.toggle(clip)}
-      style={styles.tile}
+      style={[styles.tile, { flexBasis }]}
     >
       <View style={styles.tileTitle}>
         <Icon name={isActive ? 'pause' : 'play'} size={18} tone={category} />
@@ -41,7 +45,7 @@ function ClipTile({ clip, category, label, playback }: TileProps): ReactElement 
   );
 }
 
-/** The correct and the chosen sound side by side, on one player. */
+/** The correct and the chosen sound, on one player. */
 export function ClipComparison({ correct, chosen }: Props): ReactElement {
   const playback = usePlayback({ loop: true });
   const errorMessage = usePlaybackErrorMessage();
@@ -61,10 +65,11 @@ export function ClipComparison({ correct, chosen }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tiles: { flexDirection: 'row', gap: spacing.sm },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: {
-    flex: 1,
-    justifyContent: 'space-between',
+    flexGrow: 1,
+    flexShrink: 1,
+    gap: spacing.xs,
     padding: spacing.sm,
     borderRadius: radii.control,
   },

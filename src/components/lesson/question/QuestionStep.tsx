@@ -1,10 +1,11 @@
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 import { type ReactElement, type ReactNode, useRef, useState } from 'react';
-import { AccessibilityInfo, type ScrollView } from 'react-native';
+import { AccessibilityInfo, type LayoutChangeEvent, type ScrollView } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
-import { ScrollEndAnchor } from '@/src/components/ui';
 import type { Question } from '@/src/data/api';
 import { isCorrect } from '@/src/data/attempts/answers';
+import { spacing } from '@/src/theme';
 
 import { type StepFrame, StepScreen } from '../StepScreen';
 import { getVerdict } from './QuestionFeedback';
@@ -34,6 +35,7 @@ export function QuestionStep({
 }: Props): ReactElement {
   const [draftIndexes, setDraftIndexes] = useState<number[]>([]);
   const scrollRef = useRef<ScrollView>(null);
+  const isMotionReduced = useReducedMotion();
   const isAnswered = selectedIndexes !== undefined;
 
   function checkAnswer(): void {
@@ -41,6 +43,14 @@ export function QuestionStep({
     void notificationAsync(isCorrect(question, draftIndexes) ? Success : Error);
     AccessibilityInfo.announceForAccessibility(getVerdict(question, draftIndexes));
     onAnswer(draftIndexes);
+  }
+
+  // Scrolls to the feedback's top, because a long explanation would push the verdict out of view.
+  function revealFeedback({ nativeEvent }: LayoutChangeEvent): void {
+    scrollRef.current?.scrollTo({
+      y: nativeEvent.layout.y - spacing.sm,
+      animated: !isMotionReduced,
+    });
   }
 
   return (
@@ -58,10 +68,10 @@ export function QuestionStep({
         selectedIndexes={selectedIndexes ?? draftIndexes}
         isAnswered={isAnswered}
         onChange={setDraftIndexes}
+        onFeedbackLayout={draftIndexes.length > 0 ? revealFeedback : undefined}
       >
         {children}
       </QuestionView>
-      {isAnswered && draftIndexes.length > 0 && <ScrollEndAnchor scrollRef={scrollRef} />}
     </StepScreen>
   );
 }

@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { type LayoutChangeEvent, View } from 'react-native';
 
 import { SoundClipPlayer } from '@/src/components/audio';
 import type { Question } from '@/src/data/api';
@@ -13,6 +14,7 @@ type Props = {
   /** Locks the choices, and reveals the answer key, the waveform and the feedback. */
   isAnswered: boolean;
   onChange?: (selectedIndexes: number[]) => void;
+  onFeedbackLayout?: (event: LayoutChangeEvent) => void;
   /** Shown between the prompt and the choices. */
   children?: ReactNode;
 };
@@ -23,6 +25,7 @@ export function QuestionView({
   selectedIndexes,
   isAnswered,
   onChange,
+  onFeedbackLayout,
   children,
 }: Props): ReactElement {
   return (
@@ -42,7 +45,11 @@ export function QuestionView({
         correctIndexes={isAnswered ? question.correctIndexes : undefined}
         onChange={onChange}
       />
-      {isAnswered && <QuestionFeedback question={question} selectedIndexes={selectedIndexes} />}
+      {isAnswered && (
+        <View onLayout={onFeedbackLayout}>
+          <QuestionFeedback question={question} selectedIndexes={selectedIndexes} />
+        </View>
+      )}
     </>
   );
 }

@@ -1,12 +1,12 @@
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { CHESTPIECE_OPTIONS } from '@/src/components/shared/sounds/chestpieceOptions';
 import { Badge, SegmentedControl } from '@/src/components/ui';
-import type { AuscultationSite, Category, Chestpiece, ManikinView } from '@/src/data/api';
+import type { AuscultationSite, Category, ManikinView } from '@/src/data/api';
 import type { Clip } from '@/src/data/sounds/clip';
-import { chestpieceNames } from '@/src/data/sounds/soundNames';
 import type { Playback } from '@/src/hooks/usePlayback';
-import { CATEGORIES, categoryNames, spacing, useIsWideLayout } from '@/src/theme';
+import { CATEGORIES, categoryNames, spacing, useIsLargeText, useIsWideLayout } from '@/src/theme';
 
 import { BodyToggles } from '../BodyToggles';
 import { ManikinLayout } from '../ManikinLayout';
@@ -44,8 +44,6 @@ type Props = {
   credit?: ReactNode;
 };
 
-const CHESTPIECES: Chestpiece[] = ['diaphragm', 'bell'];
-const CHESTPIECE_OPTIONS = CHESTPIECES.map((value) => ({ value, label: chestpieceNames[value] }));
 const CATEGORY_OPTIONS = CATEGORIES.map((value) => ({ value, label: categoryNames[value] }));
 /** A patient's clips share one beat and breath schedule. */
 const SAME_PATIENT = { keepPosition: true };
@@ -67,6 +65,7 @@ export function Examination({
 }: Props): ReactElement {
   const [{ showsAnatomy }] = useManikinPreferences();
   const isWide = useIsWideLayout();
+  const isLargeText = useIsLargeText();
   const { category } = position;
   const sites = listSites(category);
   const site = sites.find(({ id }) => id === position.siteId) ?? sites[0];
@@ -127,9 +126,9 @@ export function Examination({
               options={CATEGORY_OPTIONS}
               value={category}
               onChange={changeCategory}
-              style={styles.systems}
+              style={[styles.systems, isLargeText && styles.fullRow]}
             />
-            <View style={isSexFixed ? styles.view : styles.fullRow}>
+            <View style={isSexFixed && !isLargeText ? styles.view : styles.fullRow}>
               <BodyToggles
                 sites={sites}
                 view={site.view}
@@ -179,7 +178,7 @@ export function Examination({
                 options={CHESTPIECE_OPTIONS}
                 value={position.chestpiece}
                 onChange={(chestpiece) => onPositionChange({ ...position, chestpiece })}
-                style={styles.chestpiece}
+                style={[styles.chestpiece, isLargeText && styles.fullRow]}
               />
             )}
             {action}
@@ -193,9 +192,9 @@ export function Examination({
 
 const styles = StyleSheet.create({
   toggles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  systems: { flexGrow: 2, flexBasis: 210 },
+  systems: { flexGrow: 2, flexBasis: 220 },
   view: { flexGrow: 1, flexBasis: 100 },
-  fullRow: { width: '100%' },
+  fullRow: { flexBasis: '100%' },
   actions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  chestpiece: { flexGrow: 1, flexBasis: 172 },
+  chestpiece: { flexGrow: 1, flexBasis: 176 },
 });

@@ -12,7 +12,7 @@ import type { AuscultationSite, Category } from '@/src/data/api';
 import type { Clip } from '@/src/data/sounds/clip';
 import type { Playback } from '@/src/hooks/usePlayback';
 import { useWaveform } from '@/src/hooks/useWaveform';
-import { spacing, textStyles, useIsWideLayout } from '@/src/theme';
+import { spacing, textStyles, useIsLargeText, useIsWideLayout } from '@/src/theme';
 
 type Props = {
   playback: Playback;
@@ -24,13 +24,14 @@ type Props = {
 };
 
 const WAVEFORM_HEIGHTS = { phone: 76, wide: 120 };
-const UNLABELED_HEIGHT = 52;
+const UNLABELED_HEIGHT = 44;
 
 export function SitePlayer({ playback, clip, site, category, soundTitle }: Props): ReactElement {
   const hasFailed = playback.status === 'error';
   const errorMessage = usePlaybackErrorMessage();
   const waveform = useWaveform(clip.waveformUrl, hasFailed);
   const height = useIsWideLayout() ? WAVEFORM_HEIGHTS.wide : WAVEFORM_HEIGHTS.phone;
+  const isLargeText = useIsLargeText();
   const waveformProps = { waveform, category, position: playback.position, height };
   const location = soundTitle ? `${site.shortName} · ${site.landmark}` : site.landmark;
   return (
@@ -40,7 +41,7 @@ export function SitePlayer({ playback, clip, site, category, soundTitle }: Props
         <Text
           variant="caption"
           tone={hasFailed ? 'error' : 'secondary'}
-          numberOfLines={2}
+          numberOfLines={isLargeText ? undefined : 2}
           style={styles.caption}
         >
           {hasFailed ? errorMessage : location}

@@ -1,8 +1,9 @@
-import { act, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { enqueueSubmission } from '@/src/data/submissions/enqueueSubmission';
 import { networkError } from '@/src/testing/fakeApi';
 import { pressControl } from '@/src/testing/interactions';
+import { buildAssignment, quiz } from '@/src/testing/lessonFixtures';
 import { renderScreen } from '@/src/testing/renderScreen';
 import { catalogRoutes } from '@/src/testing/soundFixtures';
 
@@ -93,4 +94,14 @@ test('offers Retry when nothing has loaded', async () => {
   await pressControl('Retry');
 
   expect(fakeApi.getRequests('GET /progress')).toHaveLength(2);
+});
+
+test('an assignment that is still to do opens its lesson', async () => {
+  await renderScreen(<ProgressScreen />, {
+    routes: { ...routes, 'GET /me/assignments': [buildAssignment(quiz)] },
+  });
+
+  fireEvent.press(await screen.findByText('To do'));
+
+  expect(screen).toHavePathname('/lessons/murmurs-quiz');
 });

@@ -47,9 +47,9 @@ test('the rate control changes the heart rate', async () => {
   expect(listAudibleUrls()[0]).toMatch(/&heartRate=73$/);
 });
 
-test('Another patient plays a new seed', async () => {
+test('New patient plays a new seed', async () => {
   await playSound();
-  await pressControl('Another patient');
+  await pressControl('New patient');
   expect(listAudibleUrls()[0]).toMatch(/&seed=\d+$/);
 });
 

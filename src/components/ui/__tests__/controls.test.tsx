@@ -1,6 +1,8 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { View } from 'react-native';
 
 import { Button, OptionSheet, RichText, Stepper, TextField } from '..';
+import { InputBox } from '../InputBox';
 
 test('RichText separates paragraphs, bullets and bold text', () => {
   render(<RichText>{'Intro with **bold**:\n- One\n- Two\n\nEnd'}</RichText>);
@@ -22,6 +24,14 @@ test('a password TextField can be revealed', () => {
   render(<TextField label="Password" secureTextEntry />);
   fireEvent.press(screen.getByRole('button', { name: 'Show password' }));
   expect(screen.getByLabelText('Password')).toHaveProp('secureTextEntry', false);
+});
+
+test('an invalid TextField keeps its error frame while focused', () => {
+  render(<TextField label="Email" error="Enter an email address" />);
+  fireEvent(screen.getByLabelText('Email'), 'focus');
+  expect(screen.UNSAFE_getByType(InputBox).findByType(View).children[0]).toHaveStyle({
+    borderColor: '#C0271D',
+  });
 });
 
 test('Stepper clamps to its maximum', () => {

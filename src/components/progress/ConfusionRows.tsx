@@ -2,10 +2,12 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Badge, ListRow, RowGroup, SectionLabel, Text } from '@/src/components/ui';
-import type { Confusion, PlacementAccuracy } from '@/src/data/api';
+import type { Confusion } from '@/src/data/api';
 import { useSoundCatalog } from '@/src/hooks/useSoundCatalog';
 
-export function ConfusionRows({ confusions }: { confusions: Confusion[] }): ReactElement | null {
+type Props = { confusions: Confusion[] };
+
+export function ConfusionRows({ confusions }: Props): ReactElement | null {
   const { soundsById } = useSoundCatalog();
   const knownConfusions = confusions.filter(
     ({ soundId, otherSoundId }) => soundsById[soundId] && soundsById[otherSoundId],
@@ -30,32 +32,6 @@ export function ConfusionRows({ confusions }: { confusions: Confusion[] }): Reac
             </Text>
           </ListRow>
         ))}
-      </RowGroup>
-    </>
-  );
-}
-
-export function PlacementRow({ correctCount, tryCount }: PlacementAccuracy): ReactElement {
-  const hasTries = tryCount > 0;
-  return (
-    <>
-      <SectionLabel>Stethoscope placement</SectionLabel>
-      <RowGroup>
-        <ListRow
-          icon="stethoscope"
-          title={
-            hasTries
-              ? `${Math.round((100 * correctCount) / tryCount)}% on the first tap`
-              : 'No rounds yet'
-          }
-          detail={
-            hasTries
-              ? `${correctCount} of your last ${tryCount} tries`
-              : 'Find where each sound is heard best'
-          }
-          trailing={<Badge label="Practice" family="brand" />}
-          onPress={() => router.push('/placement')}
-        />
       </RowGroup>
     </>
   );

@@ -1,0 +1,32 @@
+import { render, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+
+import { renderScreen } from '@/src/testing/renderScreen';
+
+import { Icon, ListRow, Screen, Text } from '..';
+
+function setWindow(width: number, fontScale: number) {
+  Dimensions.set({ window: { width, height: 800, scale: 2, fontScale } });
+}
+
+test.each([
+  { fontScale: 1, iconCount: 1 },
+  { fontScale: 2, iconCount: 0 },
+])('a ListRow has $iconCount icon tiles at font scale $fontScale', ({ fontScale, iconCount }) => {
+  setWindow(390, fontScale);
+  render(<ListRow icon="lungs" title="Breath sounds" />);
+  expect(screen.UNSAFE_queryAllByType(Icon)).toHaveLength(iconCount);
+});
+
+test.each([390, 1024])('a Screen %i points wide shows its sidebar once, first', async (width) => {
+  setWindow(width, 1);
+  await renderScreen(
+    <Screen sidebar={<Text>Sidebar text</Text>}>
+      <Text>Main text</Text>
+    </Screen>,
+  );
+  expect(screen.getAllByText(/text$/).map(({ children }) => children[0])).toEqual([
+    'Sidebar text',
+    'Main text',
+  ]);
+});
