@@ -8,6 +8,7 @@ import type { Video } from '@/src/data/api';
 import { selectWatchedVideoIds } from '@/src/data/videos/videoLibrarySlice';
 import { useIsContentLocked } from '@/src/hooks/useIsContentLocked';
 import { useAppSelector } from '@/src/hooks/useStore';
+import { joinDetails } from '@/src/services/formatText';
 import { radii, spacing, useIsLargeText, useTheme } from '@/src/theme';
 
 import { describeVideo } from './describeVideo';
@@ -21,6 +22,10 @@ type Props = {
 
 const MAX_THUMBNAIL_WIDTH = 112;
 const THUMBNAIL_WINDOW_FRACTION = 0.25;
+
+function describeDuration({ source, durationSec }: Video): string {
+  return source === 'real' ? 'Loop' : formatClockTime(durationSec);
+}
 
 function Thumbnail({ video }: Pick<Props, 'video'>): ReactElement {
   const { colors, families } = useTheme();
@@ -38,7 +43,7 @@ function Thumbnail({ video }: Pick<Props, 'video'>): ReactElement {
       )}
       <View style={[styles.duration, { backgroundColor: colors.videoBackground }]}>
         <Text variant="captionStrong" tone="onSolid" tabular allowFontScaling={false}>
-          {video.source === 'real' ? 'Loop' : formatClockTime(video.durationSec)}
+          {describeDuration(video)}
         </Text>
       </View>
     </View>
@@ -55,7 +60,7 @@ export function VideoRow({ video, showsSummary }: Props): ReactElement {
     <ListRow
       testID="video-row"
       title={video.title}
-      detail={showsSummary ? undefined : detail}
+      detail={joinDetails([!showsSummary && detail, isLargeText && describeDuration(video)])}
       accessibilityLabel={labelParts.filter(Boolean).join(', ')}
       leading={!isLargeText && <Thumbnail video={video} />}
       trailing={
