@@ -13,6 +13,7 @@ use super::credentials::{claim_account, find_credentials, lock_credentials, repl
 use super::one_time_tokens::{TokenPurpose, redeem_token, store_token};
 use super::passwords::{build_password_throttle, validate_new_password};
 use super::sessions::{Session, create_session};
+use super::users::MAX_EMAIL_LENGTH;
 use crate::codes::{format_code, generate_code, normalize_code};
 use crate::error::{ApiError, ApiResult};
 use crate::http::ApiRouter;
@@ -35,7 +36,7 @@ pub fn build_router() -> ApiRouter {
 #[derive(Deserialize, Validate, ToSchema)]
 struct ResetCodeRequest {
     #[serde(deserialize_with = "deserialize_email")]
-    #[garde(email, length(max = 254))]
+    #[garde(email, length(max = MAX_EMAIL_LENGTH))]
     email: String,
 }
 
@@ -73,7 +74,7 @@ async fn request_password_reset(
 #[derive(Deserialize, Validate, ToSchema)]
 struct ResetPasswordRequest {
     #[serde(deserialize_with = "deserialize_email")]
-    #[garde(length(max = 254))]
+    #[garde(length(max = MAX_EMAIL_LENGTH))]
     email: String,
     #[garde(length(max = 100))]
     code: String,

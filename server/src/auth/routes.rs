@@ -8,7 +8,7 @@ use utoipa_axum::routes;
 use super::credentials::lock_credentials;
 use super::passwords::{MAX_PASSWORD_LENGTH, check_password, validate_new_password};
 use super::sessions::{Session, create_session, delete_session};
-use super::users::{MAX_DISPLAY_NAME_LENGTH, insert_user};
+use super::users::{MAX_DISPLAY_NAME_LENGTH, MAX_EMAIL_LENGTH, insert_user};
 use super::verification::queue_verification_mail;
 use super::{CurrentUser, federated, password_reset, verification};
 use crate::error::{ApiError, ApiResult, violates_constraint};
@@ -37,7 +37,7 @@ pub fn build_router() -> ApiRouter {
 #[serde(rename_all = "camelCase")]
 struct SignUpRequest {
     #[serde(deserialize_with = "deserialize_email")]
-    #[garde(email, length(max = 254))]
+    #[garde(email, length(max = MAX_EMAIL_LENGTH))]
     email: String,
     #[garde(custom(validate_new_password))]
     password: String,
@@ -86,7 +86,7 @@ async fn sign_up(
 #[derive(Deserialize, Validate, ToSchema)]
 struct SignInRequest {
     #[serde(deserialize_with = "deserialize_email")]
-    #[garde(length(max = 254))]
+    #[garde(length(max = MAX_EMAIL_LENGTH))]
     email: String,
     #[garde(length(chars, max = MAX_PASSWORD_LENGTH))]
     password: String,

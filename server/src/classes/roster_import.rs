@@ -14,6 +14,7 @@ use super::access::begin_class_change;
 use super::invitation_mail::{InvitationSender, LIFETIME_DAYS};
 use super::roster::StudentDetails;
 use crate::auth::Educator;
+use crate::auth::users::MAX_EMAIL_LENGTH;
 use crate::codes::{generate_token, hash_token};
 use crate::error::ApiResult;
 use crate::http::ApiRouter;
@@ -37,7 +38,7 @@ struct ImportRosterRequest {
 #[derive(Serialize, Deserialize, Validate, ToSchema)]
 struct RosterRow {
     #[serde(deserialize_with = "deserialize_email")]
-    #[garde(email, length(max = 254))]
+    #[garde(email, length(max = MAX_EMAIL_LENGTH))]
     email: String,
     /// Can be empty.
     #[serde(deserialize_with = "deserialize_trimmed")]

@@ -9,6 +9,7 @@ use utoipa_axum::routes;
 use uuid::Uuid;
 
 use super::invitations::invite_staff;
+use crate::auth::users::MAX_EMAIL_LENGTH;
 use crate::auth::{Admin, Role};
 use crate::error::{ApiError, ApiResult};
 use crate::http::ApiRouter;
@@ -29,7 +30,7 @@ pub fn build_router() -> ApiRouter {
 #[derive(Deserialize, Validate, ToSchema)]
 struct InviteEducatorRequest {
     #[serde(deserialize_with = "deserialize_email")]
-    #[garde(email, length(max = 254))]
+    #[garde(email, length(max = MAX_EMAIL_LENGTH))]
     email: String,
 }
 

@@ -9,6 +9,7 @@ use utoipa_axum::routes;
 use uuid::Uuid;
 
 use crate::auth::Admin;
+use crate::auth::users::MAX_EMAIL_LENGTH;
 use crate::error::{ApiError, ApiResult};
 use crate::http::ApiRouter;
 use crate::http::extract::{Json, Path, Query};
@@ -28,7 +29,7 @@ pub fn build_router() -> ApiRouter {
 struct SeatHolderQuery {
     /// Part of a name or an email address.
     #[serde(default)]
-    #[garde(length(max = 254))]
+    #[garde(length(max = MAX_EMAIL_LENGTH))]
     search: String,
     #[serde(default)]
     #[garde(skip)]

@@ -104,6 +104,25 @@ async fn personal_data_is_not_cached(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn media_is_not_compressed(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let educator = app.create_author().await;
+
+    for name in ["tone.wav", "video.mp4"] {
+        // Padded, because a small response is never compressed.
+        let mut bytes = std::fs::read(format!("tests/fixtures/uploads/{name}")).unwrap();
+        bytes.resize(100_000, 0);
+        let asset = educator.upload(&bytes).await.expect_json();
+
+        let request = educator.get(asset["url"].as_str().unwrap());
+        let response = request.add_header("accept-encoding", "gzip").await;
+
+        response.assert_header("content-length", "100000");
+        response.assert_header("accept-ranges", "bytes");
+    }
+}
+
+#[sqlx::test]
 async fn client_route_gets_the_web_app(pool: PgPool) {
     let web_directory = create_web_directory();
     let path = web_directory.path().to_owned();

@@ -13,6 +13,7 @@ use oauth2::{
 use serde::Deserialize;
 use url::Url;
 
+use crate::auth::users::MAX_EMAIL_LENGTH;
 use crate::http::validation::deserialize_email;
 
 const SCOPES: [&str; 3] = ["openid", "email", "profile"];
@@ -61,7 +62,7 @@ pub struct Profile {
     #[garde(length(min = 1, max = 255))]
     pub sub: String,
     #[serde(deserialize_with = "deserialize_email")]
-    #[garde(email, length(max = 254))]
+    #[garde(email, length(max = MAX_EMAIL_LENGTH))]
     pub email: String,
     #[serde(default)]
     pub email_verified: bool,
