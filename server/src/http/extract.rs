@@ -10,7 +10,7 @@ use serde::Serialize;
 use serde::de::DeserializeOwned;
 use serde_json::Value;
 
-use super::validation::validate;
+use super::validation::{validate, validate_body};
 use crate::error::{ApiError, ApiResult};
 
 const BODY_TOO_LARGE: ApiError = ApiError::refused(
@@ -46,10 +46,10 @@ impl<S: Send + Sync, T: DeserializeOwned + Validate<Context = ()>> FromRequest<S
                 NUL_MESSAGE,
             ));
         }
-        let body: T = serde_path_to_error::deserialize(value).map_err(|error| {
+        let body: T = serde_path_to_error::deserialize(&value).map_err(|error| {
             ApiError::invalid_field(error.path().to_string(), error.inner().to_string())
         })?;
-        validate(&body)?;
+        validate_body(&body, &value)?;
         Ok(Self(body))
     }
 }

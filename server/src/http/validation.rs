@@ -1,11 +1,13 @@
 //! Validation of request types, and the rules and normalizers that several domains share.
 
+use std::convert::identity;
 use std::ops::RangeInclusive;
 
 use chrono::{DateTime, Datelike, Timelike, Utc};
 use garde::Validate;
 use heck::ToLowerCamelCase;
 use serde::{Deserialize, Deserializer};
+use serde_json::Value;
 
 use crate::error::{ApiError, ApiResult};
 
@@ -13,16 +15,42 @@ const YEAR_RANGE: RangeInclusive<i32> = 1970..=9999;
 /// chrono represents a leap second as a nanosecond count from this value.
 const NANOSECONDS_PER_SEC: u32 = 1_000_000_000;
 
+/// Like `validate`, with the field paths of `json`, which is the source of `body`.
+pub fn validate_body(body: &impl Validate<Context = ()>, json: &Value) -> ApiResult<()> {
+    collect_field_errors(body, |path| remove_flattened_fields(&path, json))
+}
+
 pub fn validate(value: &impl Validate<Context = ()>) -> ApiResult<()> {
+    collect_field_errors(value, identity)
+}
+
+fn collect_field_errors(
+    value: &impl Validate<Context = ()>,
+    convert_path: impl Fn(String) -> String,
+) -> ApiResult<()> {
     value.validate().map_err(|report| {
         let field_errors = report.iter().map(|(path, error)| {
-            (
-                convert_path_to_camel_case(&path.to_string()),
-                error.to_string(),
-            )
+            let path = convert_path_to_camel_case(&path.to_string());
+            (convert_path(path), error.to_string())
         });
         ApiError::Validation(field_errors.collect())
     })
+}
+
+/// garde's path also names each `#[serde(flatten)]` field, which `json` lacks: this turns
+/// `rows[2].details.studentId` into `rows[2].studentId`.
+fn remove_flattened_fields(path: &str, json: &Value) -> String {
+    let mut segments: Vec<&str> = path.split('.').collect();
+    let field = segments.pop();
+    let mut parent = json;
+    segments.retain(|segment| {
+        let pointer = format!("/{}", segment.replace('[', "/").replace(']', ""));
+        let child = parent.pointer(&pointer);
+        parent = child.unwrap_or(parent);
+        child.is_some()
+    });
+    segments.extend(field);
+    segments.join(".")
 }
 
 /// Turns garde's `roster_rows[2].student_id` into the JSON's `rosterRows[2].studentId`.

@@ -26,12 +26,11 @@ const RESTART_DELAY: Duration = Duration::from_secs(1);
 const SHUTDOWN_TIMEOUT: Duration = Duration::from_secs(10);
 
 /// Runs jobs and the cleanup until `shutdown` is cancelled.
-pub async fn run_worker(state: AppState, shutdown: CancellationToken) -> anyhow::Result<()> {
+pub async fn run_worker(state: AppState, shutdown: CancellationToken) {
     tokio::join!(
         shutdown.run_until_cancelled(run_cleanup_loop(state.clone())),
         join_all(QUEUES.map(|queue| supervise_queue(&state, queue, &shutdown))),
     );
-    Ok(())
 }
 
 /// A worker ends on any database error, such as a lost connection. `Monitor::should_restart` has

@@ -206,3 +206,19 @@ async fn account_deletion_erases_unpublished_content(pool: PgPool) {
     let tables = app.list_tables_containing("Private notes").await;
     assert_eq!(tables, Vec::<String>::new());
 }
+
+#[sqlx::test]
+async fn invalid_clip_names_its_field(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let educator = app.create_author().await;
+    let mut content = build_quiz("Murmurs");
+    content["blocks"][0]["clips"] = json!([{ "soundId": "" }]);
+    content["blocks"][1]["question"]["clip"] = json!({ "soundId": "" });
+
+    let response = educator
+        .save_lesson(&Uuid::new_v4().to_string(), 0, &content)
+        .await;
+
+    response.assert_field_error("content.blocks[0].clips[0].soundId");
+    response.assert_field_error("content.blocks[1].question.clip.soundId");
+}

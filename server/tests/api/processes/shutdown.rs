@@ -50,3 +50,17 @@ async fn open_socket_does_not_prevent_the_exit(pool: PgPool) {
 
     assert!(process.wait_for_exit().await.success());
 }
+
+#[sqlx::test]
+async fn stalled_client_does_not_prevent_the_exit(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let process = app.start_process().await;
+    let _upload = process.begin_upload(&app.create_author().await).await;
+    wait_until(async || app.count_stored_files() == 1).await;
+
+    process.begin_shutdown().await;
+
+    process.wait_for_log("closing the connections").await;
+    assert!(process.wait_for_exit().await.success());
+    assert_eq!(app.count_stored_files(), 0);
+}
