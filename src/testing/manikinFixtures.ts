@@ -6,7 +6,7 @@ import {
   getSitePoint,
   type Point,
   toViewportPoint,
-} from '@/src/components/manikin/view/geometry';
+} from '@/src/components/shared/manikin/view/geometry';
 import type { AuscultationSite } from '@/src/data/api';
 
 import { buildSite, buildSound, catalogRoutes, recordedMurmur } from './soundFixtures';

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { UnsyncedResults } from '@/src/components/shared/attempts/UnsyncedResults';
 import { formatFileSize } from '@/src/components/shared/formatFileSize';
-import { UnsyncedResults } from '@/src/components/submissions/UnsyncedResults';
 import { ListRow, RowGroup, SectionLabel, StackScreen } from '@/src/components/ui';
 import { selectCachedMediaSize } from '@/src/data/media/mediaCacheSlice';
 import { useCurrentUser } from '@/src/hooks/useCurrentUser';

@@ -1,7 +1,8 @@
 import { type ReactElement, useState } from 'react';
 
-import { BlockView, QuestionView } from '@/src/components/lesson';
-import { CaseDebrief } from '@/src/components/lesson/case/CaseDebrief';
+import { BlockView } from '@/src/components/shared/lesson/blocks/BlockView';
+import { CaseDebrief } from '@/src/components/shared/lesson/case/CaseDebrief';
+import { QuestionView } from '@/src/components/shared/lesson/question/QuestionView';
 import { RowGroup, SectionLabel, Sheet } from '@/src/components/ui';
 import type { Answer, Lesson } from '@/src/data/api';
 import { findSelection, isCorrect } from '@/src/data/attempts/answers';

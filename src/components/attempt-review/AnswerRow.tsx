@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { getVerdict } from '@/src/components/lesson/question/QuestionFeedback';
+import { getVerdict } from '@/src/components/shared/lesson/question/QuestionFeedback';
 import { Icon, ListRow, Text } from '@/src/components/ui';
 import type { Question } from '@/src/data/api';
 import { isCorrect } from '@/src/data/attempts/answers';

@@ -1,7 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { openLesson } from '@/src/components/player/navigation';
+import {
+  describeResult,
+  describeUnsyncedResult,
+} from '@/src/components/shared/attempts/describeResult';
+import { ResultCard } from '@/src/components/shared/attempts/ResultCard';
+import { openLesson } from '@/src/components/shared/lesson/navigation';
 import {
   Banner,
   Button,
@@ -21,8 +26,6 @@ import { useAppSelector } from '@/src/hooks/useStore';
 import { formatDateTime } from '@/src/services/formatText';
 
 import { AnswerList } from './AnswerList';
-import { describeResult, describeUnsyncedResult } from './describeResult';
-import { ResultCard } from './ResultCard';
 
 /** One of the user's own attempts, from the server or, until it syncs, from the offline queue. */
 export function AttemptReviewScreen(): ReactElement {

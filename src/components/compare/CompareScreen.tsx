@@ -3,8 +3,9 @@ import sortBy from 'lodash/sortBy';
 import union from 'lodash/union';
 import { type ReactElement, useState } from 'react';
 
-import { SoundPickerSheet } from '@/src/components/audio';
-import { SoundGuard } from '@/src/components/sound-detail/SoundGuard';
+import { SoundPickerSheet } from '@/src/components/shared/audio';
+import { SoundGuard } from '@/src/components/shared/sounds/SoundGuard';
+import { useLookAlikes } from '@/src/components/shared/sounds/useLookAlikes';
 import {
   Button,
   Card,
@@ -22,7 +23,6 @@ import { usePlayback } from '@/src/hooks/usePlayback';
 import { useSoundCatalog } from '@/src/hooks/useSoundCatalog';
 
 import { ComparedSoundCard } from './ComparedSoundCard';
-import { useLookAlikes } from './useLookAlikes';
 
 type Props = { sound: Sound };
 

@@ -6,7 +6,7 @@ import {
   LabeledWaveform,
   PlayButton,
   usePlaybackErrorMessage,
-} from '@/src/components/audio';
+} from '@/src/components/shared/audio';
 import { Card, Text } from '@/src/components/ui';
 import type { Sound } from '@/src/data/api';
 import { getClip } from '@/src/data/sounds/clip';

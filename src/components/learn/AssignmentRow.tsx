@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ScoreBadge } from '@/src/components/lesson';
-import { openLesson } from '@/src/components/player/navigation';
+import { ScoreBadge } from '@/src/components/shared/attempts/ScoreBadge';
+import { openLesson } from '@/src/components/shared/lesson/navigation';
 import { Badge, ListRow } from '@/src/components/ui';
 import type { LessonSummary } from '@/src/data/api';
 import { selectUnsyncedAttempts } from '@/src/data/attempts/unsyncedAttempts';

@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import {
   describeResult,
   describeUnsyncedResult,
-} from '@/src/components/attempt-review/describeResult';
-import { ResultCard } from '@/src/components/attempt-review/ResultCard';
-import { openLesson } from '@/src/components/player/navigation';
+} from '@/src/components/shared/attempts/describeResult';
+import { ResultCard } from '@/src/components/shared/attempts/ResultCard';
+import { openLesson } from '@/src/components/shared/lesson/navigation';
 import { Button } from '@/src/components/ui';
 import { resultDismissed } from '@/src/data/attempts/attemptsSlice';
 import type { AttemptResult } from '@/src/data/attempts/openAttempt';

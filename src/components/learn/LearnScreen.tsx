@@ -2,9 +2,7 @@ import { useFocusEffect } from 'expo-router';
 import { type ReactElement, useCallback, useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
 
-import { DailyPracticeCard } from '@/src/components/practice/DailyPracticeCard';
 import { ChipRow, ErrorState, type Option, SkeletonRows, TabScreen } from '@/src/components/ui';
-import { VideoLibrary } from '@/src/components/video';
 import { selectLatestResult } from '@/src/data/attempts/attemptsSlice';
 import { getErrorMessage } from '@/src/data/errorMessages';
 import {
@@ -18,9 +16,11 @@ import { useRefetchOnScreenFocus } from '@/src/hooks/useRefetchOnScreenFocus';
 import { useAppDispatch, useAppSelector } from '@/src/hooks/useStore';
 
 import { AssignedList } from './AssignedList';
+import { DailyPracticeCard } from './DailyPracticeCard';
 import { LatestResult } from './LatestResult';
 import { LessonList } from './LessonList';
 import { LastOpenLesson, RunningAssessments } from './ResumeCards';
+import { VideoLibrary } from './VideoLibrary';
 
 const SECTION_OPTIONS: Option<LearnFilter['section']>[] = [
   ...LESSON_TYPES.map((type) => ({ value: type, label: lessonTypePluralNames[type] })),
@@ -47,7 +47,7 @@ export function LearnScreen(): ReactElement {
     }, [resultId]),
   );
 
-  function refresh(): void {
+  function refreshCatalog(): void {
     setIsRefreshing(true);
     void refetch().finally(() => setIsRefreshing(false));
   }
@@ -64,7 +64,7 @@ export function LearnScreen(): ReactElement {
     <TabScreen
       title="Learn"
       scrollRef={scrollRef}
-      refresh={{ refreshing: isRefreshing, onRefresh: refresh }}
+      refresh={{ refreshing: isRefreshing, onRefresh: refreshCatalog }}
       sidebar={
         <>
           {result && <LatestResult result={result} />}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { DownloadSummary } from '@/src/components/downloads/DownloadSummary';
+import { DownloadSummary } from '@/src/components/shared/downloads/DownloadSummary';
 import type { LessonSummary } from '@/src/data/api';
 
 import { useLessonDownloads } from './useLessonDownloads';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { DownloadControl } from '@/src/components/downloads/DownloadControl';
+import { DownloadControl } from '@/src/components/shared/downloads/DownloadControl';
 import type { LessonSummary } from '@/src/data/api';
 
 import { useLessonDownloads } from './useLessonDownloads';

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { openLesson } from '@/src/components/player/navigation';
+import { openLesson } from '@/src/components/shared/lesson/navigation';
 import { Icon, ListRow, ProgressBar } from '@/src/components/ui';
 import type { LessonSummary } from '@/src/data/api';
 import { selectOpenAttempt } from '@/src/data/attempts/attemptsSlice';

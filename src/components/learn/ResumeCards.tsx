@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Countdown } from '@/src/components/assessment/Countdown';
-import { useAssessment } from '@/src/components/assessment/useAssessment';
-import { openLesson } from '@/src/components/player/navigation';
+import { Countdown } from '@/src/components/shared/attempts/Countdown';
+import { useAssessment } from '@/src/components/shared/attempts/useAssessment';
+import { openLesson } from '@/src/components/shared/lesson/navigation';
 import { Card, Icon, ProgressBar, Text } from '@/src/components/ui';
 import type { LessonSummary } from '@/src/data/api';
 import { selectOpenAttempts } from '@/src/data/attempts/attemptsSlice';

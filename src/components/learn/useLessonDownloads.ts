@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
-import { type Downloads, showDownloadError } from '@/src/components/downloads/downloads';
-import { listLessonUrls } from '@/src/components/lesson/lessonMedia';
-import { useMediaCatalog } from '@/src/components/lesson/useMediaCatalog';
+import { type Downloads, showDownloadError } from '@/src/components/shared/downloads/downloads';
+import { listLessonUrls } from '@/src/components/shared/lesson/lessonMedia';
+import { useMediaCatalog } from '@/src/components/shared/lesson/useMediaCatalog';
 import type { LessonSummary } from '@/src/data/api';
 import { selectOpenAttempts } from '@/src/data/attempts/attemptsSlice';
 import { selectStoredLessons } from '@/src/data/lessons/lessonContentSlice';

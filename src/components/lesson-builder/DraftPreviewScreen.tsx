@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { LessonPreview } from '@/src/components/lesson';
+import { LessonPreview } from '@/src/components/shared/lesson/LessonPreview';
 import { navigateBack } from '@/src/components/ui';
 
 import { DraftGuard } from './DraftGuard';

@@ -2,14 +2,14 @@ import chunk from 'lodash/chunk';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { WaveformBars } from '@/src/components/audio';
+import { WaveformBars } from '@/src/components/shared/audio';
+import { categoryArtwork } from '@/src/components/shared/sounds/categoryArtwork';
 import { Card, Icon, Text, useForegroundColor, useLayoutWidth } from '@/src/components/ui';
 import type { Category, Sound } from '@/src/data/api';
 import { selectHeardSoundIds } from '@/src/data/sounds/listeningSlice';
 import { useAppSelector } from '@/src/hooks/useStore';
 import { CATEGORIES, categoryNames, MAX_CONTROL_FONT_SCALE, spacing } from '@/src/theme';
 
-import { categoryArtwork } from './categoryArtwork';
 import { useTileColumnCount } from './useTileColumnCount';
 
 type TileProps = { category: Category; sounds: Sound[]; isSelected: boolean; onPress: () => void };

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { DownloadSummary } from '@/src/components/downloads/DownloadSummary';
+import { DownloadSummary } from '@/src/components/shared/downloads/DownloadSummary';
+import { useSoundDownloads } from '@/src/components/shared/downloads/useSoundDownloads';
 import type { Sound } from '@/src/data/api';
-
-import { useSoundDownloads } from './useSoundDownloads';
 
 type Props = { sounds: Sound[] };
 

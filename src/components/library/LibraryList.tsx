@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect, useRef } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
-import { getClipLocation } from '@/src/components/audio';
+import { getClipLocation } from '@/src/components/shared/audio';
 import { RowGroupItem, SectionLabel } from '@/src/components/ui';
 import { useIsContentLocked } from '@/src/hooks/useIsContentLocked';
 import { usePlayback } from '@/src/hooks/usePlayback';

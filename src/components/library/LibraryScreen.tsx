@@ -2,6 +2,7 @@ import sortBy from 'lodash/sortBy';
 import { type ReactElement, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { CATEGORY_OPTIONS } from '@/src/components/shared/sounds/soundOptions';
 import {
   ChipRow,
   EmptyState,
@@ -17,7 +18,7 @@ import { useIsContentLocked } from '@/src/hooks/useIsContentLocked';
 import { useSoundCatalog } from '@/src/hooks/useSoundCatalog';
 import { useSoundSearch } from '@/src/hooks/useSoundSearch';
 import { formatCount } from '@/src/services/formatText';
-import { CATEGORIES, categoryNames, spacing, useIsSidebarLayout } from '@/src/theme';
+import { spacing, useIsSidebarLayout } from '@/src/theme';
 
 import { CategoryTiles } from './CategoryTiles';
 import { DownloadBar } from './DownloadBar';
@@ -25,12 +26,12 @@ import { buildLibraryItems, type LibraryItem } from './libraryItems';
 import { LibraryList } from './LibraryList';
 import { LibrarySkeleton } from './LibrarySkeleton';
 
-const CATEGORY_OPTIONS: Option<Category | 'all'>[] = [
+const CATEGORY_FILTERS: Option<Category | 'all'>[] = [
   { value: 'all', label: 'Everything' },
-  ...CATEGORIES.map((value) => ({ value, label: categoryNames[value] })),
+  ...CATEGORY_OPTIONS,
 ];
 
-const SOURCE_OPTIONS: Option<SoundSource | 'all'>[] = [
+const SOURCE_FILTERS: Option<SoundSource | 'all'>[] = [
   { value: 'all', label: 'All' },
   { value: 'real', label: 'Real patients' },
   { value: 'simulated', label: 'Simulated' },
@@ -84,7 +85,7 @@ export function LibraryScreen(): ReactElement {
       {query && !hasSidebar ? (
         <ChipRow
           label="Category"
-          options={CATEGORY_OPTIONS}
+          options={CATEGORY_FILTERS}
           value={category}
           onChange={setCategory}
         />
@@ -93,7 +94,7 @@ export function LibraryScreen(): ReactElement {
       )}
       <SegmentedControl
         label="Source"
-        options={SOURCE_OPTIONS}
+        options={SOURCE_FILTERS}
         value={source}
         onChange={setSource}
       />

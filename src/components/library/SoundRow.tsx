@@ -2,7 +2,12 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { CompactWaveform, PlayButton, usePlaybackErrorMessage } from '@/src/components/audio';
+import {
+  CompactWaveform,
+  PlayButton,
+  usePlaybackErrorMessage,
+} from '@/src/components/shared/audio';
+import { SoundDownloadButton } from '@/src/components/shared/downloads/SoundDownloadButton';
 import { Icon, ListRow, Text } from '@/src/components/ui';
 import type { Sound } from '@/src/data/api';
 import { getClip } from '@/src/data/sounds/clip';
@@ -13,8 +18,6 @@ import { useAppSelector } from '@/src/hooks/useStore';
 import { useWaveform } from '@/src/hooks/useWaveform';
 import { joinDetails } from '@/src/services/formatText';
 import { spacing } from '@/src/theme';
-
-import { DownloadButton } from './DownloadButton';
 
 type Props = Pick<Playback, 'status' | 'position' | 'toggle'> & {
   sound: Sound;
@@ -71,7 +74,7 @@ export function SoundRow({
           isHeard && <Icon name="check-circle" size={22} tone="success" />
         )
       }
-      trailingAction={!isLocked && <DownloadButton sound={sound} />}
+      trailingAction={!isLocked && <SoundDownloadButton sound={sound} />}
     >
       {status === 'playing' && <RowWaveform sound={sound} position={position} />}
       {status === 'error' && (

@@ -2,14 +2,14 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { CatalogFallback } from '@/src/components/shared/manikin/CatalogFallback';
 import { Button, ErrorState, TabScreen } from '@/src/components/ui';
 import { useEntitlement } from '@/src/hooks/useEntitlement';
 import { useSoundCatalog } from '@/src/hooks/useSoundCatalog';
 import { radii, spacing } from '@/src/theme';
 
-import { CatalogFallback } from './CatalogFallback';
-import { FreeExamination } from './explore/FreeExamination';
-import { findNormalSounds } from './explore/patient';
+import { FreeExamination } from './FreeExamination';
+import { findNormalSounds } from './patient';
 
 export function ManikinScreen(): ReactElement {
   const catalog = useSoundCatalog();

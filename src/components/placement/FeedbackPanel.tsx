@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
-import { PlayButton, usePlaybackErrorMessage } from '@/src/components/audio';
+import { PlayButton, usePlaybackErrorMessage } from '@/src/components/shared/audio';
 import { Button, Icon, Text } from '@/src/components/ui';
 import type { AuscultationSite } from '@/src/data/api';
 import { getClip } from '@/src/data/sounds/clip';

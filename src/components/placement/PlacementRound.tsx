@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { type ReactElement, useRef, useState } from 'react';
 import { type ScrollView, StyleSheet } from 'react-native';
 
-import { useManikinPreferences } from '@/src/components/manikin/useManikinPreferences';
+import { useManikinPreferences } from '@/src/components/shared/manikin/useManikinPreferences';
 import { StepCounter } from '@/src/components/shared/StepCounter';
 import { ProgressBar, ScrollEndAnchor, StackScreen } from '@/src/components/ui';
 import type { ManikinSex, Sound } from '@/src/data/api';

@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { CatalogFallback } from '@/src/components/manikin/CatalogFallback';
+import { CatalogFallback } from '@/src/components/shared/manikin/CatalogFallback';
 import { EmptyState, StackScreen } from '@/src/components/ui';
 import { useEntitlement } from '@/src/hooks/useEntitlement';
 import { useIsContentLocked } from '@/src/hooks/useIsContentLocked';

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { UnsyncedResults } from '@/src/components/shared/attempts/UnsyncedResults';
 import { RoundScore } from '@/src/components/shared/RoundScore';
-import { UnsyncedResults } from '@/src/components/submissions/UnsyncedResults';
 import {
   Button,
   Icon,
@@ -18,8 +18,8 @@ import type { Answer } from './round';
 
 type Props = { answers: Answer[]; sitesById: SoundCatalog['sitesById']; onRestart: () => void };
 
-function getAdvice(missCount: number): string {
-  return missCount === 0
+function getAdvice(incorrectCount: number): string {
+  return incorrectCount === 0
     ? 'Every site on the first tap.'
     : 'Open a sound that you missed to review it.';
 }

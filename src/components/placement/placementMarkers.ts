@@ -1,4 +1,5 @@
-import { getSitePoint, type ManikinMarker } from '@/src/components/manikin';
+import { getSitePoint } from '@/src/components/shared/manikin/view/geometry';
+import type { ManikinMarker } from '@/src/components/shared/manikin/view/ZoomableManikin';
 import type { AuscultationSite } from '@/src/data/api';
 
 import type { Answer } from './round';

@@ -1,6 +1,6 @@
 import shuffle from 'lodash/shuffle';
 
-import type { Point } from '@/src/components/manikin/view/geometry';
+import type { Point } from '@/src/components/shared/manikin/view/geometry';
 import type { AuscultationSite, ManikinView, Sound } from '@/src/data/api';
 
 const ROUND_LENGTH = 10;

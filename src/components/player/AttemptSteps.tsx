@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { listLessonUrls } from '@/src/components/lesson/lessonMedia';
-import { LessonSteps } from '@/src/components/lesson/LessonSteps';
-import { useMediaCatalog } from '@/src/components/lesson/useMediaCatalog';
+import { listLessonUrls } from '@/src/components/shared/lesson/lessonMedia';
+import { LessonSteps } from '@/src/components/shared/lesson/LessonSteps';
+import { returnToLearn } from '@/src/components/shared/lesson/navigation';
+import { useMediaCatalog } from '@/src/components/shared/lesson/useMediaCatalog';
 import { navigateBack } from '@/src/components/ui';
 import type { Lesson } from '@/src/data/api';
 import { finishAttempt, recordAnswer } from '@/src/data/attempts/attemptActions';
@@ -10,8 +11,6 @@ import { stepChanged } from '@/src/data/attempts/attemptsSlice';
 import type { OpenAttempt } from '@/src/data/attempts/openAttempt';
 import { usePrefetchedMedia } from '@/src/hooks/usePrefetchedMedia';
 import { useAppDispatch } from '@/src/hooks/useStore';
-
-import { returnToLearn } from './navigation';
 
 type Props = { lesson: Lesson; attempt: OpenAttempt };
 
@@ -22,7 +21,7 @@ export function AttemptSteps({ lesson, attempt }: Props): ReactElement {
   const { id: attemptId, stepIndex, answers } = attempt;
   usePrefetchedMedia(catalog ? listLessonUrls(lesson, catalog, stepIndex) : []);
 
-  function finish(): void {
+  function finishLesson(): void {
     if (dispatch(finishAttempt(attemptId))) returnToLearn();
   }
 
@@ -36,8 +35,8 @@ export function AttemptSteps({ lesson, attempt }: Props): ReactElement {
       answers={answers}
       onStepChange={(index) => dispatch(stepChanged({ attemptId, stepIndex: index }))}
       onAnswer={(blockId, indexes) => dispatch(recordAnswer(attemptId, blockId, indexes))}
-      onFinish={finish}
-      onClose={isLastBlockAnswered ? finish : navigateBack}
+      onFinish={finishLesson}
+      onClose={isLastBlockAnswered ? finishLesson : navigateBack}
     />
   );
 }

@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect, useState } from 'react';
 
-import { LessonPreview } from '@/src/components/lesson';
+import { LessonPreview } from '@/src/components/shared/lesson/LessonPreview';
 import { navigateBack, showToast } from '@/src/components/ui';
 import type { Lesson, LessonSummary } from '@/src/data/api';
 import { selectOpenAttempt } from '@/src/data/attempts/attemptsSlice';
@@ -16,45 +16,46 @@ import { PlayerSkeleton } from './PlayerSkeleton';
 
 type Props = { summary: LessonSummary };
 
-type Start = { status: 'pending' | 'done' } | { status: 'failed'; error: unknown };
+type StartState = { status: 'pending' | 'done' } | { status: 'failed'; error: unknown };
 
 /** Starts or resumes a lesson, quiz or case. */
 export function LessonPlayer({ summary: { id, title, type } }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const lesson = useAppSelector((state) => selectStoredLesson(state, id));
   const attempt = useAppSelector((state) => selectOpenAttempt(state, id));
-  const [start, setStart] = useState<Start>({ status: 'pending' });
-  const [rereadLesson, setRereadLesson] = useState<Lesson>();
+  const [startState, setStartState] = useState<StartState>({ status: 'pending' });
+  const [readOnlyLesson, setReadOnlyLesson] = useState<Lesson>();
 
   useEffect(() => {
-    if (start.status !== 'pending') return;
+    if (startState.status !== 'pending') return;
     dispatch(beginAttempt(id)).then(
-      () => setStart({ status: 'done' }),
-      (error) => setStart({ status: 'failed', error }),
+      () => setStartState({ status: 'done' }),
+      (error) => setStartState({ status: 'failed', error }),
     );
-  }, [dispatch, id, start.status]);
+  }, [dispatch, id, startState.status]);
 
-  function reread(): void {
-    if (lesson) return setRereadLesson(lesson);
-    dispatch(loadLesson(id)).then(setRereadLesson, (error) =>
+  function openReadOnlyLesson(): void {
+    if (lesson) return setReadOnlyLesson(lesson);
+    dispatch(loadLesson(id)).then(setReadOnlyLesson, (error) =>
       showToast(getErrorMessage(error), 'error'),
     );
   }
 
-  if (rereadLesson) {
+  if (readOnlyLesson) {
     const message = 'You’ve handed this in, so your answers aren’t saved.';
-    return <LessonPreview content={rereadLesson} message={message} onClose={navigateBack} />;
+    return <LessonPreview content={readOnlyLesson} message={message} onClose={navigateBack} />;
   }
-  if (start.status === 'failed') {
+  if (startState.status === 'failed') {
     return (
       <PlayerError
         title={title}
-        error={start.error}
-        onRetry={() => setStart({ status: 'pending' })}
-        onReread={type === 'lesson' ? reread : undefined}
+        error={startState.error}
+        onRetry={() => setStartState({ status: 'pending' })}
+        onReread={type === 'lesson' ? openReadOnlyLesson : undefined}
       />
     );
   }
-  if (start.status === 'pending' || !lesson || !attempt) return <PlayerSkeleton title={title} />;
+  if (startState.status === 'pending' || !lesson || !attempt)
+    return <PlayerSkeleton title={title} />;
   return <AttemptSteps lesson={lesson} attempt={attempt} />;
 }

@@ -1,12 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { returnToLearn } from '@/src/components/shared/lesson/navigation';
 import { EmptyState, ErrorState, StackScreen } from '@/src/components/ui';
 import { getErrorMessage } from '@/src/data/errorMessages';
 import { toRequestError } from '@/src/data/requestError';
 import { useIsOnline } from '@/src/hooks/useIsOnline';
-
-import { returnToLearn } from './navigation';
 
 type Props = {
   title?: string;

@@ -1,10 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { AssessmentPlayer } from '@/src/components/assessment/AssessmentPlayer';
 import { useIsContentLocked } from '@/src/hooks/useIsContentLocked';
 import { useLessonCatalog } from '@/src/hooks/useLessonCatalog';
 
+import { AssessmentPlayer } from './assessment/AssessmentPlayer';
 import { LessonPlayer } from './LessonPlayer';
 import { PlayerError } from './PlayerError';
 import { PlayerSkeleton } from './PlayerSkeleton';

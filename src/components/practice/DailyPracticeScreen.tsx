@@ -1,5 +1,6 @@
 import { type ReactElement, useEffect, useState } from 'react';
 
+import { useNextRound } from '@/src/components/shared/practice/useNextRound';
 import type { PracticeSession } from '@/src/data/practice/practiceSession';
 import {
   practiceChanged,
@@ -12,7 +13,6 @@ import { useAppDispatch, useAppSelector } from '@/src/hooks/useStore';
 import { PracticeSummary } from './PracticeSummary';
 import { RoundPlaceholder } from './RoundPlaceholder';
 import { RoundPlayer } from './RoundPlayer';
-import { useNextRound } from './useNextRound';
 
 const TITLE = 'Daily practice';
 

@@ -1,8 +1,8 @@
 import groupBy from 'lodash/groupBy';
 import type { ReactElement } from 'react';
 
+import { UnsyncedResults } from '@/src/components/shared/attempts/UnsyncedResults';
 import { RoundScore } from '@/src/components/shared/RoundScore';
-import { UnsyncedResults } from '@/src/components/submissions/UnsyncedResults';
 import {
   Badge,
   Button,

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { QuestionStep } from '@/src/components/lesson';
+import { QuestionStep } from '@/src/components/shared/lesson/question/QuestionStep';
+import { useRoundMedia } from '@/src/components/shared/practice/useRoundMedia';
 import { Text } from '@/src/components/ui';
 import type { PracticeItem } from '@/src/data/api';
 import { listSteps, type PracticeSession } from '@/src/data/practice/practiceSession';
@@ -11,7 +12,6 @@ import { useAppStore } from '@/src/hooks/useStore';
 
 import { buildQuestion, describePatient } from './practiceQuestion';
 import { SoundIntroduction } from './SoundIntroduction';
-import { useRoundMedia } from './useRoundMedia';
 
 type Props = {
   title: string;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { SoundClipPlayer } from '@/src/components/audio';
-import { type StepFrame, StepScreen } from '@/src/components/lesson';
+import { SoundClipPlayer } from '@/src/components/shared/audio';
+import { type StepFrame, StepScreen } from '@/src/components/shared/lesson/StepScreen';
 import { Card, Text } from '@/src/components/ui';
 import { useSound } from '@/src/hooks/useSoundCatalog';
 

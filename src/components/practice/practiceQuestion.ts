@@ -1,6 +1,5 @@
-import { getClipLocation } from '@/src/components/audio';
-import type { ClipReference, PracticeItem, PracticeRound, Question } from '@/src/data/api';
-import { getClip } from '@/src/data/sounds/clip';
+import { getClipLocation } from '@/src/components/shared/audio';
+import type { PracticeItem, Question } from '@/src/data/api';
 import type { SoundCatalog } from '@/src/hooks/useSoundCatalog';
 
 type Catalog = Pick<SoundCatalog, 'soundsById' | 'sitesById'>;
@@ -27,25 +26,4 @@ export function describePatient(
   const patient = sound?.recording ? 'Real patient' : 'New patient';
   const location = sound && sound.category !== 'bruit' && getClipLocation(sound, sitesById, clip);
   return location ? `${patient} · ${location}` : patient;
-}
-
-export function listClipUrls(
-  references: ClipReference[],
-  { soundsById }: Pick<Catalog, 'soundsById'>,
-): string[] {
-  return references.flatMap((reference) => {
-    const sound = soundsById[reference.soundId];
-    const clip = sound && getClip(sound, reference);
-    return clip ? [clip.audioUrl, clip.waveformUrl] : [];
-  });
-}
-
-/** What the round plays, in order, and then the choices that a wrong answer is compared with. */
-export function listRoundClips({ items, newSoundIds }: PracticeRound): ClipReference[] {
-  const choiceIds = new Set(items.flatMap(({ choiceSoundIds }) => choiceSoundIds));
-  return [
-    ...newSoundIds.map((soundId) => ({ soundId })),
-    ...items.map(({ clip }) => clip),
-    ...[...choiceIds].map((soundId) => ({ soundId })),
-  ];
 }

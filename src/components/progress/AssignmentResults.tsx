@@ -2,8 +2,8 @@ import { format } from 'date-fns/format';
 import { isPast } from 'date-fns/isPast';
 import type { ReactElement } from 'react';
 
-import { ScoreBadge } from '@/src/components/lesson';
-import { openLesson } from '@/src/components/player/navigation';
+import { ScoreBadge } from '@/src/components/shared/attempts/ScoreBadge';
+import { openLesson } from '@/src/components/shared/lesson/navigation';
 import { Badge, ListRow, RowGroup, SectionLabel } from '@/src/components/ui';
 import type { StudentAssignment } from '@/src/data/api';
 import { useOpenAssignments } from '@/src/hooks/useOpenAssignments';

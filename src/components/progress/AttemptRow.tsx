@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { ScoreBadge } from '@/src/components/lesson';
-import { openLesson } from '@/src/components/player/navigation';
+import { ScoreBadge } from '@/src/components/shared/attempts/ScoreBadge';
+import { openLesson } from '@/src/components/shared/lesson/navigation';
 import { ListRow } from '@/src/components/ui';
 import type { Attempt } from '@/src/data/api';
 import { lessonTypeNames } from '@/src/data/lessons/lessonTypes';

@@ -21,7 +21,7 @@ export function ProgressScreen(): ReactElement {
   const summary = useAppSelector(selectProgressSummary);
   const [isRefreshing, setIsRefreshing] = useState(false);
 
-  async function refresh(): Promise<void> {
+  async function refreshProgress(): Promise<void> {
     setIsRefreshing(true);
     await Promise.all([summaryQuery.refetch(), attemptsQuery.refetch(), catalog.refetch()]);
     setIsRefreshing(false);
@@ -50,13 +50,13 @@ export function ProgressScreen(): ReactElement {
       );
     }
     if (!hasFailed) return <SkeletonRows rowCount={3} />;
-    return <ErrorState message={getErrorMessage(summaryQuery.error)} onRetry={refresh} />;
+    return <ErrorState message={getErrorMessage(summaryQuery.error)} onRetry={refreshProgress} />;
   }
 
   return (
     <TabScreen
       title="Progress"
-      refresh={{ refreshing: isRefreshing, onRefresh: refresh }}
+      refresh={{ refreshing: isRefreshing, onRefresh: refreshProgress }}
       sidebar={renderSidebar()}
     >
       {renderContent()}

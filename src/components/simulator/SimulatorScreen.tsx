@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { CatalogFallback } from '@/src/components/manikin/CatalogFallback';
+import { CatalogFallback } from '@/src/components/shared/manikin/CatalogFallback';
 import {
   Banner,
   EmptyState,

@@ -2,7 +2,8 @@ import random from 'lodash/random';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CHESTPIECE_OPTIONS } from '@/src/components/shared/sounds/chestpieceOptions';
+import { getRateControl, listSiteOptions } from '@/src/components/shared/sounds/clipOptions';
+import { CHESTPIECE_OPTIONS } from '@/src/components/shared/sounds/soundOptions';
 import {
   Icon,
   type Option,
@@ -17,7 +18,6 @@ import { maneuverNames } from '@/src/data/sounds/soundNames';
 import { useSoundCatalog } from '@/src/hooks/useSoundCatalog';
 import { type IconName, radii, spacing, useTheme } from '@/src/theme';
 
-import { getRateControl, listSiteOptions } from './clipOptions';
 import { RateSheet } from './RateSheet';
 
 type Props = {

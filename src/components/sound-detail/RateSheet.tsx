@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 
+import type { RateControl } from '@/src/components/shared/sounds/clipOptions';
 import { Button, Card, Sheet, Slider } from '@/src/components/ui';
 import type { FamilyName } from '@/src/theme';
-
-import type { RateControl } from './clipOptions';
 
 type Props = {
   visible: boolean;

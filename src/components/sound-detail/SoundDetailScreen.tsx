@@ -4,12 +4,12 @@ import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { DownloadButton } from '@/src/components/library/DownloadButton';
+import { SoundDownloadButton } from '@/src/components/shared/downloads/SoundDownloadButton';
+import { SoundGuard } from '@/src/components/shared/sounds/SoundGuard';
 import { Column, IconButton, navigateBack, Text } from '@/src/components/ui';
 import type { Sound } from '@/src/data/api';
 import { MAX_CONTROL_FONT_SCALE, radii, spacing, useIsWideLayout, useTheme } from '@/src/theme';
 
-import { SoundGuard } from './SoundGuard';
 import { SoundInformation } from './SoundInformation';
 import { SoundPlayer } from './SoundPlayer';
 
@@ -59,7 +59,7 @@ function SoundDetail({ sound }: Props): ReactElement {
               {sound.title}
             </Text>
           )}
-          <DownloadButton sound={sound} tone="onSolid" />
+          <SoundDownloadButton sound={sound} tone="onSolid" />
         </View>
         <ScrollView
           scrollEventThrottle={16}

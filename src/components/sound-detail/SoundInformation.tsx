@@ -2,8 +2,9 @@ import { router } from 'expo-router';
 import { type ReactElement, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AnatomyDiagram } from '@/src/components/anatomy/AnatomyDiagram';
-import { useLookAlikes } from '@/src/components/compare/useLookAlikes';
+import { AnatomyDiagram } from '@/src/components/shared/anatomy/AnatomyDiagram';
+import { useLookAlikes } from '@/src/components/shared/sounds/useLookAlikes';
+import { SourceCard } from '@/src/components/shared/SourceCard';
 import {
   Card,
   ListRow,
@@ -12,11 +13,10 @@ import {
   SectionLabel,
   Text,
 } from '@/src/components/ui';
-import { EchoRows } from '@/src/components/video/EchoRows';
 import type { Sound, SoundDetails } from '@/src/data/api';
 import { spacing } from '@/src/theme';
 
-import { SourceCard } from './SourceCard';
+import { EchoRows } from './EchoRows';
 import { SpeakerHint } from './SpeakerHint';
 
 type Props = { sound: Sound };

@@ -6,7 +6,8 @@ import {
   LabeledWaveform,
   Scrubber,
   usePlaybackErrorMessage,
-} from '@/src/components/audio';
+} from '@/src/components/shared/audio';
+import { getRateControl } from '@/src/components/shared/sounds/clipOptions';
 import { Banner, Text } from '@/src/components/ui';
 import type { Sound } from '@/src/data/api';
 import { type ClipParameters, getClip, resolveClipParameters } from '@/src/data/sounds/clip';
@@ -18,7 +19,6 @@ import { joinDetails } from '@/src/services/formatText';
 import { categoryNames, spacing } from '@/src/theme';
 
 import { ClipControls } from './ClipControls';
-import { getRateControl } from './clipOptions';
 import { TransportControls } from './TransportControls';
 
 type Props = { sound: Sound; waveformHeight?: number };

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { LoopButton, PlayButton, SpeedButton } from '@/src/components/audio';
+import { LoopButton, PlayButton, SpeedButton } from '@/src/components/shared/audio';
 import type { PlaybackSettings, PlaybackStatus } from '@/src/services/audio/PlaybackController';
 import { type FamilyName, radii, useTheme } from '@/src/theme';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ScoreBadge } from '@/src/components/lesson';
+import { ScoreBadge } from '@/src/components/shared/attempts/ScoreBadge';
 import { Card, Text } from '@/src/components/ui';
 import { type ClassAttempt, useGetRosterQuery } from '@/src/data/api';
 import { formatDateTime } from '@/src/services/formatText';

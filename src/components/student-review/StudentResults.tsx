@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { ScoreBadge } from '@/src/components/lesson';
+import { ScoreBadge } from '@/src/components/shared/attempts/ScoreBadge';
 import { outcomeFamilies, resultMarks } from '@/src/components/shared/classes/outcomeStyles';
 import { Badge, EmptyState, ListRow, RowGroup, SectionLabel, Text } from '@/src/components/ui';
 import type { Assignment, AssignmentResult, ClassAttempt } from '@/src/data/api';

@@ -2,13 +2,12 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SourceCard } from '@/src/components/sound-detail/SourceCard';
+import { SourceCard } from '@/src/components/shared/SourceCard';
+import { describeVideo } from '@/src/components/shared/video/describeVideo';
 import { Badge, Card, ListRow, RichText, RowGroup, SectionLabel, Text } from '@/src/components/ui';
 import type { Video } from '@/src/data/api';
 import { useSoundCatalog } from '@/src/hooks/useSoundCatalog';
 import { categoryIcons, spacing } from '@/src/theme';
-
-import { describeVideo } from './describeVideo';
 
 type Props = { video: Video; isWatched: boolean };
 

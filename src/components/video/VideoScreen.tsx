@@ -1,11 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { VideoPlayer } from '@/src/components/shared/video/VideoPlayer';
 import { StackScreen } from '@/src/components/ui';
 import { useVideoCatalog } from '@/src/hooks/useVideoCatalog';
 
 import { VideoInformation } from './VideoInformation';
-import { VideoPlayer } from './VideoPlayer';
 
 export function VideoScreen(): ReactElement {
   const { id: videoId } = useLocalSearchParams<{ id: string }>();

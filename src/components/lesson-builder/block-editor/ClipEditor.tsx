@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { SoundClipPlayer } from '@/src/components/audio';
-import { listSiteOptions } from '@/src/components/sound-detail/clipOptions';
+import { SoundClipPlayer } from '@/src/components/shared/audio';
+import { listSiteOptions } from '@/src/components/shared/sounds/clipOptions';
+import { CHESTPIECE_OPTIONS } from '@/src/components/shared/sounds/soundOptions';
 import { ListRow, type Option, RowGroup, SelectRow } from '@/src/components/ui';
-import type { Chestpiece, ClipReference, Maneuver } from '@/src/data/api';
+import type { ClipReference, Maneuver } from '@/src/data/api';
 import { resolveClipParameters } from '@/src/data/sounds/clip';
-import { chestpieceNames, maneuverNames } from '@/src/data/sounds/soundNames';
+import { maneuverNames } from '@/src/data/sounds/soundNames';
 import { useSoundCatalog } from '@/src/hooks/useSoundCatalog';
 
 type Props = {
@@ -13,11 +14,6 @@ type Props = {
   onChange: (changes: Partial<ClipReference>) => void;
   onRemove: () => void;
 };
-
-const CHESTPIECE_OPTIONS: Option<Chestpiece>[] = [
-  { value: 'diaphragm', label: chestpieceNames.diaphragm },
-  { value: 'bell', label: chestpieceNames.bell },
-];
 
 /** Plays a library clip, and sets where and how it is heard. */
 export function ClipEditor({ clip, onChange, onRemove }: Props): ReactElement {

@@ -5,8 +5,8 @@ import upperFirst from 'lodash/upperFirst';
 import xor from 'lodash/xor';
 import { type ReactElement, useState } from 'react';
 
-import { AnatomyDiagram } from '@/src/components/anatomy/AnatomyDiagram';
-import { drawings } from '@/src/components/anatomy/diagrams';
+import { AnatomyDiagram } from '@/src/components/shared/anatomy/AnatomyDiagram';
+import { drawings } from '@/src/components/shared/anatomy/diagrams';
 import {
   Button,
   Card,

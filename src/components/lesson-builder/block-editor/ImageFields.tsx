@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { SiteFigure } from '@/src/components/manikin';
+import { SiteFigure } from '@/src/components/shared/manikin/SiteFigure';
 import { ListRow, RowGroup } from '@/src/components/ui';
 import type { Anatomy } from '@/src/data/api';
 

@@ -1,12 +1,12 @@
 import xor from 'lodash/xor';
 import { type ReactElement, useState } from 'react';
 
-import { listSystemSites, viewNames } from '@/src/components/manikin/siteGroups';
+import { listSystemSites, viewNames } from '@/src/components/shared/manikin/siteGroups';
+import { CATEGORY_OPTIONS } from '@/src/components/shared/sounds/soundOptions';
 import { Button, ChipRow, RowGroup, Sheet } from '@/src/components/ui';
 import type { Category } from '@/src/data/api';
 import { useSoundCatalog } from '@/src/hooks/useSoundCatalog';
 import { joinDetails } from '@/src/services/formatText';
-import { CATEGORIES, categoryNames } from '@/src/theme';
 
 import { CheckRow } from './CheckRow';
 
@@ -16,8 +16,6 @@ type Props = {
   onChange: (siteIds: string[]) => void;
   onClose: () => void;
 };
-
-const CATEGORY_OPTIONS = CATEGORIES.map((value) => ({ value, label: categoryNames[value] }));
 
 export function SitePickerSheet({ visible, siteIds, onChange, onClose }: Props): ReactElement {
   const { sites } = useSoundCatalog();

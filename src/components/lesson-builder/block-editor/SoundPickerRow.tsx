@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { SoundPickerSheet } from '@/src/components/audio';
+import { SoundPickerSheet } from '@/src/components/shared/audio';
 import { ListRow } from '@/src/components/ui';
 import type { Sound } from '@/src/data/api';
 import { useSoundCatalog } from '@/src/hooks/useSoundCatalog';

@@ -1,7 +1,7 @@
 import type { MediaType } from 'expo-image-picker';
 import type { ReactElement, ReactNode } from 'react';
 
-import { UploadView } from '@/src/components/lesson/blocks/UploadView';
+import { UploadView } from '@/src/components/shared/lesson/blocks/UploadView';
 import { Banner, Button, ListRow, RowGroup, showToast } from '@/src/components/ui';
 import type { BlockKind } from '@/src/data/api';
 import { cancelUpload, type PickedFile, uploadFile } from '@/src/data/authoring/uploadFile';

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
+import { VideoPlayer } from '@/src/components/shared/video/VideoPlayer';
 import { Button, ListRow } from '@/src/components/ui';
-import { VideoPlayer } from '@/src/components/video';
 
 import type { BlockFieldProps } from './blockFields';
 import { SourceChooser } from './SourceChooser';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { formatClockTime } from '@/src/components/audio';
+import { formatClockTime } from '@/src/components/shared/audio';
 import { QueryContent } from '@/src/components/shared/QueryContent';
 import { SearchableRows } from '@/src/components/shared/SearchableRows';
+import { describeVideo } from '@/src/components/shared/video/describeVideo';
 import { ListRow, Sheet } from '@/src/components/ui';
-import { describeVideo } from '@/src/components/video/describeVideo';
 import { useListVideosQuery } from '@/src/data/api';
 import { joinDetails } from '@/src/services/formatText';
 

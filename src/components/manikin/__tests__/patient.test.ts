@@ -1,8 +1,8 @@
+import type { Position } from '@/src/components/shared/manikin/examination/position';
 import { mitralMurmur, normalSounds, premiumCrackles } from '@/src/testing/manikinFixtures';
 import { buildSound } from '@/src/testing/soundFixtures';
 
-import type { Position } from '../examination/position';
-import { getHeardSound, type Patient } from '../explore/patient';
+import { getHeardSound, type Patient } from '../patient';
 
 const healthyPatient: Patient = {
   finding: undefined,

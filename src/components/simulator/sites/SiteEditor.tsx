@@ -1,11 +1,19 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getSitePoint, type ManikinMarker, ZoomableManikin } from '@/src/components/manikin';
-import { RegionButton } from '@/src/components/manikin/examination/RegionButton';
-import { ManikinTools } from '@/src/components/manikin/ManikinTools';
-import { getStartSite, listFramedSites, viewNames } from '@/src/components/manikin/siteGroups';
-import { useManikinPreferences } from '@/src/components/manikin/useManikinPreferences';
+import { RegionButton } from '@/src/components/shared/manikin/examination/RegionButton';
+import { ManikinTools } from '@/src/components/shared/manikin/ManikinTools';
+import {
+  getStartSite,
+  listFramedSites,
+  viewNames,
+} from '@/src/components/shared/manikin/siteGroups';
+import { useManikinPreferences } from '@/src/components/shared/manikin/useManikinPreferences';
+import { getSitePoint } from '@/src/components/shared/manikin/view/geometry';
+import {
+  type ManikinMarker,
+  ZoomableManikin,
+} from '@/src/components/shared/manikin/view/ZoomableManikin';
 import { Badge, Button, ChipRow, EmptyState } from '@/src/components/ui';
 import type { AuscultationSite, Category } from '@/src/data/api';
 import { findSetting } from '@/src/data/simulator/setup';

@@ -2,7 +2,11 @@ import { router } from 'expo-router';
 import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { PlayButton, SoundPickerSheet, usePlaybackErrorMessage } from '@/src/components/audio';
+import {
+  PlayButton,
+  SoundPickerSheet,
+  usePlaybackErrorMessage,
+} from '@/src/components/shared/audio';
 import { Button, Divider, ListRow, Stepper, SwitchRow, RowGroup } from '@/src/components/ui';
 import type { AuscultationSite, Category, Sound } from '@/src/data/api';
 import { assignSound, DEFAULT_VOLUME, findSetting, RANGES } from '@/src/data/simulator/setup';

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
+import { UploadedVideoPlayer } from '@/src/components/shared/video/UploadedVideoPlayer';
 import { wentOnline } from '@/src/data/connectivitySlice';
 import { claimAudioFocus } from '@/src/services/audio/audioFocus';
 import { fakeDownload } from '@/src/testing/fakeFileSystem';
@@ -9,7 +10,6 @@ import { renderScreen } from '@/src/testing/renderScreen';
 import { catalogRoutes } from '@/src/testing/soundFixtures';
 import { caseVideo, mitralEcho, realEcho, videoRoutes } from '@/src/testing/videoFixtures';
 
-import { UploadedVideoPlayer } from '../UploadedVideoPlayer';
 import { VideoScreen } from '../VideoScreen';
 
 const routes = { ...catalogRoutes, ...videoRoutes };

@@ -1,0 +1,241 @@
+import { act, screen } from 'expo-router/testing-library';
+import { AppState } from 'react-native';
+
+import { LearnScreen } from '@/src/components/learn/LearnScreen';
+import type { AssessmentBlock, Lesson } from '@/src/data/api';
+import { selectUnsyncedAttempts } from '@/src/data/attempts/unsyncedAttempts';
+import { wentOffline, wentOnline } from '@/src/data/connectivitySlice';
+import { selectCachedFiles } from '@/src/data/media/mediaCacheSlice';
+import { startConnectivityMonitor } from '@/src/services/connectivity';
+import { type FakeRoutes, networkError } from '@/src/testing/fakeApi';
+import { flushFrames, pressControl } from '@/src/testing/interactions';
+import {
+  ATTEMPT_ID,
+  buildAssignment,
+  buildAttempt,
+  buildDetail,
+  buildLessonRoutes,
+  buildSummary,
+  quiz,
+} from '@/src/testing/lessonFixtures';
+import { renderScreen } from '@/src/testing/renderScreen';
+
+import { PlayerScreen } from '../../PlayerScreen';
+
+const MINUTE_MS = 60_000;
+const ATTEMPT_ROUTE = `GET /attempts/${ATTEMPT_ID}`;
+
+const assessment: Lesson = { ...quiz, id: 'exam', type: 'assessment', timeLimitMin: 1, blocks: [] };
+
+const assessmentBlocks = ['q1', 'q2'].map((id, index): AssessmentBlock => ({
+  id,
+  kind: 'question',
+  heading: '',
+  body: '',
+  siteIds: [],
+  audioUrls: [`/attempts/${ATTEMPT_ID}/blocks/${index}/clips/0/audio.wav`],
+  question: { type: 'identify_sound', prompt: `Prompt of ${id}`, choices: ['First', 'Second'] },
+}));
+
+const buildOpenDetail = (remainingMs: number) =>
+  buildDetail(assessment, { assessmentBlocks, remainingMs });
+
+async function advanceTime(milliseconds: number) {
+  await act(async () => jest.advanceTimersByTime(milliseconds));
+  await flushFrames();
+}
+
+async function renderAssessment(routes: FakeRoutes = {}) {
+  const context = await renderScreen(<PlayerScreen />, {
+    path: 'lessons/[id]',
+    url: '/lessons/exam',
+    routes: {
+      ...buildLessonRoutes(assessment),
+      'POST /attempts/start': buildOpenDetail(50_000),
+      ...routes,
+    },
+  });
+  await flushFrames();
+  const listSubmissions = () =>
+    context.fakeApi.getRequests('POST /attempts').map(({ body }) => body);
+  return { ...context, listSubmissions };
+}
+
+async function startAssessment() {
+  const context = await renderAssessment();
+  await pressControl('Start assessment');
+  await flushFrames();
+  return context;
+}
+
+test('cannot start offline', async () => {
+  const { store } = await renderAssessment();
+
+  act(() => void store.dispatch(wentOffline()));
+
+  expect(screen.getByRole('button', { name: 'Start assessment' })).toBeDisabled();
+});
+
+test("the rules show the student's extra time", async () => {
+  await renderAssessment({
+    'GET /me/assignments': [buildAssignment(assessment, { timeLimitMin: 25 })],
+  });
+
+  expect(screen.getByText('25')).toBeVisible();
+});
+
+test('submits the answers given so far when the time runs out', async () => {
+  const { listSubmissions } = await startAssessment();
+  await pressControl('Second', 'radio');
+
+  await advanceTime(49_000);
+  expect(listSubmissions()).toEqual([]);
+  await advanceTime(1100);
+
+  expect(listSubmissions()).toMatchObject([{ answers: [{ blockId: 'q1', selectedIndexes: [1] }] }]);
+  expect(screen).toHavePathname('/learn');
+});
+
+test.each([
+  ['5 minutes slow', -5 * MINUTE_MS],
+  ['an hour fast', 60 * MINUTE_MS],
+])('a device clock that is %s, or changes, does not move the deadline', async (_name, offsetMs) => {
+  const { listSubmissions } = await renderAssessment();
+  jest.setSystemTime(Date.now() + offsetMs);
+  await pressControl('Start assessment');
+  await advanceTime(20_000);
+
+  jest.setSystemTime(Date.now() + offsetMs);
+  await advanceTime(20_300);
+  expect(screen.getByLabelText('0:10 left')).toBeVisible();
+  await advanceTime(10_000);
+
+  expect(listSubmissions()).toHaveLength(1);
+});
+
+test('takes the time left from the server on return to the foreground', async () => {
+  const { store, fakeApi } = await startAssessment();
+  fakeApi.routes[ATTEMPT_ROUTE] = buildOpenDetail(12_000);
+  const stopMonitor = startConnectivityMonitor(store);
+  const emitAppState = AppState.addEventListener.mock.lastCall[1];
+
+  act(() => emitAppState('background'));
+  act(() => emitAppState('active'));
+  stopMonitor();
+  await flushFrames();
+  await advanceTime(300);
+
+  expect(screen.getByLabelText('0:12 left')).toBeVisible();
+});
+
+test('resumes the attempt that is open on another device', async () => {
+  await renderAssessment({
+    'GET /lessons': [buildSummary(assessment, { openAttemptId: ATTEMPT_ID })],
+    [ATTEMPT_ROUTE]: {
+      ...buildOpenDetail(30_000),
+      answers: [{ blockId: 'q1', selectedIndexes: [0], sequence: 1 }],
+    },
+  });
+
+  expect(screen.getByText('Prompt of q2')).toBeVisible();
+});
+
+test('submits the changed answer after going back', async () => {
+  const { listSubmissions } = await startAssessment();
+  await pressControl('First', 'radio');
+  await pressControl('Next');
+  await pressControl('Review');
+  expect(screen.getByText('1 question unanswered')).toBeVisible();
+
+  await pressControl('Question 1, answered');
+  await pressControl('Second', 'radio');
+  await pressControl('All questions');
+  await pressControl('Hand in anyway');
+  await flushFrames();
+
+  expect(listSubmissions()).toMatchObject([
+    { answers: [{ blockId: 'q1', selectedIndexes: [1], sequence: 2 }] },
+  ]);
+});
+
+test('deletes its audio from the device when it ends', async () => {
+  const { store } = await startAssessment();
+  await flushFrames();
+  expect(Object.keys(selectCachedFiles(store.getState()))).toHaveLength(2);
+
+  await advanceTime(50_000);
+
+  expect(selectCachedFiles(store.getState())).toEqual({});
+});
+
+test('an app closed before the time limit shows the score when it is opened after', async () => {
+  await startAssessment();
+  await flushFrames();
+  screen.unmount();
+  const attempt = buildAttempt(assessment, { status: 'submitted', score: 50 });
+
+  await renderScreen(<LearnScreen />, {
+    user: null,
+    routes: {
+      ...buildLessonRoutes(assessment),
+      [ATTEMPT_ROUTE]: buildDetail(assessment, { attempt }),
+    },
+  });
+  await flushFrames();
+
+  expect(screen.getByLabelText('Score 50 out of 100')).toBeVisible();
+  expect(screen.queryByText('Review answers')).toBeNull();
+});
+
+describe('after an offline restart', () => {
+  async function restartOffline(elapsedMs: number) {
+    const { persistor } = await startAssessment();
+    await pressControl('Second', 'radio');
+    await persistor.flush();
+    const restartTime = Date.now() + elapsedMs;
+    screen.unmount();
+    const context = await renderScreen(<PlayerScreen />, {
+      user: null,
+      isOnline: false,
+      path: 'lessons/[id]',
+      url: '/lessons/exam',
+      routes: { ...buildLessonRoutes(assessment), [ATTEMPT_ROUTE]: networkError },
+    });
+    jest.setSystemTime(restartTime);
+    await advanceTime(15_000);
+    return context;
+  }
+
+  test('shows the question and its answer', async () => {
+    await restartOffline(0);
+
+    expect(screen.getByRole('radio', { name: 'Second' })).toBeChecked();
+  });
+
+  test('shows the end time until the server gives the time left', async () => {
+    const { store, fakeApi } = await restartOffline(0);
+    expect(screen.getByText(/^Ends \d+:\d\d [AP]M$/)).toBeVisible();
+    fakeApi.routes[ATTEMPT_ROUTE] = buildOpenDetail(12_000);
+
+    act(() => void store.dispatch(wentOnline()));
+    await flushFrames();
+
+    expect(screen.getByLabelText('0:12 left')).toBeVisible();
+  });
+
+  test('handing in returns to Learn', async () => {
+    await restartOffline(0);
+
+    await pressControl('All questions');
+    await pressControl('Hand in anyway');
+
+    expect(screen).toHavePathname('/learn');
+  });
+
+  test('a device clock past the deadline hides the questions and submits nothing', async () => {
+    const { store } = await restartOffline(60 * MINUTE_MS);
+
+    expect(screen.getByText('Your answers are saved. Go online to continue.')).toBeVisible();
+    expect(selectUnsyncedAttempts(store.getState())).toEqual([]);
+  });
+});

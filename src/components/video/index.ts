@@ -1,4 +1,0 @@
-export * from './EchoRows';
-export * from './UploadedVideoPlayer';
-export * from './VideoLibrary';
-export * from './VideoPlayer';
