@@ -33,6 +33,11 @@ export type TestStoreOptions = {
 
 export type TestStore = RestoredStore & { fakeApi: FakeApi };
 
+const createdStores: AppStore[] = [];
+
+// An unused query starts a 60 s removal timer, which under real timers keeps Jest's worker alive.
+afterAll(() => createdStores.forEach((store) => store.dispatch(api.util.resetApiState())));
+
 /** Starts a session whose token is `token-of-<user.id>`. */
 export async function signInAs(store: AppStore, fakeApi: FakeApi, user: User): Promise<void> {
   fakeApi.routes['POST /auth/signin'] = { token: `token-of-${user.id}`, user };
@@ -48,6 +53,7 @@ export async function createTestStore({
 }: TestStoreOptions = {}): Promise<TestStore> {
   const fakeApi = installFakeApi(routes);
   const { store, persistor } = await restoreStore();
+  createdStores.push(store);
   if (user) await signInAs(store, fakeApi, user);
   if (!isOnline) store.dispatch(wentOffline());
   return { store, persistor, fakeApi };
