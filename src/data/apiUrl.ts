@@ -1,9 +1,6 @@
 import { defaultServerUrl } from './defaultServerUrl';
 
 /** The server's origin, without a trailing slash. */
-export const SERVER_URL = (process.env.EXPO_PUBLIC_SERVER_URL || defaultServerUrl).replace(
-  /\/$/,
-  '',
-);
+const SERVER_URL = (process.env.EXPO_PUBLIC_SERVER_URL || defaultServerUrl).replace(/\/$/, '');
 
 export const API_URL = `${SERVER_URL}/api`;

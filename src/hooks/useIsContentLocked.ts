@@ -1,5 +1,6 @@
 import type { Sound } from '@/src/data/api';
-import { useEntitlement } from '@/src/hooks/useEntitlement';
+
+import { useEntitlement } from './useEntitlement';
 
 /** Returns a predicate that is true for a premium sound or video while the user has no entitlement. */
 export function useIsContentLocked(): (item: Pick<Sound, 'premium'>) => boolean {

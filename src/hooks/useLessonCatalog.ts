@@ -8,14 +8,14 @@ import {
 } from '@/src/data/api';
 import { selectAssignments, selectLessons } from '@/src/data/lessons/lessonCatalogSlice';
 
+import { type CatalogStatus, getCatalogStatus } from './catalogStatus';
 import { useAppSelector } from './useStore';
 
-export type LessonCatalog = {
+type LessonCatalog = {
   lessons: LessonSummary[];
   /** Every assignment that has opened, the earliest due first. */
   assignments: StudentAssignment[];
-  /** `ready` whenever the device has a copy, even if the last refresh failed. */
-  status: 'loading' | 'error' | 'ready';
+  status: CatalogStatus;
   isFetching: boolean;
   error: unknown;
   /** Resolves when both requests have ended. The function never changes. */
@@ -32,7 +32,6 @@ export function useLessonCatalog(): LessonCatalog {
   const assignments = useAppSelector(selectAssignments);
   const error = lessonsQuery.error ?? assignmentsQuery.error;
   const isFetching = lessonsQuery.isFetching || assignmentsQuery.isFetching;
-  const hasFailed = error !== undefined && !isFetching;
   const { refetch: refetchLessons } = lessonsQuery;
   const { refetch: refetchAssignments } = assignmentsQuery;
   const refetch = useCallback(
@@ -42,7 +41,10 @@ export function useLessonCatalog(): LessonCatalog {
   return {
     lessons: lessons ?? EMPTY_LIST,
     assignments: assignments ?? EMPTY_LIST,
-    status: lessons && assignments ? 'ready' : hasFailed ? 'error' : 'loading',
+    status: getCatalogStatus(lessons !== null && assignments !== null, [
+      lessonsQuery,
+      assignmentsQuery,
+    ]),
     isFetching,
     error,
     refetch,

@@ -11,6 +11,7 @@ import {
   selectSoundsById,
 } from '@/src/data/sounds/soundCatalogSlice';
 
+import { type CatalogStatus, getCatalogStatus } from './catalogStatus';
 import { useAppSelector } from './useStore';
 
 export type SoundCatalog = {
@@ -18,8 +19,7 @@ export type SoundCatalog = {
   soundsById: Partial<Record<string, Sound>>;
   sites: AuscultationSite[];
   sitesById: Partial<Record<string, AuscultationSite>>;
-  /** `ready` whenever the device has a copy, even if the last refresh failed. */
-  status: 'loading' | 'error' | 'ready';
+  status: CatalogStatus;
   error: unknown;
   refetch: () => void;
 };
@@ -33,13 +33,12 @@ export function useSoundCatalog(): SoundCatalog {
   const sounds = useAppSelector(selectSounds);
   const sites = useAppSelector(selectSites);
   const error = soundsQuery.error ?? sitesQuery.error;
-  const hasFailed = error !== undefined && !soundsQuery.isFetching && !sitesQuery.isFetching;
   return {
     sounds: sounds ?? EMPTY_LIST,
     soundsById: useAppSelector(selectSoundsById),
     sites: sites ?? EMPTY_LIST,
     sitesById: useAppSelector(selectSitesById),
-    status: sounds && sites ? 'ready' : hasFailed ? 'error' : 'loading',
+    status: getCatalogStatus(sounds !== null && sites !== null, [soundsQuery, sitesQuery]),
     error,
     refetch: () => {
       void soundsQuery.refetch();

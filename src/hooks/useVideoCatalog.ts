@@ -1,13 +1,13 @@
 import { useListCompletedItemsQuery, useListVideosQuery, type Video } from '@/src/data/api';
 import { selectVideos, selectWatchedVideoIds } from '@/src/data/videos/videoLibrarySlice';
 
+import { type CatalogStatus, getCatalogStatus } from './catalogStatus';
 import { useAppSelector } from './useStore';
 
-export type VideoCatalog = {
+type VideoCatalog = {
   videos: Video[];
   watchedVideoIds: string[];
-  /** `ready` whenever the device has a copy, even if the last refresh failed. */
-  status: 'loading' | 'error' | 'ready';
+  status: CatalogStatus;
   error: unknown;
   refetch: () => void;
 };
@@ -17,11 +17,10 @@ export function useVideoCatalog(): VideoCatalog {
   const { error, isFetching, refetch } = useListVideosQuery();
   useListCompletedItemsQuery();
   const videos = useAppSelector(selectVideos);
-  const hasFailed = error !== undefined && !isFetching;
   return {
     videos: videos ?? [],
     watchedVideoIds: useAppSelector(selectWatchedVideoIds),
-    status: videos ? 'ready' : hasFailed ? 'error' : 'loading',
+    status: getCatalogStatus(videos !== null, [{ error, isFetching }]),
     error,
     refetch: () => void refetch(),
   };

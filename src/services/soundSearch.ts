@@ -12,7 +12,7 @@ type IndexEntry<Item> = {
   fields: string[];
 };
 
-export type SearchIndex<Item> = IndexEntry<Item>[];
+type SearchIndex<Item> = IndexEntry<Item>[];
 
 const FIELD_COUNT = 4;
 const MIN_PLURAL_LENGTH = 4;

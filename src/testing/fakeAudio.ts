@@ -8,7 +8,7 @@ type StatusListener = (status: Partial<AudioStatus>) => void;
 const STATUS_INTERVAL_SEC = 0.25;
 
 /** Stands in for expo-audio's player. Every file lasts 10 s, and an empty one never loads. */
-export class FakeAudioPlayer {
+class FakeAudioPlayer {
   /** The URL from which the file was downloaded. */
   readonly url: string | undefined;
   readonly duration: number;

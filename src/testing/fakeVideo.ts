@@ -5,7 +5,7 @@ type Listener = (event: object) => void;
 const TIME_STEP_SEC = 0.25;
 
 /** Stands in for expo-video's player. Every video lasts 10 s. */
-export class FakeVideoPlayer {
+class FakeVideoPlayer {
   readonly duration = 10;
   currentTime = 0;
   playing = false;

@@ -9,6 +9,7 @@ import {
 } from '@/src/components/shared/manikin/view/geometry';
 import type { AuscultationSite } from '@/src/data/api';
 
+import { freeEntitlement } from './entitlements';
 import { buildSite, buildSound, catalogRoutes, recordedMurmur } from './soundFixtures';
 
 const VIEWPORT = { width: 360, height: 400 };
@@ -78,7 +79,7 @@ export const manikinRoutes = {
 
 export const freeManikinRoutes = {
   ...manikinRoutes,
-  'GET /me/entitlement': { premium: false, licenses: [], subscription: null },
+  'GET /me/entitlement': freeEntitlement,
 };
 
 export async function layOutManikin(): Promise<void> {

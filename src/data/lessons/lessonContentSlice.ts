@@ -6,7 +6,7 @@ import { persistSlice } from '../persistSlice';
 import { createResponseSchema } from '../responseSchema';
 
 /** One version of each opened or downloaded lesson, by lesson ID: its open attempt's, if it has one. */
-export type StoredLessons = Partial<Record<string, Lesson>>;
+type StoredLessons = Partial<Record<string, Lesson>>;
 
 const lessonContentSlice = createSlice({
   name: 'lessonContent',

@@ -3,7 +3,7 @@ import orderBy from 'lodash/orderBy';
 import type { CachedFiles } from './mediaCacheSlice';
 
 /** The limit on files that were only played. Pinned files do not count toward it. */
-export const MAX_UNPINNED_BYTES = 300_000_000;
+const MAX_UNPINNED_BYTES = 300_000_000;
 
 /** Returns the least recently used unpinned files that exceed the limit, other than `keptUrl`. */
 export function listEvictedUrls(files: CachedFiles, keptUrl: string): string[] {

@@ -7,7 +7,7 @@ export type PracticeSession = {
   chosenSoundIds: Partial<Record<string, string>>;
 };
 
-export type PracticeStep =
+type PracticeStep =
   { kind: 'introduction'; soundId: string } | { kind: 'question'; item: PracticeItem };
 
 export function createSession(round: PracticeRound): PracticeSession {

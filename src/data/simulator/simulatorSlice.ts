@@ -25,8 +25,8 @@ const stateSchema = z.object({
   scenarios: z.array(createResponseSchema<Scenario>()).nullable(),
 });
 
-export type SimulatorDevice = z.infer<typeof deviceSchema>;
-export type Draft = z.infer<typeof draftSchema>;
+type SimulatorDevice = z.infer<typeof deviceSchema>;
+type Draft = z.infer<typeof draftSchema>;
 
 const initialState: z.infer<typeof stateSchema> = {
   devices: [],

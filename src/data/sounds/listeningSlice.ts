@@ -1,11 +1,10 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import union from 'lodash/union';
 import { z } from 'zod';
 
 import { api } from '../api';
+import { enqueueCompletion, mergeCompletedIds } from '../completedItems';
 import { persistSlice } from '../persistSlice';
 import type { AppThunk } from '../store';
-import { enqueueSubmission } from '../submissions/enqueueSubmission';
 import { selectSoundsById } from './soundCatalogSlice';
 
 const listeningSlice = createSlice({
@@ -21,12 +20,7 @@ const listeningSlice = createSlice({
   },
   extraReducers: (builder) => {
     builder.addMatcher(api.endpoints.listCompletedItems.matchFulfilled, (state, { payload }) => {
-      const completedSounds = payload.filter((item) => item.itemType === 'sound');
-      // The union keeps sounds whose progress is still in the offline queue.
-      state.heardSoundIds = union(
-        state.heardSoundIds,
-        completedSounds.map((item) => item.itemId),
-      );
+      state.heardSoundIds = mergeCompletedIds(state.heardSoundIds, payload, 'sound');
     });
   },
   selectors: {
@@ -44,12 +38,7 @@ export function markSoundHeard(soundId: string): AppThunk {
     if (!sound || selectHeardSoundIds(getState()).includes(soundId)) return;
     dispatch(listeningSlice.actions.soundHeard(soundId));
     dispatch(
-      enqueueSubmission({
-        endpoint: 'completeItem',
-        args: { progressItem: { itemType: 'sound', itemId: soundId } },
-        title: `Listened to ${sound.title}`,
-        key: `sound:${soundId}`,
-      }),
+      enqueueCompletion({ itemType: 'sound', itemId: soundId }, `Listened to ${sound.title}`),
     );
   };
 }

@@ -1,12 +1,11 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import union from 'lodash/union';
 import { z } from 'zod';
 
 import { api, type Video } from '../api';
+import { enqueueCompletion, mergeCompletedIds } from '../completedItems';
 import { persistSlice } from '../persistSlice';
 import { createResponseSchema } from '../responseSchema';
 import type { AppThunk } from '../store';
-import { enqueueSubmission } from '../submissions/enqueueSubmission';
 
 /** `videos` is null until the first response. */
 type VideoLibraryState = { videos: Video[] | null; watchedVideoIds: string[] };
@@ -27,9 +26,7 @@ const videoLibrarySlice = createSlice({
         state.videos = payload;
       })
       .addMatcher(api.endpoints.listCompletedItems.matchFulfilled, (state, { payload }) => {
-        const videoIds = payload.flatMap((item) => (item.itemType === 'video' ? item.itemId : []));
-        // The union keeps videos whose progress is still in the offline queue.
-        state.watchedVideoIds = union(state.watchedVideoIds, videoIds);
+        state.watchedVideoIds = mergeCompletedIds(state.watchedVideoIds, payload, 'video');
       });
   },
   selectors: {
@@ -44,14 +41,7 @@ export function markVideoWatched(videoId: string, title: string): AppThunk {
   return (dispatch, getState) => {
     if (selectWatchedVideoIds(getState()).includes(videoId)) return;
     dispatch(videoLibrarySlice.actions.videoWatched(videoId));
-    dispatch(
-      enqueueSubmission({
-        endpoint: 'completeItem',
-        args: { progressItem: { itemType: 'video', itemId: videoId } },
-        title: `Watched ${title}`,
-        key: `video:${videoId}`,
-      }),
-    );
+    dispatch(enqueueCompletion({ itemType: 'video', itemId: videoId }, `Watched ${title}`));
   };
 }
 

@@ -1,20 +1,20 @@
 import type { AudioPlayer, AudioStatus } from 'expo-audio';
 import clamp from 'lodash/clamp';
 import { Platform } from 'react-native';
-import { shallowEqual } from 'react-redux';
 
 import type { Clip } from '@/src/data/sounds/clip';
 
+import { ObservableState } from '../ObservableState';
 import { claimAudioFocus, releaseAudioFocus } from './audioFocus';
+import { ListeningTracker } from './ListeningTracker';
 import { loadPlayer, releasePlayer } from './nativePlayer';
-import { PlayedCoverage } from './PlayedCoverage';
 import { Playhead } from './Playhead';
 import { StandbyPlayers } from './StandbyPlayers';
 
 export type PlaybackStatus = 'idle' | 'loading' | 'playing' | 'paused' | 'error';
 export type PlaybackState = { clip: Clip | undefined; status: PlaybackStatus; durationSec: number };
 export type PlaybackSettings = { loop: boolean; speed: number };
-export type SwitchOptions = {
+type SwitchOptions = {
   /** Continues at the current position, for a clip on the same beat or breath schedule. */
   keepPosition?: boolean;
 };
@@ -31,9 +31,8 @@ const IDLE_STATE: PlaybackState = { clip: undefined, status: 'idle', durationSec
 const RATE_TOLERANCE = 0.01;
 
 /** Plays one clip at a time. The current clip keeps sounding until its successor has loaded. */
-export class PlaybackController {
+export class PlaybackController extends ObservableState<PlaybackState> {
   readonly playhead = new Playhead();
-  private state = IDLE_STATE;
   private settings: PlaybackSettings = { loop: false, speed: 1 };
   private player: AudioPlayer | undefined;
   private playerUrl = '';
@@ -41,19 +40,13 @@ export class PlaybackController {
   private statusSubscription: { remove(): void } | undefined;
   private pendingLoad: { shouldPlay: boolean } | undefined;
   private isRewinding = false;
-  private listening: { soundId: string; coverage: PlayedCoverage; isReported: boolean } | undefined;
-  private readonly listeners = new Set<() => void>();
+  private readonly listeningTracker: ListeningTracker;
 
   constructor(private readonly dependencies: Dependencies) {
+    super(IDLE_STATE);
+    this.listeningTracker = new ListeningTracker(dependencies.onSoundHeard);
     this.standbyPlayers = new StandbyPlayers(dependencies.getLocalUri);
   }
-
-  getState = (): PlaybackState => this.state;
-
-  subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
 
   play = (clip: Clip, options?: SwitchOptions): void => {
     claimAudioFocus(this);
@@ -61,7 +54,7 @@ export class PlaybackController {
       void this.load(clip, true, options);
     } else if (this.pendingLoad) {
       this.pendingLoad.shouldPlay = true;
-      this.setState({ status: 'loading' });
+      this.updateState({ status: 'loading' });
     } else {
       this.startPlayer();
     }
@@ -85,12 +78,12 @@ export class PlaybackController {
     if (this.pendingLoad) this.pendingLoad.shouldPlay = false;
     this.player?.pause();
     this.playhead.stopAt(this.player?.currentTime ?? 0);
-    this.setState({ status: 'paused' });
+    this.updateState({ status: 'paused' });
   };
 
   seek = async (positionSec: number): Promise<void> => {
     const targetSec = clamp(positionSec, 0, this.state.durationSec);
-    this.listening?.coverage.recordSeek(targetSec);
+    this.listeningTracker.recordSeek(targetSec);
     this.playhead.stopAt(targetSec);
     // Without the zero tolerances, iOS may seek to any position.
     await this.player?.seekTo(targetSec, 0, 0);
@@ -129,7 +122,7 @@ export class PlaybackController {
       this.pendingLoad = undefined;
       void this.activatePlayer(standbyPlayer, clip, options);
       if (shouldPlay) standbyPlayer.play();
-      return this.setState({
+      return this.updateState({
         clip,
         durationSec: standbyPlayer.duration,
         status: shouldPlay ? 'playing' : 'paused',
@@ -138,7 +131,7 @@ export class PlaybackController {
 
     const load = { shouldPlay };
     this.pendingLoad = load;
-    this.setState({ clip, status: shouldPlay ? 'loading' : 'paused' });
+    this.updateState({ clip, status: shouldPlay ? 'loading' : 'paused' });
     try {
       const player = await loadPlayer(await this.dependencies.getLocalUri(clip.audioUrl));
       if (this.pendingLoad !== load) return releasePlayer(player);
@@ -147,12 +140,12 @@ export class PlaybackController {
       if (this.pendingLoad !== load) return;
 
       this.pendingLoad = undefined;
-      this.setState({ durationSec: player.duration });
+      this.updateState({ durationSec: player.duration });
       if (load.shouldPlay) this.startPlayer();
     } catch {
       if (this.pendingLoad !== load) return;
       this.stop();
-      this.setState({ clip, status: 'error' });
+      this.updateState({ clip, status: 'error' });
     }
   }
 
@@ -166,7 +159,7 @@ export class PlaybackController {
     this.replacePlayer(player);
     this.playerUrl = clip.audioUrl;
     this.playhead.stopAt(startSec);
-    this.trackListening(clip.soundId, startSec);
+    this.listeningTracker.startClip(clip.soundId, startSec);
     if (startSec !== player.currentTime) await player.seekTo(startSec, 0, 0);
   }
 
@@ -182,21 +175,12 @@ export class PlaybackController {
 
   private startPlayer(): void {
     this.player?.play();
-    this.setState({ status: 'playing' });
-  }
-
-  private trackListening(soundId: string | undefined, startSec: number): void {
-    if (this.listening?.soundId !== soundId) {
-      this.listening = soundId
-        ? { soundId, coverage: new PlayedCoverage(), isReported: false }
-        : undefined;
-    }
-    this.listening?.coverage.recordSeek(startSec);
+    this.updateState({ status: 'playing' });
   }
 
   private handleStatus(player: AudioPlayer, status: AudioStatus): void {
     if (this.pendingLoad || this.isRewinding) return;
-    this.recordPosition(status.currentTime);
+    this.listeningTracker.recordPosition(status.currentTime, this.state.durationSec);
     if (status.didJustFinish) {
       void this.handleFinish(player);
     } else if (!player.paused) {
@@ -206,38 +190,22 @@ export class PlaybackController {
       }
       this.playhead.advanceFrom(player.currentTime, this.state.durationSec, this.settings.speed);
       if (this.state.status !== 'playing') claimAudioFocus(this);
-      this.setState({ status: 'playing' });
+      this.updateState({ status: 'playing' });
     } else if (!status.playing && !status.isBuffering && this.state.status === 'playing') {
       // The system paused the player: a call, the background or, on iOS, unplugged headphones.
       // `player.paused` alone is not enough: on Android it is also true during a seek.
       this.playhead.stopAt(player.currentTime);
-      this.setState({ status: 'paused' });
-    }
-  }
-
-  private recordPosition(positionSec: number): void {
-    if (!this.listening || this.listening.isReported) return;
-    this.listening.coverage.recordPosition(positionSec);
-    if (this.listening.coverage.isComplete(this.state.durationSec)) {
-      this.listening.isReported = true;
-      this.dependencies.onSoundHeard(this.listening.soundId);
+      this.updateState({ status: 'paused' });
     }
   }
 
   private async handleFinish(player: AudioPlayer): Promise<void> {
     if (!this.settings.loop) player.pause();
-    this.setState({ status: this.settings.loop ? 'playing' : 'paused' });
+    this.updateState({ status: this.settings.loop ? 'playing' : 'paused' });
     // `play` is synchronous and `seekTo` is not, so without the wait iOS would play from the end.
     this.isRewinding = true;
     await this.seek(0);
     this.isRewinding = false;
     if (this.player === player && this.state.status === 'playing') player.play();
-  }
-
-  private setState(changes: Partial<PlaybackState>): void {
-    const state = { ...this.state, ...changes };
-    if (shallowEqual(state, this.state)) return;
-    this.state = state;
-    this.listeners.forEach((listener) => listener());
   }
 }

@@ -3,20 +3,18 @@ import sumBy from 'lodash/sumBy';
 type Interval = { startSec: number; endSec: number };
 
 const COMPLETION_FRACTION = 0.8;
+/** Exceeds the players' update intervals: a longer step counts as a seek. */
+const MAX_STEP_SEC = 1.5;
 
 /** Measures how much of a sound or video was played. Skipped and repeated parts add nothing. */
 export class PlayedCoverage {
   private intervals: Interval[] = [];
   private lastPositionSec = 0;
 
-  /** `maxStepSec` exceeds the player's update interval: a longer step counts as a seek. */
-  constructor(private readonly maxStepSec: number = 1.5) {}
-
   /** Reports a position that playback reached. */
   recordPosition(positionSec: number): void {
     const stepSec = positionSec - this.lastPositionSec;
-    if (stepSec > 0 && stepSec <= this.maxStepSec)
-      this.addInterval(this.lastPositionSec, positionSec);
+    if (stepSec > 0 && stepSec <= MAX_STEP_SEC) this.addInterval(this.lastPositionSec, positionSec);
     this.lastPositionSec = positionSec;
   }
 

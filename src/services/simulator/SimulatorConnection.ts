@@ -1,5 +1,6 @@
 import isEqual from 'lodash/isEqual';
 
+import { ObservableState } from '../ObservableState';
 import {
   type Command,
   COMMAND_TIMEOUT_MS,
@@ -21,7 +22,7 @@ export type ConnectionState =
   | { status: 'error'; host: string; failure: ConnectionFailure };
 
 /** `interrupted` means that the connection ended first, so the command's effect is unknown. */
-export type CommandResult =
+type CommandResult =
   | { outcome: 'acknowledged' | 'not_connected' | 'interrupted' }
   | { outcome: 'refused'; code: string };
 
@@ -29,25 +30,18 @@ type Timer = ReturnType<typeof setTimeout>;
 type PendingCommand = { timer: Timer; resolve: (result: CommandResult) => void };
 
 /** The controller's side of the protocol, for one manikin at a time. Every failure closes the socket. */
-export class SimulatorConnection {
-  private state: ConnectionState = { status: 'disconnected' };
+export class SimulatorConnection extends ObservableState<ConnectionState> {
   private socket: SimulatorSocket | undefined;
   private idleTimer: Timer | undefined;
   private lastCommandId = 0;
   private readonly pendingCommands = new Map<number, PendingCommand>();
-  private readonly listeners = new Set<() => void>();
 
   constructor(
     private readonly transport: SimulatorTransport,
     private readonly onHello: (host: string, hello: Hello) => void,
-  ) {}
-
-  getState = (): ConnectionState => this.state;
-
-  subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
+  ) {
+    super({ status: 'disconnected' }, isEqual);
+  }
 
   connect = (host: string): void => {
     this.closeSocket();
@@ -128,11 +122,5 @@ export class SimulatorConnection {
     clearTimeout(this.idleTimer);
     for (const id of this.pendingCommands.keys())
       this.settleCommand(id, { outcome: 'interrupted' });
-  }
-
-  private setState(state: ConnectionState): void {
-    if (isEqual(state, this.state)) return;
-    this.state = state;
-    this.listeners.forEach((listener) => listener());
   }
 }

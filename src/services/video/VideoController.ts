@@ -3,6 +3,7 @@ import { makeMutable } from 'react-native-reanimated';
 
 import { claimAudioFocus, releaseAudioFocus } from '../audio/audioFocus';
 import { PlayedCoverage } from '../audio/PlayedCoverage';
+import { ObservableState } from '../ObservableState';
 
 export type VideoState = {
   /** Null until the video's URI is known. */
@@ -28,34 +29,24 @@ export type VideoOptions = {
 const TIME_UPDATE_INTERVAL_SEC = 0.1;
 
 /** Owns one expo-video player: loading, audio focus and the measure of what was watched. */
-export class VideoController {
+export class VideoController extends ObservableState<VideoState> {
   /** In seconds. */
   readonly position = makeMutable(0);
-  private state: VideoState;
-  private readonly listeners = new Set<() => void>();
   private readonly coverage = new PlayedCoverage();
   private loadCount = 0;
   private hasEnded = false;
   private hasReportedWatched = false;
 
   constructor(private readonly options: VideoOptions) {
-    const loop = options.loop ?? false;
-    this.state = {
+    super({
       player: null,
       status: 'loading',
       hasStarted: false,
       durationSec: 0,
-      loop,
+      loop: options.loop ?? false,
       speed: 1,
-    };
+    });
   }
-
-  getState = (): VideoState => this.state;
-
-  subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
 
   /** After a failure, loads again and returns to the same position. */
   load = async (): Promise<void> => {
@@ -63,14 +54,16 @@ export class VideoController {
     const loadNumber = this.loadCount;
     const uri = await this.options.getUri().catch(() => undefined);
     if (loadNumber !== this.loadCount) return;
-    this.update(uri ? { player: this.createPlayer(uri), status: 'paused' } : { status: 'error' });
+    this.updateState(
+      uri ? { player: this.createPlayer(uri), status: 'paused' } : { status: 'error' },
+    );
   };
 
   release = (): void => {
     const { player } = this.state;
     this.loadCount += 1;
     releaseAudioFocus(this);
-    this.update({ player: null, status: 'loading', durationSec: 0 });
+    this.updateState({ player: null, status: 'loading', durationSec: 0 });
     if (!player) return;
     // The web player's update timer outlives `release`.
     player.timeUpdateEventInterval = 0;
@@ -95,11 +88,11 @@ export class VideoController {
     this.hasEnded = false;
     this.coverage.recordSeek(clampedSec);
     this.position.set(clampedSec);
-    this.update({ hasStarted: true });
+    this.updateState({ hasStarted: true });
   };
 
   configure = (settings: Partial<Pick<VideoState, 'loop' | 'speed'>>): void => {
-    this.update(settings);
+    this.updateState(settings);
     if (this.state.player) this.applySettings(this.state.player);
   };
 
@@ -119,22 +112,22 @@ export class VideoController {
     // Otherwise a slowed heart sound falls below hearing on Android.
     player.preservesPitch = true;
     player.timeUpdateEventInterval = TIME_UPDATE_INTERVAL_SEC;
-    const whileCurrent =
+    const ignoreAfterRelease =
       <Event>(handle: (event: Event) => void) =>
       (event: Event): void => {
         if (this.state.player === player) handle(event);
       };
     player.addListener(
       'statusChange',
-      whileCurrent(({ status }) => this.handleStatus(player, status)),
+      ignoreAfterRelease(({ status }) => this.handleStatus(player, status)),
     );
     player.addListener(
       'playingChange',
-      whileCurrent(({ isPlaying }) => this.handlePlayingChange(isPlaying)),
+      ignoreAfterRelease(({ isPlaying }) => this.handlePlayingChange(isPlaying)),
     );
     player.addListener(
       'timeUpdate',
-      whileCurrent(({ currentTime }) => this.handleTimeUpdate(currentTime)),
+      ignoreAfterRelease(({ currentTime }) => this.handleTimeUpdate(currentTime)),
     );
     player.addListener('playToEnd', () => {
       this.hasEnded = !this.state.loop;
@@ -143,9 +136,9 @@ export class VideoController {
   }
 
   private handleStatus(player: VideoPlayer, status: VideoPlayerStatus): void {
-    if (status === 'error') return this.update({ status: 'error' });
+    if (status === 'error') return this.updateState({ status: 'error' });
     if (status !== 'readyToPlay' || this.state.durationSec > 0) return;
-    this.update({ durationSec: player.duration });
+    this.updateState({ durationSec: player.duration });
     if (this.position.get() > 0) this.seek(this.position.get());
     if (this.options.isSilentPreview) player.play();
   }
@@ -154,7 +147,7 @@ export class VideoController {
   private handlePlayingChange(isPlaying: boolean): void {
     if (this.state.status === 'error') return;
     if (isPlaying && !this.options.isSilentPreview) claimAudioFocus(this);
-    this.update(isPlaying ? { status: 'playing', hasStarted: true } : { status: 'paused' });
+    this.updateState(isPlaying ? { status: 'playing', hasStarted: true } : { status: 'paused' });
   }
 
   private handleTimeUpdate(positionSec: number): void {
@@ -166,10 +159,5 @@ export class VideoController {
     if (this.hasReportedWatched || !this.coverage.isComplete(durationSec)) return;
     this.hasReportedWatched = true;
     this.options.onWatched?.();
-  }
-
-  private update(changes: Partial<VideoState>): void {
-    this.state = { ...this.state, ...changes };
-    this.listeners.forEach((listener) => listener());
   }
 }

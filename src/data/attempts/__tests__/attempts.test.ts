@@ -59,7 +59,7 @@ const getAttempt = ({ store }: TestStore) => selectOpenAttempt(store.getState(),
 const listBodies = ({ fakeApi }: TestStore, route: string) =>
   fakeApi.getRequests(route).map(({ body }) => body);
 
-async function answer(context: TestStore, blockId: string, selectedIndexes = [0]) {
+async function selectAnswer(context: TestStore, blockId: string, selectedIndexes = [0]) {
   context.store.dispatch(recordAnswer(getAttempt(context).id, blockId, selectedIndexes));
   await advanceTime(10);
 }
@@ -67,7 +67,7 @@ async function answer(context: TestStore, blockId: string, selectedIndexes = [0]
 async function completeQuiz(context: TestStore) {
   await context.store.dispatch(beginAttempt(quiz.id));
   const { id } = getAttempt(context);
-  await answer(context, 'q1');
+  await selectAnswer(context, 'q1');
   context.store.dispatch(finishAttempt(id));
   await advanceTime(10);
   return id;
@@ -76,11 +76,11 @@ async function completeQuiz(context: TestStore) {
 test('answers given online, offline and online all reach the server and survive a restart', async () => {
   const context = await launchApp();
   await context.store.dispatch(beginAttempt(quiz.id));
-  await answer(context, 'q1');
+  await selectAnswer(context, 'q1');
   context.store.dispatch(wentOffline());
-  await answer(context, 'q2', [1]);
+  await selectAnswer(context, 'q2', [1]);
   context.store.dispatch(wentOnline());
-  await answer(context, 'q3');
+  await selectAnswer(context, 'q3');
 
   const restarted = await launchApp({}, null);
 
@@ -98,7 +98,7 @@ test("adopts another device's attempt, and continues after its last answer", asy
   const context = await launchApp({ 'POST /attempts/start': buildDetail(quiz, { answers }) });
 
   await context.store.dispatch(beginAttempt(quiz.id));
-  await answer(context, 'q2');
+  await selectAnswer(context, 'q2');
 
   expect(getAttempt(context)).toMatchObject({ id: ATTEMPT_ID, stepIndex: 1 });
   expect(listBodies(context, ANSWER_ROUTE)).toMatchObject([{ blockId: 'q2', sequence: 5 }]);
@@ -107,7 +107,7 @@ test("adopts another device's attempt, and continues after its last answer", asy
 test('resuming keeps an answer that the server has not received', async () => {
   const context = await launchApp({ [ANSWER_ROUTE]: networkError });
   await context.store.dispatch(beginAttempt(quiz.id));
-  await answer(context, 'q1');
+  await selectAnswer(context, 'q1');
 
   await context.store.dispatch(beginAttempt(quiz.id));
 
