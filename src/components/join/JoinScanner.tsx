@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import type { ScanText } from '@/src/components/scanner/QrScanner';
-import { ScanSection } from '@/src/components/scanner/ScanSection';
+import type { ScanText } from '@/src/components/shared/scanner/QrScanner';
+import { ScanSection } from '@/src/components/shared/scanner/ScanSection';
 import { EmptyState, RowGroup } from '@/src/components/ui';
 import type { JoinRequest } from '@/src/data/api';
 import { parseJoinInput } from '@/src/services/joinInput';

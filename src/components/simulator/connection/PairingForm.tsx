@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
-import type { ScanText } from '@/src/components/scanner/QrScanner';
-import { ScanSection } from '@/src/components/scanner/ScanSection';
+import type { ScanText } from '@/src/components/shared/scanner/QrScanner';
+import { ScanSection } from '@/src/components/shared/scanner/ScanSection';
 import { Button, TextField } from '@/src/components/ui';
 import { parseAddress, parsePairingCode } from '@/src/services/simulator/address';
 
