@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import {
   EmptyState,
   type Option,
-  RowGroup,
+  PagedRowGroup,
   SectionLabel,
   SegmentedControl,
   Text,
@@ -50,11 +50,11 @@ export function LessonList({ type, lessons }: Props): ReactElement {
   );
   const [curatedLessons, classLessons] = partition(shownLessons, 'curated');
   const renderRows = (rows: LessonSummary[]): ReactElement => (
-    <RowGroup>
+    <PagedRowGroup>
       {rows.map((lesson) => (
         <LessonRow key={lesson.id} lesson={lesson} isLocked={isLocked(lesson)} />
       ))}
-    </RowGroup>
+    </PagedRowGroup>
   );
 
   return (

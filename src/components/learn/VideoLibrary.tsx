@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { VideoRow } from '@/src/components/shared/video/VideoRow';
 import {
   ErrorState,
-  RowGroup,
+  PagedRowGroup,
   SectionLabel,
   SegmentedControl,
   SkeletonRows,
@@ -59,11 +59,11 @@ export function VideoLibrary(): ReactElement {
               {section.videos.length} watched
             </Text>
           </View>
-          <RowGroup>
+          <PagedRowGroup>
             {section.videos.map((video) => (
               <VideoRow key={video.id} video={video} showsSummary />
             ))}
-          </RowGroup>
+          </PagedRowGroup>
         </View>
       ))}
     </View>

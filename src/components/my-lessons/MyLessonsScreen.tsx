@@ -2,7 +2,7 @@ import partition from 'lodash/partition';
 import { type ReactElement, useState } from 'react';
 
 import { QueryContent } from '@/src/components/shared/QueryContent';
-import { Button, EmptyState, RowGroup, SectionLabel, StackScreen } from '@/src/components/ui';
+import { Button, EmptyState, PagedRowGroup, SectionLabel, StackScreen } from '@/src/components/ui';
 import { useListOwnLessonsQuery } from '@/src/data/api';
 import { selectLessonEdits } from '@/src/data/authoring/lessonEditsSlice';
 import { useIsOnline } from '@/src/hooks/useIsOnline';
@@ -23,11 +23,11 @@ export function MyLessonsScreen(): ReactElement {
   const [archivedEntries, currentEntries] = partition(entries, ({ saved }) => saved?.archived);
 
   const renderRows = (rowEntries: LessonEntry[]): ReactElement => (
-    <RowGroup>
+    <PagedRowGroup>
       {rowEntries.map((entry) => (
         <LessonEntryRow key={entry.id} entry={entry} onMore={() => setSelectedEntry(entry)} />
       ))}
-    </RowGroup>
+    </PagedRowGroup>
   );
 
   return (

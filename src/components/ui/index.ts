@@ -18,6 +18,7 @@ export * from './ListRow';
 export * from './navigateBack';
 export * from './option';
 export * from './OptionSheet';
+export * from './PagedRowGroup';
 export * from './ProgressBar';
 export * from './RichText';
 export * from './RowGroup';

@@ -1,9 +1,10 @@
-import { render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import range from 'lodash/range';
 import { Dimensions } from 'react-native';
 
 import { renderScreen } from '@/src/testing/renderScreen';
 
-import { Icon, ListRow, Screen, Text } from '..';
+import { Icon, ListRow, PagedRowGroup, Screen, Text } from '..';
 
 function setWindow(width: number, fontScale: number) {
   Dimensions.set({ window: { width, height: 800, scale: 2, fontScale } });
@@ -29,4 +30,14 @@ test.each([390, 1024])('a Screen %i points wide shows its sidebar once, first', 
     'Sidebar text',
     'Main text',
   ]);
+});
+
+test('a PagedRowGroup renders 30 rows, and the next ones on request', () => {
+  const rows = range(35).map((index) => <Text key={index}>Row</Text>);
+  render(<PagedRowGroup>{rows}</PagedRowGroup>);
+  expect(screen.getAllByText('Row')).toHaveLength(30);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Show 5 more' }));
+
+  expect(screen.getAllByText('Row')).toHaveLength(35);
 });
