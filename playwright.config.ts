@@ -1,34 +1,20 @@
 import path from 'node:path';
-import { defineConfig } from '@playwright/test';
+import { defineConfig, type PlaywrightTestConfig } from '@playwright/test';
 
 import { getStandInEnvironment, listStandIns, LOOPBACK_ADDRESS } from './dev/scripts/standIns';
 import { getLaunchOptions } from './e2e/support/chromium';
 import { APP_URL, DATABASE_URL, METRO_URL, SERVER_PORT, SERVER_URL } from './e2e/support/settings';
 
+type WebServer = Exclude<PlaywrightTestConfig['webServer'], unknown[] | undefined>;
+
 const COLD_BUILD_TIMEOUT_MS = 20 * 60_000;
 
-const startServer =
-  'cd server && cargo run --bin bellside-dev -- --reset-database --skip-recordings';
 const reuseExistingServer = METRO_URL !== undefined;
 
-export default defineConfig({
-  testDir: 'e2e',
-  fullyParallel: true,
-  forbidOnly: true,
-  // The tests of the 5 s roster and the 3 s timeout can miss their window on a busy machine.
-  retries: process.env.CI ? 1 : 0,
-  workers: 2,
-  timeout: 120_000,
-  expect: { timeout: 15_000 },
-  reporter: 'list',
-  use: {
-    baseURL: APP_URL,
-    viewport: { width: 390, height: 844 },
-    locale: 'en-US',
-    launchOptions: getLaunchOptions(),
-    screenshot: 'only-on-failure',
-  },
-  webServer: [
+/** Returns the stand-ins, and the server as built with `cargoProfile`. */
+export function listWebServers(cargoProfile: 'dev' | 'release'): WebServer[] {
+  const startServer = `cd server && cargo run --profile ${cargoProfile} --bin bellside-dev -- --reset-database --skip-recordings`;
+  return [
     ...listStandIns(SERVER_PORT).map(({ name, command, port }) => ({
       name,
       command,
@@ -51,5 +37,23 @@ export default defineConfig({
         ...getStandInEnvironment(SERVER_PORT),
       },
     },
-  ],
+  ];
+}
+
+export default defineConfig({
+  testDir: 'e2e',
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: {
+    baseURL: APP_URL,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-US',
+    launchOptions: getLaunchOptions(),
+    screenshot: 'only-on-failure',
+  },
+  webServer: listWebServers('dev'),
 });

@@ -5,6 +5,7 @@ import {
   expect,
   openSignedIn,
   PASSWORD,
+  pauseClock,
   test,
 } from './support';
 import { createClass, createClassName } from './support/classes';
@@ -12,6 +13,7 @@ import { launchWithCamera } from './support/fakeCamera';
 
 test('a learner who scans the QR code is on the roster within 5 s', async ({ page }, testInfo) => {
   const className = createClassName();
+  await page.clock.install();
   await openSignedIn(page, await createDemoSession('educator'), '/classes');
   await page.getByRole('button', { name: 'New class' }).click();
   await page.getByLabel('Class name').fill(className);
@@ -22,14 +24,25 @@ test('a learner who scans the QR code is on the roster within 5 s', async ({ pag
   await using phone = await launchWithCamera(qrCode, testInfo.outputPath('camera.y4m'));
   await page.getByRole('button', { name: 'Close' }).click();
   await expect(page.getByText('No students yet')).toBeVisible();
+  await pauseClock(page);
 
   const learnerPage = await phone.newPage({ permissions: ['camera'] });
   await openSignedIn(learnerPage, await createLearner('Scanning Sample'), '/join');
   await learnerPage.getByRole('button', { name: 'Scan QR code' }).click();
   await expect(learnerPage.getByRole('heading', { name: className })).toBeVisible();
+  const rosterUpdate = page.waitForResponse(
+    async (response) =>
+      response.url().endsWith('/roster') &&
+      response.ok() &&
+      (await response.text()).includes('Scanning Sample'),
+  );
   await learnerPage.getByRole('button', { name: 'Join class' }).click();
+  await expect(learnerPage.getByText(`You’re in ${className}`)).toBeVisible();
+  await page.clock.runFor(5000);
 
-  await expect(page.getByText('Scanning Sample')).toBeVisible({ timeout: 5000 });
+  await rosterUpdate;
+  await page.clock.resume();
+  await expect(page.getByText('Scanning Sample')).toBeVisible();
 });
 
 test('the code of a closed class is refused', async ({ page, openDevice }) => {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { getPorts, LOOPBACK_ADDRESS } from '../dev/scripts/standIns';
-import { createDemoSession, expect, openSignedIn, test } from './support';
+import { createDemoSession, expect, openSignedIn, pauseClock, test } from './support';
 import { SERVER_PORT } from './support/settings';
 
 const MANIKIN_ADDRESS = `${LOOPBACK_ADDRESS}:${getPorts(SERVER_PORT).manikin}`;
@@ -32,9 +32,9 @@ async function openSimulator(page) {
 test('a connected but silent simulator times out after 3 s', async ({ page }) => {
   await page.clock.install();
   await openSimulator(page);
+  await pauseClock(page);
   await pairManikin(page, 'silent.test');
   const timeoutNotice = page.getByText('Simulator did not respond');
-  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
 
   await pressButton(page, 'Send');
   await page.clock.runFor(2999);
@@ -44,7 +44,6 @@ test('a connected but silent simulator times out after 3 s', async ({ page }) =>
   await expect(timeoutNotice).toBeVisible();
   await expect(page.getByText('Error', { exact: true })).toBeVisible();
 
-  await page.clock.resume();
   await pressButton(page, 'Reconnect');
   await expect(page.getByText('Connected', { exact: true })).toBeVisible();
 });

@@ -3,6 +3,8 @@ import type { Page } from '@playwright/test';
 import type { Session } from '@/src/data/api';
 
 const BLANK_PATH = '/blank';
+/** Longer than a test's timeout, so that the page's clock cannot have passed the target. */
+const CLOCK_JUMP_MS = 10 * 60_000;
 
 /** Writes JSON values to the app's `localStorage` while the app is not running. */
 export async function writeStorage(page: Page, values: Record<string, unknown>): Promise<void> {
@@ -29,4 +31,9 @@ export async function openSignedIn(
     },
   });
   await page.goto(path);
+}
+
+/** Moves the page's installed clock forward, which runs each pending timer once, and pauses it. */
+export function pauseClock(page: Page): Promise<void> {
+  return page.clock.pauseAt(Date.now() + CLOCK_JUMP_MS);
 }
