@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
+import range from 'lodash/range';
 
 import type { Block, LessonContent, OwnLesson, Session } from '@/src/data/api';
 
@@ -26,31 +27,32 @@ function buildQuestionBlock(questionNumber: number): Block {
   };
 }
 
-/**
- * Publishes an item of five questions with a pass mark of 70, whose first choice is always correct.
- * Returns a new student to whom it is assigned.
- */
-export async function createAssignedStudent(
-  settings: Pick<LessonContent, 'type' | 'title' | 'timeLimitMin'>,
-): Promise<Session> {
-  const [testClass, student] = await Promise.all([createClass(), createLearner()]);
+type LessonSettings = Pick<LessonContent, 'type' | 'title' | 'timeLimitMin'>;
+
+/** Saves a draft with a pass mark of 70, in whose questions the first choice is always correct. */
+export function createDraft(
+  educator: Session,
+  settings: LessonSettings,
+  questionCount = 5,
+): Promise<OwnLesson> {
   const content: LessonContent = {
     summary: '',
     category: 'cardiac',
     durationMin: 5,
     nursingTrack: false,
     passMark: 70,
-    blocks: [1, 2, 3, 4, 5].map(buildQuestionBlock),
+    blocks: range(1, questionCount + 1).map(buildQuestionBlock),
     ...settings,
   };
-  const lessonId = randomUUID();
-  const path = `/me/lessons/${lessonId}`;
+  return callApi(educator, 'PUT', `/me/lessons/${randomUUID()}`, { baseRevision: 0, content });
+}
+
+/** Publishes a draft of five questions, and returns a new student to whom it is assigned. */
+export async function createAssignedStudent(settings: LessonSettings): Promise<Session> {
+  const [testClass, student] = await Promise.all([createClass(), createLearner()]);
   const { educator } = testClass;
-  const { revision } = await callApi<OwnLesson>(educator, 'PUT', path, {
-    baseRevision: 0,
-    content,
-  });
-  await callApi(educator, 'POST', `${path}/publish`, { revision });
+  const { id: lessonId, revision } = await createDraft(educator, settings);
+  await callApi(educator, 'POST', `/me/lessons/${lessonId}/publish`, { revision });
   await joinClass(testClass, student);
   await assignLesson(testClass, lessonId);
   return student;

@@ -1,7 +1,8 @@
-import { Stack } from 'expo-router';
+import { Stack, usePathname } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, type ReactElement } from 'react';
 
+import { restoreFocus } from '@/src/components/ui';
 import { useGetMeQuery } from '@/src/data/api';
 import { selectIsSignedIn } from '@/src/data/session/sessionSlice';
 import { useAppSelector } from '@/src/hooks/useStore';
@@ -19,6 +20,8 @@ export function RootNavigator({ linkUrl }: Props): ReactElement {
   useSubscriptionRenewal();
   usePendingLink(linkUrl);
   useEffect(() => hideSplashScreen(), []);
+  const pathname = usePathname();
+  useEffect(() => restoreFocus(), [pathname]);
 
   return (
     <Stack screenOptions={{ headerShown: false }}>

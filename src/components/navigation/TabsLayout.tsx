@@ -1,13 +1,18 @@
 import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
 import { Tabs } from 'expo-router';
 import type { ReactElement } from 'react';
+import { enableScreens } from 'react-native-screens';
 
 import { Icon } from '@/src/components/ui';
 import { selectIsEducator } from '@/src/data/session/sessionSlice';
 import { useAppSelector } from '@/src/hooks/useStore';
 import { useIsWideLayout, type IconName } from '@/src/theme';
 
+import { TAB_BACK_BEHAVIOR } from './tabBackBehavior';
 import { TabBar } from './TabBar';
+
+// The default on a phone. Without it, a browser's Tab key goes through the tabs that are not shown.
+enableScreens();
 
 function createTabOptions(title: string, icon: IconName): BottomTabNavigationOptions {
   return { title, tabBarIcon: ({ color, size }) => <Icon name={icon} color={color} size={size} /> };
@@ -19,6 +24,7 @@ export function TabsLayout(): ReactElement {
 
   return (
     <Tabs
+      backBehavior={TAB_BACK_BEHAVIOR}
       screenOptions={{ headerShown: false, tabBarPosition: isRail ? 'left' : 'bottom' }}
       tabBar={(props) => <TabBar {...props} isRail={isRail} />}
     >

@@ -1,12 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 import { FullWindowOverlay } from 'react-native-screens';
 
 import { useTheme } from '@/src/theme';
 
+import { Backdrop } from './Backdrop';
 import { KeyboardAvoider } from './KeyboardAvoider';
+import { OverlayModal } from './OverlayModal';
 import { ToastHost } from './Toast';
 
 type Props = {
@@ -36,7 +38,7 @@ export function Overlay({
       style={[styles.layer, { backgroundColor, justifyContent }]}
     >
       {children}
-      <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />
+      <Backdrop onPress={onClose} />
     </KeyboardAvoider>
   );
 
@@ -47,7 +49,7 @@ export function Overlay({
   }
 
   return (
-    <Modal
+    <OverlayModal
       visible={visible}
       aria-label={label}
       transparent
@@ -66,12 +68,11 @@ export function Overlay({
           </View>
         )}
       </GestureHandlerRootView>
-    </Modal>
+    </OverlayModal>
   );
 }
 
 const styles = StyleSheet.create({
   layer: { flex: 1, alignItems: 'center' },
-  backdrop: { ...StyleSheet.absoluteFillObject, zIndex: -1 },
   toasts: { ...StyleSheet.absoluteFillObject, pointerEvents: 'none' },
 });

@@ -20,6 +20,7 @@ export * from './option';
 export * from './OptionSheet';
 export * from './PagedRowGroup';
 export * from './ProgressBar';
+export { restoreFocus } from './restoreFocus';
 export * from './RichText';
 export * from './RowGroup';
 export * from './Screen';

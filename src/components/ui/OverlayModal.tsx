@@ -1,0 +1,1 @@
+export { Modal as OverlayModal } from 'react-native';

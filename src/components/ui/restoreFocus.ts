@@ -1,0 +1,2 @@
+/** A phone restores focus itself. See the `.web.ts` sibling. */
+export function restoreFocus(): void {}
