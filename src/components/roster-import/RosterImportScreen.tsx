@@ -3,8 +3,9 @@ import { type ReactElement, useState } from 'react';
 
 import { useCanEditClass } from '@/src/components/shared/classes/useCanEditClass';
 import { DiscardGuard } from '@/src/components/shared/DiscardGuard';
+import { QueryContent } from '@/src/components/shared/QueryContent';
 import { Banner, Button, navigateBack, StackScreen } from '@/src/components/ui';
-import { useImportRosterMutation } from '@/src/data/api';
+import { useGetClassQuery, useImportRosterMutation } from '@/src/data/api';
 import { getErrorMessage } from '@/src/data/errorMessages';
 import { formatCount } from '@/src/services/formatText';
 import type { RosterSource } from '@/src/services/roster/pickRosterFile';
@@ -17,10 +18,19 @@ const TITLE = 'Import roster';
 
 export function RosterImportScreen(): ReactElement {
   const { classId } = useLocalSearchParams<{ classId: string }>();
+  const classQuery = useGetClassQuery({ classId });
   const canEdit = useCanEditClass(classId);
   const [importRoster, { data: result, error, isLoading, reset }] = useImportRosterMutation();
   const [pastedText, setPastedText] = useState('');
   const [source, setSource] = useState<RosterSource | null>(null);
+
+  if (!classQuery.data && classQuery.error) {
+    return (
+      <StackScreen title={TITLE} modal>
+        <QueryContent query={classQuery}>{() => null}</QueryContent>
+      </StackScreen>
+    );
+  }
 
   if (!source || source.roster.error) {
     return (

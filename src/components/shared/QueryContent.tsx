@@ -21,8 +21,17 @@ export function QueryContent<Data>({
 }: Props<Data>): ReactNode {
   const isOnline = useIsOnline();
   const { currentData, error, refetch } = query;
-  const hasLostAccess = hasErrorCode(error, 'forbidden') || hasErrorCode(error, 'not_found');
-  if (currentData !== undefined && !hasLostAccess) return children(currentData);
+  if (hasErrorCode(error, 'forbidden') || hasErrorCode(error, 'not_found')) {
+    return (
+      <EmptyState
+        icon="link-variant-off"
+        family="neutral"
+        title="This isn’t available"
+        message="It may have been removed, or it belongs to another account."
+      />
+    );
+  }
+  if (currentData !== undefined) return children(currentData);
   if (!isOnline) {
     return (
       <EmptyState

@@ -83,7 +83,12 @@ export function Screen({
       </Column>
       <View style={[styles.fill, hasSidebarPane && styles.panes]}>
         {hasSidebarPane && (
-          <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" style={styles.sidebar}>
+          <ScrollView
+            ref={scrollRef}
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            style={styles.sidebar}
+          >
             <Column style={[styles.sidebarColumn, scrollPadding]}>{sidebar}</Column>
           </ScrollView>
         )}
@@ -91,6 +96,8 @@ export function Screen({
           {scroll ? (
             <ScrollView
               ref={hasSidebarPane ? undefined : scrollRef}
+              // A keyboard can then scroll content that has no control.
+              tabIndex={0}
               keyboardShouldPersistTaps="handled"
               refreshControl={refresh && <RefreshControl {...refresh} />}
               contentContainerStyle={styles.grow}
