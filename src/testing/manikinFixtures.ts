@@ -1,20 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-
-import {
-  frameSites,
-  getSitePoint,
-  type Point,
-  toViewportPoint,
-} from '@/src/components/shared/manikin/view/geometry';
 import type { AuscultationSite } from '@/src/data/api';
 
 import { freeEntitlement } from './entitlements';
 import { buildSite, buildSound, catalogRoutes, recordedMurmur } from './soundFixtures';
 
-const VIEWPORT = { width: 360, height: 400 };
-
-const maleSites = [
+export const maleSites = [
   buildSite('aortic', 'Aortic area', { x: 0.46, y: 0.28 }),
   buildSite('mitral', 'Mitral area', {
     x: 0.65,
@@ -81,30 +70,3 @@ export const freeManikinRoutes = {
   ...manikinRoutes,
   'GET /me/entitlement': freeEntitlement,
 };
-
-export async function layOutManikin(): Promise<void> {
-  fireEvent(await screen.findByTestId('manikin'), 'layout', { nativeEvent: { layout: VIEWPORT } });
-  await act(() => jest.advanceTimersByTimeAsync(500));
-}
-
-/** Returns where a heart site is drawn in the opening frame. */
-export function getHeartSitePoint(siteId: string): Point {
-  const heartSites = maleSites.filter((site) => site.categories.includes('cardiac'));
-  const [site] = heartSites.filter(({ id }) => id === siteId);
-  return toViewportPoint(getSitePoint(site), frameSites(heartSites, VIEWPORT));
-}
-
-async function fireManikinGesture(testId: string, points: Point[]): Promise<void> {
-  await act(async () => {
-    fireGestureHandler(getByGestureTestId(testId), points);
-    await jest.advanceTimersByTimeAsync(500);
-  });
-}
-
-export function tapManikin(point: Point): Promise<void> {
-  return fireManikinGesture('manikin-tap', [point, point]);
-}
-
-export function dragOnManikin(start: Point, end: Point): Promise<void> {
-  return fireManikinGesture('manikin-pan', [start, start, end, end]);
-}

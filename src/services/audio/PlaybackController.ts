@@ -204,8 +204,7 @@ export class PlaybackController extends ObservableState<PlaybackState> {
     this.updateState({ status: this.settings.loop ? 'playing' : 'paused' });
     // `play` is synchronous and `seekTo` is not, so without the wait iOS would play from the end.
     this.isRewinding = true;
-    await this.seek(0);
-    this.isRewinding = false;
+    await this.seek(0).finally(() => (this.isRewinding = false));
     if (this.player === player && this.state.status === 'playing') player.play();
   }
 }

@@ -4,14 +4,13 @@ import { networkError } from '@/src/testing/fakeApi';
 import { fakePlayers, getAudiblePlayers, listAudibleUrls } from '@/src/testing/fakeAudio';
 import { fakeFiles } from '@/src/testing/fakeFileSystem';
 import { pressControl } from '@/src/testing/interactions';
+import { freeManikinRoutes, manikinRoutes } from '@/src/testing/manikinFixtures';
 import {
   dragOnManikin,
-  freeManikinRoutes,
   getHeartSitePoint,
   layOutManikin,
-  manikinRoutes,
   tapManikin,
-} from '@/src/testing/manikinFixtures';
+} from '@/src/testing/manikinGestures';
 import { renderScreen } from '@/src/testing/renderScreen';
 
 import { ManikinScreen } from '../ManikinScreen';

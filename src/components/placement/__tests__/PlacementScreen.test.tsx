@@ -3,12 +3,8 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { selectSubmissions } from '@/src/data/submissions/submissionSelectors';
 import { networkError } from '@/src/testing/fakeApi';
 import { pressControl } from '@/src/testing/interactions';
-import {
-  freeManikinRoutes,
-  getHeartSitePoint,
-  layOutManikin,
-  tapManikin,
-} from '@/src/testing/manikinFixtures';
+import { freeManikinRoutes } from '@/src/testing/manikinFixtures';
+import { getHeartSitePoint, layOutManikin, tapManikin } from '@/src/testing/manikinGestures';
 import { renderScreen } from '@/src/testing/renderScreen';
 
 import { PlacementScreen } from '../PlacementScreen';

@@ -2,12 +2,8 @@ import { screen } from 'expo-router/testing-library';
 
 import { listAudibleUrls } from '@/src/testing/fakeAudio';
 import { pressControl } from '@/src/testing/interactions';
-import {
-  getHeartSitePoint,
-  layOutManikin,
-  manikinRoutes,
-  tapManikin,
-} from '@/src/testing/manikinFixtures';
+import { manikinRoutes } from '@/src/testing/manikinFixtures';
+import { getHeartSitePoint, layOutManikin, tapManikin } from '@/src/testing/manikinGestures';
 import { renderScreen } from '@/src/testing/renderScreen';
 
 import { PatientExamination } from '../PatientExamination';
