@@ -67,6 +67,6 @@ test('a file without emails names its columns', async ({ page }) => {
   await chooseRosterFile(page, ['Last Name,Username', 'Sample,ana']);
 
   await expect(
-    page.getByText('This file has no email column. Its columns are: Last Name, Username.'),
+    page.getByText('This roster has no email column. Its columns are: Last Name, Username.'),
   ).toBeVisible();
 });

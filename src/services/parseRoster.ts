@@ -89,12 +89,10 @@ function dropTitleRows(rows: TableRow[]): TableRow[] {
   return tableRows[0]?.cells.length > 1 ? tableRows : rows;
 }
 
-/** A mail app copies its recipients as one line. Each of them is a row. */
-function splitRecipientList(rows: TableRow[]): TableRow[] {
-  if (rows.length !== 1) return rows;
-  const cells = rows[0].cells.filter(Boolean);
-  if (!cells.every((cell) => cell.includes('@'))) return rows;
-  return cells.map((cell) => ({ lineNumber: rows[0].lineNumber, cells: [cell] }));
+function describeMissingEmails(firstCells: string[]): string {
+  return firstCells.some((cell) => cell.includes('@'))
+    ? 'This roster has no valid email address. Put a comma between each address and its name.'
+    : `This roster has no email column. Its columns are: ${quoteCells(firstCells)}.`;
 }
 
 /** Parses a roster as spreadsheets and learning platforms export it. It never throws. */
@@ -108,20 +106,16 @@ export function parseRoster(bytes: Uint8Array): ParsedRoster {
     ? table.rows.filter(
         (row) => row.lineNumber > header.lineNumber && !isEqual(row.cells, header.cells),
       )
-    : splitRecipientList(dropTitleRows(table.rows));
-  if (rows.length === 0) return refuseFile('This file has no students in it.');
+    : dropTitleRows(table.rows);
+  if (rows.length === 0) return refuseFile('This roster has no students in it.');
   if (rows.length > MAX_ROW_COUNT) {
     const rowCount = rows.length.toLocaleString('en-US');
     return refuseFile(
-      `This file has ${rowCount} rows, and the limit is 2,000. Split it and import each part.`,
+      `This roster has ${rowCount} rows, and the limit is 2,000. Split it and import each part.`,
     );
   }
 
   const columns = findColumns(header?.cells ?? [], rows);
-  if (columns.email < 0) {
-    return refuseFile(
-      `This file has no email column. Its columns are: ${quoteCells((header ?? rows[0]).cells)}.`,
-    );
-  }
+  if (columns.email < 0) return refuseFile(describeMissingEmails((header ?? rows[0]).cells));
   return classifyRows(rows, columns);
 }

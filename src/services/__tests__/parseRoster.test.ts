@@ -43,7 +43,7 @@ test('lists the columns of a file without emails', () => {
     validRows: [],
     invalidRows: [],
     error:
-      'This file has no email column. Its columns are: Last Name, First Name, Username, Student ID.',
+      'This roster has no email column. Its columns are: Last Name, First Name, Username, Student ID.',
   });
 });
 
@@ -87,6 +87,26 @@ test.each([
     validRows: [{ email: 'ana@example.edu', name: 'Ana Silva' }],
     invalidRows: [],
   });
+});
+
+test.each([
+  ['Outlook', 'Silva, Ana <ana@example.edu>; Li, Ben <ben@example.edu>'],
+  ['Gmail', '"Silva, Ana" <ana@example.edu>, "Li, Ben" <ben@example.edu>'],
+])('reads the recipients copied from %s', (_mailApp, text) => {
+  expect(parseText(text).validRows).toMatchObject([
+    { email: 'ana@example.edu', name: 'Silva, Ana' },
+    { email: 'ben@example.edu', name: 'Li, Ben' },
+  ]);
+});
+
+test('reads every address of a list that wraps onto a second line', () => {
+  const { validRows } = parseText('a@example.edu, b@example.edu,\nc@example.edu d@example.edu');
+
+  expect(validRows.map(({ lineNumber }) => lineNumber)).toEqual([1, 1, 2, 2]);
+});
+
+test('asks for a comma between an address and its name', () => {
+  expect(parseText('ana@example.edu Ana Silva').error).toMatch(/Put a comma between/);
 });
 
 test('reads each address of a one-line list', () => {

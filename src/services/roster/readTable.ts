@@ -4,6 +4,7 @@ import sumBy from 'lodash/sumBy';
 import Papa from 'papaparse';
 
 import { parseEmailCell } from './emailCell';
+import { readRecipientList } from './readRecipientList';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const SAMPLE_ROW_COUNT = 50;
@@ -43,6 +44,14 @@ export function readTable(bytes: Uint8Array): Table {
     return { rows: [], error };
   }
 
+  const recipientRows = readRecipientList(text);
+  if (recipientRows) {
+    return {
+      rows: recipientRows.map((row) => ({ ...row, cells: row.cells.map(cleanCell) })),
+      error: null,
+    };
+  }
+
   const { data, errors } = Papa.parse<string[]>(text, { delimiter: chooseDelimiter(text) });
   let nextLineNumber = 1;
   const rows = data.map((cells) => {
@@ -55,7 +64,7 @@ export function readTable(bytes: Uint8Array): Table {
   const quoteError = errors.find(({ type }) => type === 'Quotes');
   if (quoteError) {
     const { lineNumber } = rows[quoteError.row ?? 0];
-    const error = `Line ${lineNumber} has a stray quotation mark. Remove it and choose the file again.`;
+    const error = `Line ${lineNumber} has a stray quotation mark. Remove it and try again.`;
     return { rows: [], error };
   }
   return { rows: rows.filter(({ cells }) => cells.some(Boolean)), error: null };
