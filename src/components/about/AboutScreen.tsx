@@ -38,17 +38,14 @@ export function AboutScreen(): ReactElement {
       <SectionLabel>Good to know</SectionLabel>
       <RowGroup>
         <ListRow
-          icon="waveform"
           title="Simulated and real sounds"
           detail="Each sound says which it is. Simulated sounds are synthesized by Bellside; real ones come from the public collections below."
         />
         <ListRow
-          icon="text-box-outline"
           title="How the content was made"
           detail="An AI model wrote the descriptions, lessons and cases, and drew the diagrams and animations. No clinician has reviewed them."
         />
         <ListRow
-          icon="shield-check-outline"
           title="Your privacy"
           detail="No ads and no tracking. Your educators see your work in their classes, and other learners never do."
         />

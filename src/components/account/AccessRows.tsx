@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { describeEndDate } from '@/src/components/shared/licenses/describeEndDate';
+import { LicenseStateBadge } from '@/src/components/shared/licenses/LicenseStateBadge';
 import { PLAN_NAMES } from '@/src/components/shared/licenses/planNames';
-import { StateBadge } from '@/src/components/shared/licenses/StateBadge';
 import { Banner, ListRow, RowGroup, SkeletonRows } from '@/src/components/ui';
 import { useGetEntitlementQuery, type Role } from '@/src/data/api';
 import { useEntitlement } from '@/src/hooks/useEntitlement';
@@ -34,7 +34,7 @@ export function AccessRows({ role }: Props): ReactElement {
             icon="star-outline"
             title={`${planNames[subscription.planId] ?? 'Premium'} subscription`}
             detail={describeEndDate(subscription.expiresAt, !subscription.active)}
-            trailing={<StateBadge state={subscription.active ? 'active' : 'expired'} />}
+            trailing={<LicenseStateBadge state={subscription.active ? 'active' : 'expired'} />}
           />
         )}
         {licenses.map(({ institutionName, endsAt, trial, active }, index) => (
@@ -43,7 +43,9 @@ export function AccessRows({ role }: Props): ReactElement {
             icon="school-outline"
             title={institutionName}
             detail={describeEndDate(endsAt, !active)}
-            trailing={<StateBadge state={!active ? 'expired' : trial ? 'trial' : 'active'} />}
+            trailing={
+              <LicenseStateBadge state={!active ? 'expired' : trial ? 'trial' : 'active'} />
+            }
           />
         ))}
         {role === 'admin' && (

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { UnsyncedResults } from '@/src/components/shared/attempts/UnsyncedResults';
 import { formatFileSize } from '@/src/components/shared/formatFileSize';
@@ -7,6 +8,7 @@ import { ListRow, RowGroup, SectionLabel, StackScreen } from '@/src/components/u
 import { selectCachedMediaSize } from '@/src/data/media/mediaCacheSlice';
 import { useCurrentUser } from '@/src/hooks/useCurrentUser';
 import { useAppSelector } from '@/src/hooks/useStore';
+import { spacing } from '@/src/theme';
 
 import { AccessRows } from './AccessRows';
 import { ProfileCard } from './ProfileCard';
@@ -54,7 +56,7 @@ export function AccountScreen(): ReactElement | null {
         />
       </RowGroup>
 
-      <RowGroup>
+      <RowGroup style={styles.exitActions}>
         <SignOutRow />
         <ListRow
           icon="delete-outline"
@@ -66,3 +68,7 @@ export function AccountScreen(): ReactElement | null {
     </StackScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  exitActions: { marginTop: spacing.md },
+});

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Badge, Card, IconTile, Text } from '@/src/components/ui';
 import type { User } from '@/src/data/api';
-import { spacing } from '@/src/theme';
+import { spacing, useIsLargeText } from '@/src/theme';
 
 type Props = { user: User };
 
@@ -14,11 +14,12 @@ const ROLE_NAMES: Record<User['role'], string> = {
 };
 
 export function ProfileCard({ user }: Props): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <Card style={styles.card}>
-      <IconTile icon="account" size={64} round />
+      {!isLargeText && <IconTile icon="account" size={48} round />}
       <View style={styles.details}>
-        <Text variant="heading">{user.displayName}</Text>
+        <Text variant="lead">{user.displayName}</Text>
         <Text variant="caption" tone="secondary" style={styles.email}>
           {user.email}
         </Text>
@@ -32,7 +33,7 @@ export function ProfileCard({ user }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   details: { flex: 1 },
   email: { marginBottom: spacing.sm },
 });

@@ -5,6 +5,9 @@ import { fontFamilies, MIN_TOUCH_SIZE, radii, spacing, textStyles, useTheme } fr
 
 import type { DateTimeInputProps } from './DateTimeInput';
 
+/** Otherwise the browser sizes each input to its digits, and their edges do not align. */
+const INPUT_WIDTH = 244;
+
 export function DateTimeInput({
   label,
   value,
@@ -33,6 +36,8 @@ export function DateTimeInput({
       onBlur={() => setDraft(null)}
       style={{
         boxSizing: 'border-box',
+        width: INPUT_WIDTH,
+        maxWidth: '100%',
         minHeight: MIN_TOUCH_SIZE,
         paddingInline: spacing.md,
         border: `1px solid ${colors.controlBorder}`,

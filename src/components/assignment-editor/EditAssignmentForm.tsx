@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
 import { useCanEditClass } from '@/src/components/shared/classes/useCanEditClass';
 import { reportOutcome } from '@/src/components/shared/reportOutcome';
@@ -10,6 +11,7 @@ import { type Assignment, useUpdateAssignmentMutation } from '@/src/data/api';
 import { setFormErrors } from '@/src/data/errorMessages';
 import { lessonTypeIcons, lessonTypeNames } from '@/src/data/lessons/lessonTypes';
 import { joinDetails } from '@/src/services/formatText';
+import { spacing } from '@/src/theme';
 
 import { AccommodationList } from './AccommodationList';
 import { AssignmentEditorLayout } from './AssignmentEditorLayout';
@@ -88,7 +90,7 @@ export function EditAssignmentForm({ title, assignment }: Props): ReactElement {
           detail={joinDetails([
             lessonTypeNames[lessonType],
             timeLimitMin !== null && `${timeLimitMin} min`,
-            lessonType !== 'lesson' && `Pass mark ${passMark}`,
+            lessonType !== 'lesson' && `Pass\u00a0mark\u00a0${passMark}%`,
           ])}
         />
       </RowGroup>
@@ -104,7 +106,7 @@ export function EditAssignmentForm({ title, assignment }: Props): ReactElement {
       )}
       <ScheduleFields control={form.control} disabled={!canEdit} />
       <AccommodationList assignment={assignment} disabled={!canEdit} />
-      <RowGroup>
+      <RowGroup style={styles.archiving}>
         {archived ? (
           <ListRow
             icon="archive-arrow-up-outline"
@@ -126,3 +128,7 @@ export function EditAssignmentForm({ title, assignment }: Props): ReactElement {
     </AssignmentEditorLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  archiving: { marginTop: spacing.md },
+});

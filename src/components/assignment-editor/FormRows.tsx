@@ -7,6 +7,7 @@ import type { RangeProps } from '@/src/components/ui/StepButton';
 import { spacing } from '@/src/theme';
 
 import { DateTimeInput } from './DateTimeInput';
+import { FieldMessage } from './FieldMessage';
 
 type FieldProps<Values extends FieldValues> = {
   control: Control<Values>;
@@ -22,15 +23,7 @@ function FieldRow({ hint, error, children }: FieldRowProps): ReactElement {
   return (
     <View style={styles.row}>
       {children}
-      {(error ?? hint) && (
-        <Text
-          variant="caption"
-          tone={error ? 'error' : 'secondary'}
-          role={error ? 'alert' : undefined}
-        >
-          {error ?? hint}
-        </Text>
-      )}
+      <FieldMessage hint={hint} error={error} />
     </View>
   );
 }

@@ -1,17 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 
 import { describeLessonSummary } from '@/src/components/shared/describeLessonSummary';
 import { QueryContent } from '@/src/components/shared/QueryContent';
-import {
-  ChipRow,
-  EmptyState,
-  Icon,
-  ListRow,
-  RowGroupItem,
-  SearchField,
-  Sheet,
-} from '@/src/components/ui';
+import { RowList } from '@/src/components/shared/RowList';
+import { ChipRow, Icon, ListRow, SearchField, Sheet } from '@/src/components/ui';
 import { type LessonSummary, useListLessonsQuery } from '@/src/data/api';
 import {
   LESSON_TYPES,
@@ -52,33 +44,25 @@ export function LessonPickerSheet({ selectedId, onSelect, onClose }: Props): Rea
   const [searchText, setSearchText] = useState('');
   const [filter, setFilter] = useState<Filter>('all');
 
-  const needle = searchText.trim().toLowerCase();
+  const searchTerm = searchText.trim().toLowerCase();
   const matches = (query.data ?? []).filter(
-    (lesson) => matchesFilter(lesson, filter) && getSearchableText(lesson).includes(needle),
+    (lesson) => matchesFilter(lesson, filter) && getSearchableText(lesson).includes(searchTerm),
   );
 
-  const renderRow = ({
-    item: lesson,
-    index,
-  }: {
-    item: LessonSummary;
-    index: number;
-  }): ReactElement => (
-    <RowGroupItem isFirst={index === 0} isLast={index === matches.length - 1}>
-      <ListRow
-        icon={lessonTypeIcons[lesson.type]}
-        family={lesson.category ?? 'brand'}
-        title={lesson.title}
-        detail={describeLessonSummary(lesson)}
-        trailing={
-          lesson.id === selectedId ? <Icon name="check" tone="brand" label="Selected" /> : <></>
-        }
-        onPress={() => {
-          onSelect(lesson.id);
-          onClose();
-        }}
-      />
-    </RowGroupItem>
+  const renderRow = (lesson: LessonSummary): ReactElement => (
+    <ListRow
+      icon={lessonTypeIcons[lesson.type]}
+      family={lesson.category ?? 'brand'}
+      title={lesson.title}
+      detail={describeLessonSummary(lesson)}
+      trailing={
+        lesson.id === selectedId ? <Icon name="check" tone="brand" label="Selected" /> : <></>
+      }
+      onPress={() => {
+        onSelect(lesson.id);
+        onClose();
+      }}
+    />
   );
 
   return (
@@ -91,20 +75,11 @@ export function LessonPickerSheet({ selectedId, onSelect, onClose }: Props): Rea
       <ChipRow label="Type" options={FILTERS} value={filter} onChange={setFilter} />
       <QueryContent query={query}>
         {() => (
-          <FlashList
-            key={filter + needle}
-            data={matches}
-            keyExtractor={({ id }) => id}
-            keyboardShouldPersistTaps="handled"
-            renderItem={renderRow}
-            ListEmptyComponent={
-              <EmptyState
-                icon="magnify"
-                family="neutral"
-                title="Nothing found"
-                message="Try another word or type. Your own lessons appear here once you publish them."
-              />
-            }
+          <RowList
+            key={filter + searchTerm}
+            items={matches}
+            renderRow={renderRow}
+            emptyMessage="Try another word or type. Your own lessons appear here once you publish them."
           />
         )}
       </QueryContent>

@@ -5,15 +5,7 @@ import { useController, useForm } from 'react-hook-form';
 
 import { describeLessonSummary } from '@/src/components/shared/describeLessonSummary';
 import { QueryContent } from '@/src/components/shared/QueryContent';
-import {
-  Banner,
-  ListRow,
-  RowGroup,
-  SelectRow,
-  showToast,
-  SkeletonRows,
-  Text,
-} from '@/src/components/ui';
+import { Banner, ListRow, RowGroup, SelectRow, showToast, SkeletonRows } from '@/src/components/ui';
 import {
   useCreateAssignmentMutation,
   useListClassesQuery,
@@ -27,6 +19,7 @@ import { formatCount } from '@/src/services/formatText';
 
 import { AssignmentEditorLayout } from './AssignmentEditorLayout';
 import { assignmentSchema, getDefaultSchedule, serializeSchedule } from './assignmentForm';
+import { FieldMessage } from './FieldMessage';
 import { GradingNote } from './GradingNote';
 import { LessonPickerSheet } from './LessonPickerSheet';
 import { ScheduleFields } from './ScheduleFields';
@@ -50,7 +43,6 @@ export function NewAssignmentScreen(): ReactElement {
   const classControl = useController({ control: form.control, name: 'classId' });
   const lessonControl = useController({ control: form.control, name: 'lessonId' });
   const lesson = lessons?.find(({ id }) => id === lessonControl.field.value);
-  const choiceError = lessonControl.fieldState.error ?? classControl.fieldState.error;
   const classOptions = (classesQuery.data ?? [])
     .filter(({ archived }) => !archived)
     .map(({ id, name, studentCount }) => ({
@@ -92,7 +84,9 @@ export function NewAssignmentScreen(): ReactElement {
                   lesson ? describeLessonSummary(lesson) : 'A lesson, quiz, case or assessment'
                 }
                 onPress={() => setIsPicking(true)}
-              />
+              >
+                <FieldMessage error={lessonControl.fieldState.error?.message} />
+              </ListRow>
               <SelectRow
                 icon="account-group-outline"
                 label="Class"
@@ -102,14 +96,10 @@ export function NewAssignmentScreen(): ReactElement {
                 disabled={classOptions.length === 0}
               />
             </RowGroup>
+            <FieldMessage error={classControl.fieldState.error?.message} />
           </>
         )}
       </QueryContent>
-      {choiceError && (
-        <Text variant="caption" tone="error" role="alert">
-          {choiceError.message}
-        </Text>
-      )}
       {lesson && <GradingNote lessonType={lesson.type} />}
       <ScheduleFields control={form.control} disabled={!isOnline} />
       {isPicking && (

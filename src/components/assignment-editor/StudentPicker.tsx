@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 
 import { RosterRow } from '@/src/components/shared/classes/RosterRow';
 import { searchRoster } from '@/src/components/shared/classes/searchRoster';
 import { QueryContent } from '@/src/components/shared/QueryContent';
-import { EmptyState, RowGroupItem, SearchField } from '@/src/components/ui';
+import { RowList } from '@/src/components/shared/RowList';
+import { SearchField } from '@/src/components/ui';
 import { useGetRosterQuery } from '@/src/data/api';
 
 export type PickedStudent = { userId: string; name: string };
@@ -24,23 +24,12 @@ export function StudentPicker({ classId, onSelect }: Props): ReactElement {
       <SearchField placeholder="Search students" value={searchText} onChangeText={setSearchText} />
       <QueryContent query={query}>
         {() => (
-          <FlashList
+          <RowList
             key={searchText}
-            data={matches}
-            keyboardShouldPersistTaps="handled"
-            ListEmptyComponent={
-              <EmptyState
-                icon="account-search-outline"
-                family="neutral"
-                title="No student found"
-                message="Only students who have joined the class are listed."
-              />
-            }
-            renderItem={({ item, index }) => (
-              <RowGroupItem isFirst={index === 0} isLast={index === matches.length - 1}>
-                <RosterRow entry={item} onPress={() => onSelect(item)} />
-              </RowGroupItem>
-            )}
+            items={matches}
+            renderRow={(entry) => <RosterRow entry={entry} onPress={() => onSelect(entry)} />}
+            emptyTitle="No student found"
+            emptyMessage="Only students who have joined the class are listed."
           />
         )}
       </QueryContent>

@@ -6,10 +6,12 @@ import { spacing, useIsWideLayout } from '@/src/theme';
 
 import { HeartbeatIllustration } from './HeartbeatIllustration';
 
-type Props = { isCompact: boolean };
+export type HeroSize = 'small' | 'medium' | 'full';
+
+type Props = { size: HeroSize };
 
 /** The brand panel above or beside a signed-out form. */
-export function AuthHero({ isCompact }: Props): ReactElement {
+export function AuthHero({ size }: Props): ReactElement {
   const isWide = useIsWideLayout();
   return (
     <View style={[styles.hero, isWide && styles.wideHero]}>
@@ -19,18 +21,18 @@ export function AuthHero({ isCompact }: Props): ReactElement {
           Bellside
         </Text>
       </View>
-      {!isCompact && (
+      {size === 'full' && (
         <Text variant={isWide ? 'display' : 'title'} tone="onSolid">
           Know what{'\n'}you’re hearing.
         </Text>
       )}
       {isWide && (
         <Text tone="onSolidSecondary">
-          Train your ear on heart, lung, bowel and vascular sounds, both simulated and recorded from
-          real patients.
+          Train your ear on heart, lung, bowel and vascular sounds, simulated and from real
+          patients.
         </Text>
       )}
-      <HeartbeatIllustration />
+      {size !== 'small' && <HeartbeatIllustration />}
     </View>
   );
 }

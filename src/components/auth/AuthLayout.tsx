@@ -7,7 +7,7 @@ import { Banner, KeyboardAvoider, Text } from '@/src/components/ui';
 import { useIsKeyboardVisible } from '@/src/hooks/useIsKeyboardVisible';
 import { columnWidths, radii, spacing, useIsWideLayout, useTheme } from '@/src/theme';
 
-import { AuthHero } from './AuthHero';
+import { AuthHero, type HeroSize } from './AuthHero';
 
 type Props = {
   title: string;
@@ -18,14 +18,21 @@ type Props = {
   children: ReactNode;
 };
 
-const MIN_FULL_HERO_WINDOW_HEIGHT = 720;
+const MIN_WINDOW_HEIGHTS = { full: 720, medium: 660 };
+
+/** On a phone the brand panel shrinks, so that the form's button is in view without scrolling. */
+function getHeroSize(windowHeight: number, isLongForm: boolean): HeroSize {
+  if (windowHeight < MIN_WINDOW_HEIGHTS.medium) return 'small';
+  return isLongForm || windowHeight < MIN_WINDOW_HEIGHTS.full ? 'medium' : 'full';
+}
 
 /** The frame of every signed-out form. */
 export function AuthLayout({ title, error, isLongForm = false, children }: Props): ReactElement {
   const { colors, families } = useTheme();
   const insets = useSafeAreaInsets();
   const isWide = useIsWideLayout();
-  const isShort = useWindowDimensions().height < MIN_FULL_HERO_WINDOW_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const heroSize = isWide ? 'full' : getHeroSize(height / fontScale, isLongForm);
   const isKeyboardVisible = useIsKeyboardVisible();
   const brandFill = { backgroundColor: families.brand.solid };
   const surfaceFill = { backgroundColor: colors.surface };
@@ -42,7 +49,7 @@ export function AuthLayout({ title, error, isLongForm = false, children }: Props
         {(isWide || !isKeyboardVisible) && (
           <View style={[styles.pane, isWide ? styles.widePane : styles.heroPane]}>
             <View style={styles.column}>
-              <AuthHero isCompact={!isWide && (isLongForm || isShort)} />
+              <AuthHero size={heroSize} />
             </View>
           </View>
         )}

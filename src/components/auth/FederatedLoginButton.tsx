@@ -27,7 +27,6 @@ export function FederatedLoginButton(): ReactElement | null {
   return (
     <Button
       label={`Continue with ${providerName}`}
-      icon="domain"
       variant="secondary"
       loading={isStarting}
       onPress={() => {

@@ -49,7 +49,7 @@ export function ClassOverview({ classInfo }: Props): ReactElement {
           <SwitchRow
             icon={joinOpen ? 'lock-open-variant-outline' : 'lock-outline'}
             title="Open for joining"
-            detail={joinOpen ? 'Anyone with the code can join' : 'Only email invitations work'}
+            detail={joinOpen ? 'Anyone with the code' : 'Only by invitation'}
             value={joinOpen}
             disabled={!isOnline || joining.isLoading}
             onChange={(value) =>
@@ -63,7 +63,7 @@ export function ClassOverview({ classInfo }: Props): ReactElement {
         <ListRow
           icon="chart-box-outline"
           title="Progress dashboard"
-          detail="Live results and grade export"
+          detail="Results and grades"
           onPress={() => router.push(`/classes/${classId}/progress`)}
         />
       </RowGroup>

@@ -8,17 +8,18 @@ import { type Class, useRegenerateJoinCodeMutation } from '@/src/data/api';
 import { useIsOnline } from '@/src/hooks/useIsOnline';
 import { formatJoinCode } from '@/src/services/joinInput';
 import { shareLink } from '@/src/services/shareLink';
-import { spacing } from '@/src/theme';
+import { spacing, useIsLargeText } from '@/src/theme';
 
 import { JoinQrCode } from './JoinQrCode';
 
-const QR_CODE_SIZE = 76;
+const QR_CODE_SIZE = 64;
 
 type Props = { classInfo: Class };
 
 export function JoinCard({ classInfo }: Props): ReactElement {
   const { id: classId, name, joinCode, joinUrl, joinOpen } = classInfo;
   const isOnline = useIsOnline();
+  const isLargeText = useIsLargeText();
   const [regenerateCode] = useRegenerateJoinCodeMutation();
   const { requestConfirmation, dialog } = useConfirmation();
 
@@ -42,7 +43,7 @@ export function JoinCard({ classInfo }: Props): ReactElement {
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
-        <JoinQrCode url={joinUrl} size={QR_CODE_SIZE} />
+        {!isLargeText && <JoinQrCode url={joinUrl} size={QR_CODE_SIZE} />}
         <View style={styles.code}>
           {joinOpen ? (
             <Text variant="caption" tone="secondary">
@@ -72,14 +73,12 @@ export function JoinCard({ classInfo }: Props): ReactElement {
       <View style={[styles.row, styles.actions]}>
         <Button
           label="Show QR code"
-          icon="fullscreen"
           compact
           onPress={() => router.push(`/classes/${classId}/qr-code`)}
           style={styles.action}
         />
         <Button
           label="Share link"
-          icon="link-variant"
           variant="secondary"
           compact
           onPress={shareJoinLink}
@@ -94,7 +93,7 @@ export function JoinCard({ classInfo }: Props): ReactElement {
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  code: { flex: 1, gap: 2, marginLeft: spacing.xs },
+  code: { flex: 1, gap: 2 },
   replaceButton: { marginRight: -spacing.sm },
   actions: { flexWrap: 'wrap' },
   action: { flexGrow: 1 },

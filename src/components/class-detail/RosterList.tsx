@@ -17,7 +17,7 @@ import { InvitationSheet } from './InvitationSheet';
 type Props = {
   classInfo: Class;
   isRosterHidden?: boolean;
-  /** Scrolls with the list, above it. */
+  /** Scrolls with the list, above it. Hidden during a search, to keep the matches above the keyboard. */
   children?: ReactNode;
 };
 
@@ -28,7 +28,7 @@ function RosterCount({ roster }: { roster: RosterEntry[] }): ReactElement {
       <Text variant="bodyStrong">{formatCount(roster.length - invitedCount, 'student')}</Text>
       {invitedCount > 0 && (
         <Text variant="caption" tone="secondary">
-          {formatCount(invitedCount, 'invited', 'invited')}
+          {invitedCount.toLocaleString('en-US')} invited
         </Text>
       )}
     </View>
@@ -104,7 +104,7 @@ export function RosterList({ classInfo, isRosterHidden, children }: Props): Reac
         contentContainerStyle={styles.content}
         ListHeaderComponent={
           <View style={styles.header}>
-            {children}
+            {(isRosterHidden || searchText === '') && children}
             {!isRosterHidden && <QueryContent query={query}>{renderToolbar}</QueryContent>}
           </View>
         }
@@ -124,6 +124,6 @@ export function RosterList({ classInfo, isRosterHidden, children }: Props): Reac
 const styles = StyleSheet.create({
   content: { paddingBottom: spacing.xl },
   header: { gap: spacing.md, paddingBottom: spacing.md },
-  toolbar: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  count: { flex: 1 },
+  toolbar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  count: { flexGrow: 1 },
 });

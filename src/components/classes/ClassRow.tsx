@@ -1,9 +1,10 @@
+import { format } from 'date-fns/format';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Badge, ListRow, Text } from '@/src/components/ui';
 import type { Class } from '@/src/data/api';
-import { formatCount, formatDateTime, joinDetails } from '@/src/services/formatText';
+import { formatCount, joinDetails } from '@/src/services/formatText';
 
 type Props = { classInfo: Class };
 
@@ -24,7 +25,7 @@ export function ClassRow({ classInfo }: Props): ReactElement {
       {!archived && licenseEnded && <Badge label="License ended" family="warning" />}
       {!archived && !licenseEnded && nextDueAt && (
         <Text variant="caption" tone="secondary">
-          Next due {formatDateTime(nextDueAt)}
+          Next due {format(nextDueAt, 'EEE, MMM d')}
         </Text>
       )}
     </ListRow>

@@ -7,6 +7,7 @@ import { QueryContent } from '@/src/components/shared/QueryContent';
 import {
   Button,
   EmptyState,
+  IconButton,
   ListRow,
   RowGroup,
   SectionLabel,
@@ -21,11 +22,13 @@ import {
 } from '@/src/data/api';
 import { useIsOnline } from '@/src/hooks/useIsOnline';
 import { useRefetchOnScreenFocus } from '@/src/hooks/useRefetchOnScreenFocus';
+import { useIsWideLayout } from '@/src/theme';
 
 import { ClassRow } from './ClassRow';
 
 export function ClassesScreen(): ReactElement {
   const isOnline = useIsOnline();
+  const isWide = useIsWideLayout();
   const query = useListClassesQuery();
   const [createClass] = useCreateClassMutation();
   const [isCreating, setIsCreating] = useState(false);
@@ -46,7 +49,17 @@ export function ClassesScreen(): ReactElement {
   }
 
   return (
-    <TabScreen title="Classes">
+    <TabScreen
+      title="Classes"
+      action={
+        currentClasses.length > 0 &&
+        (isWide ? (
+          <Button icon="plus" compact {...newClassAction} />
+        ) : (
+          <IconButton icon="plus" variant="primary" {...newClassAction} />
+        ))
+      }
+    >
       <QueryContent
         query={query}
         errorTitle="Your classes didn’t load"
@@ -54,10 +67,7 @@ export function ClassesScreen(): ReactElement {
       >
         {() =>
           currentClasses.length > 0 ? (
-            <>
-              <ClassRows classes={currentClasses} />
-              <Button icon="plus" {...newClassAction} />
-            </>
+            <ClassRows classes={currentClasses} />
           ) : (
             <RowGroup>
               <EmptyState
@@ -75,14 +85,12 @@ export function ClassesScreen(): ReactElement {
       <RowGroup>
         <ListRow
           icon="pencil-ruler"
-          family="bruit"
           title="My lessons"
           detail="Build your own lessons and quizzes"
           onPress={() => router.push('/my-lessons')}
         />
         <ListRow
           icon="remote"
-          family="cardiac"
           title="Simulator Control"
           detail="Run a live scenario on a manikin"
           onPress={() => router.push('/simulator')}

@@ -6,18 +6,28 @@ import { Divider, IconButton, Text } from '@/src/components/ui';
 import type { Assignment } from '@/src/data/api';
 import type { ResultSummary } from '@/src/services/classResults';
 import { formatCount } from '@/src/services/formatText';
-import { spacing } from '@/src/theme';
+import { MAX_CONTROL_FONT_SCALE, spacing } from '@/src/theme';
 
-import { CELL_GAP, type ColumnWindow, ROW_PADDING, sliceColumns } from './gridLayout';
+import {
+  CELL_GAP,
+  type ColumnWindow,
+  MAX_NAME_WIDTH,
+  ROW_PADDING,
+  sliceColumns,
+} from './gridLayout';
 
 type Props = {
   assignments: Assignment[];
   summaries: ResultSummary[];
   columns: ColumnWindow;
-  onTurnPage: (direction: number) => void;
+  onChangePage: (direction: number) => void;
 };
 
-function ColumnPager({ assignments, columns, onTurnPage }: Omit<Props, 'summaries'>): ReactElement {
+function ColumnPager({
+  assignments,
+  columns,
+  onChangePage,
+}: Omit<Props, 'summaries'>): ReactElement {
   const { startIndex, count } = columns;
   const range = count === 1 ? startIndex + 1 : `${startIndex + 1}–${startIndex + count}`;
   return (
@@ -27,9 +37,16 @@ function ColumnPager({ assignments, columns, onTurnPage }: Omit<Props, 'summarie
         label="Earlier assignments"
         tone="brand"
         disabled={startIndex === 0}
-        onPress={() => onTurnPage(-1)}
+        onPress={() => onChangePage(-1)}
       />
-      <Text variant="micro" tone="secondary" align="center" aria-live="polite" tabular>
+      <Text
+        variant="micro"
+        tone="secondary"
+        align="center"
+        aria-live="polite"
+        tabular
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+      >
         {`${range}\nof ${assignments.length}`}
       </Text>
       <IconButton
@@ -37,7 +54,7 @@ function ColumnPager({ assignments, columns, onTurnPage }: Omit<Props, 'summarie
         label="Later assignments"
         tone="brand"
         disabled={startIndex + count === assignments.length}
-        onPress={() => onTurnPage(1)}
+        onPress={() => onChangePage(1)}
       />
     </View>
   );
@@ -70,7 +87,7 @@ export function GridHeader({ summaries, ...pagerProps }: Props): ReactElement {
           </View>
         ))}
       </View>
-      <Divider inset={ROW_PADDING} />
+      <Divider inset={spacing.lg} />
       <View style={styles.row}>
         <Text variant="captionStrong" tone="secondary" style={styles.label}>
           Average
@@ -105,7 +122,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   titles: { alignItems: 'flex-end', paddingTop: spacing.md },
-  label: { flex: 1, paddingLeft: spacing.xs },
+  label: { flex: 1, maxWidth: MAX_NAME_WIDTH, paddingLeft: spacing.xs },
   pager: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -11,7 +11,7 @@ export function GridLegend(): ReactElement {
       {Object.values(resultMarks).map(({ icon, meaning }) => (
         <View key={icon} style={styles.entry}>
           <Icon name={icon} size={14} tone="secondary" />
-          <Text variant="caption" tone="secondary">
+          <Text variant="caption" tone="secondary" style={styles.meaning}>
             {meaning}
           </Text>
         </View>
@@ -32,5 +32,6 @@ const styles = StyleSheet.create({
     paddingTop: spacing.md,
     paddingHorizontal: PAGE_MARGIN + spacing.xs,
   },
-  entry: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  meaning: { flexShrink: 1 },
+  entry: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

@@ -5,15 +5,23 @@ import { outcomeFamilies, resultMarks } from '@/src/components/shared/classes/ou
 import { Icon, Text, Touchable } from '@/src/components/ui';
 import type { Assignment, AssignmentResult, StudentProgress } from '@/src/data/api';
 import { describeResult, getOutcome, outcomeNames } from '@/src/services/classResults';
-import { radii, spacing, useTheme } from '@/src/theme';
+import { MAX_CONTROL_FONT_SCALE, radii, spacing, useTheme } from '@/src/theme';
 
-import { CELL_GAP, type ColumnWindow, ROW_PADDING, sliceColumns } from './gridLayout';
+import {
+  CELL_GAP,
+  type ColumnWindow,
+  MAX_NAME_WIDTH,
+  ROW_PADDING,
+  sliceColumns,
+} from './gridLayout';
 
 type CellProps = { result: AssignmentResult; assignment: Assignment; now: Date; width: number };
 
 function ResultCell({ result, assignment, now, width }: CellProps): ReactElement {
   const outcome = getOutcome(result, assignment, now);
-  const family = outcomeFamilies[outcome];
+  // A lesson has no pass mark, so its score is neither green nor red.
+  const isUngradedScore = outcome === 'completed' && result.score !== undefined;
+  const family = isUngradedScore ? 'neutral' : outcomeFamilies[outcome];
   const backgroundColor = useTheme().families[family].tint;
   const marks = [
     outcome === 'below_pass_mark' && resultMarks.belowPassMark,
@@ -22,7 +30,11 @@ function ResultCell({ result, assignment, now, width }: CellProps): ReactElement
   ];
   return (
     <View style={[styles.cell, { backgroundColor, width: width - CELL_GAP }]}>
-      <Text variant={result.score === undefined ? 'micro' : 'label'} tone={family} tabular>
+      <Text
+        variant={result.score === undefined ? 'micro' : 'label'}
+        tone={isUngradedScore ? 'primary' : family}
+        tabular
+      >
         {result.score ?? (outcome === 'not_started' ? '–' : outcomeNames[outcome])}
       </Text>
       {marks.map(
@@ -46,6 +58,7 @@ export function GridRow({ student, assignments, columns, now, onPress }: Props):
       variant="label"
       tone={student.userId ? 'primary' : 'secondary'}
       numberOfLines={2}
+      maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
       style={styles.name}
     >
       {student.name}
@@ -98,7 +111,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: ROW_PADDING,
     paddingVertical: spacing.xs,
   },
-  name: { flex: 1, paddingHorizontal: spacing.xs },
+  name: { flex: 1, maxWidth: MAX_NAME_WIDTH, paddingHorizontal: spacing.xs },
   cell: {
     minHeight: 32,
     flexDirection: 'row',

@@ -23,11 +23,18 @@ export function QuestionStatisticsRow({ statistics }: Props): ReactElement {
         <Text variant="captionStrong" tone="secondary">
           {number === null ? 'From an earlier version' : `Question ${number}`}
         </Text>
-        <Text variant="captionStrong" tone={family} tabular>
-          {correctCount} of {studentCount} right
-        </Text>
+        <View style={styles.result}>
+          <ProgressBar
+            fraction={fraction}
+            family={family}
+            label="Students who answered correctly"
+            style={styles.bar}
+          />
+          <Text variant="captionStrong" tone={family} tabular>
+            {correctCount} of {studentCount} right
+          </Text>
+        </View>
       </View>
-      <ProgressBar fraction={fraction} family={family} label="Students who answered correctly" />
       <Text variant="bodyStrong">{question.prompt}</Text>
       <AnswerLine
         label="Answer"
@@ -49,5 +56,12 @@ export function QuestionStatisticsRow({ statistics }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   row: { gap: spacing.sm, padding: spacing.lg },
-  heading: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+  result: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  bar: { width: 72 },
 });

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { EmptyState, RowGroupItem } from '@/src/components/ui';
+import { RowGroupItem } from '@/src/components/ui';
 import type { ClassProgress, StudentProgress } from '@/src/data/api';
 import { hasOpened, type ResultSummary } from '@/src/services/classResults';
 import { columnWidths, PAGE_MARGIN, spacing, useTheme } from '@/src/theme';
@@ -49,7 +49,7 @@ export function ResultsGrid({
     endIndex,
   );
 
-  function turnPage(direction: number): void {
+  function changePage(direction: number): void {
     setEndIndex(columns.startIndex + columns.count + direction * columns.count);
   }
 
@@ -63,19 +63,19 @@ export function ResultsGrid({
     if (item === HEADER_ITEM) {
       return (
         <View style={[styles.item, { backgroundColor: pageColor }]}>
-          <RowGroupItem isFirst isLast={students.length === 0}>
+          <RowGroupItem isFirst isLast={false}>
             <GridHeader
               assignments={assignments}
               summaries={columnSummaries}
               columns={columns}
-              onTurnPage={turnPage}
+              onChangePage={changePage}
             />
           </RowGroupItem>
         </View>
       );
     }
     return (
-      <SwipeArea onSwipe={turnPage} style={styles.item}>
+      <SwipeArea onSwipe={changePage} style={styles.item}>
         {(isSwiping) => (
           <RowGroupItem isFirst={false} isLast={index === students.length}>
             <GridRow
@@ -104,17 +104,7 @@ export function ResultsGrid({
       removeClippedSubviews={false}
       contentContainerStyle={styles.content}
       ListHeaderComponent={header}
-      ListFooterComponent={
-        students.length > 0 ? (
-          <GridLegend />
-        ) : (
-          <EmptyState
-            icon="account-plus-outline"
-            title="No students yet"
-            message="Share the class’s code or import a roster. Each student gets a row here."
-          />
-        )
-      }
+      ListFooterComponent={<GridLegend />}
     />
   );
 }

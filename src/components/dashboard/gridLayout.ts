@@ -4,6 +4,8 @@ import { PAGE_MARGIN, spacing } from '@/src/theme';
 
 export const ROW_PADDING = spacing.md;
 export const CELL_GAP = spacing.xs;
+/** Keeps the first results near the names when a wide grid has few columns. */
+export const MAX_NAME_WIDTH = 320;
 
 const NARROW_SIZES = { nameWidth: 128, minColumnWidth: 66, maxColumnWidth: 96 };
 const WIDE_SIZES = { nameWidth: 200, minColumnWidth: 88, maxColumnWidth: 140 };

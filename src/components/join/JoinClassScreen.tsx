@@ -1,20 +1,23 @@
 import { useLocalSearchParams } from 'expo-router';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 
-import { Banner, Skeleton, StackScreen } from '@/src/components/ui';
+import { Skeleton, StackScreen } from '@/src/components/ui';
 import { type JoinRequest, usePreviewClassMutation } from '@/src/data/api';
-import { getErrorMessage } from '@/src/data/errorMessages';
+import { useIsKeyboardVisible } from '@/src/hooks/useIsKeyboardVisible';
 import { useIsOnline } from '@/src/hooks/useIsOnline';
 import { radii } from '@/src/theme';
 
 import { JoinCodeForm } from './JoinCodeForm';
 import { JoinConfirmation } from './JoinConfirmation';
+import { JoinErrorBanner } from './JoinErrorBanner';
 import { JoinScanner } from './JoinScanner';
 
 export function JoinClassScreen(): ReactElement {
   const { code, token } = useLocalSearchParams<{ code?: string; token?: string }>();
   const isOnline = useIsOnline();
   const [previewClass, { data, error, isLoading, originalArgs, reset }] = usePreviewClassMutation();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const [codeText, setCodeText] = useState('');
   const request = originalArgs?.joinRequest;
 
   useEffect(() => {
@@ -30,15 +33,15 @@ export function JoinClassScreen(): ReactElement {
     if (isOpeningLink) return <Skeleton height={200} radius={radii.card} />;
     return (
       <>
-        <JoinScanner disabled={!isOnline || isLoading} onScan={findClass} />
-        {error && request && (
-          <Banner
-            family="error"
-            message={getErrorMessage(error)}
-            action={{ label: 'Retry', onPress: () => findClass(request) }}
-          />
-        )}
-        <JoinCodeForm disabled={!isOnline} loading={isLoading} onSubmit={findClass} />
+        {!isKeyboardVisible && <JoinScanner disabled={!isOnline || isLoading} onScan={findClass} />}
+        {error && request && <JoinErrorBanner error={error} onRetry={() => findClass(request)} />}
+        <JoinCodeForm
+          text={codeText}
+          onChangeText={setCodeText}
+          disabled={!isOnline}
+          loading={isLoading}
+          onSubmit={findClass}
+        />
       </>
     );
   }

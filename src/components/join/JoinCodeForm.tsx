@@ -6,14 +6,25 @@ import { parseJoinInput } from '@/src/services/joinInput';
 
 const MAX_INPUT_LENGTH = 500;
 
-type Props = { disabled: boolean; loading: boolean; onSubmit: (request: JoinRequest) => void };
+type Props = {
+  text: string;
+  onChangeText: (text: string) => void;
+  disabled: boolean;
+  loading: boolean;
+  onSubmit: (request: JoinRequest) => void;
+};
 
-export function JoinCodeForm({ disabled, loading, onSubmit }: Props): ReactElement {
-  const [text, setText] = useState('');
+export function JoinCodeForm({
+  text,
+  onChangeText,
+  disabled,
+  loading,
+  onSubmit,
+}: Props): ReactElement {
   const [error, setError] = useState<string>();
 
   function changeText(newText: string): void {
-    setText(newText);
+    onChangeText(newText);
     setError(undefined);
   }
 
@@ -40,7 +51,7 @@ export function JoinCodeForm({ disabled, loading, onSubmit }: Props): ReactEleme
       />
       <Button
         label="Find class"
-        variant="secondary"
+        variant={text === '' ? 'secondary' : 'primary'}
         disabled={disabled}
         loading={loading}
         onPress={submitText}

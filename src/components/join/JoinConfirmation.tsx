@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { OpenInAppButton } from '@/src/components/shared/OpenInAppButton';
-import { Banner, Button, EmptyState, RowGroup, Text } from '@/src/components/ui';
+import { Banner, Button, EmptyState, ListRow, RowGroup } from '@/src/components/ui';
 import { type JoinableClass, type JoinRequest, useJoinClassMutation } from '@/src/data/api';
 import { getErrorMessage } from '@/src/data/errorMessages';
 import { useCurrentUser } from '@/src/hooks/useCurrentUser';
@@ -42,6 +42,14 @@ export function JoinConfirmation({ joinableClass, request, onCancel }: Props): R
           message={joinDetails([educatorName ?? undefined, institutionName])}
         />
       </RowGroup>
+      <RowGroup>
+        <ListRow icon="account-outline" title="You’re joining as" detail={user?.email} />
+        <ListRow
+          icon="eye-outline"
+          title="What your educator sees"
+          detail="Your name, email and assignment results, but not your own practice."
+        />
+      </RowGroup>
       {error && <Banner family="error" message={getErrorMessage(error)} />}
       <Button
         label={alreadyMember ? 'Confirm invitation' : 'Join class'}
@@ -51,10 +59,6 @@ export function JoinConfirmation({ joinableClass, request, onCancel }: Props): R
       />
       <OpenInAppButton />
       <Button label="Not my class" variant="plain" onPress={onCancel} />
-      <Text variant="caption" tone="secondary" align="center">
-        You’re joining as {user?.email}. Your educator will see your name, email and assignment
-        results, but not your own practice.
-      </Text>
     </>
   );
 }

@@ -11,7 +11,7 @@ import { useIsKeyboardVisible } from '@/src/hooks/useIsKeyboardVisible';
 import { useIsOnline } from '@/src/hooks/useIsOnline';
 import { useAppSelector } from '@/src/hooks/useStore';
 import { formatCount } from '@/src/services/formatText';
-import { spacing } from '@/src/theme';
+import { MAX_CONTROL_FONT_SCALE, spacing, useIsLargeText } from '@/src/theme';
 
 import type { Draft } from './DraftGuard';
 import type { Problem } from './problems';
@@ -28,11 +28,18 @@ function describeStatus({ saved, hasUnsavedChanges }: Draft, isUploading: boolea
     : 'Published. Students get it when you assign it.';
 }
 
+function describeProblem({ content }: Draft, { message, blockId }: Problem): string {
+  const blockNumber = content.blocks.findIndex(({ id }) => id === blockId) + 1;
+  return blockId ? `Block ${blockNumber}: ${message}` : message;
+}
+
 export function BuilderFooter({ draft, actions }: Props): ReactElement {
   const { lessonId, saved, hasUnsavedChanges } = draft;
   const { pendingAction, problems } = actions;
   const isUploading = useAppSelector((state) => selectIsUploading(state, lessonId));
   const isKeyboardVisible = useIsKeyboardVisible();
+  // The footer does not scroll, so a banner would leave no room for the lesson.
+  const isCompact = useIsLargeText() || isKeyboardVisible;
   const isBlocked = !useIsOnline() || pendingAction !== undefined;
   const isUpToDate = saved?.published && !saved.hasDraft && !hasUnsavedChanges;
 
@@ -44,12 +51,12 @@ export function BuilderFooter({ draft, actions }: Props): ReactElement {
           title="This was changed on another device"
           message="Choose which version to keep. The other one is lost."
         />
-        <Button label="Keep this version" disabled={isBlocked} onPress={actions.overwrite} />
+        <Button label="Keep this version" disabled={isBlocked} onPress={actions.overwriteDraft} />
         <Button
           label="Use the other version"
           variant="secondary"
           disabled={isBlocked}
-          onPress={actions.discard}
+          onPress={actions.discardChanges}
         />
       </>
     );
@@ -57,11 +64,19 @@ export function BuilderFooter({ draft, actions }: Props): ReactElement {
 
   return (
     <>
-      {problems.length > 0 && !isKeyboardVisible ? (
+      {problems.length > 0 && !isCompact ? (
         <ProblemBanner draft={draft} problems={problems} />
       ) : (
-        <Text variant="caption" tone="secondary" align="center" aria-live="polite">
-          {describeStatus(draft, isUploading)}
+        <Text
+          variant="caption"
+          tone={problems.length > 0 ? 'error' : 'secondary'}
+          align="center"
+          aria-live="polite"
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        >
+          {problems.length > 0
+            ? describeProblem(draft, problems[0])
+            : describeStatus(draft, isUploading)}
         </Text>
       )}
       {isUpToDate ? (
@@ -78,14 +93,14 @@ export function BuilderFooter({ draft, actions }: Props): ReactElement {
             variant="secondary"
             loading={pendingAction === 'save'}
             disabled={isBlocked || !hasUnsavedChanges}
-            onPress={actions.save}
+            onPress={actions.saveDraft}
             style={styles.button}
           />
           <Button
             label="Publish"
             loading={pendingAction === 'publish'}
             disabled={isBlocked || isUploading}
-            onPress={actions.publish}
+            onPress={actions.publishDraft}
             style={styles.button}
           />
         </View>
@@ -96,13 +111,12 @@ export function BuilderFooter({ draft, actions }: Props): ReactElement {
 
 /** Shows the first problem, which may be scrolled out of view. */
 function ProblemBanner({ draft, problems }: { draft: Draft; problems: Problem[] }): ReactElement {
-  const [{ message, blockId }] = problems;
-  const blockNumber = draft.content.blocks.findIndex(({ id }) => id === blockId) + 1;
+  const [{ blockId }] = problems;
   return (
     <Banner
       family="error"
       title={`${formatCount(problems.length, 'thing')} to fix before publishing`}
-      message={blockId ? `Block ${blockNumber}: ${message}` : message}
+      message={describeProblem(draft, problems[0])}
       action={
         blockId
           ? { label: 'Fix', onPress: () => openBlockEditor(draft.lessonId, blockId) }
@@ -114,5 +128,5 @@ function ProblemBanner({ draft, problems }: { draft: Draft; problems: Problem[] 
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', gap: spacing.sm },
-  button: { flex: 1 },
+  button: { flexGrow: 1, flexShrink: 1 },
 });

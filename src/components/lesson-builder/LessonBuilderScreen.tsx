@@ -46,7 +46,9 @@ function LessonBuilder({ draft }: { draft: Draft }): ReactElement {
       <AddBlockButton draft={draft} />
       <SectionLabel>Details</SectionLabel>
       <LessonDetails draft={draft} />
-      {saved && draft.hasUnsavedChanges && <DiscardChangesButton onDiscard={actions.discard} />}
+      {saved && draft.hasUnsavedChanges && (
+        <DiscardChangesButton onDiscard={actions.discardChanges} />
+      )}
     </StackScreen>
   );
 }

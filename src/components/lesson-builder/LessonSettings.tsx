@@ -47,29 +47,31 @@ export function LessonSettings({ draft, problems }: Props): ReactElement {
           {saved?.published ? 'The type can’t change after publishing.' : lessonTypeHints[type]}
         </Text>
       </View>
-      <RowGroup>
-        <View style={styles.row}>
-          <Stepper
-            label="Pass mark"
-            value={content.passMark}
-            min={0}
-            max={100}
-            step={PASS_MARK_STEP}
-            formatValue={(value) => `${value}%`}
-            onChange={(passMark) => update((current) => ({ ...current, passMark }))}
-          />
-        </View>
-        {timeLimitMin !== null && (
-          <SelectRow
-            label="Time limit"
-            options={listMinuteOptions(timeLimitMin)}
-            value={timeLimitMin}
-            onChange={(value) =>
-              update((current) => ({ ...current, timeLimitMin: value, durationMin: value }))
-            }
-          />
-        )}
-      </RowGroup>
+      {type !== 'lesson' && (
+        <RowGroup>
+          <View style={styles.row}>
+            <Stepper
+              label="Pass mark"
+              value={content.passMark}
+              min={0}
+              max={100}
+              step={PASS_MARK_STEP}
+              formatValue={(value) => `${value}%`}
+              onChange={(passMark) => update((current) => ({ ...current, passMark }))}
+            />
+          </View>
+          {timeLimitMin !== null && (
+            <SelectRow
+              label="Time limit"
+              options={listMinuteOptions(timeLimitMin)}
+              value={timeLimitMin}
+              onChange={(value) =>
+                update((current) => ({ ...current, timeLimitMin: value, durationMin: value }))
+              }
+            />
+          )}
+        </RowGroup>
+      )}
     </>
   );
 }

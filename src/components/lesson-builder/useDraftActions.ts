@@ -20,10 +20,10 @@ export type DraftActions = {
   hasConflict: boolean;
   /** Those of the last refused request, or else those of the saved draft. */
   problems: Problem[];
-  save: () => void;
-  publish: () => void;
-  overwrite: () => void;
-  discard: () => void;
+  saveDraft: () => void;
+  publishDraft: () => void;
+  overwriteDraft: () => void;
+  discardChanges: () => void;
 };
 
 export function useDraftActions(draft: Draft): DraftActions {
@@ -68,9 +68,10 @@ export function useDraftActions(draft: Draft): DraftActions {
     pendingAction,
     hasConflict,
     problems: refusal ? listCurrentProblems(refusal, content) : draft.problems,
-    save: () => runAction('save', () => dispatch(saveLesson(lessonId))),
-    publish: () => runAction('publish', saveAndPublish),
-    overwrite: () => runAction('save', () => dispatch(saveLesson(lessonId, { overwrite: true }))),
-    discard: () => runAction('save', loadSavedContent),
+    saveDraft: () => runAction('save', () => dispatch(saveLesson(lessonId))),
+    publishDraft: () => runAction('publish', saveAndPublish),
+    overwriteDraft: () =>
+      runAction('save', () => dispatch(saveLesson(lessonId, { overwrite: true }))),
+    discardChanges: () => runAction('save', loadSavedContent),
   };
 }

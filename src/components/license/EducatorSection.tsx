@@ -41,7 +41,7 @@ export function EducatorSection({ educators }: Props): ReactElement {
             trailingAction={
               educator.role !== 'admin' && (
                 <EditAction
-                  icon="account-remove-outline"
+                  icon="minus-circle-outline"
                   label={`Remove ${educator.displayName}`}
                   onPress={() => confirmRemoval(educator)}
                 />

@@ -62,7 +62,7 @@ export function InvitationSection({ invitations }: Props): ReactElement | null {
                   />
                 )}
                 <EditAction
-                  icon="close"
+                  icon="minus-circle-outline"
                   label={`Withdraw from ${invitation.email}`}
                   onPress={() => confirmWithdrawal(invitation)}
                 />

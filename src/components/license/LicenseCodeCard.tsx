@@ -7,7 +7,7 @@ import { useConfirmation } from '@/src/components/shared/useConfirmation';
 import { Button, Card, Text } from '@/src/components/ui';
 import { useRegenerateLicenseCodeMutation } from '@/src/data/api';
 import { useIsOnline } from '@/src/hooks/useIsOnline';
-import { spacing } from '@/src/theme';
+import { MAX_CONTROL_FONT_SCALE, spacing } from '@/src/theme';
 
 import { IS_LICENSE_EDITABLE } from './isLicenseEditable';
 
@@ -32,7 +32,13 @@ export function LicenseCodeCard({ code }: Props): ReactElement {
   return (
     <Card>
       <Text variant="label">License code</Text>
-      <Text variant="heading" tone="brand" selectable style={styles.code}>
+      <Text
+        variant="heading"
+        tone="brand"
+        selectable
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        style={styles.code}
+      >
         {groupedCode}
       </Text>
       <Text variant="caption" tone="secondary">
@@ -64,6 +70,6 @@ export function LicenseCodeCard({ code }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  code: { letterSpacing: 1.5 },
+  code: { letterSpacing: 0.5 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.xs },
 });

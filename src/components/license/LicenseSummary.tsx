@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { describeEndDate } from '@/src/components/shared/licenses/describeEndDate';
-import { StateBadge } from '@/src/components/shared/licenses/StateBadge';
+import { LicenseStateBadge } from '@/src/components/shared/licenses/LicenseStateBadge';
 import { Banner, Card, ProgressBar, Text } from '@/src/components/ui';
 import type { License } from '@/src/data/api';
-import { spacing, textStyles } from '@/src/theme';
+import { MAX_CONTROL_FONT_SCALE, spacing, textStyles } from '@/src/theme';
 
 type Props = { license: License };
 
@@ -20,12 +20,12 @@ export function LicenseSummary({ license }: Props): ReactElement {
           {institutionName}
         </Text>
         <View style={styles.state}>
-          {!hasEnded && <StateBadge state={state} />}
+          {!hasEnded && <LicenseStateBadge state={state} />}
           <Text variant="caption" tone="secondary">
             {describeEndDate(endsAt, hasEnded)}
           </Text>
         </View>
-        <Text tone="secondary" style={styles.seats}>
+        <Text tone="secondary" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE} style={styles.seats}>
           <Text variant="title" tabular>
             {usedSeats.toLocaleString()}
           </Text>

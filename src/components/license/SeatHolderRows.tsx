@@ -38,7 +38,7 @@ export function SeatHolderRows({ holders }: Props): ReactElement {
             detail={describeMember(holder)}
             trailingAction={
               <EditAction
-                icon="account-remove-outline"
+                icon="minus-circle-outline"
                 label={`Free ${holder.displayName}’s seat`}
                 onPress={() => confirmRelease(holder)}
               />

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { reportOutcome } from '@/src/components/shared/reportOutcome';
-import { Button, ListRow, OptionSheet, RowGroup, SectionLabel } from '@/src/components/ui';
+import { ListRow, OptionSheet, RowGroup, SectionLabel } from '@/src/components/ui';
 import {
   useTransferWorkMutation,
   type StaffMember,
@@ -9,6 +9,7 @@ import {
   type UnownedWork,
 } from '@/src/data/api';
 import { useIsOnline } from '@/src/hooks/useIsOnline';
+import { joinDetails } from '@/src/services/formatText';
 
 import { IS_LICENSE_EDITABLE } from './isLicenseEditable';
 
@@ -50,19 +51,10 @@ export function UnownedWorkSection({ work, educators }: Props): ReactElement | n
             icon={item.kind === 'Class' ? 'account-group-outline' : 'book-open-outline'}
             family="warning"
             title={item.title}
-            detail={item.kind}
-            trailingAction={
-              IS_LICENSE_EDITABLE && (
-                <Button
-                  label="Hand over"
-                  accessibilityLabel={`Hand over ${item.title}`}
-                  variant="plain"
-                  compact
-                  disabled={!isOnline}
-                  onPress={() => setSelectedItem(item)}
-                />
-              )
-            }
+            detail={joinDetails([item.kind, IS_LICENSE_EDITABLE && 'Choose who takes over'])}
+            accessibilityLabel={`Hand over ${item.title}`}
+            disabled={!isOnline}
+            onPress={IS_LICENSE_EDITABLE ? () => setSelectedItem(item) : undefined}
           />
         ))}
       </RowGroup>

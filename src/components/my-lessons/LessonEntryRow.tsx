@@ -33,7 +33,12 @@ export function LessonEntryRow({ entry, onMore }: Props): ReactElement {
       detail={joinDetails([lessonTypeNames[entry.type], formatCount(entry.blockCount, 'block')])}
       onPress={entry.saved?.archived ? onMore : () => openBuilder(entry.id)}
       trailingAction={
-        <IconButton icon="dots-vertical" label={`Actions for ${entry.title}`} onPress={onMore} />
+        <IconButton
+          icon="dots-horizontal"
+          tone="secondary"
+          label={`Actions for ${entry.title}`}
+          onPress={onMore}
+        />
       }
     >
       {badges.length > 0 && (

@@ -79,6 +79,11 @@ export function PaywallScreen(): ReactElement {
         onSelect={setSelectedPlanId}
         onRetry={reloadPlans}
       />
+      {plan && (
+        <Text variant="caption" tone="secondary" align="center">
+          A subscription renews automatically until you cancel it in your store account.
+        </Text>
+      )}
       <SectionLabel>Through your school</SectionLabel>
       <RowGroup>
         <ListRow icon="qrcode-scan" title="Join a class" onPress={() => router.replace('/join')} />
@@ -89,18 +94,13 @@ export function PaywallScreen(): ReactElement {
         />
       </RowGroup>
       {plan && (
-        <>
-          <Button
-            label="Restore purchase"
-            variant="plain"
-            loading={pendingAction === 'restore'}
-            disabled={!isOnline || pendingAction === 'purchase'}
-            onPress={restorePurchase}
-          />
-          <Text variant="caption" tone="secondary" align="center">
-            A subscription renews automatically until you cancel it in your store account.
-          </Text>
-        </>
+        <Button
+          label="Restore purchase"
+          variant="plain"
+          loading={pendingAction === 'restore'}
+          disabled={!isOnline || pendingAction === 'purchase'}
+          onPress={restorePurchase}
+        />
       )}
     </StackScreen>
   );

@@ -30,14 +30,14 @@ export function PlanOption({ plan, savingsPercent, isSelected, onSelect }: Props
         <View style={styles.titleRow}>
           <Text variant="bodyStrong">{PLAN_NAMES[plan.id]}</Text>
           {savingsPercent > 0 && <Badge label={`Save ${savingsPercent}%`} family="success" />}
+          <Text variant="bodyStrong" tabular style={styles.price}>
+            {formatPrice(plan)}
+          </Text>
         </View>
         <Text variant="caption" tone="secondary">
           {describeBilling(plan)}
         </Text>
       </View>
-      <Text variant="bodyStrong" tabular>
-        {formatPrice(plan)}
-      </Text>
     </Card>
   );
 }
@@ -46,10 +46,11 @@ const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
-    paddingVertical: spacing.md,
+    gap: spacing.sm,
+    padding: spacing.md,
     borderWidth: 2,
   },
   text: { flex: 1, gap: 2 },
+  price: { marginLeft: 'auto' },
   titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
 });

@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { Button, EmptyState, RowGroup, showToast, TextField } from '@/src/components/ui';
+import { useIsKeyboardVisible } from '@/src/hooks/useIsKeyboardVisible';
 import { parseRoster } from '@/src/services/parseRoster';
 import { pickRosterFile, type RosterSource } from '@/src/services/roster/pickRosterFile';
 
@@ -11,6 +12,9 @@ type Props = {
 };
 
 export function RosterSourceForm({ pastedText, onChangePastedText, onParse }: Props): ReactElement {
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const [pasteError, setPasteError] = useState<string>();
+
   function chooseFile(): void {
     pickRosterFile().then(
       (source) => source && onParse(source),
@@ -19,19 +23,28 @@ export function RosterSourceForm({ pastedText, onChangePastedText, onParse }: Pr
   }
 
   function parsePastedText(): void {
-    onParse({ name: 'Pasted list', roster: parseRoster(new TextEncoder().encode(pastedText)) });
+    const roster = parseRoster(new TextEncoder().encode(pastedText));
+    if (roster.error) setPasteError(roster.error);
+    else onParse({ name: 'Pasted list', roster });
+  }
+
+  function changePastedText(text: string): void {
+    setPasteError(undefined);
+    onChangePastedText(text);
   }
 
   return (
     <>
-      <RowGroup>
-        <EmptyState
-          icon="file-delimited-outline"
-          title="Invite a whole class"
-          message="Use a CSV file with email and name columns, up to 2,000 rows. Student ID and group columns are kept."
-          action={{ label: 'Choose a file', onPress: chooseFile }}
-        />
-      </RowGroup>
+      {!isKeyboardVisible && (
+        <RowGroup>
+          <EmptyState
+            icon="file-delimited-outline"
+            title="Invite a whole class"
+            message="Use a CSV file with email and name columns, up to 2,000 rows. Student ID and group columns are kept."
+            action={{ label: 'Choose a file', onPress: chooseFile }}
+          />
+        </RowGroup>
+      )}
       <TextField
         label="Or paste a list"
         placeholder="ana@school.edu, Ana Silva"
@@ -40,11 +53,12 @@ export function RosterSourceForm({ pastedText, onChangePastedText, onParse }: Pr
         autoCapitalize="none"
         autoCorrect={false}
         value={pastedText}
-        onChangeText={onChangePastedText}
+        error={pasteError}
+        onChangeText={changePastedText}
       />
       <Button
         label="Preview list"
-        variant="secondary"
+        variant={pastedText === '' ? 'secondary' : 'primary'}
         disabled={pastedText.trim() === ''}
         onPress={parsePastedText}
       />

@@ -1,7 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 
-import { EmptyState, RowGroupItem, SearchField } from '@/src/components/ui';
+import { SearchField } from '@/src/components/ui';
+
+import { RowList } from './RowList';
 
 type Searchable = { id: string; title: string; summary: string };
 
@@ -21,25 +22,7 @@ export function SearchableRows<Item extends Searchable>({
   return (
     <>
       <SearchField placeholder={placeholder} value={searchText} onChangeText={setSearchText} />
-      <FlashList
-        key={term}
-        data={matches}
-        keyExtractor={({ id }) => id}
-        keyboardShouldPersistTaps="handled"
-        renderItem={({ item, index }) => (
-          <RowGroupItem isFirst={index === 0} isLast={index === matches.length - 1}>
-            {renderRow(item)}
-          </RowGroupItem>
-        )}
-        ListEmptyComponent={
-          <EmptyState
-            icon="magnify"
-            family="neutral"
-            title="Nothing found"
-            message="Try another word."
-          />
-        }
-      />
+      <RowList key={term} items={matches} renderRow={renderRow} emptyMessage="Try another word." />
     </>
   );
 }

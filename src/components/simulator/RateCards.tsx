@@ -7,9 +7,9 @@ import { RANGES, RATE_NAMES } from '@/src/data/simulator/setup';
 import { MIN_TOUCH_SIZE, spacing } from '@/src/theme';
 
 import { rateCategories, rateLabels } from './describeSetup';
-import type { Editor } from './useEditor';
+import type { ScenarioEditor } from './useScenarioEditor';
 
-type Props = { editor: Editor };
+type Props = { editor: ScenarioEditor };
 
 export function RateCards({ editor }: Props): ReactElement {
   const { model, setup, playing, changeSetup } = editor;

@@ -12,7 +12,7 @@ import { selectIsEducator } from '@/src/data/session/sessionSlice';
 import { useIsOnline } from '@/src/hooks/useIsOnline';
 import { useSoundCatalog } from '@/src/hooks/useSoundCatalog';
 import { useAppSelector } from '@/src/hooks/useStore';
-import { useIsWideLayout } from '@/src/theme';
+import { useIsLargeText, useIsWideLayout } from '@/src/theme';
 
 import { CommandBar } from './connection/CommandBar';
 import { DeviceRow } from './connection/DeviceRow';
@@ -24,7 +24,7 @@ import { SaveScenarioSheet } from './scenarios/SaveScenarioSheet';
 import { ScenarioList } from './scenarios/ScenarioList';
 import { SimulatorLayout } from './SimulatorLayout';
 import { SiteEditor } from './sites/SiteEditor';
-import { useEditor } from './useEditor';
+import { useScenarioEditor } from './useScenarioEditor';
 
 const TITLE = 'Simulator Control';
 
@@ -47,7 +47,10 @@ function SimulatorControl(): ReactElement {
   const catalog = useSoundCatalog();
   const simulator = useSimulator();
   const commands = useCommands(simulator);
-  const editor = useEditor(simulator.state);
+  const editor = useScenarioEditor(simulator.state);
+  // At large text sizes a footer would cover most of a phone's screen.
+  const hasFooter = !useIsLargeText() && !isWide;
+  const [siteId, setSiteId] = useState('aortic');
   const [openSheet, setOpenSheet] = useState<'devices' | 'save' | null>(null);
   const openDevices = (): void => setOpenSheet('devices');
   const openSave = (): void => setOpenSheet('save');
@@ -77,19 +80,19 @@ function SimulatorControl(): ReactElement {
             onPress={openSave}
           />
         }
-        footer={!isWide && commandBar}
+        footer={hasFooter && commandBar}
       >
         <SimulatorLayout
           device={<DeviceRow state={simulator.state} onPress={openDevices} />}
           scenarios={<ScenarioList editor={editor} onSave={openSave} />}
           sounds={
             catalog.status === 'ready' ? (
-              <SiteEditor editor={editor} />
+              <SiteEditor editor={editor} siteId={siteId} onSelectSite={setSiteId} />
             ) : (
               <CatalogFallback catalog={catalog} />
             )
           }
-          commands={commandBar}
+          commands={!hasFooter && commandBar}
           rates={<RateCards editor={editor} />}
         />
         {openSheet === 'devices' && <DeviceSheet simulator={simulator} onClose={closeSheet} />}

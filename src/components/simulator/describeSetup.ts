@@ -17,7 +17,7 @@ export function describeRates({ heartRate, respRate }: Setup): string {
 
 export function describeSetting(setting: SiteSetting | undefined, soundsById: SoundsById): string {
   if (!setting) return 'Silent';
-  return `${soundsById[setting.soundId]?.title ?? 'Unknown sound'}, volume ${setting.volume}`;
+  return `${soundsById[setting.soundId]?.title ?? 'Unknown sound'}, volume\u00a0${setting.volume}`;
 }
 
 /** Formats "HR 104 · RR 24 · S3 gallop, Fine crackles". */

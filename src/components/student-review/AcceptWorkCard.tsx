@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useCanEditClass } from '@/src/components/shared/classes/useCanEditClass';
 import { useConfirmation } from '@/src/components/shared/useConfirmation';
 import { Button, Card, Text } from '@/src/components/ui';
 import { type AttemptReview, useAcceptAttemptMutation } from '@/src/data/api';
+import { spacing } from '@/src/theme';
 
 type Props = { classId: string; review: AttemptReview };
 
@@ -43,8 +45,13 @@ export function AcceptWorkCard({
         compact
         disabled={!canEdit}
         onPress={confirmAcceptance}
+        style={styles.button}
       />
       {dialog}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { alignSelf: 'flex-start', marginTop: spacing.xs, paddingHorizontal: spacing.xl },
+});

@@ -49,6 +49,11 @@ function QuestionRow({
   );
 }
 
+function describeAnswers(questions: ReviewedQuestion[]): string {
+  const correctCount = questions.filter(({ answer }) => answer?.correct).length;
+  return `Answers · ${correctCount} of ${questions.length} right`;
+}
+
 export function StudentAttemptScreen(): ReactElement {
   const { classId, attemptId } = useLocalSearchParams<{ classId: string; attemptId: string }>();
   const query = useGetAttemptReviewQuery({ classId, attemptId });
@@ -61,7 +66,9 @@ export function StudentAttemptScreen(): ReactElement {
           <>
             <AttemptSummary classId={classId} attempt={review.attempt} />
             {review.canAccept && <AcceptWorkCard classId={classId} review={review} />}
-            {review.questions.length > 0 && <SectionLabel>Answers</SectionLabel>}
+            {review.questions.length > 0 && (
+              <SectionLabel>{describeAnswers(review.questions)}</SectionLabel>
+            )}
             <RowGroup>
               {review.questions.map((reviewedQuestion, index) => (
                 <QuestionRow key={index} number={index + 1} {...reviewedQuestion} />

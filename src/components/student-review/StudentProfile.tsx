@@ -29,9 +29,8 @@ export function StudentProfile({ classId, userId, student, canEdit }: Props): Re
     <>
       <RowGroup>
         <ListRow
-          icon="account-outline"
-          title={email}
-          detail={describeStudent(student) || 'No student ID or group'}
+          title={describeStudent(student) || 'No student ID or group'}
+          detail={email}
           trailingAction={
             <IconButton
               icon="pencil-outline"

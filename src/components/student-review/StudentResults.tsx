@@ -1,13 +1,16 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { ScoreBadge } from '@/src/components/shared/attempts/ScoreBadge';
 import { outcomeFamilies, resultMarks } from '@/src/components/shared/classes/outcomeStyles';
+import { StatisticCard } from '@/src/components/shared/classes/StatisticCard';
 import { Badge, EmptyState, ListRow, RowGroup, SectionLabel, Text } from '@/src/components/ui';
 import type { Assignment, AssignmentResult, ClassAttempt } from '@/src/data/api';
 import { useNow } from '@/src/hooks/useNow';
-import { getOutcome, hasOpened, outcomeNames } from '@/src/services/classResults';
+import { getOutcome, hasOpened, outcomeNames, summarizeResults } from '@/src/services/classResults';
 import { formatDateTime } from '@/src/services/formatText';
+import { spacing } from '@/src/theme';
 
 function AttemptRow({
   classId,
@@ -46,6 +49,8 @@ type Props = {
 
 export function StudentResults({ classId, assignments, results, attempts }: Props): ReactElement {
   const now = useNow();
+  const { average, submittedCount } = summarizeResults(results);
+  const openedCount = assignments.filter((assignment) => hasOpened(assignment, now)).length;
   const outstandingRows = assignments.flatMap((assignment, index) => {
     const result = results[index];
     if (result.status !== 'not_started' || !hasOpened(assignment, now)) return [];
@@ -63,6 +68,16 @@ export function StudentResults({ classId, assignments, results, attempts }: Prop
 
   return (
     <>
+      {openedCount > 0 && (
+        <View style={styles.statistics}>
+          <StatisticCard value={String(average ?? '–')} label="Average" detail="Of best scores" />
+          <StatisticCard
+            value={String(submittedCount)}
+            label="Handed in"
+            detail={`Of ${openedCount} so far`}
+          />
+        </View>
+      )}
       {outstandingRows.length > 0 && (
         <>
           <SectionLabel>Not handed in</SectionLabel>
@@ -86,3 +101,7 @@ export function StudentResults({ classId, assignments, results, attempts }: Prop
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  statistics: { flexDirection: 'row', gap: spacing.md },
+});

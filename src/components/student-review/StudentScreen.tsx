@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useCallback } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useCanEditClass } from '@/src/components/shared/classes/useCanEditClass';
 import { QueryContent } from '@/src/components/shared/QueryContent';
@@ -11,6 +12,7 @@ import {
   useRemoveStudentMutation,
 } from '@/src/data/api';
 import { useLiveClass } from '@/src/hooks/useLiveClass';
+import { spacing } from '@/src/theme';
 
 import { StudentProfile } from './StudentProfile';
 import { StudentResults } from './StudentResults';
@@ -64,7 +66,7 @@ export function StudentScreen(): ReactElement {
                   />
                 )}
               </QueryContent>
-              <RowGroup>
+              <RowGroup style={styles.removal}>
                 <ListRow
                   icon="account-remove-outline"
                   title="Remove from class"
@@ -88,3 +90,7 @@ export function StudentScreen(): ReactElement {
     </StackScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  removal: { marginTop: spacing.md },
+});

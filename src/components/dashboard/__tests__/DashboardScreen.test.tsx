@@ -2,7 +2,12 @@ import { act, screen } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
 import range from 'lodash/range';
 
-import { buildAssignment, buildScore, buildStudent } from '@/src/testing/classFixtures';
+import {
+  buildAssignment,
+  buildScore,
+  buildStudent,
+  nursingClass,
+} from '@/src/testing/classFixtures';
 import { networkError } from '@/src/testing/fakeApi';
 import { fakeFiles } from '@/src/testing/fakeFileSystem';
 import { flushFrames, pressControl } from '@/src/testing/interactions';
@@ -105,4 +110,18 @@ test('a question shows its right answers and its commonest wrong one', async () 
 
   expect(screen.getByText('3 of 5 right')).toBeOnTheScreen();
   expect(screen.getByText('2 chose: S4')).toBeOnTheScreen();
+});
+
+test('an archived class is not shown as live', async () => {
+  await renderDashboard({ 'GET /classes/class-1': { ...nursingClass, archived: true } });
+
+  expect(screen.getByText('Archived')).toBeOnTheScreen();
+  expect(screen.queryByText('Live')).toBeNull();
+});
+
+test('a class without students offers its QR code instead of an empty grid', async () => {
+  await renderDashboard({ [PROGRESS]: { ...progress, students: [] } });
+
+  expect(screen.getByRole('button', { name: 'Show QR code' })).toBeOnTheScreen();
+  expect(screen.queryByText('Class average')).toBeNull();
 });

@@ -124,3 +124,22 @@ test('says when the class is full', async () => {
 
   expect(screen.getByText('Class is full — contact your educator')).toBeVisible();
 });
+
+test('an unknown code says what to do next', async () => {
+  await renderJoinScreen({
+    [PREVIEW]: createErrorResponse(404, 'class_not_found', 'Class not found or closed'),
+  });
+
+  await enterCode('ABCD2345');
+
+  expect(screen.getByText(/ask your educator to open joining/)).toBeVisible();
+});
+
+test('declining the class returns to the typed code', async () => {
+  await renderJoinScreen();
+  await enterCode('ABCD2345');
+
+  await pressControl('Not my class');
+
+  expect(screen.getByLabelText('Class code or link')).toHaveDisplayValue('ABCD2345');
+});

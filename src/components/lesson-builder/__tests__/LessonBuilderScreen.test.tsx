@@ -102,3 +102,12 @@ test('unsaved work survives a restart, and offline it cannot be sent', async () 
   expect(screen.getByRole('button', { name: 'Save draft' })).toBeDisabled();
   expect(screen.getByRole('button', { name: 'Publish' })).toBeDisabled();
 });
+
+test('a lesson has no pass mark until it becomes a quiz', async () => {
+  await renderBuilder();
+  expect(screen.queryByText('Pass mark')).toBeNull();
+
+  await pressControl('Quiz', 'radio');
+
+  expect(screen.getByText('Pass mark')).toBeVisible();
+});

@@ -1,9 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ComponentType, ReactElement } from 'react';
 
-import { Banner, Button, navigateBack, StackScreen } from '@/src/components/ui';
+import { Banner, Button, EmptyState, navigateBack, StackScreen } from '@/src/components/ui';
 import type { BlockKind } from '@/src/data/api';
 import { patchBlock } from '@/src/data/authoring/lessonContent';
+import { useIsKeyboardVisible } from '@/src/hooks/useIsKeyboardVisible';
 
 import { blockKinds } from '../blockKinds';
 import { type Draft, DraftGuard } from '../DraftGuard';
@@ -32,11 +33,18 @@ export function BlockEditorScreen(): ReactElement {
 /** Each change goes straight to the lesson's unsaved content, so leaving loses nothing. */
 function BlockEditor({ draft }: { draft: Draft }): ReactElement {
   const { blockId } = useLocalSearchParams<{ blockId: string }>();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const block = draft.content.blocks.find(({ id }) => id === blockId);
   if (!block) {
     return (
       <StackScreen title="Block">
-        <Banner family="neutral" message="This block was removed from the lesson." />
+        <EmptyState
+          icon="trash-can-outline"
+          family="neutral"
+          title="Block removed"
+          message="This block is no longer in the lesson."
+          action={{ label: 'Back to the lesson', onPress: navigateBack }}
+        />
       </StackScreen>
     );
   }
@@ -46,7 +54,7 @@ function BlockEditor({ draft }: { draft: Draft }): ReactElement {
     <StackScreen
       title={blockKinds[block.kind].name}
       subheader={problem && <Banner family="error" message={problem.message} />}
-      footer={<Button label="Done" onPress={navigateBack} />}
+      footer={!isKeyboardVisible && <Button label="Done" onPress={navigateBack} />}
     >
       {FIELDS_BY_KIND[block.kind].map((Fields, index) => (
         <Fields

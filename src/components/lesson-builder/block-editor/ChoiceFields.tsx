@@ -1,7 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, IconButton, ListRow, RowGroup, Text, Touchable } from '@/src/components/ui';
+import {
+  Icon,
+  IconButton,
+  ListRow,
+  RowGroup,
+  SectionLabel,
+  Text,
+  Touchable,
+} from '@/src/components/ui';
 import { InputBox } from '@/src/components/ui/InputBox';
 import type { Question } from '@/src/data/api';
 import { LIMITS } from '@/src/data/authoring/lessonContent';
@@ -22,11 +30,14 @@ export function ChoiceFields({ question, onChange }: Props): ReactElement {
   const isFull = question.choices.length >= LIMITS.choiceCount;
   return (
     <>
-      <Text variant="caption" tone="secondary">
-        {question.type === 'multiple_choice'
-          ? 'Mark every correct answer.'
-          : 'Mark the correct answer.'}
-      </Text>
+      <View>
+        <SectionLabel>Choices</SectionLabel>
+        <Text variant="caption" tone="secondary">
+          {question.type === 'multiple_choice'
+            ? 'Mark every correct answer.'
+            : 'Mark the correct answer.'}
+        </Text>
+      </View>
       <RowGroup>
         {question.choices.map((_, index) => (
           <ChoiceField key={index} index={index} question={question} onChange={onChange} />

@@ -5,6 +5,7 @@ import { type Option, SectionLabel, SegmentedControl, Text, TextField } from '@/
 import type { Question, QuestionType, Sound } from '@/src/data/api';
 import { LIMITS } from '@/src/data/authoring/lessonContent';
 import { useSoundCatalog } from '@/src/hooks/useSoundCatalog';
+import { spacing } from '@/src/theme';
 
 import type { BlockFieldProps } from './blockFields';
 import { ChoiceFields } from './ChoiceFields';
@@ -33,8 +34,8 @@ export function QuestionFields(props: BlockFieldProps): ReactElement | null {
   const isIdentify = question.type === 'identify_sound';
   const setQuestion = (changed: Question): void => props.onChange({ question: changed });
   const selectSound = (sound: Sound): void => {
-    const lookAlikes = sound.confusedWith.flatMap((id) => soundsById[id] ?? []);
-    setQuestion(setQuestionSound(question, sound, lookAlikes));
+    const similarSounds = sound.confusedWith.flatMap((id) => soundsById[id] ?? []);
+    setQuestion(setQuestionSound(question, sound, similarSounds));
   };
 
   const soundSection = (
@@ -66,7 +67,7 @@ export function QuestionFields(props: BlockFieldProps): ReactElement | null {
         value={question.type}
         onChange={(type) => setQuestion(setQuestionType(question, type))}
       />
-      <Text variant="caption" tone="secondary">
+      <Text variant="caption" tone="secondary" style={styles.typeHint}>
         {TYPE_HINTS[question.type]}
       </Text>
       <TextField
@@ -78,7 +79,6 @@ export function QuestionFields(props: BlockFieldProps): ReactElement | null {
         onChangeText={(prompt) => setQuestion({ ...question, prompt })}
       />
       {isIdentify && soundSection}
-      <SectionLabel>Choices</SectionLabel>
       <ChoiceFields question={question} onChange={setQuestion} />
       <TextField
         label="Explanation (optional)"
@@ -94,5 +94,6 @@ export function QuestionFields(props: BlockFieldProps): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
+  typeHint: { marginTop: -spacing.sm },
   prompt: { minHeight: 68 },
 });

@@ -2,7 +2,7 @@ import type { MediaType } from 'expo-image-picker';
 import type { ReactElement, ReactNode } from 'react';
 
 import { UploadView } from '@/src/components/shared/lesson/blocks/UploadView';
-import { Banner, Button, ListRow, RowGroup, showToast } from '@/src/components/ui';
+import { Banner, ListRow, RowGroup, showToast } from '@/src/components/ui';
 import type { BlockKind } from '@/src/data/api';
 import { cancelUpload, type PickedFile, uploadFile } from '@/src/data/authoring/uploadFile';
 import { selectUpload } from '@/src/data/authoring/uploadsSlice';
@@ -51,13 +51,13 @@ export function SourceChooser({ lessonId, block, onChange, children }: Props): R
     return (
       <>
         <UploadView key={block.media.id} media={block.media} title={block.heading} />
-        <Button
-          label="Remove this file"
-          variant="plain"
-          family="error"
-          compact
-          onPress={() => onChange({ media: undefined })}
-        />
+        <RowGroup>
+          <ListRow
+            title="Remove this file"
+            destructive
+            onPress={() => onChange({ media: undefined })}
+          />
+        </RowGroup>
       </>
     );
   }

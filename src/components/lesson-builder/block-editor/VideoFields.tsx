@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { VideoPlayer } from '@/src/components/shared/video/VideoPlayer';
-import { Button, ListRow } from '@/src/components/ui';
+import { ListRow, RowGroup } from '@/src/components/ui';
 
 import type { BlockFieldProps } from './blockFields';
 import { SourceChooser } from './SourceChooser';
@@ -15,13 +15,13 @@ export function VideoFields(props: BlockFieldProps): ReactElement {
     return (
       <>
         <VideoPlayer videoId={block.refId} />
-        <Button
-          label="Remove this video"
-          variant="plain"
-          family="error"
-          compact
-          onPress={() => onChange({ refId: undefined })}
-        />
+        <RowGroup>
+          <ListRow
+            title="Remove this video"
+            destructive
+            onPress={() => onChange({ refId: undefined })}
+          />
+        </RowGroup>
       </>
     );
   }

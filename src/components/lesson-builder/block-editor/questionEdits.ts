@@ -29,14 +29,18 @@ export function setQuestionType(question: Question, type: QuestionType): Questio
 
 /**
  * Plays `sound` on a patient other than the Library's. To identify it, the choices become the sound
- * and its `lookAlikes`, unless the educator has typed any.
+ * and its `similarSounds`, unless the educator has typed any.
  */
-export function setQuestionSound(question: Question, sound: Sound, lookAlikes: Sound[]): Question {
+export function setQuestionSound(
+  question: Question,
+  sound: Sound,
+  similarSounds: Sound[],
+): Question {
   const clip = { soundId: sound.id, seed: random(...SEED_RANGE) };
   const hasTypedChoices = !hasSoundChoices(question) && question.choices.some(Boolean);
   if (question.type !== 'identify_sound' || hasTypedChoices) return { ...question, clip };
 
-  const sounds = shuffle([sound, ...lookAlikes.slice(0, SUGGESTED_DISTRACTOR_COUNT)]);
+  const sounds = shuffle([sound, ...similarSounds.slice(0, SUGGESTED_DISTRACTOR_COUNT)]);
   return {
     ...question,
     clip,

@@ -132,6 +132,27 @@ test('closing the save sheet asks before it discards the typed name', async () =
   expect(screen.getByLabelText('Scenario name')).toHaveDisplayValue('Station 4');
 });
 
+test('an unreachable address is offered for correction', async () => {
+  await renderSimulator();
+  await pairManikin('absent.test');
+
+  await pressControl(/New manikin/);
+
+  expect(screen.getByLabelText('Address')).toHaveDisplayValue('absent.test:8765');
+});
+
+test('the selected site is kept while another section is shown', async () => {
+  await renderSimulator();
+  await pressControl('Sounds', 'radio');
+  await pressControl('List of sites');
+  await pressControl(/Mitral area/);
+
+  await pressControl('Rates', 'radio');
+  await pressControl('Sounds', 'radio');
+
+  expect(screen.getByText('Mitral area')).toBeVisible();
+});
+
 test('a sound chosen for a site is unsent until Send', async () => {
   await renderSimulator();
   await pairManikin('adult-basic.test');

@@ -7,13 +7,18 @@ import { restrictSetup } from '@/src/data/simulator/setup';
 import type { NamedSetup } from '@/src/services/simulator/protocol';
 import { spacing } from '@/src/theme';
 
-import type { Editor } from '../useEditor';
+import type { ScenarioEditor } from '../useScenarioEditor';
 import { describeRefusal, failureNotices } from './connectionText';
 import { PlayingStatus } from './PlayingStatus';
 import type { Commands } from './useCommands';
 import type { Simulator } from './useSimulator';
 
-type Props = { simulator: Simulator; commands: Commands; editor: Editor; onPair: () => void };
+type Props = {
+  simulator: Simulator;
+  commands: Commands;
+  editor: ScenarioEditor;
+  onPair: () => void;
+};
 
 /** The next step is always in the same position, under the thumb. */
 export function CommandBar({ simulator, commands, editor, onPair }: Props): ReactElement {
@@ -74,7 +79,7 @@ function ConnectedControls({ playing, editor, commands }: ConnectedControlsProps
 
 const styles = StyleSheet.create({
   bar: { gap: spacing.sm },
-  buttons: { flexDirection: 'row', gap: spacing.sm },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   stopButton: { flexGrow: 1 },
   sendButton: { flexGrow: 3 },
 });

@@ -36,6 +36,7 @@ export function DeviceSheet({ simulator, onClose }: Props): ReactElement {
   const model = useAppSelector(selectModel);
   const { state } = simulator;
   const currentHost = state.status === 'disconnected' ? undefined : state.host;
+  const isPaired = devices.some(({ host }) => host === currentHost);
 
   function connectAndClose(host: string): void {
     simulator.connect(host);
@@ -71,16 +72,7 @@ export function DeviceSheet({ simulator, onClose }: Props): ReactElement {
           ))}
         </RowGroup>
       )}
-      {state.status === 'disconnected' ? (
-        <RowGroup>
-          <SelectRow
-            label="Prepare scenarios for"
-            options={MODEL_OPTIONS}
-            value={model}
-            onChange={(value) => dispatch(modelSelected(value))}
-          />
-        </RowGroup>
-      ) : (
+      {state.status !== 'disconnected' && (
         <Button
           label="Disconnect"
           variant="secondary"
@@ -91,13 +83,29 @@ export function DeviceSheet({ simulator, onClose }: Props): ReactElement {
 
       <SectionLabel>Pair a manikin</SectionLabel>
       {simulator.isAvailable ? (
-        <PairingForm onSubmit={connectAndClose} />
+        <PairingForm
+          initialAddress={isPaired ? undefined : currentHost}
+          onSubmit={connectAndClose}
+        />
       ) : (
         <Banner
           icon="cellphone"
           title="Pairing needs the phone or tablet app"
           message="Browsers don’t let a secure page reach a manikin on your local network. Scenarios that you save here will be in the app."
         />
+      )}
+      {state.status === 'disconnected' && (
+        <>
+          <SectionLabel>Without a manikin</SectionLabel>{' '}
+          <RowGroup>
+            <SelectRow
+              label="Prepare scenarios for"
+              options={MODEL_OPTIONS}
+              value={model}
+              onChange={(value) => dispatch(modelSelected(value))}
+            />
+          </RowGroup>
+        </>
       )}
     </Sheet>
   );

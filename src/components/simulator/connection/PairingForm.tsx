@@ -5,7 +5,7 @@ import { ScanSection } from '@/src/components/shared/scanner/ScanSection';
 import { Button, TextField } from '@/src/components/ui';
 import { parseAddress, parsePairingCode } from '@/src/services/simulator/address';
 
-type Props = { onSubmit: (host: string) => void };
+type Props = { initialAddress?: string; onSubmit: (host: string) => void };
 
 const SCAN_TEXT: ScanText = {
   instruction: 'Point the camera at the manikin’s QR code.',
@@ -13,8 +13,8 @@ const SCAN_TEXT: ScanText = {
   alternative: 'Enter the address below',
 };
 
-export function PairingForm({ onSubmit }: Props): ReactElement {
-  const [address, setAddress] = useState('');
+export function PairingForm({ initialAddress = '', onSubmit }: Props): ReactElement {
+  const [address, setAddress] = useState(initialAddress);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const host = parseAddress(address);
 

@@ -7,9 +7,9 @@ import { useSoundCatalog } from '@/src/hooks/useSoundCatalog';
 import type { NamedSetup } from '@/src/services/simulator/protocol';
 
 import { describeRates, describeSetting, rateLabels } from '../describeSetup';
-import type { Editor } from '../useEditor';
+import type { ScenarioEditor } from '../useScenarioEditor';
 
-type Props = { playing: NamedSetup; editor: Editor; onClose: () => void };
+type Props = { playing: NamedSetup; editor: ScenarioEditor; onClose: () => void };
 
 export function PlayingSheet({ playing, editor, onClose }: Props): ReactElement {
   const { soundsById, sitesById } = useSoundCatalog();

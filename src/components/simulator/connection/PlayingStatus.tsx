@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { Badge, Icon, Text, Touchable } from '@/src/components/ui';
 import type { NamedSetup } from '@/src/services/simulator/protocol';
-import { MIN_TOUCH_SIZE, spacing } from '@/src/theme';
+import { MAX_CONTROL_FONT_SCALE, MIN_TOUCH_SIZE, spacing } from '@/src/theme';
 
 import { describeRates } from '../describeSetup';
-import type { Editor } from '../useEditor';
+import type { ScenarioEditor } from '../useScenarioEditor';
 import { PlayingSheet } from './PlayingSheet';
 
-type Props = { playing: NamedSetup | null; editor: Editor };
+type Props = { playing: NamedSetup | null; editor: ScenarioEditor };
 
 /** What the manikin last reported, and how far the draft is from it. */
 export function PlayingStatus({ playing, editor }: Props): ReactElement {
@@ -44,10 +44,15 @@ export function PlayingStatus({ playing, editor }: Props): ReactElement {
 function Summary({ title, detail }: { title: string; detail: string }): ReactElement {
   return (
     <View aria-live="polite" style={styles.summary}>
-      <Text variant="bodyStrong" numberOfLines={1}>
+      <Text variant="bodyStrong" numberOfLines={1} maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
         {title}
       </Text>
-      <Text variant="caption" tone="secondary" numberOfLines={2} tabular>
+      <Text
+        variant="caption"
+        tone="secondary"
+        tabular
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+      >
         {detail}
       </Text>
     </View>

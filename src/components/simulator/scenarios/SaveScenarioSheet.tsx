@@ -8,9 +8,9 @@ import {
   useUpdateScenarioMutation,
 } from '@/src/data/api';
 
-import type { Editor } from '../useEditor';
+import type { ScenarioEditor } from '../useScenarioEditor';
 
-type Props = { editor: Editor; onClose: () => void };
+type Props = { editor: ScenarioEditor; onClose: () => void };
 
 /** Saves the draft as a new scenario, or over the saved one that it started from. */
 export function SaveScenarioSheet({ editor, onClose }: Props): ReactElement {

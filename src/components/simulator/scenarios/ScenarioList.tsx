@@ -17,10 +17,10 @@ import { useIsOnline } from '@/src/hooks/useIsOnline';
 import { useSoundCatalog } from '@/src/hooks/useSoundCatalog';
 
 import { summarizeSetup } from '../describeSetup';
-import type { Editor } from '../useEditor';
+import type { ScenarioEditor } from '../useScenarioEditor';
 import { EditScenarioSheet } from './EditScenarioSheet';
 
-type Props = { editor: Editor; onSave: () => void };
+type Props = { editor: ScenarioEditor; onSave: () => void };
 
 export function ScenarioList({ editor, onSave }: Props): ReactElement {
   const isOnline = useIsOnline();

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RegionButton } from '@/src/components/shared/manikin/examination/RegionButton';
@@ -14,26 +14,25 @@ import {
   type ManikinMarker,
   ZoomableManikin,
 } from '@/src/components/shared/manikin/view/ZoomableManikin';
-import { Badge, Button, ChipRow, EmptyState } from '@/src/components/ui';
+import { Badge, ChipRow, EmptyState, IconButton } from '@/src/components/ui';
 import type { AuscultationSite, Category } from '@/src/data/api';
 import { findSetting } from '@/src/data/simulator/setup';
 import { useSoundCatalog } from '@/src/hooks/useSoundCatalog';
 import { CATEGORIES, categoryNames, radii, spacing, useTheme } from '@/src/theme';
 
-import type { Editor } from '../useEditor';
+import type { ScenarioEditor } from '../useScenarioEditor';
 import { SitePanel } from './SitePanel';
 
-type Props = { editor: Editor };
+type Props = { editor: ScenarioEditor; siteId: string; onSelectSite: (siteId: string) => void };
 
 /** A site has one speaker, so a shared site is listed once, under its last system in `CATEGORIES`. */
 function getBodySystem({ categories }: AuscultationSite): Category {
   return CATEGORIES.findLast((category) => categories.includes(category)) ?? 'cardiac';
 }
 
-export function SiteEditor({ editor }: Props): ReactElement {
+export function SiteEditor({ editor, siteId, onSelectSite }: Props): ReactElement {
   const backgroundColor = useTheme().colors.surface;
   const [{ sex, showsAnatomy }] = useManikinPreferences();
-  const [siteId, setSiteId] = useState('aortic');
   const sites = useSoundCatalog().sites.filter(
     ({ id, manikinSex }) => manikinSex === sex && editor.siteIds.includes(id),
   );
@@ -56,10 +55,10 @@ export function SiteEditor({ editor }: Props): ReactElement {
   const framedSites = listFramedSites(viewSites, category, site);
   const unframedSite = viewSites.find((other) => !framedSites.includes(other));
   const oppositeSite = systemSites.find(({ view }) => view !== site.view);
-  const selectSite = ({ id }: AuscultationSite): void => setSiteId(id);
+  const selectSite = ({ id }: AuscultationSite): void => onSelectSite(id);
   const isUnsent = (id: string): boolean => editor.unsentChanges?.siteIds.includes(id) ?? false;
 
-  function getMarkerFace(id: string): Pick<ManikinMarker, 'family' | 'icon' | 'text'> {
+  function getMarkerAppearance(id: string): Pick<ManikinMarker, 'family' | 'icon' | 'text'> {
     if (isUnsent(id)) return { family: 'warning', icon: 'pencil' };
     const setting = findSetting(editor.setup, id);
     return setting
@@ -74,7 +73,7 @@ export function SiteEditor({ editor }: Props): ReactElement {
       point: getSitePoint(viewSite),
       shape: isSelected ? 'badge' : 'dot',
       hasHalo: isSelected,
-      ...getMarkerFace(viewSite.id),
+      ...getMarkerAppearance(viewSite.id),
     };
   });
 
@@ -118,12 +117,11 @@ export function SiteEditor({ editor }: Props): ReactElement {
             />
           )}
           {oppositeSite && (
-            <Button
-              label={viewNames[oppositeSite.view]}
-              accessibilityLabel={`Show ${viewNames[oppositeSite.view].toLowerCase()}`}
+            <IconButton
+              variant="primary"
+              label={`Show ${viewNames[oppositeSite.view].toLowerCase()}`}
               icon="rotate-3d-variant"
               family={category}
-              compact
               onPress={() => selectSite(getStartSite(systemSites, category, oppositeSite.view))}
               style={styles.turnButton}
             />
@@ -145,10 +143,5 @@ const styles = StyleSheet.create({
   editor: { flexGrow: 1, gap: spacing.sm },
   card: { flexGrow: 1, borderRadius: radii.card, overflow: 'hidden' },
   manikin: { minHeight: 240 },
-  turnButton: {
-    position: 'absolute',
-    left: spacing.sm,
-    bottom: spacing.sm,
-    borderRadius: radii.pill,
-  },
+  turnButton: { position: 'absolute', left: spacing.sm, bottom: spacing.sm },
 });

@@ -16,10 +16,10 @@ import { usePlayback } from '@/src/hooks/usePlayback';
 import { useSoundCatalog } from '@/src/hooks/useSoundCatalog';
 import { spacing } from '@/src/theme';
 
-import type { Editor } from '../useEditor';
+import type { ScenarioEditor } from '../useScenarioEditor';
 
 type Props = {
-  editor: Editor;
+  editor: ScenarioEditor;
   site: AuscultationSite;
   category: Category;
   /** Every site of `category`, in both views. */

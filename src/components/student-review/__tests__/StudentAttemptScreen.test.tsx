@@ -46,6 +46,12 @@ test('shows a late answer beside the counted one, with the score that it would g
   expect(screen.getByText('Accepting gives it a score of 100.')).toBeVisible();
 });
 
+test('a late answer does not count as right until it is accepted', async () => {
+  await renderReview();
+
+  expect(screen.getByText('Answers · 0 of 1 right')).toBeVisible();
+});
+
 test('accepts the work after confirmation', async () => {
   const { fakeApi } = await renderReview();
 

@@ -12,6 +12,6 @@ const BADGES: Record<LicenseState, ComponentProps<typeof Badge>> = {
 };
 
 /** The state of a license or a subscription. */
-export function StateBadge({ state }: Props): ReactElement {
+export function LicenseStateBadge({ state }: Props): ReactElement {
   return <Badge {...BADGES[state]} />;
 }

@@ -18,7 +18,7 @@ import {
 import { useAppDispatch, useAppSelector } from '@/src/hooks/useStore';
 import type { ConnectionState } from '@/src/services/simulator/SimulatorConnection';
 
-export type Editor = {
+export type ScenarioEditor = {
   model: SimulatorModel;
   presets: Preset[];
   /** Those of this model only. Null until the device has a copy. */
@@ -40,7 +40,7 @@ export type Editor = {
 };
 
 /** The draft that Send transmits. Each model has its own, which survives a restart. */
-export function useEditor(connectionState: ConnectionState): Editor {
+export function useScenarioEditor(connectionState: ConnectionState): ScenarioEditor {
   const dispatch = useAppDispatch();
   const model = useAppSelector(selectModel);
   const allScenarios = useAppSelector(selectScenarios);
