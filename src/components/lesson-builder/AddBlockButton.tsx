@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { openBlockEditor } from '@/src/components/shared/authoring/navigation';
 import { Button, ListRow, RowGroup, Sheet } from '@/src/components/ui';
 import type { BlockKind } from '@/src/data/api';
-import { createBlock, LIMITS } from '@/src/data/authoring/lessonContent';
+import { createBlock, LESSON_LIMITS } from '@/src/data/authoring/lessonContent';
 
 import { BLOCK_KINDS, blockKinds } from './blockKinds';
 import type { Draft } from './DraftGuard';
@@ -12,7 +12,7 @@ type Props = { draft: Draft };
 
 export function AddBlockButton({ draft: { lessonId, content, update } }: Props): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
-  const isFull = content.blocks.length >= LIMITS.blockCount;
+  const isFull = content.blocks.length >= LESSON_LIMITS.blockCount;
 
   function addBlock(kind: BlockKind): void {
     const block = createBlock(kind);
@@ -24,7 +24,7 @@ export function AddBlockButton({ draft: { lessonId, content, update } }: Props):
   return (
     <>
       <Button
-        label={isFull ? `${LIMITS.blockCount} blocks is the most` : 'Add a block'}
+        label={isFull ? `${LESSON_LIMITS.blockCount} blocks is the most` : 'Add a block'}
         icon="plus"
         variant="secondary"
         disabled={isFull}

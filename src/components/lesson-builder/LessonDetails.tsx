@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { type Option, RowGroup, SelectRow, TextField } from '@/src/components/ui';
 import type { Category } from '@/src/data/api';
-import { LIMITS } from '@/src/data/authoring/lessonContent';
+import { LESSON_LIMITS } from '@/src/data/authoring/lessonContent';
 import { CATEGORIES, categoryNames } from '@/src/theme';
 
 import type { Draft } from './DraftGuard';
@@ -42,7 +42,7 @@ export function LessonDetails({ draft: { content, update } }: Props): ReactEleme
         hint="One sentence that tells students what this covers."
         multiline
         value={content.summary}
-        maxLength={LIMITS.summary}
+        maxLength={LESSON_LIMITS.summary}
         onChangeText={(summary) => update((current) => ({ ...current, summary }))}
       />
     </>

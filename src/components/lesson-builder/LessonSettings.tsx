@@ -10,7 +10,7 @@ import {
   Text,
   TextField,
 } from '@/src/components/ui';
-import { BUILDABLE_TYPES, LIMITS, setLessonType } from '@/src/data/authoring/lessonContent';
+import { BUILDABLE_TYPES, LESSON_LIMITS, setLessonType } from '@/src/data/authoring/lessonContent';
 import { lessonTypeNames } from '@/src/data/lessons/lessonTypes';
 import { spacing } from '@/src/theme';
 
@@ -31,7 +31,7 @@ export function LessonSettings({ draft, problems }: Props): ReactElement {
       <TextField
         label="Title"
         value={content.title}
-        maxLength={LIMITS.title}
+        maxLength={LESSON_LIMITS.title}
         error={problems.find(({ field }) => field === 'title')?.message}
         onChangeText={(title) => update((current) => ({ ...current, title }))}
       />

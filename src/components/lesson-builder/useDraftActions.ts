@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { showToast } from '@/src/components/ui';
 import { usePublishOwnLessonMutation } from '@/src/data/api';
-import { fetchLesson, saveLesson } from '@/src/data/authoring/lessonEditing';
+import { fetchOwnLesson, saveLesson } from '@/src/data/authoring/lessonEditing';
 import { lessonEditCleared } from '@/src/data/authoring/lessonEditsSlice';
 import { getErrorMessage } from '@/src/data/errorMessages';
 import { toRequestError } from '@/src/data/requestError';
@@ -56,11 +56,11 @@ export function useDraftActions(draft: Draft): DraftActions {
     if (!isEmpty(latest.problems)) return showToast('Saved as a draft, not published.', 'error');
     const publishLessonRequest = { revision: latest.revision };
     await publishLesson({ lessonId, publishLessonRequest }).unwrap();
-    await dispatch(fetchLesson(lessonId));
+    await dispatch(fetchOwnLesson(lessonId));
   }
 
   async function loadSavedContent(): Promise<void> {
-    await dispatch(fetchLesson(lessonId));
+    await dispatch(fetchOwnLesson(lessonId));
     dispatch(lessonEditCleared(lessonId));
   }
 

@@ -72,7 +72,7 @@ export function RosterImportScreen(): ReactElement {
     studentId,
     groupName,
   }));
-  const startOver = (): void => {
+  const resetImport = (): void => {
     reset();
     setSource(null);
   };
@@ -98,7 +98,7 @@ export function RosterImportScreen(): ReactElement {
             icon="file-delimited-outline"
             title={source.name}
             message="Nobody is emailed until you choose Invite."
-            action={{ label: 'Change', onPress: startOver }}
+            action={{ label: 'Change', onPress: resetImport }}
           />
         }
       />

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Badge, Button, Card, Slider, Text } from '@/src/components/ui';
 import { modelProfiles } from '@/src/data/simulator/models';
-import { RANGES, RATE_NAMES } from '@/src/data/simulator/setup';
+import { SETUP_RANGES, RATE_NAMES } from '@/src/data/simulator/setup';
 import { MIN_TOUCH_SIZE, spacing } from '@/src/theme';
 
 import { rateCategories, rateLabels } from './describeSetup';
@@ -26,14 +26,14 @@ export function RateCards({ editor }: Props): ReactElement {
               value={setup[name]}
               formatValue={(rate) => `${rate} a minute`}
               onChange={changeRate}
-              {...RANGES[name]}
+              {...SETUP_RANGES[name]}
             />
             <View style={styles.row}>
               {playing && playing[name] !== setup[name] ? (
                 <Badge family="warning" label={`Unsent · playing ${playing[name]}`} />
               ) : (
                 <Text variant="caption" tone="secondary" tabular>
-                  {RANGES[name].min} to {RANGES[name].max}
+                  {SETUP_RANGES[name].min} to {SETUP_RANGES[name].max}
                 </Text>
               )}
               {setup[name] !== defaultRate && (

@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import type { Block, BlockKind, LessonContent, LessonType } from '../api';
 
 /** The server's limits. Inputs stop at them, so that a save is not refused for its size. */
-export const LIMITS = {
+export const LESSON_LIMITS = {
   title: 120,
   summary: 300,
   blockCount: 200,

@@ -40,7 +40,7 @@ export function editLesson(lessonId: string, update: ContentUpdate): AppThunk {
 }
 
 /** Resolves to the server's latest copy. */
-export function fetchLesson(lessonId: string): AppThunk<Promise<OwnLesson>> {
+export function fetchOwnLesson(lessonId: string): AppThunk<Promise<OwnLesson>> {
   const options = { subscribe: false, forceRefetch: true };
   return (dispatch) =>
     dispatch(api.endpoints.getOwnLesson.initiate({ lessonId }, options)).unwrap();
@@ -55,7 +55,7 @@ export function saveLesson(
     const edit = selectLessonEdit(getState(), lessonId);
     if (!edit) return undefined;
     const baseRevision = overwrite
-      ? (await dispatch(fetchLesson(lessonId))).revision
+      ? (await dispatch(fetchOwnLesson(lessonId))).revision
       : edit.baseRevision;
     const saveLessonRequest = { baseRevision, content: edit.content };
     const saved = await dispatch(

@@ -5,7 +5,7 @@ import { getErrorMessage } from '../errorMessages';
 import { selectToken } from '../session/sessionSlice';
 import type { AppThunk } from '../store';
 import { patchBlock } from './lessonContent';
-import { editLesson, fetchLesson } from './lessonEditing';
+import { editLesson, fetchOwnLesson } from './lessonEditing';
 import { selectLessonEdit } from './lessonEditsSlice';
 import { getUploadKey, uploadCleared, type UploadTarget, uploadUpdated } from './uploadsSlice';
 
@@ -63,7 +63,7 @@ export function uploadFile(target: UploadTarget, file: PickedFile): AppThunk<Pro
     try {
       const { id, url, mime } = await request.unwrap();
       // The lesson may have left the query cache during a long upload.
-      if (!selectLessonEdit(getState(), lessonId)) await dispatch(fetchLesson(lessonId));
+      if (!selectLessonEdit(getState(), lessonId)) await dispatch(fetchOwnLesson(lessonId));
       if (!isActive()) return;
       const media = { id, url, mime };
       dispatch(editLesson(lessonId, (content) => patchBlock(content, blockId, { media })));

@@ -9,7 +9,7 @@ export type Setup = Pick<Scenario, 'heartRate' | 'respRate' | 'settings'>;
 export type RateName = 'heartRate' | 'respRate';
 
 export const RATE_NAMES: RateName[] = ['heartRate', 'respRate'];
-export const RANGES = {
+export const SETUP_RANGES = {
   heartRate: { min: 30, max: 200 },
   respRate: { min: 6, max: 60 },
   volume: { min: 0, max: 10 },
@@ -21,10 +21,14 @@ function createRangeSchema({ min, max }: { min: number; max: number }): ZodType<
 }
 
 export const setupSchema = z.object({
-  heartRate: createRangeSchema(RANGES.heartRate),
-  respRate: createRangeSchema(RANGES.respRate),
+  heartRate: createRangeSchema(SETUP_RANGES.heartRate),
+  respRate: createRangeSchema(SETUP_RANGES.respRate),
   settings: z.array(
-    z.object({ siteId: z.string(), soundId: z.string(), volume: createRangeSchema(RANGES.volume) }),
+    z.object({
+      siteId: z.string(),
+      soundId: z.string(),
+      volume: createRangeSchema(SETUP_RANGES.volume),
+    }),
   ),
 });
 

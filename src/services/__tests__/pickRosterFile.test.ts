@@ -3,15 +3,19 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { pickRosterFile } from '../roster/pickRosterFile';
 
 const mockReadBytes = jest.fn();
+const mockDelete = jest.fn();
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-file-system', () => ({
-  File: jest.fn((uri) => ({ bytes: () => mockReadBytes(uri) })),
+  File: jest.fn((uri) => ({ bytes: () => mockReadBytes(uri), delete: () => mockDelete(uri) })),
 }));
 
 const asset = { uri: 'file:///cache/roster.txt', name: 'roster.txt', size: 100 };
 
-beforeEach(() => mockReadBytes.mockReset());
+beforeEach(() => {
+  mockReadBytes.mockReset();
+  mockDelete.mockReset();
+});
 
 test('reads a UTF-16 file by its URI', async () => {
   const text = '\uFEFFName\tEmail\nJosé Sample\tjose@example.edu\n';
@@ -22,6 +26,15 @@ test('reads a UTF-16 file by its URI', async () => {
 
   expect(mockReadBytes).toHaveBeenCalledWith('file:///cache/roster.txt');
   expect(JSON.stringify(roster)).toContain('José Sample');
+});
+
+test('deletes the cached copy after reading it', async () => {
+  mockReadBytes.mockResolvedValue(new Uint8Array());
+  getDocumentAsync.mockResolvedValue({ assets: [asset] });
+
+  await pickRosterFile();
+
+  expect(mockDelete).toHaveBeenCalledWith('file:///cache/roster.txt');
 });
 
 test('does not read an oversized file', async () => {

@@ -3,7 +3,7 @@ import { z } from 'zod';
 const MAX_EMAIL_LENGTH = 254;
 const MAX_LOCAL_PART_LENGTH = 64;
 
-export type EmailCell = { email: string; name: string };
+type EmailCell = { email: string; name: string };
 
 /** The server applies the HTML rule and both lengths. zod's own rule also requires a dotted domain. */
 function isValidEmail(email: string): boolean {

@@ -18,7 +18,7 @@ const MARKUP_LINE_PATTERN = /^(sep=.?|```\w*)$/gm;
 export type TableRow = { lineNumber: number; cells: string[] };
 
 /** `rows` is empty when there is an `error`. */
-export type Table = { rows: TableRow[]; error: string | null };
+type Table = { rows: TableRow[]; error: string | null };
 
 function cleanCell(cell: string): string {
   return cell.replace(INVISIBLE_PATTERN, '').replace(/\s+/g, ' ').trim().normalize();

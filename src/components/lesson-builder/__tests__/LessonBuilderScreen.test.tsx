@@ -1,6 +1,6 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
-import { editLesson, fetchLesson } from '@/src/data/authoring/lessonEditing';
+import { editLesson, fetchOwnLesson } from '@/src/data/authoring/lessonEditing';
 import {
   buildOwnLesson,
   buildTextBlock,
@@ -92,7 +92,7 @@ test('a newer draft from another device is replaced only on request', async () =
 test('unsaved work survives a restart, and offline it cannot be sent', async () => {
   const routes = createLessonRoutes(buildOwnLesson(blocks));
   const { store, persistor } = await createTestStore({ user: educator, routes });
-  await store.dispatch(fetchLesson(LESSON_ID));
+  await store.dispatch(fetchOwnLesson(LESSON_ID));
   store.dispatch(editLesson(LESSON_ID, (content) => ({ ...content, title: 'Gallops' })));
   await persistor.flush();
 

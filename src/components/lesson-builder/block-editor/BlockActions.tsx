@@ -11,7 +11,7 @@ import {
   showToast,
 } from '@/src/components/ui';
 import type { Block } from '@/src/data/api';
-import { insertBlock, LIMITS, moveBlock } from '@/src/data/authoring/lessonContent';
+import { insertBlock, LESSON_LIMITS, moveBlock } from '@/src/data/authoring/lessonContent';
 import { cancelUpload } from '@/src/data/authoring/uploadFile';
 import { useAppDispatch } from '@/src/hooks/useStore';
 
@@ -70,7 +70,7 @@ export function BlockActions({ draft: { lessonId, content, update }, block }: Pr
         <ListRow
           icon="content-copy"
           title="Duplicate"
-          disabled={blocks.length >= LIMITS.blockCount}
+          disabled={blocks.length >= LESSON_LIMITS.blockCount}
           onPress={duplicateBlock}
         />
         <ListRow

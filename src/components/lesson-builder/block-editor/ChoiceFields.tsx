@@ -12,7 +12,7 @@ import {
 } from '@/src/components/ui';
 import { InputBox } from '@/src/components/ui/InputBox';
 import type { Question } from '@/src/data/api';
-import { LIMITS } from '@/src/data/authoring/lessonContent';
+import { LESSON_LIMITS } from '@/src/data/authoring/lessonContent';
 import { type IconName, MIN_TOUCH_SIZE, spacing, useTheme } from '@/src/theme';
 
 import {
@@ -27,7 +27,7 @@ import { SoundPickerRow } from './SoundPickerRow';
 type Props = { question: Question; onChange: (question: Question) => void };
 
 export function ChoiceFields({ question, onChange }: Props): ReactElement {
-  const isFull = question.choices.length >= LIMITS.choiceCount;
+  const isFull = question.choices.length >= LESSON_LIMITS.choiceCount;
   return (
     <>
       <View>
@@ -91,7 +91,7 @@ function ChoiceField({ index, question, onChange }: Props & { index: number }): 
             placeholder={name}
             borderColor={isCorrect ? families.success.foreground : colors.controlBorder}
             value={question.choices[index]}
-            maxLength={LIMITS.choice}
+            maxLength={LESSON_LIMITS.choice}
             onChangeText={(text) => onChange(setChoiceText(question, index, text))}
           />
         )}

@@ -18,7 +18,7 @@ import {
   TextField,
 } from '@/src/components/ui';
 import type { Anatomy, Diagram } from '@/src/data/api';
-import { LIMITS } from '@/src/data/authoring/lessonContent';
+import { LESSON_LIMITS } from '@/src/data/authoring/lessonContent';
 
 import { CheckRow } from './CheckRow';
 
@@ -59,7 +59,7 @@ export function DiagramEditor({ anatomy, onChange }: Props): ReactElement {
       <TextField
         label="Caption (optional)"
         value={anatomy.caption}
-        maxLength={LIMITS.caption}
+        maxLength={LESSON_LIMITS.caption}
         onChangeText={(caption) => onChange({ ...anatomy, caption })}
       />
       <Sheet

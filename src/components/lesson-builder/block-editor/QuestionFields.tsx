@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { type Option, SectionLabel, SegmentedControl, Text, TextField } from '@/src/components/ui';
 import type { Question, QuestionType, Sound } from '@/src/data/api';
-import { LIMITS } from '@/src/data/authoring/lessonContent';
+import { LESSON_LIMITS } from '@/src/data/authoring/lessonContent';
 import { useSoundCatalog } from '@/src/hooks/useSoundCatalog';
 import { spacing } from '@/src/theme';
 
@@ -75,7 +75,7 @@ export function QuestionFields(props: BlockFieldProps): ReactElement | null {
         style={styles.prompt}
         multiline
         value={question.prompt}
-        maxLength={LIMITS.prompt}
+        maxLength={LESSON_LIMITS.prompt}
         onChangeText={(prompt) => setQuestion({ ...question, prompt })}
       />
       {isIdentify && soundSection}
@@ -85,7 +85,7 @@ export function QuestionFields(props: BlockFieldProps): ReactElement | null {
         hint="Shown after a student answers, except in an assessment."
         multiline
         value={question.explanation}
-        maxLength={LIMITS.explanation}
+        maxLength={LESSON_LIMITS.explanation}
         onChangeText={(explanation) => setQuestion({ ...question, explanation })}
       />
       {!isIdentify && soundSection}

@@ -2,7 +2,7 @@ import { Fragment, type ReactElement } from 'react';
 
 import { RowGroup, SectionLabel, TextField } from '@/src/components/ui';
 import type { LabeledClip, Sound } from '@/src/data/api';
-import { LIMITS } from '@/src/data/authoring/lessonContent';
+import { LESSON_LIMITS } from '@/src/data/authoring/lessonContent';
 
 import type { BlockFieldProps } from './blockFields';
 import { ClipEditor } from './ClipEditor';
@@ -42,12 +42,12 @@ export function SoundFields(props: BlockFieldProps): ReactElement {
             label="Label (optional)"
             hint="Shown instead of the sound’s name."
             value={clip.label ?? ''}
-            maxLength={LIMITS.clipLabel}
+            maxLength={LESSON_LIMITS.clipLabel}
             onChangeText={(label) => patchClip(clip, { label: label || undefined })}
           />
         </Fragment>
       ))}
-      {clips.length < LIMITS.clipCount && (
+      {clips.length < LESSON_LIMITS.clipCount && (
         <RowGroup>
           <SoundPickerRow icon="plus" title="Add a sound to compare" onSelect={addClip} />
         </RowGroup>

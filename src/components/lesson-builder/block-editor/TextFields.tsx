@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { TextField } from '@/src/components/ui';
-import { LIMITS } from '@/src/data/authoring/lessonContent';
+import { LESSON_LIMITS } from '@/src/data/authoring/lessonContent';
 
 import type { BlockFieldProps } from './blockFields';
 
@@ -13,7 +13,7 @@ export function TextFields({ block, onChange }: BlockFieldProps): ReactElement {
       <TextField
         label="Heading (optional)"
         value={block.heading}
-        maxLength={LIMITS.heading}
+        maxLength={LESSON_LIMITS.heading}
         onChangeText={(heading) => onChange({ heading })}
       />
       <TextField
@@ -21,7 +21,7 @@ export function TextFields({ block, onChange }: BlockFieldProps): ReactElement {
         hint="Start a line with a hyphen for a bullet. Put **two stars** around bold words."
         multiline
         value={block.body}
-        maxLength={LIMITS.body}
+        maxLength={LESSON_LIMITS.body}
         onChangeText={(body) => onChange({ body })}
         style={isTextBlock && styles.tall}
       />

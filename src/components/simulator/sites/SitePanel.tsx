@@ -9,7 +9,7 @@ import {
 } from '@/src/components/shared/audio';
 import { Button, Divider, ListRow, Stepper, SwitchRow, RowGroup } from '@/src/components/ui';
 import type { AuscultationSite, Category, Sound } from '@/src/data/api';
-import { assignSound, DEFAULT_VOLUME, findSetting, RANGES } from '@/src/data/simulator/setup';
+import { assignSound, DEFAULT_VOLUME, findSetting, SETUP_RANGES } from '@/src/data/simulator/setup';
 import { getClip } from '@/src/data/sounds/clip';
 import { useIsContentLocked } from '@/src/hooks/useIsContentLocked';
 import { usePlayback } from '@/src/hooks/usePlayback';
@@ -103,7 +103,7 @@ export function SitePanel({
           value={setting?.volume ?? 0}
           disabled={!setting}
           onChange={changeVolume}
-          {...RANGES.volume}
+          {...SETUP_RANGES.volume}
         />
       </View>
       <SoundPickerSheet

@@ -1,7 +1,7 @@
 import { buildOwnLesson, createLessonRoutes, LESSON_ID } from '@/src/testing/authoringFixtures';
 import { createTestStore, educator } from '@/src/testing/testStore';
 
-import { editLesson, fetchLesson, saveLesson, startLesson } from '../lessonEditing';
+import { editLesson, fetchOwnLesson, saveLesson, startLesson } from '../lessonEditing';
 import { selectLessonEdits } from '../lessonEditsSlice';
 
 const setTitle = (title: string) => editLesson(LESSON_ID, (content) => ({ ...content, title }));
@@ -11,7 +11,7 @@ beforeEach(() => jest.useFakeTimers());
 test('text typed during a save stays unsaved, on the new revision', async () => {
   const routes = createLessonRoutes(buildOwnLesson([]));
   const { store } = await createTestStore({ user: educator, routes });
-  await store.dispatch(fetchLesson(LESSON_ID));
+  await store.dispatch(fetchOwnLesson(LESSON_ID));
   store.dispatch(setTitle('Gal'));
 
   const save = store.dispatch(saveLesson(LESSON_ID));
