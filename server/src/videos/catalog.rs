@@ -4,37 +4,9 @@ use std::collections::BTreeMap;
 use std::path::{Path, PathBuf};
 
 use anyhow::{Result, ensure};
-use serde::{Deserialize, Serialize};
-use synthesis::Category;
-use utoipa::ToSchema;
+use video_manifest::VideoManifest;
 
 use crate::content::read_toml_directory;
-
-#[derive(Clone, Copy, Debug, PartialEq, Eq, PartialOrd, Ord, Serialize, Deserialize, ToSchema)]
-#[serde(rename_all = "snake_case")]
-pub enum VideoKind {
-    Echo,
-    Case,
-}
-
-#[derive(Debug, Deserialize)]
-#[serde(deny_unknown_fields)]
-pub struct VideoManifest {
-    /// Changes with the content of the MP4 file.
-    pub version: String,
-    pub kind: VideoKind,
-    pub category: Category,
-    /// The order within `kind`.
-    pub position: u32,
-    pub title: String,
-    pub summary: String,
-    pub premium: bool,
-    pub duration_ms: u32,
-    pub width: u32,
-    pub height: u32,
-    pub sound_ids: Vec<String>,
-    pub transcript: Vec<String>,
-}
 
 #[derive(Debug)]
 pub struct VideoCatalog {

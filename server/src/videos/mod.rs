@@ -5,7 +5,7 @@ pub mod queries;
 mod responses;
 pub mod routes;
 
-pub use catalog::{VideoCatalog, VideoKind, VideoManifest};
+pub use catalog::VideoCatalog;
 
 /// The ID under which a real echo loop appears among the videos.
 fn get_echo_loop_video_id(loop_id: &str) -> String {

@@ -24,7 +24,7 @@ pub async fn sync_videos(
     let (categories, premium_flags): (Vec<String>, Vec<bool>) = videos
         .videos
         .values()
-        .map(|video| (video.category.to_string(), video.premium))
+        .map(|video| (video.metadata.category.to_string(), video.metadata.premium))
         .unzip();
     insert_videos(&mut *transaction, &ids, &categories, &premium_flags).await?;
     let imported_versions = list_imported_versions(&mut *transaction).await?;

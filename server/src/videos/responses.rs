@@ -3,8 +3,8 @@
 use serde::Serialize;
 use synthesis::Category;
 use utoipa::ToSchema;
+use video_manifest::{VideoKind, VideoManifest};
 
-use super::catalog::{VideoKind, VideoManifest};
 use super::get_echo_loop_video_id;
 use crate::recordings::{Credit, EchoLoopManifest};
 use crate::sounds::SoundSource;
@@ -39,25 +39,25 @@ pub struct Video {
 
 impl Video {
     pub fn from_manifest(id: &str, manifest: &VideoManifest, has_premium: bool) -> Self {
-        let version = &manifest.version;
-        let is_locked = manifest.premium && !has_premium;
+        let VideoManifest { version, metadata } = manifest;
+        let is_locked = metadata.premium && !has_premium;
         Self {
             id: id.to_owned(),
-            kind: manifest.kind,
+            kind: metadata.kind,
             source: SoundSource::Simulated,
-            category: manifest.category,
-            title: manifest.title.clone(),
-            summary: manifest.summary.clone(),
-            premium: manifest.premium,
+            category: metadata.category,
+            title: metadata.title.clone(),
+            summary: metadata.summary.clone(),
+            premium: metadata.premium,
             url: format!("/videos/{id}/video.mp4?v={version}"),
             poster_url: Some(format!("/videos/{id}/poster.jpg?v={version}")),
-            duration_sec: f64::from(manifest.duration_ms) / 1000.0,
-            aspect_ratio: f64::from(manifest.width) / f64::from(manifest.height),
-            sound_ids: manifest.sound_ids.clone(),
+            duration_sec: f64::from(metadata.duration_ms) / 1000.0,
+            aspect_ratio: f64::from(metadata.width) / f64::from(metadata.height),
+            sound_ids: metadata.sound_ids.clone(),
             transcript: if is_locked {
                 Vec::new()
             } else {
-                manifest.transcript.clone()
+                metadata.transcript.clone()
             },
             credit: None,
         }

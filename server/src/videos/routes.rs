@@ -1,8 +1,8 @@
 use axum::extract::{Request, State};
 use axum::response::Response;
 use utoipa_axum::routes;
+use video_manifest::VideoManifest;
 
-use super::catalog::VideoManifest;
 use super::responses::Video;
 use crate::auth::CurrentUser;
 use crate::entitlement::{has_premium, require_premium};
@@ -31,7 +31,7 @@ async fn list_videos(
     let has_premium = has_premium(&state.pool, user.id).await?;
     let imported_versions = list_imported_versions(&state.pool).await?;
     let mut manifests: Vec<_> = state.video_catalog.videos.iter().collect();
-    manifests.sort_by_key(|(_, manifest)| (manifest.kind, manifest.position));
+    manifests.sort_by_key(|(_, manifest)| (manifest.metadata.kind, manifest.metadata.position));
     let rendered_videos = manifests
         .into_iter()
         .map(|(id, manifest)| Video::from_manifest(id, manifest, has_premium));
@@ -55,7 +55,7 @@ async fn get_video_file(
     Path(video_id): Path<String>,
     request: Request,
 ) -> ApiResult<Response> {
-    if find_video(&state, &video_id)?.premium {
+    if find_video(&state, &video_id)?.metadata.premium {
         require_premium(&state.pool, user.id).await?;
     }
     serve_file(

@@ -75,7 +75,7 @@ async fn videos_and_sounds_refer_to_each_other(pool: PgPool) {
     let videos = &state.video_catalog.videos;
 
     for (video_id, video) in videos {
-        for sound_id in &video.sound_ids {
+        for sound_id in &video.metadata.sound_ids {
             assert!(
                 state.catalog.get_sound(sound_id).is_some(),
                 "{video_id} names {sound_id}"
@@ -88,7 +88,7 @@ async fn videos_and_sounds_refer_to_each_other(pool: PgPool) {
             .and_then(|simulation| simulation.echo_video_id.as_ref())
         {
             assert!(
-                videos[video_id].sound_ids.contains(&sound.id),
+                videos[video_id].metadata.sound_ids.contains(&sound.id),
                 "{video_id} omits {}",
                 sound.id
             );

@@ -1,4 +1,4 @@
-//! Writes a video's MP4, poster and manifest, through the ffmpeg on PATH.
+//! Writes a video's MP4, poster and metadata, through the ffmpeg on PATH.
 
 use std::io::Write;
 use std::path::Path;
@@ -7,9 +7,10 @@ use std::process::{Command, Stdio};
 use anyhow::{Context, Result, ensure};
 use sha2::{Digest, Sha256};
 use synthesis::{SAMPLE_RATE_HZ, encode_wav};
+use video_manifest::{VideoManifest, VideoMetadata};
 
 use crate::canvas::Canvas;
-use crate::video::{Encoding, Manifest, Video};
+use crate::video::{Encoding, Video};
 
 const KEYFRAME_INTERVAL_SEC: u32 = 10;
 const VIDEO_OPTIONS: &str = "-vf scale=out_color_matrix=bt709:flags=fast_bilinear,format=yuv420p -colorspace bt709 \
@@ -19,7 +20,7 @@ const POSTER_OPTIONS: &str = "-vf scale=640:-2 -q:v 6 -update 1";
 
 /// Writes `output_stem` with the extensions `mp4`, `jpg` and `toml`.
 pub fn write_video(video: &dyn Video, output_stem: &Path) -> Result<()> {
-    let manifest = video.get_manifest();
+    let metadata = video.get_metadata();
     let Encoding {
         frames_per_sec,
         rate_factor,
@@ -27,7 +28,7 @@ pub fn write_video(video: &dyn Video, output_stem: &Path) -> Result<()> {
     let mut audio_file = tempfile::NamedTempFile::new()?;
     audio_file.write_all(&encode_wav(&video.get_audio(), SAMPLE_RATE_HZ))?;
 
-    let mut command = build_command(&manifest, frames_per_sec);
+    let mut command = build_command(&metadata, frames_per_sec);
     command
         .arg("-i")
         .arg(audio_file.path())
@@ -40,21 +41,25 @@ pub fn write_video(video: &dyn Video, output_stem: &Path) -> Result<()> {
             &(KEYFRAME_INTERVAL_SEC * frames_per_sec).to_string(),
         ])
         .arg(output_stem.with_extension("mp4"));
-    let frame_count = (manifest.duration_ms * frames_per_sec + 500) / 1000;
+    let frame_count = (metadata.duration_ms * frames_per_sec + 500) / 1000;
     pipe_frames(
         command,
         (0..frame_count).map(|index| video.draw_frame(index as f32 / frames_per_sec as f32)),
     )?;
 
-    let mut command = build_command(&manifest, 1);
+    let mut command = build_command(&metadata, 1);
     command
         .args(POSTER_OPTIONS.split_whitespace())
         .arg(output_stem.with_extension("jpg"));
     pipe_frames(command, [video.draw_frame(video.get_poster_time_sec())])?;
 
     let checksum = Sha256::digest(std::fs::read(output_stem.with_extension("mp4"))?);
+    let manifest = VideoManifest {
+        version: format!("{checksum:.12x}"),
+        metadata,
+    };
     let manifest_text = format!(
-        "# Written by video_renderer.\nversion = \"{checksum:.12x}\"\n{}",
+        "# Written by video_renderer.\n{}",
         toml::to_string_pretty(&manifest)?
     );
     Ok(std::fs::write(
@@ -63,8 +68,8 @@ pub fn write_video(video: &dyn Video, output_stem: &Path) -> Result<()> {
     )?)
 }
 
-fn build_command(manifest: &Manifest, frames_per_sec: u32) -> Command {
-    let Manifest { width, height, .. } = manifest;
+fn build_command(metadata: &VideoMetadata, frames_per_sec: u32) -> Command {
+    let VideoMetadata { width, height, .. } = metadata;
     let options = format!(
         "-v error -y -filter_threads 1 -f rawvideo -pix_fmt rgba -s {width}x{height} -r {frames_per_sec} -i -"
     );

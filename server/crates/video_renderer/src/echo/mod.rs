@@ -14,6 +14,7 @@ use std::ops::Range;
 use anyhow::{Context, Result};
 use glam::Vec3;
 use synthesis::{Beat, Category, Clip, RenderParameters, build_schedule, render_sound};
+use video_manifest::{VideoKind, VideoMetadata};
 
 use self::cycle::Cycle;
 use self::pose::Pose;
@@ -22,7 +23,7 @@ use self::sector::{CellWeights, Sector};
 use crate::canvas::{Canvas, Ink};
 use crate::files::{get_scripts_directory, read_recipe};
 use crate::text::Fonts;
-use crate::video::{Encoding, Manifest, Video};
+use crate::video::{Encoding, Video};
 use crate::waveform::{cut_excerpt, is_breath_phase};
 
 const WIDTH: u32 = 960;
@@ -128,9 +129,9 @@ impl<'a> EchoVideo<'a> {
 }
 
 impl Video for EchoVideo<'_> {
-    fn get_manifest(&self) -> Manifest {
-        Manifest {
-            kind: "echo",
+    fn get_metadata(&self) -> VideoMetadata {
+        VideoMetadata {
+            kind: VideoKind::Echo,
             category: Category::Cardiac,
             position: self.script.position,
             title: self.script.title.clone(),

@@ -11,6 +11,7 @@ use std::f32::consts::PI;
 use anyhow::Result;
 use glam::Vec2;
 use synthesis::{Category, SAMPLE_RATE_HZ};
+use video_manifest::{VideoKind, VideoMetadata};
 
 use self::manikin::{Framing, PANEL_WIDTH, RESTING_POSITION, draw_stethoscope, get_palette};
 use self::script::{CaseInputs, CaseStudy};
@@ -19,7 +20,7 @@ use self::timeline::{Stop, TRAVEL_SEC, Timeline};
 use crate::canvas::{Canvas, Ink};
 use crate::curves::ease_between;
 use crate::text::Fonts;
-use crate::video::{Encoding, Manifest, Video};
+use crate::video::{Encoding, Video};
 use crate::waveform::{WaveformView, cut_excerpt, find_page, measure_peak};
 
 const WIDTH: u32 = 1280;
@@ -126,9 +127,9 @@ impl<'a> CaseVideo<'a> {
 }
 
 impl Video for CaseVideo<'_> {
-    fn get_manifest(&self) -> Manifest {
-        Manifest {
-            kind: "case",
+    fn get_metadata(&self) -> VideoMetadata {
+        VideoMetadata {
+            kind: VideoKind::Case,
             category: find_key_stop(&self.timeline.stops).category,
             position: self.study.position,
             title: self.study.title.clone(),
