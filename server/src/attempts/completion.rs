@@ -7,7 +7,7 @@ use super::answers::{list_answers, list_late_answers, save_answers};
 use super::scoring::{completes_item, compute_score};
 use super::{Attempt, AttemptStatus};
 use crate::error::ApiResult;
-use crate::practice::queries::{extract_identifications, record_identifications};
+use crate::practice::identifications::{extract_identifications, record_identifications};
 use crate::progress::items::{ItemType, insert_completion};
 use crate::state::AppState;
 

@@ -1,4 +1,4 @@
-//! The pairs of sounds that a learner mixes up.
+//! The pairs of sounds that a learner confuses.
 
 use std::cmp::Reverse;
 use std::collections::BTreeSet;
@@ -7,11 +7,11 @@ use serde::Serialize;
 use utoipa::ToSchema;
 
 /// Only the latest tries count, so that a drill clears its pair.
-const TRY_WINDOW: usize = 8;
+const MAX_TRY_COUNT: usize = 8;
 const MIN_MISS_COUNT: usize = 2;
 
 /// What a learner was asked and what they answered.
-pub struct Guess {
+pub struct SoundAnswer {
     pub sound_id: String,
     pub chosen_sound_id: String,
 }
@@ -26,30 +26,34 @@ pub struct Confusion {
     pub try_count: usize,
 }
 
-impl Guess {
-    pub fn confuses(&self, first_id: &str, second_id: &str) -> bool {
-        let pair = (self.sound_id.as_str(), self.chosen_sound_id.as_str());
-        pair == (first_id, second_id) || pair == (second_id, first_id)
+impl SoundAnswer {
+    /// For a wrong answer that has `sound_id` on either side, returns the other side.
+    pub fn get_confused_id(&self, sound_id: &str) -> Option<&str> {
+        match (self.sound_id == sound_id, self.chosen_sound_id == sound_id) {
+            (true, false) => Some(&self.chosen_sound_id),
+            (false, true) => Some(&self.sound_id),
+            _ => None,
+        }
     }
 }
 
-/// Takes `guesses` with the latest first. Returns the most often missed pair first.
-pub fn find_confusions(guesses: &[Guess]) -> Vec<Confusion> {
-    let pairs: BTreeSet<(&String, &String)> = guesses
+/// Takes `answers` with the latest first. Returns the most often missed pair first.
+pub fn find_confusions(answers: &[SoundAnswer]) -> Vec<Confusion> {
+    let pairs: BTreeSet<(&String, &String)> = answers
         .iter()
-        .map(|guess| (&guess.sound_id, &guess.chosen_sound_id))
+        .map(|answer| (&answer.sound_id, &answer.chosen_sound_id))
         .filter(|(sound_id, chosen_id)| sound_id != chosen_id)
         .map(|(sound_id, chosen_id)| (sound_id.min(chosen_id), sound_id.max(chosen_id)))
         .collect();
     let count_misses = |(first_id, second_id): (&String, &String)| {
-        let is_try = |guess: &&Guess| [first_id, second_id].contains(&&guess.sound_id);
-        let tries: Vec<&Guess> = guesses.iter().filter(is_try).take(TRY_WINDOW).collect();
+        let is_try = |answer: &&SoundAnswer| [first_id, second_id].contains(&&answer.sound_id);
+        let tries: Vec<&SoundAnswer> = answers.iter().filter(is_try).take(MAX_TRY_COUNT).collect();
         Confusion {
             sound_id: first_id.clone(),
             other_sound_id: second_id.clone(),
             miss_count: tries
                 .iter()
-                .filter(|guess| guess.confuses(first_id, second_id))
+                .filter(|answer| answer.get_confused_id(first_id) == Some(second_id))
                 .count(),
             try_count: tries.len(),
         }
@@ -64,17 +68,18 @@ pub fn find_confusions(guesses: &[Guess]) -> Vec<Confusion> {
 mod tests {
     use super::*;
 
-    fn find_in(pairs: &[(&str, &str)]) -> Vec<Confusion> {
-        let build_guess = |&(sound_id, chosen_id): &(&str, &str)| Guess {
+    fn find_confusions_in_pairs(pairs: &[(&str, &str)]) -> Vec<Confusion> {
+        let build_answer = |&(sound_id, chosen_id): &(&str, &str)| SoundAnswer {
             sound_id: sound_id.into(),
             chosen_sound_id: chosen_id.into(),
         };
-        find_confusions(&pairs.iter().map(build_guess).collect::<Vec<_>>())
+        find_confusions(&pairs.iter().map(build_answer).collect::<Vec<_>>())
     }
 
     #[test]
     fn misses_in_both_directions_make_one_pair() {
-        let confusions = find_in(&[("s3", "s4"), ("s4", "s3"), ("s3", "s3"), ("rub", "rub")]);
+        let confusions =
+            find_confusions_in_pairs(&[("s3", "s4"), ("s4", "s3"), ("s3", "s3"), ("rub", "rub")]);
 
         let expected = Confusion {
             sound_id: "s3".into(),
@@ -87,13 +92,13 @@ mod tests {
 
     #[test]
     fn one_miss_is_no_confusion() {
-        assert_eq!(find_in(&[("s3", "s4")]), []);
+        assert_eq!(find_confusions_in_pairs(&[("s3", "s4")]), []);
     }
 
     #[test]
     fn eight_correct_answers_clear_a_pair() {
-        let guesses = [vec![("s3", "s3"); 8], vec![("s3", "s4"); 5]].concat();
+        let answers = [vec![("s3", "s3"); 8], vec![("s3", "s4"); 5]].concat();
 
-        assert_eq!(find_in(&guesses), []);
+        assert_eq!(find_confusions_in_pairs(&answers), []);
     }
 }

@@ -77,11 +77,11 @@ impl<'a> Learner<'a> {
         match recordings.choose(rng) {
             Some(real) if rng.random_bool(REAL_RECORDING_PROBABILITY) => {
                 // Clinicians agree poorly on subtypes, so a real patient is not graded within a group.
-                let is_fair = |other: &CatalogSound| {
+                let is_allowed_distractor = |other: &CatalogSound| {
                     other.entry.group != sound.entry.group
                         && !list_recorded_findings(real).contains(&other.id)
                 };
-                let distractors = self.choose_distractors(sound, is_fair, rng);
+                let distractors = self.choose_distractors(sound, is_allowed_distractor, rng);
                 PracticeItem::new(sound, ClipReference::new(&real.id), &distractors, rng)
             }
             _ => self.build_simulated_item(sound, rng),
@@ -98,26 +98,28 @@ impl<'a> Learner<'a> {
         )
     }
 
-    /// Prefers what this learner confuses, then the usual look-alikes, then the nearest sounds.
+    /// Prefers what this learner confuses, then `confused_with`, then the nearest sounds.
     fn choose_distractors(
         &self,
         sound: &CatalogSound,
-        is_fair: impl Fn(&CatalogSound) -> bool,
+        is_allowed_distractor: impl Fn(&CatalogSound) -> bool,
         rng: &mut impl Rng,
     ) -> Vec<&'a CatalogSound> {
-        let mut candidates = self.list_findings();
+        let mut candidates = self.list_playable_findings();
         candidates.retain(|other| {
             other.id != sound.id
                 && !self.catalog.share_exclusion_group(&sound.id, &other.id)
-                && is_fair(other)
+                && is_allowed_distractor(other)
         });
         candidates.shuffle(rng);
+        let confused_ids: Vec<&str> = self
+            .recent_answers
+            .iter()
+            .filter_map(|answer| answer.get_confused_id(&sound.id))
+            .collect();
         candidates.sort_by_cached_key(|other| {
             Reverse((
-                self.guesses
-                    .iter()
-                    .filter(|guess| guess.confuses(&sound.id, &other.id))
-                    .count(),
+                confused_ids.iter().filter(|id| **id == other.id).count(),
                 sound.entry.confused_with.contains(&other.id),
                 other.entry.category == sound.entry.category,
                 self.reviews.contains_key(&other.id),

@@ -6,9 +6,10 @@ use chrono::{DateTime, Utc};
 use rand::Rng;
 use rand::seq::SliceRandom;
 use serde::Serialize;
+use synthesis::Category;
 use utoipa::ToSchema;
 
-use super::confusions::Guess;
+use super::confusions::SoundAnswer;
 use super::items::{PracticeItem, generate_simulated_clip};
 use super::schedule::Review;
 use crate::sounds::{Catalog, CatalogSound, SoundLevel};
@@ -24,7 +25,7 @@ pub struct Learner<'a> {
     /// The sounds that the learner can play, with whether they have heard each.
     pub playable_sounds: HashMap<String, bool>,
     pub reviews: HashMap<String, Review>,
-    pub guesses: Vec<Guess>,
+    pub recent_answers: Vec<SoundAnswer>,
 }
 
 #[derive(Serialize, ToSchema)]
@@ -49,7 +50,7 @@ impl<'a> Learner<'a> {
         self.playable_sounds.get(&sound.id) == Some(&true)
     }
 
-    pub fn list_findings(&self) -> Vec<&'a CatalogSound> {
+    pub fn list_playable_findings(&self) -> Vec<&'a CatalogSound> {
         self.iter_playable_sounds()
             .filter(|sound| sound.get_simulation().is_some())
             .collect()
@@ -61,8 +62,10 @@ impl<'a> Learner<'a> {
                 .get(&sound.id)
                 .is_some_and(|review| review.learned)
         };
-        let (mut learned, unlearned): (Vec<_>, Vec<_>) =
-            self.list_findings().into_iter().partition(is_learned);
+        let (mut learned, unlearned): (Vec<_>, Vec<_>) = self
+            .list_playable_findings()
+            .into_iter()
+            .partition(is_learned);
         learned.sort_by_key(|sound| self.reviews[&sound.id].due_at);
         let due_count = learned
             .iter()
@@ -74,27 +77,27 @@ impl<'a> Learner<'a> {
         let new_findings =
             self.choose_new_findings(unlearned, free_item_count / ITEMS_PER_NEW_FINDING);
         learned.truncate(ROUND_ITEM_COUNT - new_findings.len() * ITEMS_PER_NEW_FINDING);
-        let spare_findings = if new_findings.is_empty() {
+        let filler_candidates = if new_findings.is_empty() {
             &learned
         } else {
             &new_findings
         };
-        let spare_count = ROUND_ITEM_COUNT - learned.len();
-        let mut second_part: Vec<&CatalogSound> = spare_findings
+        let filler_count = ROUND_ITEM_COUNT - learned.len();
+        let mut filler_findings: Vec<&CatalogSound> = filler_candidates
             .iter()
             .copied()
             .cycle()
-            .take(spare_count)
+            .take(filler_count)
             .collect();
         learned.shuffle(rng);
-        second_part.shuffle(rng);
+        filler_findings.shuffle(rng);
 
         let mut items = Vec::new();
         for sound in learned {
             items.push(self.build_review_item(sound, &items, rng));
         }
         items.extend(
-            second_part
+            filler_findings
                 .into_iter()
                 .map(|sound| self.build_simulated_item(sound, rng)),
         );
@@ -112,15 +115,14 @@ impl<'a> Learner<'a> {
         mut unlearned: Vec<&'a CatalogSound>,
         max_count: usize,
     ) -> Vec<&'a CatalogSound> {
-        let count_reviews = |sound: &CatalogSound| {
-            let reviewed = self
-                .reviews
-                .keys()
-                .filter_map(|id| self.catalog.get_sound(id));
-            reviewed
-                .filter(|other| other.entry.category == sound.entry.category)
-                .count()
-        };
+        let mut review_counts: HashMap<Category, usize> = HashMap::new();
+        for sound in self
+            .reviews
+            .keys()
+            .filter_map(|id| self.catalog.get_sound(id))
+        {
+            *review_counts.entry(sound.entry.category).or_default() += 1;
+        }
         unlearned.sort_by_cached_key(|sound| {
             let is_advanced = sound
                 .get_simulation()
@@ -132,7 +134,7 @@ impl<'a> Learner<'a> {
                 !self.has_heard(sound),
                 is_advanced,
                 sound.entry.premium,
-                count_reviews(sound),
+                review_counts.get(&sound.entry.category).copied(),
                 sound.entry.position,
             )
         });

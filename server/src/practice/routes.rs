@@ -6,7 +6,8 @@ use serde::Deserialize;
 use utoipa::IntoParams;
 use utoipa_axum::routes;
 
-use super::queries::{self, Identification};
+use super::identifications::{Identification, record_identifications};
+use super::queries;
 use super::rounds::{Learner, PracticeRound, plan_drill};
 use crate::auth::CurrentUser;
 use crate::error::{ApiError, ApiResult};
@@ -32,7 +33,7 @@ async fn get_practice_round(
         catalog: &state.catalog,
         playable_sounds: queries::list_playable_sounds(&state.pool, user.id).await?,
         reviews: queries::list_reviews(&state.pool, user.id).await?,
-        guesses: queries::list_recent_guesses(&state.pool, user.id).await?,
+        recent_answers: queries::list_recent_answers(&state.pool, user.id).await?,
     };
     Ok(Json(learner.plan_round(Utc::now(), &mut rand::rng())))
 }
@@ -89,7 +90,7 @@ async fn create_practice_answer(
         ));
     }
     let mut transaction = state.pool.begin().await?;
-    queries::record_identifications(&mut transaction, user.id, &[answer]).await?;
+    record_identifications(&mut transaction, user.id, &[answer]).await?;
     transaction.commit().await?;
     Ok(StatusCode::NO_CONTENT)
 }

@@ -6,7 +6,7 @@ const INTERVAL_DAYS: [i64; 5] = [1, 3, 7, 21, 60];
 /// A review falls due this much early, so that yesterday evening's sounds are due in the morning.
 const DUE_MARGIN: TimeDelta = TimeDelta::hours(12);
 
-pub struct Outcome {
+pub struct AnswerOutcome {
     pub correct: bool,
     pub answered_at: DateTime<Utc>,
 }
@@ -20,7 +20,7 @@ pub struct Review {
 
 /// Replays a finding's `outcomes`, oldest first, so that the order in which offline answers arrive
 /// does not matter. A correct answer advances the interval only when the review was due.
-pub fn compute_review(outcomes: &[Outcome]) -> Review {
+pub fn compute_review(outcomes: &[AnswerOutcome]) -> Review {
     let mut interval_index = 0;
     let mut due_at = DateTime::<Utc>::UNIX_EPOCH;
     for (index, outcome) in outcomes.iter().enumerate() {
@@ -45,11 +45,11 @@ mod tests {
 
     /// Takes each answer's day and whether it was correct, and returns the day of the next review.
     fn compute_due_day(answers: &[(i64, bool)]) -> i64 {
-        let build_outcome = |&(day, correct)| Outcome {
+        let build_outcome = |&(day, correct)| AnswerOutcome {
             correct,
             answered_at: DateTime::UNIX_EPOCH + TimeDelta::days(day),
         };
-        let outcomes: Vec<Outcome> = answers.iter().map(build_outcome).collect();
+        let outcomes: Vec<AnswerOutcome> = answers.iter().map(build_outcome).collect();
         (compute_review(&outcomes).due_at + DUE_MARGIN - DateTime::UNIX_EPOCH).num_days()
     }
 

@@ -13,7 +13,7 @@ use crate::error::ApiResult;
 use crate::http::ApiRouter;
 use crate::http::extract::Json;
 use crate::practice::confusions::{Confusion, find_confusions};
-use crate::practice::queries::list_recent_guesses;
+use crate::practice::queries::list_recent_answers;
 use crate::state::AppState;
 
 const CATEGORIES: [Category; 4] = [
@@ -81,7 +81,7 @@ async fn get_progress_summary(
             completion: measure_completion(items.iter().filter(|item| item.category == name)),
         }
     };
-    let mut confusions = find_confusions(&list_recent_guesses(&state.pool, user.id).await?);
+    let mut confusions = find_confusions(&list_recent_answers(&state.pool, user.id).await?);
     confusions.truncate(MAX_CONFUSION_COUNT);
     Ok(Json(ProgressSummary {
         overall: measure_completion(items.iter()),
