@@ -61,9 +61,9 @@ fn find_block_problem(block: &Block, catalog: &Catalog) -> Option<&'static str> 
         return Some("Only a question block can hold a question.");
     }
     if let Some(media) = &block.media
-        && !accepts_mime(block.kind, &media.mime)
+        && let Some(message) = find_upload_problem(block.kind, &media.mime)
     {
-        return Some("This kind of file doesn't fit this block. Upload another.");
+        return Some(message);
     }
     let has_upload = block.media.is_some();
     let (is_complete, message) = match block.kind {
@@ -89,14 +89,17 @@ fn find_block_problem(block: &Block, catalog: &Catalog) -> Option<&'static str> 
     (!is_complete).then_some(message)
 }
 
-fn accepts_mime(kind: BlockKind, mime: &str) -> bool {
-    match kind {
-        BlockKind::Text => false,
-        BlockKind::Sound | BlockKind::Question => mime.starts_with("audio/"),
-        BlockKind::Image => mime.starts_with("image/"),
-        BlockKind::Video => mime.starts_with("video/"),
-        BlockKind::File => mime == "application/pdf",
-    }
+fn find_upload_problem(kind: BlockKind, mime: &str) -> Option<&'static str> {
+    let (mime_prefix, message) = match kind {
+        BlockKind::Text => return Some("A text block can't hold a file. Remove it."),
+        BlockKind::Sound | BlockKind::Question => {
+            ("audio/", "This file isn't audio. Upload a sound file.")
+        }
+        BlockKind::Image => ("image/", "This file isn't an image. Upload a picture."),
+        BlockKind::Video => ("video/", "This file isn't a video. Upload a video file."),
+        BlockKind::File => ("application/pdf", "This file isn't a PDF. Upload a PDF."),
+    };
+    (!mime.starts_with(mime_prefix)).then_some(message)
 }
 
 fn find_question_problem(

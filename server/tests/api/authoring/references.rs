@@ -67,6 +67,23 @@ async fn upload_must_fit_the_kind_of_its_block(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn image_as_a_questions_audio_is_a_problem_at_its_block(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let educator = app.create_author().await;
+    let image = include_bytes!("../../fixtures/uploads/image.png");
+    let asset = educator.upload(image).await.expect_json();
+    let content = build_upload_lesson("question", &asset);
+    let id = Uuid::new_v4().to_string();
+
+    let lesson = educator.save_lesson(&id, 0, &content).await.expect_json();
+
+    assert_eq!(
+        lesson["problems"],
+        json!({ "blocks[0]": "This file isn't audio. Upload a sound file." })
+    );
+}
+
+#[sqlx::test]
 async fn next_owner_keeps_the_uploads_of_a_lesson(pool: PgPool) {
     let app = TestApp::new(pool).await;
     let (_, successor, id) = hand_over_upload_lesson(&app).await;
