@@ -53,8 +53,11 @@ async fn list_accommodations(
     let accommodations = sqlx::query_as!(
         Accommodation,
         "SELECT user_id, display_name AS student_name, due_at, extra_time_min, extra_attempts
-         FROM accommodations JOIN memberships USING (user_id) JOIN users ON users.id = user_id
-         WHERE assignment_id = $2 AND class_id = $1 AND status = 'active' AND deleted_at IS NULL
+         FROM accommodations CROSS JOIN LATERAL (
+             SELECT display_name FROM memberships JOIN users ON users.id = user_id
+             WHERE class_id = $1 AND user_id = accommodations.user_id
+               AND status = 'active' AND deleted_at IS NULL LIMIT 1) AS student
+         WHERE assignment_id = $2
          ORDER BY lower(display_name), user_id",
         class_id,
         assignment_id,

@@ -3,41 +3,15 @@
 
 use std::time::Duration;
 
-use axum::http::StatusCode;
-use axum::response::Response;
-use serde::Serialize;
 use sqlx::PgPool;
 use sqlx::postgres::PgListener;
 use tokio::sync::{OnceCell, broadcast};
 use uuid::Uuid;
 
-use super::access::require_own_class;
-use crate::auth::Educator;
-use crate::error::ApiResult;
-use crate::http::etag::{IfNoneMatch, attach_etag};
-use crate::http::extract::Json;
-
 const CHANNEL: &str = "class_changes";
 const BUFFERED_CHANGE_COUNT: usize = 1024;
 const PUBLISH_INTERVAL: Duration = Duration::from_millis(200);
 const RECONNECT_DELAY: Duration = Duration::from_secs(1);
-
-/// Responds with 304 if the client holds the class's revision, and only otherwise awaits `body`.
-pub async fn respond_if_changed(
-    pool: &PgPool,
-    educator: Educator,
-    class_id: Uuid,
-    if_none_match: IfNoneMatch,
-    body: impl Future<Output = sqlx::Result<impl Serialize>>,
-) -> ApiResult<Response> {
-    // The revision is read first, so that a change during `body` causes one more download.
-    let revision = require_own_class(pool, educator, class_id).await?;
-    let etag = format!("W/\"{revision}\"");
-    if if_none_match.matches(&etag) {
-        return Ok(attach_etag(etag, StatusCode::NOT_MODIFIED));
-    }
-    Ok(attach_etag(etag, Json(body.await?)))
-}
 
 /// Shares one `LISTEN` connection among an instance's sockets. The first subscriber opens it.
 #[derive(Default)]

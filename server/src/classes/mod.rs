@@ -9,6 +9,7 @@ mod invitation_routes;
 pub mod invitations;
 mod join_lookup;
 mod joining;
+pub mod poll;
 pub mod queries;
 pub mod roster;
 mod roster_import;

@@ -11,11 +11,10 @@ use utoipa_axum::routes;
 use uuid::Uuid;
 
 use super::access::begin_class_change;
-use super::changes::respond_if_changed;
+use super::poll::ClassPoll;
 use crate::auth::Educator;
 use crate::error::{ApiError, ApiResult};
 use crate::http::ApiRouter;
-use crate::http::etag::IfNoneMatch;
 use crate::http::extract::{Json, Path};
 use crate::licenses::seats::release_class_seats;
 use crate::state::AppState;
@@ -93,20 +92,9 @@ pub async fn list_roster(
 
 /// Answers 304 while the class is unchanged.
 #[utoipa::path(get, path = "/classes/{classId}/roster", tag = "classes", params(("classId" = Uuid, Path)), responses((status = 200, body = [RosterEntry])))]
-async fn get_roster(
-    State(state): State<AppState>,
-    educator: Educator,
-    Path(class_id): Path<Uuid>,
-    if_none_match: IfNoneMatch,
-) -> ApiResult<Response> {
-    respond_if_changed(
-        &state.pool,
-        educator,
-        class_id,
-        if_none_match,
-        list_roster(&state.pool, class_id),
-    )
-    .await
+async fn get_roster(State(state): State<AppState>, poll: ClassPoll) -> ApiResult<Response> {
+    poll.respond_if_changed(list_roster(&state.pool, poll.class_id))
+        .await
 }
 
 /// Sets a student's ID and group. An absent field clears the value.

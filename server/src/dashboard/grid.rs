@@ -10,16 +10,15 @@ use utoipa::ToSchema;
 use utoipa_axum::routes;
 use uuid::Uuid;
 
-use super::queries::{AttemptArrays, list_accommodated_due_times, list_attempt_arrays};
+use super::queries::{
+    AttemptArrays, list_accommodated_due_times, list_attempt_arrays, list_late_answer_keys,
+};
 use super::results::{AssignmentResult, is_late_arrival};
 use crate::assignments::queries::{Assignment, list_class_assignments};
-use crate::auth::Educator;
-use crate::classes::changes::respond_if_changed;
+use crate::classes::poll::ClassPoll;
 use crate::classes::roster::{RosterEntry, list_roster};
 use crate::error::ApiResult;
 use crate::http::ApiRouter;
-use crate::http::etag::IfNoneMatch;
-use crate::http::extract::Path;
 use crate::state::AppState;
 
 pub fn build_router() -> ApiRouter {
@@ -42,76 +41,104 @@ struct StudentProgress {
     results: Vec<AssignmentResult>,
 }
 
-async fn load_class_progress(pool: &PgPool, class_id: Uuid) -> sqlx::Result<ClassProgress> {
-    let mut connection = pool.acquire().await?;
-    let roster = list_roster(&mut *connection, class_id).await?;
-    let mut assignments = list_class_assignments(&mut *connection, class_id).await?;
-    assignments.retain(|assignment| !assignment.archived);
-    let assignment_ids: Vec<Uuid> = assignments.iter().map(|assignment| assignment.id).collect();
-    let due_times = list_accommodated_due_times(&mut connection, &assignment_ids).await?;
-    let attempt_arrays = list_attempt_arrays(&mut connection, &assignment_ids).await?;
-    drop(connection);
-
-    let mut students: Vec<StudentProgress> = roster
-        .into_iter()
-        .map(|entry| {
-            let build_result = |&assignment_id: &Uuid| {
-                let key = entry.user_id.map(|user_id| (user_id, assignment_id));
-                AssignmentResult::new(key.and_then(|key| due_times.get(&key).copied()))
-            };
-            let results = assignment_ids.iter().map(build_result).collect();
-            StudentProgress { entry, results }
-        })
-        .collect();
-    add_attempts(&mut students, &assignments, &attempt_arrays);
-    Ok(ClassProgress {
-        assignments,
-        students,
-    })
+/// Addresses the results of a `ClassProgress` by user ID and assignment ID.
+struct Grid {
+    progress: ClassProgress,
+    row_indexes: HashMap<Uuid, usize>,
+    column_indexes: HashMap<Uuid, usize>,
 }
 
-/// Skips the attempts of students who have left the class.
-fn add_attempts(
-    students: &mut [StudentProgress],
-    assignments: &[Assignment],
-    attempt_arrays: &[AttemptArrays],
-) {
-    let mut rows: HashMap<Uuid, &mut [AssignmentResult]> = students
-        .iter_mut()
-        .filter_map(|student| Some((student.entry.user_id?, student.results.as_mut_slice())))
-        .collect();
-    for (column_index, attempts) in attempt_arrays.iter().enumerate() {
-        for (index, user_id) in attempts.user_ids.iter().enumerate() {
-            let Some(row) = rows.get_mut(user_id) else {
-                continue;
-            };
-            let result = &mut row[column_index];
-            let due_at = result.due_at.unwrap_or(assignments[column_index].due_at);
-            let arrived_late = is_late_arrival(attempts.received_times[index], due_at);
-            result.add_attempt(
-                attempts.statuses[index],
-                attempts.scores[index],
-                arrived_late,
-            );
-            result.has_late_answers |= attempts.late_answer_flags[index];
+impl Grid {
+    fn new(roster: Vec<RosterEntry>, assignments: Vec<Assignment>) -> Self {
+        let row_indexes = roster
+            .iter()
+            .enumerate()
+            .filter_map(|(index, entry)| Some((entry.user_id?, index)))
+            .collect();
+        let column_indexes = assignments
+            .iter()
+            .enumerate()
+            .map(|(index, assignment)| (assignment.id, index))
+            .collect();
+        let results = vec![AssignmentResult::default(); assignments.len()];
+        let students = roster
+            .into_iter()
+            .map(|entry| StudentProgress {
+                entry,
+                results: results.clone(),
+            })
+            .collect();
+        Self {
+            progress: ClassProgress {
+                assignments,
+                students,
+            },
+            row_indexes,
+            column_indexes,
+        }
+    }
+
+    /// Returns `None` for a student who has left the class.
+    fn find_cell(
+        &mut self,
+        user_id: Uuid,
+        assignment_id: Uuid,
+    ) -> Option<(&Assignment, &mut AssignmentResult)> {
+        let row_index = *self.row_indexes.get(&user_id)?;
+        let column_index = *self.column_indexes.get(&assignment_id)?;
+        let ClassProgress {
+            assignments,
+            students,
+        } = &mut self.progress;
+        Some((
+            &assignments[column_index],
+            &mut students[row_index].results[column_index],
+        ))
+    }
+
+    /// Call it after the students' own due times are set.
+    fn add_attempts(&mut self, attempts: &AttemptArrays) {
+        for (index, &user_id) in attempts.user_ids.iter().enumerate() {
+            if let Some((assignment, result)) = self.find_cell(user_id, attempts.assignment_id) {
+                let due_at = result.due_at.unwrap_or(assignment.due_at);
+                let arrived_late = is_late_arrival(attempts.received_times[index], due_at);
+                result.add_attempt(
+                    attempts.statuses[index],
+                    attempts.scores[index],
+                    arrived_late,
+                );
+            }
         }
     }
 }
 
+async fn load_class_progress(pool: &PgPool, class_id: Uuid) -> sqlx::Result<ClassProgress> {
+    let connection = &mut *pool.acquire().await?;
+    let roster = list_roster(&mut *connection, class_id).await?;
+    let mut assignments = list_class_assignments(&mut *connection, class_id).await?;
+    assignments.retain(|assignment| !assignment.archived);
+    let assignment_ids: Vec<Uuid> = assignments.iter().map(|assignment| assignment.id).collect();
+
+    let mut grid = Grid::new(roster, assignments);
+    for row in list_accommodated_due_times(&mut *connection, &assignment_ids).await? {
+        if let Some((_, result)) = grid.find_cell(row.user_id, row.assignment_id) {
+            result.due_at = Some(row.due_at);
+        }
+    }
+    for attempts in list_attempt_arrays(&mut *connection, &assignment_ids).await? {
+        grid.add_attempts(&attempts);
+    }
+    for (user_id, assignment_id) in list_late_answer_keys(connection, &assignment_ids).await? {
+        if let Some((_, result)) = grid.find_cell(user_id, assignment_id) {
+            result.has_late_answers = true;
+        }
+    }
+    Ok(grid.progress)
+}
+
 /// Answers 304 while the class is unchanged. Nothing in it depends on the current time.
 #[utoipa::path(get, path = "/classes/{classId}/progress", tag = "classes", params(("classId" = Uuid, Path)), responses((status = 200, body = ClassProgress)))]
-async fn get_class_progress(
-    State(state): State<AppState>,
-    educator: Educator,
-    Path(class_id): Path<Uuid>,
-    if_none_match: IfNoneMatch,
-) -> ApiResult<Response> {
-    respond_if_changed(
-        &state.pool,
-        educator,
-        class_id,
-        if_none_match,
-        load_class_progress(&state.pool, class_id),
-    )
-    .await
+async fn get_class_progress(State(state): State<AppState>, poll: ClassPoll) -> ApiResult<Response> {
+    poll.respond_if_changed(load_class_progress(&state.pool, poll.class_id))
+        .await
 }

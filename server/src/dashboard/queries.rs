@@ -1,10 +1,8 @@
-//! A class is a small part of each table. These queries use lateral and scalar subqueries, which
-//! look rows up by index whatever the statistics say, where a plain join can read a whole table.
-
-use std::collections::HashMap;
+//! A class is a small part of each table. Lateral and scalar subqueries look its rows up by index
+//! whatever the statistics say, where a plain join can read a whole table.
 
 use chrono::{DateTime, Utc};
-use sqlx::{PgConnection, PgExecutor};
+use sqlx::PgExecutor;
 use uuid::Uuid;
 
 use crate::attempts::AttemptStatus;
@@ -12,57 +10,71 @@ use crate::attempts::AttemptStatus;
 /// One assignment's attempts as parallel arrays. A large class has 40,000 attempts, which take
 /// several times as long to send and decode as rows.
 pub struct AttemptArrays {
+    pub assignment_id: Uuid,
     pub user_ids: Vec<Uuid>,
     pub statuses: Vec<AttemptStatus>,
     pub scores: Vec<Option<i32>>,
     pub received_times: Vec<Option<DateTime<Utc>>>,
-    pub late_answer_flags: Vec<bool>,
 }
 
-/// Returns one element for each of `assignment_ids`, in that order.
 pub async fn list_attempt_arrays(
-    connection: &mut PgConnection,
+    executor: impl PgExecutor<'_>,
     assignment_ids: &[Uuid],
 ) -> sqlx::Result<Vec<AttemptArrays>> {
     sqlx::query_as!(
         AttemptArrays,
-        r#"SELECT coalesce(user_ids, '{}') AS "user_ids!",
-                  coalesce(statuses, '{}') AS "statuses!: _",
-                  coalesce(scores, '{}') AS "scores!: _",
-                  coalesce(received_times, '{}') AS "received_times!: _",
-                  coalesce(late_answer_flags, '{}') AS "late_answer_flags!"
-           FROM unnest($1::uuid[]) WITH ORDINALITY AS assignment (id, position)
-           CROSS JOIN LATERAL (
-               SELECT array_agg(user_id) AS user_ids, array_agg(status) AS statuses,
-                      array_agg(score) AS scores, array_agg(received_at) AS received_times,
-                      array_agg(EXISTS (SELECT FROM late_answers WHERE attempt_id = attempts.id))
-                          AS late_answer_flags
-               FROM attempts WHERE assignment_id = assignment.id) AS arrays
-           ORDER BY position"#,
+        r#"SELECT assignment_id AS "assignment_id!", array_agg(user_id) AS "user_ids!",
+                  array_agg(status) AS "statuses!: _", array_agg(score) AS "scores!: _",
+                  array_agg(received_at) AS "received_times!: _"
+           FROM attempts WHERE assignment_id = ANY($1) GROUP BY assignment_id"#,
         assignment_ids,
     )
-    .fetch_all(connection)
+    .fetch_all(executor)
     .await
 }
 
-/// Returns the due time of each accommodation, by user ID and assignment ID.
-pub async fn list_accommodated_due_times(
-    connection: &mut PgConnection,
+/// Returns the user ID and assignment ID of each attempt that has late answers.
+pub async fn list_late_answer_keys(
+    executor: impl PgExecutor<'_>,
     assignment_ids: &[Uuid],
-) -> sqlx::Result<HashMap<(Uuid, Uuid), DateTime<Utc>>> {
+) -> sqlx::Result<Vec<(Uuid, Uuid)>> {
+    // The join narrows the attempts to a few. As a condition, `late_answers` would be probed for
+    // every attempt, or read every answer.
     let rows = sqlx::query!(
-        r#"SELECT user_id, assignment_id, student_assignment.due_at AS "due_at!"
-           FROM accommodations CROSS JOIN LATERAL (
-               SELECT due_at FROM student_assignments
-               WHERE assignment_id = accommodations.assignment_id AND user_id = accommodations.user_id
-               LIMIT 1) AS student_assignment
-           WHERE assignment_id = ANY($1)"#,
+        r#"SELECT user_id, assignment_id AS "assignment_id!",
+                  EXISTS (SELECT FROM late_answers WHERE attempt_id = attempts.id) AS "has_late_answers!"
+           FROM attempts
+           WHERE assignment_id = ANY($1) AND id IN (SELECT attempt_id FROM answers WHERE late)"#,
         assignment_ids,
     )
-    .map(|row| ((row.user_id, row.assignment_id), row.due_at))
-    .fetch_all(connection)
+    .fetch_all(executor)
     .await?;
-    Ok(HashMap::from_iter(rows))
+    let late_rows = rows.into_iter().filter(|row| row.has_late_answers);
+    Ok(late_rows
+        .map(|row| (row.user_id, row.assignment_id))
+        .collect())
+}
+
+pub struct AccommodatedDueTime {
+    pub user_id: Uuid,
+    pub assignment_id: Uuid,
+    pub due_at: DateTime<Utc>,
+}
+
+pub async fn list_accommodated_due_times(
+    executor: impl PgExecutor<'_>,
+    assignment_ids: &[Uuid],
+) -> sqlx::Result<Vec<AccommodatedDueTime>> {
+    sqlx::query_as!(
+        AccommodatedDueTime,
+        r#"SELECT user_id, assignment_id,
+                  (SELECT get_student_due_at(due_at, accommodations.due_at, extra_time_min)
+                   FROM assignments WHERE id = assignment_id) AS "due_at!"
+           FROM accommodations WHERE assignment_id = ANY($1)"#,
+        assignment_ids,
+    )
+    .fetch_all(executor)
+    .await
 }
 
 pub struct VersionAttempts {

@@ -21,7 +21,7 @@ pub enum ResultStatus {
 }
 
 /// False and null fields are omitted, because a large class has 40,000 results.
-#[derive(Debug, Default, Serialize, ToSchema)]
+#[derive(Clone, Debug, Default, Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct AssignmentResult {
     status: ResultStatus,
@@ -48,14 +48,6 @@ pub fn is_late_arrival(received_at: Option<DateTime<Utc>>, due_at: DateTime<Utc>
 }
 
 impl AssignmentResult {
-    /// The result before the first attempt.
-    pub fn new(due_at: Option<DateTime<Utc>>) -> Self {
-        Self {
-            due_at,
-            ..Self::default()
-        }
-    }
-
     /// The best submitted score counts. Of two equal scores, one that arrived in time counts.
     pub fn add_attempt(&mut self, status: AttemptStatus, score: Option<i32>, arrived_late: bool) {
         let status = match status {

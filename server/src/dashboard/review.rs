@@ -1,7 +1,6 @@
-//! A student's attempts and answers, and the educator's acceptance of expired or late work.
+//! A student's attempts and answers.
 
 use axum::extract::State;
-use axum::http::StatusCode;
 use serde::Serialize;
 use sqlx::PgPool;
 use utoipa::ToSchema;
@@ -11,29 +10,21 @@ use uuid::Uuid;
 use super::queries::{find_attempt_user_id, list_late_attempt_ids, list_student_attempt_ids};
 use super::results::is_late_arrival;
 use crate::attempts::answers::{list_answers, list_late_answers};
-use crate::attempts::completion::accept_late_work;
-use crate::attempts::queries::{list_attempts_by_id, lock_attempt, lock_user_results};
+use crate::attempts::queries::list_attempts_by_id;
 use crate::attempts::scoring::{compute_score, is_correct};
 use crate::attempts::{Answer, Attempt, AttemptStatus};
 use crate::auth::Educator;
-use crate::classes::access::{begin_class_change, require_own_class};
+use crate::classes::access::require_own_class;
 use crate::error::{ApiError, ApiResult};
 use crate::http::ApiRouter;
 use crate::http::extract::{Json, Path};
 use crate::lessons::Question;
 use crate::state::AppState;
 
-const ATTEMPT_OPEN: ApiError = ApiError::refused(
-    StatusCode::CONFLICT,
-    "attempt_open",
-    "The student is still working on this attempt.",
-);
-
 pub fn build_router() -> ApiRouter {
     ApiRouter::new()
         .routes(routes!(list_student_attempts))
         .routes(routes!(get_attempt_review))
-        .routes(routes!(accept_attempt))
 }
 
 #[derive(Serialize, ToSchema)]
@@ -170,33 +161,4 @@ async fn get_attempt_review(
         score_if_accepted: compute_score(&version.content, &[late_answers, answers].concat()),
         attempt,
     }))
-}
-
-/// Scores an expired attempt, and counts an ended attempt's late answers.
-#[utoipa::path(
-    post,
-    path = "/classes/{classId}/attempts/{attemptId}/accept",
-    tag = "classes",
-    params(("classId" = Uuid, Path), ("attemptId" = Uuid, Path)),
-    responses((status = 204))
-)]
-async fn accept_attempt(
-    State(state): State<AppState>,
-    educator: Educator,
-    Path((class_id, attempt_id)): Path<(Uuid, Uuid)>,
-) -> ApiResult<StatusCode> {
-    let mut transaction = begin_class_change(&state.pool, educator, class_id).await?;
-    let user_id = find_attempt_user_id(&mut *transaction, class_id, attempt_id)
-        .await?
-        .ok_or(ApiError::NotFound)?;
-    lock_user_results(&mut transaction, user_id).await?;
-    let attempt = lock_attempt(&mut transaction, attempt_id)
-        .await?
-        .ok_or(ApiError::NotFound)?;
-    if attempt.status == AttemptStatus::InProgress {
-        return Err(ATTEMPT_OPEN);
-    }
-    accept_late_work(&state, &mut transaction, &attempt).await?;
-    transaction.commit().await?;
-    Ok(StatusCode::NO_CONTENT)
 }

@@ -40,6 +40,7 @@ pub async fn list_visible_lessons(
     executor: impl PgExecutor<'_>,
     user_id: Uuid,
 ) -> sqlx::Result<Vec<LessonSummary>> {
+    // With `ORDER BY id LIMIT 1` for the open attempt, the planner can read the whole primary key.
     sqlx::query_as!(
         LessonSummary,
         r#"SELECT lessons.id, version.id AS version_id, version.type AS "lesson_type: LessonType",
@@ -50,9 +51,8 @@ pub async fn list_visible_lessons(
                           WHERE user_id = $1 AND item_type = 'lesson' AND item_id = lessons.id) AS "completed!",
                   (SELECT max(score) FROM attempts
                    WHERE user_id = $1 AND lesson_id = lessons.id) AS best_score,
-                  (SELECT id FROM attempts
-                   WHERE user_id = $1 AND lesson_id = lessons.id AND status = 'in_progress'
-                   ORDER BY id LIMIT 1) AS open_attempt_id
+                  (SELECT (array_agg(id ORDER BY id))[1] FROM attempts
+                   WHERE user_id = $1 AND lesson_id = lessons.id AND status = 'in_progress') AS open_attempt_id
            FROM lessons JOIN lesson_versions AS version ON version.id = published_version_id
            WHERE lessons.id IN (SELECT id FROM visible_lesson_ids($1))
            ORDER BY institution_id NULLS FIRST, version.type, position, title, lessons.id"#,

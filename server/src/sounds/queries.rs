@@ -1,5 +1,3 @@
-use std::collections::HashSet;
-
 use sqlx::{PgExecutor, PgPool};
 
 use super::catalog::Catalog;
@@ -48,14 +46,4 @@ pub async fn upsert_sounds(
     .execute(executor)
     .await?;
     Ok(())
-}
-
-/// Returns the IDs of the simulated sounds and of the recordings that have been imported.
-pub async fn list_available_sound_ids(
-    executor: impl PgExecutor<'_>,
-) -> sqlx::Result<HashSet<String>> {
-    let ids = sqlx::query_scalar!("SELECT id FROM sounds WHERE available")
-        .fetch_all(executor)
-        .await?;
-    Ok(ids.into_iter().collect())
 }
