@@ -11,6 +11,7 @@ const { regular, semibold, bold } = fontFamilies;
 export const textStyles = {
   display: { fontFamily: bold, fontSize: 48, lineHeight: 56, letterSpacing: -1.2 },
   title: { fontFamily: bold, fontSize: 32, lineHeight: 40, letterSpacing: -0.8 },
+  titleSmall: { fontFamily: bold, fontSize: 26, lineHeight: 32, letterSpacing: -0.5 },
   heading: { fontFamily: bold, fontSize: 21, lineHeight: 27, letterSpacing: -0.3 },
   lead: { fontFamily: semibold, fontSize: 18, lineHeight: 25, letterSpacing: -0.2 },
   body: { fontFamily: regular, fontSize: 16, lineHeight: 22 },

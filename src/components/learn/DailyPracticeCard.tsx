@@ -35,7 +35,7 @@ function describePractice(
   if (isDoneToday) return 'Done for today · another round is ready';
   const newCount = round?.newSoundIds.length;
   if (newCount) return `${formatCount(newCount, 'new sound')} · about 5 min`;
-  return 'New patients every day · about 5 min';
+  return 'New patients · about 5 min';
 }
 
 export function DailyPracticeCard(): ReactElement {

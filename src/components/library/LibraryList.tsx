@@ -16,20 +16,20 @@ type Props = {
   header: ReactElement | undefined;
   emptyState: ReactElement;
   /** The list scrolls to the top when this changes. */
-  query: string;
+  scrollKey: string;
 };
 
 const INITIAL_ITEM_COUNT = 14;
 const RENDERED_SCREEN_COUNT = 5;
 
 /** A FlatList, because FlashList throws when filtering removes rows that it is still measuring. */
-export function LibraryList({ items, header, emptyState, query }: Props): ReactElement {
+export function LibraryList({ items, header, emptyState, scrollKey }: Props): ReactElement {
   const listRef = useRef<FlatList<LibraryItem>>(null);
   const { sitesById } = useSoundCatalog();
   const isLocked = useIsContentLocked();
   const { clip, status, position, toggle, stop } = usePlayback();
 
-  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [scrollKey]);
 
   // A sound whose row is filtered out would have no Pause button.
   const isClipListed = items.some((item) => item.key === clip?.soundId);

@@ -126,7 +126,7 @@ export function LibraryScreen(): ReactElement {
         items={buildItems()}
         header={hasSidebar ? undefined : filters}
         emptyState={emptyState}
-        query={query}
+        scrollKey={hasSidebar ? `${category} ${source} ${query}` : query}
       />
     </TabScreen>
   );

@@ -38,7 +38,7 @@ export function PracticeSummary({
         icon={categoryIcons[sound.category]}
         family={sound.category}
         title={sound.title}
-        detail={isPerfect ? 'All correct' : 'Comes back tomorrow'}
+        detail={isPerfect ? 'All correct' : 'Review tomorrow'}
         trailing={
           <Badge
             label={`${countCorrect(items)} of ${items.length}`}

@@ -15,6 +15,7 @@ export function RoundPlaceholder({ title, error, onRetry }: Props): ReactElement
       return (
         <EmptyState
           icon="cloud-off-outline"
+          family="neutral"
           title="No round on this device"
           message="Connect to the internet to get your next patients."
         />

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { SoundClipPlayer } from '@/src/components/shared/audio';
+import { StepHeading } from '@/src/components/shared/lesson/StepHeading';
 import { type StepFrame, StepScreen } from '@/src/components/shared/lesson/StepScreen';
 import { Card, Text } from '@/src/components/ui';
 import { useSound } from '@/src/hooks/useSoundCatalog';
@@ -12,9 +13,7 @@ export function SoundIntroduction({ frame, soundId, onContinue }: Props): ReactE
   const sound = useSound(soundId);
   return (
     <StepScreen frame={frame} action={{ label: 'Continue', onPress: onContinue }}>
-      <Text variant="heading" role="heading" aria-level={2}>
-        Learn this sound
-      </Text>
+      <StepHeading>Learn this sound</StepHeading>
       <SoundClipPlayer reference={{ soundId }} waveform="labeled" />
       {sound && (
         <Card>

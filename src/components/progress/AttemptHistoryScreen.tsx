@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
+import { returnToLearn } from '@/src/components/shared/lesson/navigation';
 import { QueryContent } from '@/src/components/shared/QueryContent';
 import { Button, EmptyState, RowGroup, StackScreen } from '@/src/components/ui';
 import { type AttemptPage, useListAttemptsQuery } from '@/src/data/api';
@@ -21,6 +22,7 @@ function AttemptRows({ page }: { page: AttemptPage }): ReactElement {
         icon="history"
         title="No attempts yet"
         message="Take a lesson or a quiz, and it shows up here."
+        action={{ label: 'Go to Learn', onPress: returnToLearn }}
       />
     );
   }

@@ -12,7 +12,6 @@ export function PlacementRow({ correctCount, tryCount }: PlacementAccuracy): Rea
       <SectionLabel>Stethoscope placement</SectionLabel>
       <RowGroup>
         <ListRow
-          icon="stethoscope"
           title={
             hasTries
               ? `${Math.round((100 * correctCount) / tryCount)}% on the first tap`

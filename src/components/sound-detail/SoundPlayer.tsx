@@ -23,6 +23,9 @@ import { TransportControls } from './TransportControls';
 
 type Props = { sound: Sound; waveformHeight?: number };
 
+/** A longer title would take three lines at 320 pt, and push the controls off the screen. */
+const MAX_LARGE_TITLE_LENGTH = 24;
+
 /** The player of Sound Detail, drawn on the category's solid color. */
 export function SoundPlayer({ sound, waveformHeight }: Props): ReactElement {
   const { sitesById } = useSoundCatalog();
@@ -60,7 +63,13 @@ export function SoundPlayer({ sound, waveformHeight }: Props): ReactElement {
         <Text variant="overline" tone="onSolidSecondary" align="center">
           {joinDetails([categoryNames[sound.category], sourceNames[sound.source]])}
         </Text>
-        <Text variant="title" tone="onSolid" align="center" role="heading" aria-level={1}>
+        <Text
+          variant={sound.title.length > MAX_LARGE_TITLE_LENGTH ? 'titleSmall' : 'title'}
+          tone="onSolid"
+          align="center"
+          role="heading"
+          aria-level={1}
+        >
           {sound.title}
         </Text>
         <Text tone="onSolid" align="center" aria-live="polite">

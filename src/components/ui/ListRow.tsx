@@ -24,6 +24,8 @@ type Props = {
   trailingAction?: ReactNode;
   /** Rendered under the detail line. */
   children?: ReactNode;
+  /** For a row that selects something, or whose picture already invites a press. */
+  hidesChevron?: boolean;
   destructive?: boolean;
   disabled?: boolean;
   onPress?: () => void;
@@ -42,6 +44,7 @@ export function ListRow({
   leadingAction,
   trailingAction,
   children,
+  hidesChevron,
   destructive,
   disabled,
   onPress,
@@ -50,8 +53,8 @@ export function ListRow({
 }: Props): ReactElement {
   const isLargeText = useIsLargeText();
   const iconFamily = destructive ? 'error' : family;
-  const hasChevron =
-    onPress !== undefined && !trailing && !trailingIcon && !trailingAction && !destructive;
+  const hasTrailingContent = Boolean(trailing || trailingIcon || trailingAction);
+  const hasChevron = onPress !== undefined && !hasTrailingContent && !hidesChevron && !destructive;
   const content = (
     <>
       {icon && !isLargeText && <IconTile icon={icon} family={iconFamily} size={40} />}

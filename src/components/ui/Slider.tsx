@@ -24,10 +24,8 @@ export function Slider(props: RangeProps): ReactElement {
   const [draggedValue, setDraggedValue] = useState<number>();
   return (
     <View role="group" aria-label={label} style={styles.container}>
-      <View style={styles.row}>
-        <Text variant="bodyStrong" style={styles.label}>
-          {label}
-        </Text>
+      <View style={styles.heading}>
+        <Text variant="bodyStrong">{label}</Text>
         <Text variant="bodyStrong" tone={family} tabular aria-live="polite">
           {formatValue(draggedValue ?? value)}
         </Text>
@@ -35,7 +33,7 @@ export function Slider(props: RangeProps): ReactElement {
       <View style={styles.row}>
         <StepButton direction={-1} {...props} />
         {/* The step buttons are the accessible control: the web slider exposes no value and takes no focus. */}
-        <View aria-hidden style={styles.label}>
+        <View aria-hidden style={styles.track}>
           <NativeSlider
             value={value}
             minimumValue={min}
@@ -66,6 +64,12 @@ export function Slider(props: RangeProps): ReactElement {
 const styles = StyleSheet.create({
   container: { gap: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  label: { flex: 1 },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+  track: { flex: 1 },
   slider: { height: MIN_TOUCH_SIZE },
 });

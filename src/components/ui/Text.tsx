@@ -17,6 +17,7 @@ type Props = TextProps & {
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   display: 1.3,
   title: 1.4,
+  titleSmall: 1.4,
   heading: 1.6,
   lead: 1.8,
 };

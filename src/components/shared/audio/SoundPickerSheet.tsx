@@ -64,6 +64,7 @@ function SoundPickerList({ sounds, selectedId, onSelect }: ListProps): ReactElem
               sound.id === selectedId && <Icon name="check" tone="brand" label="Selected" />
             )
           }
+          hidesChevron
           onPress={() => onSelect(sound)}
         />
       </RowGroupItem>

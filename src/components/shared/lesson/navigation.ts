@@ -4,7 +4,7 @@ export function openLesson(lessonId: string): void {
   router.push({ pathname: '/lessons/[id]', params: { id: lessonId } });
 }
 
-/** Closes the player. The Learn tab shows the result. */
+/** Closes every screen above the tabs. The Learn tab shows the latest result. */
 export function returnToLearn(): void {
   router.dismissTo('/learn');
 }

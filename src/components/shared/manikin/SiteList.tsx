@@ -30,6 +30,7 @@ export function SiteList({ sites, onSitePress, renderStatus }: SiteListProps): R
                   title={site.shortName}
                   detail={site.landmark}
                   trailing={renderStatus?.(site)}
+                  hidesChevron
                   onPress={() => onSitePress(site)}
                 />
               ))}

@@ -70,6 +70,7 @@ export function VideoRow({ video, showsSummary }: Props): ReactElement {
           isWatched && <Icon name="check-circle" size={22} tone="success" />
         )
       }
+      hidesChevron={!isLargeText}
       onPress={() => router.push(isLocked ? '/paywall' : `/videos/${video.id}`)}
     >
       {showsSummary && (

@@ -32,6 +32,9 @@ export function SitePlayer({ playback, clip, site, category, soundTitle }: Props
   const waveform = useWaveform(clip.waveformUrl, hasFailed);
   const height = useIsWideLayout() ? WAVEFORM_HEIGHTS.wide : WAVEFORM_HEIGHTS.phone;
   const isLargeText = useIsLargeText();
+  // A constant height keeps the manikin still while the stethoscope moves between sites.
+  // The arteries have the longest landmarks.
+  const lineCount = category === 'bruit' ? 3 : 2;
   const waveformProps = { waveform, category, position: playback.position, height };
   const location = soundTitle ? `${site.shortName} · ${site.landmark}` : site.landmark;
   return (
@@ -41,8 +44,8 @@ export function SitePlayer({ playback, clip, site, category, soundTitle }: Props
         <Text
           variant="caption"
           tone={hasFailed ? 'error' : 'secondary'}
-          numberOfLines={isLargeText ? undefined : 2}
-          style={styles.caption}
+          numberOfLines={isLargeText ? undefined : lineCount}
+          style={{ minHeight: lineCount * textStyles.caption.lineHeight }}
         >
           {hasFailed ? errorMessage : location}
         </Text>
@@ -68,8 +71,7 @@ export function SitePlayer({ playback, clip, site, category, soundTitle }: Props
 
 const styles = StyleSheet.create({
   text: { paddingHorizontal: spacing.xs },
-  // A constant height keeps the manikin still while the stethoscope moves between sites.
-  caption: { minHeight: 2 * textStyles.caption.lineHeight },
+
   transport: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   waveform: { flex: 1 },
 });
