@@ -1,4 +1,4 @@
-export type ColorScheme = 'light' | 'dark';
+type ColorScheme = 'light' | 'dark';
 
 export type FamilyName =
   | 'brand'
@@ -11,7 +11,7 @@ export type FamilyName =
   | 'error'
   | 'neutral';
 
-export type ColorFamily = {
+type ColorFamily = {
   /** Fill under `onSolid` text. */
   solid: string;
   /** Darker fill for panels and controls on `solid`. */

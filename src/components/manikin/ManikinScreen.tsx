@@ -1,15 +1,15 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { CatalogFallback } from '@/src/components/shared/manikin/CatalogFallback';
-import { Button, ErrorState, TabScreen } from '@/src/components/ui';
+import { ErrorState, TabScreen } from '@/src/components/ui';
 import { useEntitlement } from '@/src/hooks/useEntitlement';
 import { useSoundCatalog } from '@/src/hooks/useSoundCatalog';
-import { radii, spacing } from '@/src/theme';
+import { spacing } from '@/src/theme';
 
 import { FreeExamination } from './FreeExamination';
 import { findNormalSounds } from './patient';
+import { PracticeButton } from './PracticeButton';
 
 export function ManikinScreen(): ReactElement {
   const catalog = useSoundCatalog();
@@ -31,15 +31,7 @@ export function ManikinScreen(): ReactElement {
       title="Manikin"
       width="wide"
       contentStyle={styles.content}
-      action={
-        <Button
-          label="Practice"
-          accessibilityLabel="Practice placement"
-          compact
-          onPress={() => router.push('/placement')}
-          style={styles.practiceButton}
-        />
-      }
+      action={<PracticeButton />}
     >
       {renderContent()}
     </TabScreen>
@@ -48,5 +40,4 @@ export function ManikinScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   content: { paddingBottom: spacing.md },
-  practiceButton: { paddingHorizontal: spacing.lg, borderRadius: radii.pill },
 });

@@ -13,7 +13,7 @@ export type Patient = {
   normalSounds: Record<Category, Sound>;
 };
 
-export type HeardSound = { title: string; sound: Sound; clip: SoundClip };
+type HeardSound = { title: string; sound: Sound; clip: SoundClip };
 
 const NORMAL_TITLES: Record<Category, string> = {
   cardiac: 'Normal heart sounds',

@@ -14,7 +14,7 @@ import { SwitchRow, Text } from '@/src/components/ui';
 import type { AuscultationSite, ManikinView, Sound } from '@/src/data/api';
 import { getClip } from '@/src/data/sounds/clip';
 import { usePlayback } from '@/src/hooks/usePlayback';
-import { spacing, useIsWideLayout } from '@/src/theme';
+import { spacing, useIsSidebarLayout } from '@/src/theme';
 
 import { FeedbackPanel } from './FeedbackPanel';
 import { listAnswerMarkers, listHintMarkers } from './placementMarkers';
@@ -42,7 +42,7 @@ export function PlacementQuestion({
   const [{ sex, showsAnatomy, showsPlacementHints }, updatePreferences] = useManikinPreferences();
   const [view, setView] = useState<ManikinView>('anterior');
   const playback = usePlayback({ loop: true });
-  const isWide = useIsWideLayout();
+  const hasSidebar = useIsSidebarLayout();
 
   const sites = listSystemSites(allSites, sex, sound.category);
   const viewSites = sites.filter((site) => site.view === view);
@@ -102,7 +102,7 @@ export function PlacementQuestion({
           onSitePress={(site) => handleTap({ site })}
           onMiss={(point) => handleTap({ miss: { view, point } })}
         >
-          <ManikinTools family="brand" siteList={isWide ? undefined : siteList} />
+          <ManikinTools family="brand" siteList={hasSidebar ? undefined : siteList} />
           {!answer && <ManikinNote text="Your first tap counts" family="brand" />}
         </ZoomableManikin>
       }

@@ -4,7 +4,7 @@ import type { AuscultationSite } from '@/src/data/api';
 
 import type { Answer } from './round';
 
-export type Feedback = { title: string; message: string };
+type Feedback = { title: string; message: string };
 
 const AORTIC_ROOT_NOTE = 'A murmur that is loudest on the right suggests a dilated aortic root.';
 const BREAST_NOTE = 'Ask her to lift the breast, and listen beneath it.';

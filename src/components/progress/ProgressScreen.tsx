@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
+import { UnsyncedResults } from '@/src/components/shared/attempts/UnsyncedResults';
 import { ErrorState, Skeleton, SkeletonRows, TabScreen } from '@/src/components/ui';
 import { useGetProgressSummaryQuery, useListAttemptsQuery } from '@/src/data/api';
 import { getErrorMessage } from '@/src/data/errorMessages';
@@ -50,7 +51,12 @@ export function ProgressScreen(): ReactElement {
       );
     }
     if (!hasFailed) return <SkeletonRows rowCount={3} />;
-    return <ErrorState message={getErrorMessage(summaryQuery.error)} onRetry={refreshProgress} />;
+    return (
+      <>
+        <UnsyncedResults />
+        <ErrorState message={getErrorMessage(summaryQuery.error)} onRetry={refreshProgress} />
+      </>
+    );
   }
 
   return (

@@ -27,7 +27,6 @@ type Props = {
   disabled?: boolean;
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
-  testID?: string;
 };
 
 export function Button({
@@ -41,7 +40,6 @@ export function Button({
   disabled,
   accessibilityLabel,
   style,
-  testID,
 }: Props): ReactElement {
   const { backgroundColor, color } = useControlColors(variant, family);
   return (
@@ -50,7 +48,6 @@ export function Button({
       disabled={disabled || loading}
       aria-busy={loading}
       aria-label={accessibilityLabel ?? label}
-      testID={testID}
       style={[
         styles.button,
         compact && styles.compact,

@@ -1,5 +1,6 @@
-import { type ReactElement, useRef } from 'react';
-import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import {
   MAX_CONTROL_FONT_SCALE,
@@ -32,12 +33,17 @@ export function ChipRow<Value extends string | number>({
   const { colors } = useTheme();
   const scrollRef = useRef<ScrollView>(null);
 
-  function revealChip({ nativeEvent }: LayoutChangeEvent): void {
+  const isMotionReduced = useReducedMotion();
+  const [chipOffsets, setChipOffsets] = useState<Partial<Record<Value, number>>>({});
+  const selectedOffset = value === undefined ? undefined : chipOffsets[value];
+
+  useEffect(() => {
+    if (selectedOffset === undefined) return;
     scrollRef.current?.scrollTo({
-      x: Math.max(0, nativeEvent.layout.x - REVEAL_OFFSET),
-      animated: false,
+      x: Math.max(0, selectedOffset - REVEAL_OFFSET),
+      animated: !isMotionReduced,
     });
-  }
+  }, [selectedOffset, isMotionReduced]);
 
   const chips = (
     <View
@@ -54,7 +60,9 @@ export function ChipRow<Value extends string | number>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            onLayout={isSelected ? revealChip : undefined}
+            onLayout={({ nativeEvent: { layout } }) =>
+              setChipOffsets((offsets) => ({ ...offsets, [option.value]: layout.x }))
+            }
             style={[
               styles.chip,
               { backgroundColor, borderColor: isSelected ? backgroundColor : colors.border },

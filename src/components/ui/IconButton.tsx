@@ -21,7 +21,6 @@ type Props = {
   loading?: boolean;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
-  testID?: string;
 };
 
 export function IconButton({
@@ -35,7 +34,6 @@ export function IconButton({
   loading,
   disabled,
   style,
-  testID,
 }: Props): ReactElement {
   const { backgroundColor, color } = useControlColors(variant, family);
   const toneColor = useForegroundColor(tone);
@@ -46,7 +44,6 @@ export function IconButton({
       disabled={disabled}
       aria-label={label}
       aria-busy={loading}
-      testID={testID}
       style={[styles.button, { width: size, height: size, backgroundColor }, style]}
     >
       {loading ? (

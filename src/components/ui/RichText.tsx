@@ -4,22 +4,21 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/src/theme';
 
 import { Text } from './Text';
-import type { Tone } from './useForegroundColor';
 
-type Props = { children: string; tone?: Tone };
+type Props = { children: string };
 
 const BULLET_PREFIX = '- ';
 // A block ends at a blank line, before a bullet line and after a bullet line.
 const BLOCK_PATTERN = /^- .*|^.*\S.*(?:\n(?!- ).*\S.*)*/gm;
 const BOLD_PATTERN = /\*\*(.+?)\*\*/;
 
-function renderSpans(text: string, tone: Tone | undefined): ReactNode[] {
+function renderSpans(text: string): ReactNode[] {
   // `split` puts the capture group's matches at the odd indexes.
   return text.split(BOLD_PATTERN).map((span, index) =>
     index % 2 === 0 ? (
       span
     ) : (
-      <Text key={index} variant="bodyStrong" tone={tone} style={styles.text}>
+      <Text key={index} variant="bodyStrong" style={styles.text}>
         {span}
       </Text>
     ),
@@ -27,7 +26,7 @@ function renderSpans(text: string, tone: Tone | undefined): ReactNode[] {
 }
 
 /** Renders paragraphs, "- " bullets and **bold**. All other markup stays text. */
-export function RichText({ children, tone }: Props): ReactElement {
+export function RichText({ children }: Props): ReactElement {
   const blocks = children.match(BLOCK_PATTERN) ?? [];
   return (
     <View style={styles.blocks}>
@@ -37,13 +36,13 @@ export function RichText({ children, tone }: Props): ReactElement {
             <Text tone="secondary" aria-hidden style={styles.text}>
               •
             </Text>
-            <Text tone={tone} style={[styles.text, styles.bulletText]}>
-              {renderSpans(block.slice(BULLET_PREFIX.length), tone)}
+            <Text style={[styles.text, styles.bulletText]}>
+              {renderSpans(block.slice(BULLET_PREFIX.length))}
             </Text>
           </View>
         ) : (
-          <Text key={index} tone={tone} style={styles.text}>
-            {renderSpans(block, tone)}
+          <Text key={index} style={styles.text}>
+            {renderSpans(block)}
           </Text>
         ),
       )}

@@ -11,7 +11,6 @@ type Props = {
   placeholder: string;
   value: string;
   onChangeText: (text: string) => void;
-  autoFocus?: boolean;
 };
 
 const MAX_QUERY_LENGTH = 100;

@@ -3,7 +3,7 @@ import { isBefore } from 'date-fns/isBefore';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner, Button, Card, ListRow, RowGroup, StackScreen, Text } from '@/src/components/ui';
+import { Banner, Button, Card, StackScreen, Text } from '@/src/components/ui';
 import type { LessonSummary } from '@/src/data/api';
 import { startAssessment } from '@/src/data/attempts/assessmentApi';
 import { getErrorMessage } from '@/src/data/errorMessages';
@@ -15,34 +15,13 @@ import { useAppDispatch } from '@/src/hooks/useStore';
 import { formatCount, formatDateTime, joinDetails } from '@/src/services/formatText';
 import { spacing } from '@/src/theme';
 
+import { AssessmentRules } from './AssessmentRules';
+
 type Props = {
   summary: LessonSummary;
   isResultPending: boolean;
   onStart: (attemptId: string) => void;
 };
-
-const RULES = [
-  {
-    icon: 'timer-outline',
-    title: 'The timer keeps running',
-    detail: 'Even if you leave the app. When it runs out, your answers are handed in.',
-  },
-  {
-    icon: 'swap-horizontal',
-    title: 'You can go back',
-    detail: 'Skip questions and change answers until you hand in. Each one saves as you go.',
-  },
-  {
-    icon: 'eye-off-outline',
-    title: 'You get a score only',
-    detail: 'The correct answers stay hidden, during and after.',
-  },
-  {
-    icon: 'headphones',
-    title: 'Use headphones',
-    detail: 'Phone speakers lose the low sounds.',
-  },
-] as const;
 
 export function AssessmentIntro({ summary, isResultPending, onStart }: Props): ReactElement {
   const dispatch = useAppDispatch();
@@ -128,11 +107,7 @@ export function AssessmentIntro({ summary, isResultPending, onStart }: Props): R
           message="The timer ends at the due time, so you won’t get the full time."
         />
       )}
-      <RowGroup>
-        {RULES.map((rule) => (
-          <ListRow key={rule.title} {...rule} />
-        ))}
-      </RowGroup>
+      <AssessmentRules />
     </StackScreen>
   );
 }

@@ -105,3 +105,16 @@ test('an assignment that is still to do opens its lesson', async () => {
 
   expect(screen).toHavePathname('/lessons/murmurs-quiz');
 });
+
+test('shows a pending result when nothing has loaded', async () => {
+  const { store } = await renderScreen(<ProgressScreen />, {
+    routes: { ...routes, 'GET /progress': networkError, 'POST /attempts': networkError },
+  });
+
+  await act(async () => {
+    const args = { submitAttemptRequest: { id: 'attempt-1', submittedAt: '2026-01-01T10:05:00Z' } };
+    store.dispatch(enqueueSubmission({ endpoint: 'submitAttempt', args, title: 'Breath sounds' }));
+  });
+
+  expect(await screen.findByText('Pending')).toBeVisible();
+});

@@ -5,7 +5,7 @@ import heartSection from '@/assets/anatomy/heart-section.json';
 import type { Diagram } from '@/src/data/api';
 
 /** An SVG drawing as data. A path with an `id` is a structure; the others are shading. */
-export type Drawing = {
+type Drawing = {
   gradients: {
     id: string;
     x1: string;

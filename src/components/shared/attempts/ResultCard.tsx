@@ -28,7 +28,12 @@ export function ResultCard({ caption, outcome, onDismiss, children }: Props): Re
           <ScoreRing score={score} family={family} size={88} />
         )}
         <View style={[styles.text, !isLargeText && styles.fill]}>
-          <Text variant="captionStrong" tone="secondary" style={onDismiss && styles.caption}>
+          <Text
+            variant="captionStrong"
+            tone="secondary"
+            numberOfLines={2}
+            style={onDismiss && styles.caption}
+          >
             {caption}
           </Text>
           <Text variant="heading" tone={family === 'neutral' ? 'primary' : family}>

@@ -2,21 +2,21 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Card } from '@/src/components/ui';
-import { radii, spacing, useIsWideLayout, useTheme } from '@/src/theme';
+import { radii, spacing, useIsSidebarLayout, useTheme } from '@/src/theme';
 
 type Props = {
   controls: ReactNode;
   manikin: ReactNode;
   /** The player or the feedback. */
   panel: ReactNode;
-  /** Shown under the panel, in the wide layout only. */
+  /** Shown under the panel, in the sidebar layout only. */
   sidebar?: ReactNode;
 };
 
-/** Gives the manikin all the height that is left: above the panel on phones, beside it on tablets. */
+/** Gives the manikin all the height that is left: above the panel, or beside it in the sidebar layout. */
 export function ManikinLayout({ controls, manikin, panel, sidebar }: Props): ReactElement {
   const backgroundColor = useTheme().colors.surface;
-  if (useIsWideLayout()) {
+  if (useIsSidebarLayout()) {
     return (
       <View style={styles.panes}>
         <View style={[styles.card, styles.manikinPane]}>{manikin}</View>

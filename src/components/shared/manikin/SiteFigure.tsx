@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, Text } from '@/src/components/ui';
-import type { AuscultationSite, Category, ManikinSex } from '@/src/data/api';
+import type { AuscultationSite, Category } from '@/src/data/api';
 import { useSoundCatalog } from '@/src/hooks/useSoundCatalog';
 import { spacing, useTheme } from '@/src/theme';
 
@@ -20,21 +20,17 @@ import { Marker, MARKER_BOX_SIZE } from './view/Marker';
 import { SideMarks } from './view/SideMarks';
 import { useLayoutSize } from './view/useLayoutSize';
 
-type Props = {
-  siteIds: string[];
-  sex?: ManikinSex;
-  /** Selects the color and the organs. Defaults to a body system that all the sites share. */
-  category?: Category;
-};
+type Props = { siteIds: string[] };
 
 /** A still picture of the given sites, numbered and named. Each view that has any gets its own. */
-export function SiteFigure({ siteIds, sex = 'male', category }: Props): ReactElement {
+export function SiteFigure({ siteIds }: Props): ReactElement {
   const catalog = useSoundCatalog();
   if (catalog.status !== 'ready') return <CatalogFallback catalog={catalog} />;
 
   const sites = siteIds.flatMap((id) =>
-    catalog.sites.filter((site) => site.id === id && site.manikinSex === sex),
+    catalog.sites.filter((site) => site.id === id && site.manikinSex === 'male'),
   );
+  // Selects the color and the organs.
   const sharedCategory = sites
     .at(0)
     ?.categories.find((name) => sites.every((site) => site.categories.includes(name)));
@@ -43,11 +39,7 @@ export function SiteFigure({ siteIds, sex = 'male', category }: Props): ReactEle
       {VIEWS.map((view) => sites.filter((site) => site.view === view))
         .filter((viewSites) => viewSites.length > 0)
         .map((viewSites) => (
-          <ViewFigure
-            key={viewSites[0].view}
-            sites={viewSites}
-            category={category ?? sharedCategory}
-          />
+          <ViewFigure key={viewSites[0].view} sites={viewSites} category={sharedCategory} />
         ))}
     </View>
   );

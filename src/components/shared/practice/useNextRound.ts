@@ -2,7 +2,7 @@ import { type PracticeRound, useGetPracticeRoundQuery } from '@/src/data/api';
 import { selectNeedsNextRound, selectNextRound } from '@/src/data/practice/practiceSlice';
 import { useAppSelector } from '@/src/hooks/useStore';
 
-export type NextRound = { round: PracticeRound | null; error: unknown; refetch: () => void };
+type NextRound = { round: PracticeRound | null; error: unknown; refetch: () => void };
 
 /** Returns the stored next round, and has the server plan another when that one is outdated. */
 export function useNextRound(): NextRound {

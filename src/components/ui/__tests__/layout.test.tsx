@@ -1,10 +1,10 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import range from 'lodash/range';
-import { Dimensions } from 'react-native';
+import { Dimensions, ScrollView } from 'react-native';
 
 import { renderScreen } from '@/src/testing/renderScreen';
 
-import { Icon, ListRow, PagedRowGroup, Screen, Text } from '..';
+import { ChipRow, Icon, ListRow, PagedRowGroup, Screen, Text } from '..';
 
 function setWindow(width: number, fontScale: number) {
   Dimensions.set({ window: { width, height: 800, scale: 2, fontScale } });
@@ -40,4 +40,14 @@ test('a PagedRowGroup renders 30 rows, and the next ones on request', () => {
   fireEvent.press(screen.getByRole('button', { name: 'Show 5 more' }));
 
   expect(screen.getAllByText('Row')).toHaveLength(35);
+});
+
+test('a ChipRow scrolls its selected chip into view', () => {
+  const scrollTo = jest.spyOn(ScrollView.prototype, 'scrollTo');
+  const options = [{ value: 'video', label: 'Videos' }];
+  render(<ChipRow label="Section" options={options} value="video" onChange={jest.fn()} />);
+
+  fireEvent(screen.getByRole('radio'), 'layout', { nativeEvent: { layout: { x: 400 } } });
+
+  expect(scrollTo).toHaveBeenLastCalledWith(expect.objectContaining({ x: 280 }));
 });

@@ -13,13 +13,12 @@ test('names each site and its landmark', async () => {
 });
 
 test('draws one picture for each view', async () => {
-  await renderScreen(
-    <SiteFigure sex="female" siteIds={['lung-posterior-base-right', 'mitral']} />,
-    { routes: manikinRoutes },
-  );
+  await renderScreen(<SiteFigure siteIds={['lung-posterior-base-right', 'mitral']} />, {
+    routes: manikinRoutes,
+  });
 
   expect((await screen.findAllByRole('img')).map(({ props }) => props['aria-label'])).toEqual([
-    'Female manikin, front',
-    'Female manikin, back',
+    'Male manikin, front',
+    'Male manikin, back',
   ]);
 });

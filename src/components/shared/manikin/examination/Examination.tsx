@@ -6,7 +6,7 @@ import { Badge, SegmentedControl } from '@/src/components/ui';
 import type { AuscultationSite, Category, ManikinView } from '@/src/data/api';
 import type { Clip } from '@/src/data/sounds/clip';
 import type { Playback } from '@/src/hooks/usePlayback';
-import { spacing, useIsLargeText, useIsWideLayout } from '@/src/theme';
+import { spacing, useIsLargeText, useIsSidebarLayout } from '@/src/theme';
 
 import { ManikinLayout } from '../ManikinLayout';
 import { ManikinNote } from '../ManikinNote';
@@ -63,7 +63,7 @@ export function Examination({
   credit,
 }: Props): ReactElement {
   const [{ showsAnatomy }] = useManikinPreferences();
-  const isWide = useIsWideLayout();
+  const hasSidebar = useIsSidebarLayout();
   const isLargeText = useIsLargeText();
   const { category } = position;
   const sites = listSites(category);
@@ -141,7 +141,7 @@ export function Examination({
           stethoscopeSite={site}
           onSitePress={playSite}
         >
-          <ManikinTools family={category} siteList={isWide ? undefined : siteList} />
+          <ManikinTools family={category} siteList={hasSidebar ? undefined : siteList} />
           {note && <ManikinNote text={note} family={category} />}
           {unframedSite && (
             <RegionButton

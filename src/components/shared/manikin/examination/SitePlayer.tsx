@@ -30,11 +30,12 @@ export function SitePlayer({ playback, clip, site, category, soundTitle }: Props
   const hasFailed = playback.status === 'error';
   const errorMessage = usePlaybackErrorMessage();
   const waveform = useWaveform(clip.waveformUrl, hasFailed);
-  const height = useIsWideLayout() ? WAVEFORM_HEIGHTS.wide : WAVEFORM_HEIGHTS.phone;
+  const isWide = useIsWideLayout();
+  const height = isWide ? WAVEFORM_HEIGHTS.wide : WAVEFORM_HEIGHTS.phone;
   const isLargeText = useIsLargeText();
   // A constant height keeps the manikin still while the stethoscope moves between sites.
   // The arteries have the longest landmarks.
-  const lineCount = category === 'bruit' ? 3 : 2;
+  const lineCount = category === 'bruit' && !isWide ? 3 : 2;
   const waveformProps = { waveform, category, position: playback.position, height };
   const location = soundTitle ? `${site.shortName} · ${site.landmark}` : site.landmark;
   return (
