@@ -108,8 +108,7 @@ pub(super) async fn list_open_attempt_ids(
     lesson_id: &str,
 ) -> sqlx::Result<Vec<Uuid>> {
     sqlx::query_scalar!(
-        "SELECT id FROM attempts WHERE user_id = $1 AND lesson_id = $2 AND status = 'in_progress'
-         ORDER BY id",
+        "SELECT id FROM attempts WHERE user_id = $1 AND lesson_id = $2 AND status = 'in_progress'",
         user_id,
         lesson_id,
     )
