@@ -3,7 +3,7 @@
 use garde::Validate;
 use serde::{Deserialize, Serialize};
 use sqlx::types::Json;
-use sqlx::{PgExecutor, PgPool};
+use sqlx::{PgConnection, PgExecutor};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
@@ -11,6 +11,7 @@ use super::deadlines::GRACE_PERIOD;
 use crate::auth::sessions::diagnose_missing_row;
 use crate::error::{ApiError, ApiResult};
 use crate::lessons::content::{MAX_BLOCK_ID_LENGTH, MAX_CHOICE_COUNT};
+use crate::state::AppState;
 
 pub(super) const UNKNOWN_QUESTION_MESSAGE: &str = "This is not a question of the attempt.";
 
@@ -26,15 +27,36 @@ pub struct Answer {
     pub selected_indexes: Vec<i32>,
 }
 
-/// Checks the session and saves one answer in one statement: this is the busiest write of an exam.
+/// Saves one answer of the session's user. This is the busiest write of an exam.
 pub async fn save_answer(
-    pool: &PgPool,
+    state: &AppState,
     session_id: Uuid,
     attempt_id: Uuid,
     answer: &Answer,
 ) -> ApiResult<()> {
+    let is_known_question = state
+        .reserved_connections
+        .run_query(async |connection| {
+            upsert_answer(connection, session_id, attempt_id, answer).await
+        })
+        .await?;
+    match is_known_question {
+        Some(true) => Ok(()),
+        Some(false) => Err(ApiError::invalid_field("blockId", UNKNOWN_QUESTION_MESSAGE)),
+        None => Err(diagnose_missing_row(&state.pool, session_id).await),
+    }
+}
+
+/// Returns whether the answer names a question, or `None` unless the session is live and its user
+/// owns the attempt.
+async fn upsert_answer(
+    connection: &mut PgConnection,
+    session_id: Uuid,
+    attempt_id: Uuid,
+    answer: &Answer,
+) -> sqlx::Result<Option<bool>> {
     // The share lock makes a concurrent submission either score this answer or make it late.
-    let is_known_question = sqlx::query_scalar!(
+    sqlx::query_scalar!(
         r#"WITH locked AS (
                SELECT status FROM attempts
                WHERE id = $1 AND user_id = (SELECT user_id FROM live_sessions WHERE id = $2)
@@ -58,13 +80,8 @@ pub async fn save_answer(
         &answer.selected_indexes,
         GRACE_PERIOD.as_seconds_f64(),
     )
-    .fetch_optional(pool)
-    .await?;
-    match is_known_question {
-        Some(true) => Ok(()),
-        Some(false) => Err(ApiError::invalid_field("blockId", UNKNOWN_QUESTION_MESSAGE)),
-        None => Err(diagnose_missing_row(pool, session_id).await),
-    }
+    .fetch_optional(connection)
+    .await
 }
 
 /// Saves the answers of a submission, whose attempt the caller has locked.

@@ -122,7 +122,7 @@ async fn save_answer(
     Path(attempt_id): Path<Uuid>,
     Json(answer): Json<Answer>,
 ) -> ApiResult<StatusCode> {
-    answers::save_answer(&state.pool, session_id, attempt_id, &answer).await?;
+    answers::save_answer(&state, session_id, attempt_id, &answer).await?;
     Ok(StatusCode::NO_CONTENT)
 }
 
@@ -194,9 +194,13 @@ async fn get_attempt_audio(
     Path((attempt_id, block_index, clip_index)): Path<(Uuid, usize, usize)>,
     headers: HeaderMap,
 ) -> ApiResult<Response> {
-    let Some(version_id) =
-        queries::find_open_version_id(&state.pool, session_id, attempt_id).await?
-    else {
+    let version_id = state
+        .reserved_connections
+        .run_query(async |connection| {
+            queries::find_open_version_id(connection, session_id, attempt_id).await
+        })
+        .await?;
+    let Some(version_id) = version_id else {
         return Err(diagnose_missing_row(&state.pool, session_id).await);
     };
     let version = state

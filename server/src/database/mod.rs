@@ -1,15 +1,20 @@
 //! The connection pool and migrations.
 
+mod reserved;
+
 use std::time::Duration;
 
 use anyhow::Context;
 use apalis_postgres::PostgresStorage;
 use sqlx::postgres::PgPoolOptions;
-use sqlx::{Executor, PgPool};
+use sqlx::{Connection, Executor, PgPool};
 
+pub use self::reserved::ReservedConnections;
 use crate::config::DatabaseConfig;
 
 const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(10);
+/// A connection that has been idle for longer may have been closed, and is pinged before use.
+const MAX_UNTESTED_IDLE_TIME: Duration = Duration::from_secs(5);
 
 /// Requests read a few cached rows by index, and planning costs more than running them. So each
 /// statement is planned once, and never as a table scan: that plan suits an empty table, and stays
@@ -22,9 +27,17 @@ pub async fn open_pool(config: &DatabaseConfig) -> anyhow::Result<PgPool> {
     let pool = PgPoolOptions::new()
         .max_connections(config.database_pool_size)
         .acquire_timeout(ACQUIRE_TIMEOUT)
-        // The default ping adds a round trip to each query. A dead connection instead fails one
-        // request with a 503, which the app retries.
+        // By default every use begins with a ping. A connection that dies between two close uses
+        // instead fails one request with a 503, which the app retries.
         .test_before_acquire(false)
+        .before_acquire(|connection, metadata| {
+            Box::pin(async move {
+                if metadata.idle_for > MAX_UNTESTED_IDLE_TIME {
+                    connection.ping().await?;
+                }
+                Ok(true)
+            })
+        })
         .after_connect(|connection, _| {
             Box::pin(async { connection.execute(PLANNER_SETTINGS).await.map(drop) })
         })
