@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 
-import { listUploadUrls } from '@/src/components/shared/lesson/lessonMedia';
 import { type StepFrame, StepScreen } from '@/src/components/shared/lesson/StepScreen';
 import { ConfirmDialog, navigateBack } from '@/src/components/ui';
 import type { AssessmentBlock } from '@/src/data/api';
@@ -8,11 +7,11 @@ import { findSelection } from '@/src/data/attempts/answers';
 import { finishAttempt, recordAnswer } from '@/src/data/attempts/attemptActions';
 import { stepChanged } from '@/src/data/attempts/attemptsSlice';
 import type { OpenAttempt } from '@/src/data/attempts/openAttempt';
-import { usePrefetchedMedia } from '@/src/hooks/usePrefetchedMedia';
 import { useAppDispatch } from '@/src/hooks/useStore';
 
 import { AssessmentBlockView } from './AssessmentBlockView';
 import { AssessmentOverview } from './AssessmentOverview';
+import { useAssessmentMedia } from './useAssessmentMedia';
 
 type Props = { attempt: OpenAttempt; blocks: AssessmentBlock[]; timer: ReactElement };
 
@@ -24,12 +23,7 @@ export function AssessmentSteps({ attempt, blocks, timer }: Props): ReactElement
   const block = blocks[stepIndex];
   const selectedIndexes = findSelection(answers, block.id) ?? [];
 
-  usePrefetchedMedia(
-    [...blocks.slice(stepIndex), ...blocks.slice(0, stepIndex)].flatMap(({ audioUrls, media }) => [
-      ...audioUrls,
-      ...listUploadUrls(media),
-    ]),
-  );
+  useAssessmentMedia(blocks, stepIndex);
 
   function showStep(index: number): void {
     dispatch(stepChanged({ attemptId, stepIndex: index }));

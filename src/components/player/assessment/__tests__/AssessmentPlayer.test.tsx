@@ -158,12 +158,23 @@ test('submits the changed answer after going back', async () => {
   ]);
 });
 
+test("downloads the first question's audio at once, and the next one's after 30 s", async () => {
+  const { store } = await startAssessment();
+  const listCachedUrls = () => Object.keys(selectCachedFiles(store.getState()));
+  await flushFrames();
+  expect(listCachedUrls()).toEqual(assessmentBlocks[0].audioUrls);
+
+  await advanceTime(30_000);
+
+  expect(listCachedUrls()).toEqual(assessmentBlocks.flatMap(({ audioUrls }) => audioUrls));
+});
+
 test('deletes its audio from the device when it ends', async () => {
   const { store } = await startAssessment();
-  await flushFrames();
+  await advanceTime(30_000);
   expect(Object.keys(selectCachedFiles(store.getState()))).toHaveLength(2);
 
-  await advanceTime(50_000);
+  await advanceTime(20_000);
 
   expect(selectCachedFiles(store.getState())).toEqual({});
 });
