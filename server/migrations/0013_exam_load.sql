@@ -31,25 +31,21 @@ LEFT JOIN accommodations
 
 -- Deadlines are derived, so that a changed due date or accommodation reaches open attempts. They
 -- do not depend on the membership: a student who is removed during an attempt keeps them.
--- Each LIMIT makes its join a lookup by key, whatever the statistics were when it was planned.
+-- The LIMIT keeps the joins lookups by key, whatever the statistics were when they were planned.
+CREATE FUNCTION get_attempt_terms(attempt attempts) RETURNS TABLE (
+    lesson_title text, lesson_type lesson_type, pass_mark integer, question_ids text[],
+    time_limit_at timestamptz, due_at timestamptz
+) LANGUAGE sql STABLE AS $$
+    SELECT title, type, pass_mark, question_ids,
+           attempt.started_at + make_interval(mins => time_limit_min + coalesce(extra_time_min, 0)),
+           get_student_due_at(assignments.due_at, accommodations.due_at, extra_time_min)
+    FROM lesson_versions
+    LEFT JOIN assignments ON assignments.id = attempt.assignment_id
+    LEFT JOIN accommodations ON assignment_id = attempt.assignment_id AND user_id = attempt.user_id
+    WHERE lesson_versions.id = attempt.lesson_version_id
+    LIMIT 1
+$$;
 DROP VIEW attempt_deadlines;
-CREATE VIEW attempt_details AS
-SELECT
-    attempts.*,
-    version.title AS lesson_title,
-    version.type AS lesson_type,
-    version.pass_mark,
-    version.question_ids,
-    started_at + make_interval(mins => time_limit_min + coalesce(extra_time_min, 0)) AS time_limit_at,
-    assignment.due_at
-FROM attempts
-CROSS JOIN LATERAL (SELECT * FROM lesson_versions WHERE id = lesson_version_id LIMIT 1) AS version
-LEFT JOIN LATERAL (
-    SELECT get_student_due_at(assignments.due_at, accommodations.due_at, extra_time_min) AS due_at, extra_time_min
-    FROM assignments
-    LEFT JOIN accommodations ON assignment_id = assignments.id AND user_id = attempts.user_id
-    WHERE assignments.id = attempts.assignment_id LIMIT 1
-) AS assignment ON true;
 
 -- On an empty table, the planner would read all of an index that ends in `id` to find one attempt.
 DROP INDEX attempts_user_id_started_at_id_idx;
@@ -58,10 +54,23 @@ CREATE INDEX ON attempts (user_id, started_at DESC);
 -- Changes only append here, and the server moves them to `class_revisions` and notifies. A shared
 -- row or a NOTIFY would lock until the commit reaches the disk, so students would start in turn.
 -- A class's revision is its `class_revisions.revision` plus its number of rows here.
-CREATE TABLE pending_class_changes (class_id uuid NOT NULL);
+CREATE TABLE pending_class_changes (class_id uuid NOT NULL, notifies boolean NOT NULL DEFAULT true);
 CREATE INDEX ON pending_class_changes (class_id);
 
 CREATE OR REPLACE FUNCTION record_class_change(changed_class_id uuid) RETURNS void LANGUAGE plpgsql AS $$
 BEGIN
     INSERT INTO pending_class_changes VALUES (changed_class_id);
 END $$;
+
+-- A whole class starts at once, so dashboards learn of starts from their poll, not a notification.
+CREATE FUNCTION record_attempt_start() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    INSERT INTO pending_class_changes SELECT class_id, false FROM assignments WHERE id = NEW.assignment_id;
+    RETURN NULL;
+END $$;
+
+DROP TRIGGER record_change ON attempts;
+CREATE TRIGGER record_start AFTER INSERT ON attempts
+FOR EACH ROW WHEN (NEW.assignment_id IS NOT NULL) EXECUTE FUNCTION record_attempt_start();
+CREATE TRIGGER record_change AFTER UPDATE ON attempts
+FOR EACH ROW WHEN (NEW.assignment_id IS NOT NULL) EXECUTE FUNCTION record_row_change();

@@ -57,16 +57,14 @@ async fn upsert_answer(
 ) -> sqlx::Result<Option<bool>> {
     // The share lock makes a concurrent submission either score this answer or make it late.
     sqlx::query_scalar!(
-        r#"WITH locked AS (
-               SELECT status FROM attempts
-               WHERE id = $1 AND user_id = (SELECT user_id FROM live_sessions WHERE id = $2)
-               FOR SHARE),
-           attempt AS (
+        r#"WITH attempt AS (
                SELECT $3 = ANY(question_ids) AS is_known_question,
-                      locked.status <> 'in_progress' OR coalesce(
+                      status <> 'in_progress' OR coalesce(
                           lesson_type = 'assessment' AND now() - make_interval(secs => $6) > least(time_limit_at, due_at),
                           false) AS late
-               FROM locked, attempt_details WHERE id = $1),
+               FROM attempts, get_attempt_terms(attempts)
+               WHERE id = $1 AND user_id = (SELECT user_id FROM live_sessions WHERE id = $2)
+               FOR SHARE OF attempts),
            saved AS (
                INSERT INTO answers (attempt_id, block_id, late, sequence, selected_indexes)
                SELECT $1, $3, late, $4, $5 FROM attempt WHERE is_known_question

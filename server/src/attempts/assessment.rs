@@ -5,7 +5,6 @@ use synthesis::Site;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use crate::lessons::content::MediaReference;
 use crate::lessons::{Block, BlockKind, LessonContent, QuestionType};
 use crate::sounds::{ASSESSMENT_SEEDS, Anatomy, Catalog, ClipReference};
 
@@ -30,10 +29,17 @@ pub struct AssessmentBlock {
     site_ids: Vec<Site>,
     #[serde(skip_serializing_if = "Option::is_none")]
     #[schema(nullable = false)]
-    media: Option<MediaReference>,
+    media: Option<AssessmentUpload>,
     #[serde(skip_serializing_if = "Option::is_none")]
     #[schema(nullable = false)]
     question: Option<AssessmentQuestion>,
+}
+
+/// An educator's upload, without its ID or its stable URL.
+#[derive(Serialize, ToSchema)]
+pub struct AssessmentUpload {
+    url: String,
+    mime: String,
 }
 
 #[derive(Serialize, ToSchema)]
@@ -57,7 +63,13 @@ pub fn build_assessment_blocks(attempt_id: Uuid, content: &LessonContent) -> Vec
             .collect(),
         anatomy: block.anatomy.clone(),
         site_ids: block.site_ids.clone(),
-        media: block.media.clone(),
+        media: block.media.as_ref().map(|media| {
+            let extension = media.url.rsplit('.').next().unwrap_or_default();
+            AssessmentUpload {
+                url: format!("/attempts/{attempt_id}/blocks/{block_index}/upload/file.{extension}"),
+                mime: media.mime.clone(),
+            }
+        }),
         question: block.question.as_ref().map(|question| AssessmentQuestion {
             question_type: question.question_type,
             prompt: question.prompt.clone(),

@@ -5,6 +5,7 @@ mod assessment;
 mod assignments;
 pub mod completion;
 pub mod deadlines;
+mod media;
 pub mod queries;
 pub mod routes;
 pub mod scoring;

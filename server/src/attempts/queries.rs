@@ -50,12 +50,11 @@ pub async fn list_attempts_by_id(
 ) -> sqlx::Result<Vec<Attempt>> {
     sqlx::query_as!(
         Attempt,
-        r#"SELECT id AS "id!", user_id AS "user_id!", lesson_id AS "lesson_id!",
-                  lesson_version_id AS "lesson_version_id!", lesson_title AS "lesson_title!",
+        r#"SELECT id, user_id, lesson_id, lesson_version_id, lesson_title AS "lesson_title!",
                   lesson_type AS "lesson_type!: LessonType", pass_mark AS "pass_mark!", assignment_id,
-                  status AS "status!: AttemptStatus", started_at AS "started_at!", submitted_at,
-                  received_at, score, time_limit_at, due_at
-           FROM attempt_details WHERE id = ANY($1)
+                  status AS "status: AttemptStatus", started_at, submitted_at, received_at, score,
+                  time_limit_at, due_at
+           FROM attempts, get_attempt_terms(attempts) WHERE id = ANY($1)
            ORDER BY started_at DESC, id DESC"#,
         ids,
     )

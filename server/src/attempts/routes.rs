@@ -1,7 +1,5 @@
 use axum::extract::State;
-use axum::http::HeaderMap;
 use axum::http::StatusCode;
-use axum::response::Response;
 use chrono::Utc;
 use garde::Validate;
 use serde::{Deserialize, Serialize};
@@ -9,20 +7,18 @@ use utoipa::{IntoParams, ToSchema};
 use utoipa_axum::routes;
 use uuid::Uuid;
 
-use super::assessment::{AssessmentBlock, build_assessment_blocks, choose_clip_variant};
+use super::assessment::{AssessmentBlock, build_assessment_blocks};
 use super::assignments::{StudentAssignment, list_student_assignments};
 use super::deadlines::enforce_deadline;
 use super::start::{StartAttemptRequest, start_or_resume};
 use super::submission::{SubmitAttemptRequest, submit};
-use super::{Answer, Attempt, AttemptStatus, answers, queries};
-use crate::auth::sessions::diagnose_missing_row;
+use super::{Answer, Attempt, AttemptStatus, answers, media, queries};
 use crate::auth::{CurrentUser, UncheckedSessionId};
 use crate::error::{ApiError, ApiResult};
 use crate::http::ApiRouter;
 use crate::http::extract::{Json, Path, Query};
 use crate::lessons::queries::require_lesson_access;
 use crate::lessons::routes::Lesson;
-use crate::media_access::UncheckedMediaSessionId;
 use crate::state::AppState;
 
 const PAGE_SIZE: usize = 20;
@@ -33,8 +29,8 @@ pub fn build_router() -> ApiRouter {
         .routes(routes!(start_attempt))
         .routes(routes!(get_attempt))
         .routes(routes!(save_answer))
-        .routes(routes!(get_attempt_audio))
         .routes(routes!(list_my_assignments))
+        .merge(media::build_router())
 }
 
 #[derive(Serialize, ToSchema)]
@@ -178,47 +174,4 @@ async fn list_my_assignments(
     let mut assignments = list_student_assignments(&state.pool, user.id, None).await?;
     assignments.retain(StudentAssignment::is_listed);
     Ok(Json(assignments))
-}
-
-/// Serves a clip of an assessment in progress, under a URL that does not identify the sound.
-#[utoipa::path(
-    get,
-    path = "/attempts/{attemptId}/blocks/{blockIndex}/clips/{clipIndex}/audio.wav",
-    tag = "media",
-    params(("attemptId" = Uuid, Path), ("blockIndex" = usize, Path), ("clipIndex" = usize, Path)),
-    responses((status = 200, content_type = "audio/wav"))
-)]
-async fn get_attempt_audio(
-    State(state): State<AppState>,
-    UncheckedMediaSessionId(session_id): UncheckedMediaSessionId,
-    Path((attempt_id, block_index, clip_index)): Path<(Uuid, usize, usize)>,
-    headers: HeaderMap,
-) -> ApiResult<Response> {
-    let version_id = state
-        .reserved_connections
-        .run_query(async |connection| {
-            queries::find_open_version_id(connection, session_id, attempt_id).await
-        })
-        .await?;
-    let Some(version_id) = version_id else {
-        return Err(diagnose_missing_row(&state.pool, session_id).await);
-    };
-    let version = state
-        .lesson_versions
-        .load_version(&state.pool, version_id)
-        .await?;
-    let block = version
-        .content
-        .blocks
-        .get(block_index)
-        .filter(|_| version.is_assessment());
-    let clip = block
-        .and_then(|block| block.iter_clips().nth(clip_index))
-        .ok_or(ApiError::NotFound)?;
-    let variant = choose_clip_variant(clip, attempt_id, block_index, &state.catalog);
-    Ok(state
-        .clips
-        .load_clip(&variant)
-        .await?
-        .to_audio_response(&headers))
 }

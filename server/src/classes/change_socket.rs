@@ -24,8 +24,8 @@ use crate::state::AppState;
 const PROTOCOL: &str = "bellside.changes";
 const TOKEN_PROTOCOL_PREFIX: &str = "bearer.";
 const CHANGE_MESSAGE: &str = "changed";
-/// During an exam, this turns hundreds of changes into two downloads a second.
-const MIN_MESSAGE_INTERVAL: Duration = Duration::from_millis(500);
+/// Merges the submissions of an exam into few downloads, and still shows each within a second.
+const MIN_MESSAGE_INTERVAL: Duration = Duration::from_millis(700);
 const PING_INTERVAL: Duration = Duration::from_secs(30);
 const MAX_INCOMING_MESSAGE_BYTES: usize = 1024;
 

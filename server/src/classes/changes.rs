@@ -33,13 +33,13 @@ pub async fn publish_pending_changes(pool: &PgPool) -> sqlx::Result<()> {
     sqlx::query!(
         "WITH changes AS (
              DELETE FROM pending_class_changes
-             WHERE (SELECT pg_try_advisory_xact_lock(hashtext($1))) RETURNING class_id),
+             WHERE (SELECT pg_try_advisory_xact_lock(hashtext($1))) RETURNING *),
          revisions AS (
              INSERT INTO class_revisions (class_id, revision)
              SELECT class_id, count(*) FROM changes JOIN classes ON id = class_id GROUP BY class_id
-             ON CONFLICT (class_id) DO UPDATE SET revision = class_revisions.revision + excluded.revision
-             RETURNING class_id)
-         SELECT FROM revisions, pg_notify($1, class_id::text)",
+             ON CONFLICT (class_id) DO UPDATE SET revision = class_revisions.revision + excluded.revision)
+         SELECT FROM (SELECT DISTINCT class_id FROM changes WHERE notifies) AS notified,
+                     pg_notify($1, class_id::text)",
         CHANNEL,
     )
     .execute(pool)

@@ -41,9 +41,8 @@ async fn get_upload(
 ) -> ApiResult<Response> {
     let (id, extension) = file_name.split_once('.').ok_or(ApiError::NotFound)?;
     let id: Uuid = id.parse().map_err(|_| ApiError::NotFound)?;
-    let asset = sqlx::query!(
-        r#"SELECT owner_id, mime,
-                  owner_id = $3 OR EXISTS (
+    let access = sqlx::query!(
+        r#"SELECT owner_id = $3 OR EXISTS (
                       SELECT FROM lesson_media JOIN lessons ON lessons.id = lesson_id
                       WHERE media_id = $1 AND lessons.owner_id = $3) AS "is_author!",
                   EXISTS (
@@ -57,12 +56,23 @@ async fn get_upload(
     )
     .fetch_optional(&state.pool)
     .await?
-    .filter(|asset| asset.is_author || asset.is_assigned)
+    .filter(|access| access.is_author || access.is_assigned)
     .ok_or(ApiError::NotFound)?;
-    if !asset.is_author {
+    if !access.is_author {
         require_premium(&state.pool, user.id).await?;
     }
+    serve_upload(&state, id, request).await
+}
 
+/// The caller checks access first.
+pub async fn serve_upload(state: &AppState, id: Uuid, request: Request) -> ApiResult<Response> {
+    let asset = sqlx::query!(
+        "SELECT owner_id, mime, extension FROM media_assets WHERE id = $1",
+        id
+    )
+    .fetch_optional(&state.pool)
+    .await?
+    .ok_or(ApiError::NotFound)?;
     let path = get_file_path(&state.config, asset.owner_id, id);
     let mut response = serve_file(&path, &asset.mime, request).await?;
     let headers = response.headers_mut();
@@ -70,7 +80,7 @@ async fn get_upload(
         CONTENT_SECURITY_POLICY,
         HeaderValue::from_static(UPLOAD_POLICY),
     );
-    if ATTACHMENT_EXTENSIONS.contains(&extension) {
+    if ATTACHMENT_EXTENSIONS.contains(&asset.extension.as_str()) {
         headers.insert(CONTENT_DISPOSITION, HeaderValue::from_static("attachment"));
     }
     Ok(response)

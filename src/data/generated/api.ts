@@ -72,6 +72,12 @@ const injectedRtkApi = api
         }),
         providesTags: ['media'],
       }),
+      getAttemptUpload: build.query<GetAttemptUploadApiResponse, GetAttemptUploadApiArg>({
+        query: (queryArg) => ({
+          url: `/attempts/${encodeURIComponent(String(queryArg.attemptId))}/blocks/${encodeURIComponent(String(queryArg.blockIndex))}/upload/${encodeURIComponent(String(queryArg.fileName))}`,
+        }),
+        providesTags: ['media'],
+      }),
       finishFederatedLogin: build.mutation<
         FinishFederatedLoginApiResponse,
         FinishFederatedLoginApiArg
@@ -770,6 +776,13 @@ export type GetAttemptAudioApiArg = {
   blockIndex: number;
   clipIndex: number;
 };
+export type GetAttemptUploadApiResponse = /** status 200 undefined */ Blob;
+export type GetAttemptUploadApiArg = {
+  attemptId: string;
+  blockIndex: number;
+  /** Ignored. It gives players the file's extension */
+  fileName: string;
+};
 export type FinishFederatedLoginApiResponse = /** status 200 undefined */ Session;
 export type FinishFederatedLoginApiArg = {
   finishFederatedLoginRequest: FinishFederatedLoginRequest;
@@ -1206,8 +1219,7 @@ export type Anatomy = {
   structureIds: string[];
 };
 export type BlockKind = 'text' | 'sound' | 'image' | 'video' | 'question' | 'file';
-export type MediaReference = {
-  id: string;
+export type AssessmentUpload = {
   mime: string;
   url: string;
 };
@@ -1225,7 +1237,7 @@ export type AssessmentBlock = {
   heading: string;
   id: string;
   kind: BlockKind;
-  media?: MediaReference;
+  media?: AssessmentUpload;
   question?: AssessmentQuestion;
   siteIds: string[];
 };
@@ -1251,6 +1263,11 @@ export type ClipReference = {
 export type LabeledClip = ClipReference & {
   /** Shown instead of the sound's title. */
   label?: string;
+};
+export type MediaReference = {
+  id: string;
+  mime: string;
+  url: string;
 };
 export type Question = {
   /** The sound of each choice of an `identify_sound` question, or empty. */
@@ -2026,6 +2043,8 @@ export const {
   useSaveAnswerMutation,
   useGetAttemptAudioQuery,
   useLazyGetAttemptAudioQuery,
+  useGetAttemptUploadQuery,
+  useLazyGetAttemptUploadQuery,
   useFinishFederatedLoginMutation,
   useStartFederatedLoginMutation,
   useGetSignInOptionsQuery,

@@ -27,8 +27,8 @@ const PERSONAL_OPERATIONS: &str = "change_password complete_item create_class cr
 /// Name a resource that someone owns.
 const OWNED_OPERATIONS: &str = "accept_attempt accept_staff_invitation archive_class
     cancel_class_invitation copy_lesson create_assignment delete_scenario free_seat get_attempt
-    get_attempt_audio get_attempt_review get_class get_class_progress get_lesson get_upload
-    get_own_lesson get_patient_audio get_patient_waveform get_roster import_roster
+    get_attempt_audio get_attempt_review get_attempt_upload get_class get_class_progress get_lesson
+    get_upload get_own_lesson get_patient_audio get_patient_waveform get_roster import_roster
     list_accommodations list_assignments list_question_statistics list_student_attempts
     publish_own_lesson regenerate_join_code remove_accommodation remove_educator remove_own_lesson
     remove_student rename_class resend_class_invitation restore_class restore_own_lesson save_answer
@@ -137,10 +137,15 @@ async fn owners_can_read_their_resources(pool: PgPool) {
         }
     }
 
-    // The school's lesson has no patient, and a WebSocket needs an upgrade.
+    // The school's lesson has no patient or upload, and a WebSocket needs an upgrade.
     assert_eq!(
         refused_ids,
-        ["watch_class", "get_patient_audio", "get_patient_waveform"]
+        [
+            "get_attempt_upload",
+            "watch_class",
+            "get_patient_audio",
+            "get_patient_waveform"
+        ]
     );
 }
 

@@ -3,7 +3,8 @@ use serde_json::json;
 use sqlx::PgPool;
 use uuid::Uuid;
 
-use crate::support::lessons::{AssignedLesson, build_answer};
+use crate::support::authoring::{PDF, build_upload_lesson};
+use crate::support::lessons::{AssignedLesson, build_answer, build_lesson_content};
 use crate::support::{ResponseExt, TestApp};
 
 const SECRETS: [&str; 7] = [
@@ -22,6 +23,41 @@ async fn get_first_audio_url(assessment: &AssignedLesson, attempt_id: Uuid) -> S
         .as_str()
         .unwrap()
         .to_owned()
+}
+
+/// Assigns an assessment whose first block shows an upload. Returns it with the upload's ID.
+async fn create_assessment_with_upload(app: &TestApp) -> (AssignedLesson, String) {
+    let assessment = app.create_assigned_lesson("assessment").await;
+    let asset = assessment.educator.upload(PDF).await.expect_json();
+    let mut content = build_lesson_content("assessment", 0);
+    content["blocks"][0] = build_upload_lesson("file", &asset)["blocks"][0].take();
+    app.publish_content(&assessment.lesson_id, content).await;
+    (assessment, asset["id"].as_str().unwrap().to_owned())
+}
+
+#[sqlx::test]
+async fn start_does_not_identify_an_upload(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let (assessment, upload_id) = create_assessment_with_upload(&app).await;
+
+    let detail = assessment.send_start().await.expect_json();
+
+    assert!(!detail.to_string().contains(&upload_id));
+}
+
+#[sqlx::test]
+async fn upload_is_served_under_the_attempt(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let (assessment, _) = create_assessment_with_upload(&app).await;
+    let detail = assessment.send_start().await.expect_json();
+
+    let url = detail["assessmentBlocks"][0]["media"]["url"]
+        .as_str()
+        .unwrap();
+    let response = assessment.student.get(url).await;
+
+    assert!(url.ends_with("/blocks/0/upload/file.pdf"));
+    assert_eq!(response.as_bytes().as_ref(), PDF);
 }
 
 #[sqlx::test]

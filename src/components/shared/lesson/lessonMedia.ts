@@ -25,7 +25,7 @@ const EXAMINATION_CHESTPIECES: Record<Category, Chestpiece[]> = {
 };
 
 /** An uploaded video streams and a PDF opens in the browser, so neither is cached. */
-export function listUploadUrls(media: MediaReference | undefined): string[] {
+export function listUploadUrls(media: Pick<MediaReference, 'url' | 'mime'> | undefined): string[] {
   return media && /^(audio|image)\//.test(media.mime) ? [media.url] : [];
 }
 

@@ -4,16 +4,16 @@ import { AnatomyDiagram } from '@/src/components/shared/anatomy/AnatomyDiagram';
 import { SiteFigure } from '@/src/components/shared/manikin/SiteFigure';
 import { VideoPlayer } from '@/src/components/shared/video/VideoPlayer';
 import { Card, RichText } from '@/src/components/ui';
-import type { Block } from '@/src/data/api';
+import type { AssessmentBlock, Block } from '@/src/data/api';
 
 import { StepHeading } from '../StepHeading';
 import { SoundClips } from './SoundClips';
 import { UploadView } from './UploadView';
 
 type Props = {
-  /** An assessment's block has no `clips` and no `refId`. */
-  block: Pick<Block, 'heading' | 'body' | 'anatomy' | 'siteIds' | 'media' | 'refId'> &
-    Partial<Pick<Block, 'clips'>>;
+  /** An assessment's block has no `clips` and no `refId`, and its `media` has no ID. */
+  block: Pick<AssessmentBlock, 'heading' | 'body' | 'anatomy' | 'siteIds' | 'media'> &
+    Partial<Pick<Block, 'clips' | 'refId'>>;
 };
 
 /** Everything in a block except its question, as siblings for a column with a gap. */

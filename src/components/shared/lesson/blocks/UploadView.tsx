@@ -10,7 +10,7 @@ import { toRequestError } from '@/src/data/requestError';
 import { UploadedDocument } from './UploadedDocument';
 import { UploadedImage } from './UploadedImage';
 
-type Props = { media: MediaReference; title: string };
+type Props = { media: Pick<MediaReference, 'url' | 'mime'>; title: string };
 
 /** An educator's upload, in the player that its type needs. */
 export function UploadView({ media: { url, mime }, title }: Props): ReactElement {
