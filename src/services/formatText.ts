@@ -9,7 +9,7 @@ export function formatCount(count: number, singular: string, plural = `${singula
 
 /** Formats "Mon, Jan 11, 5:00 PM" in the device's time zone. */
 export function formatDateTime(time: Date | string): string {
-  return format(time, 'EEE, MMM d, h:mm a');
+  return format(time, 'EEE, MMM d, h:mm\u00a0a');
 }
 
 /** Formats a past day as "Today", "Yesterday", "Monday" or "Jan 4". */

@@ -6,7 +6,7 @@ import { fontFamilies, MIN_TOUCH_SIZE, radii, spacing, textStyles, useTheme } fr
 import type { DateTimeInputProps } from './DateTimeInput';
 
 /** Otherwise the browser sizes each input to its digits, and their edges do not align. */
-const INPUT_WIDTH = 244;
+const INPUT_WIDTH = '15.25em';
 
 export function DateTimeInput({
   label,

@@ -4,6 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
 import { describeLessonSummary } from '@/src/components/shared/describeLessonSummary';
+import { EducatorGuard } from '@/src/components/shared/EducatorGuard';
 import { QueryContent } from '@/src/components/shared/QueryContent';
 import { Banner, ListRow, RowGroup, SelectRow, showToast, SkeletonRows } from '@/src/components/ui';
 import {
@@ -24,7 +25,17 @@ import { GradingNote } from './GradingNote';
 import { LessonPickerSheet } from './LessonPickerSheet';
 import { ScheduleFields } from './ScheduleFields';
 
+const TITLE = 'New assignment';
+
 export function NewAssignmentScreen(): ReactElement {
+  return (
+    <EducatorGuard title={TITLE}>
+      <NewAssignmentForm />
+    </EducatorGuard>
+  );
+}
+
+function NewAssignmentForm(): ReactElement {
   const { classId = '', lessonId = '' } = useLocalSearchParams<{
     classId?: string;
     lessonId?: string;
@@ -60,7 +71,7 @@ export function NewAssignmentScreen(): ReactElement {
 
   return (
     <AssignmentEditorLayout
-      title="New assignment"
+      title={TITLE}
       control={form.control}
       submitLabel="Assign"
       disabled={!isOnline}

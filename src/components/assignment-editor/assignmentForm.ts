@@ -8,7 +8,7 @@ const DEFAULT_OPEN_DAYS = 7;
 export const assignmentSchema = z
   .object({
     classId: z.string().min(1, 'Choose a class.'),
-    lessonId: z.string().min(1, 'Choose what to assign.'),
+    lessonId: z.string().min(1, 'Nothing is chosen yet.'),
     opensAt: z.date(),
     dueAt: z.date(),
     maxAttempts: z.number(),

@@ -92,9 +92,9 @@ export function JoinCard({ classInfo }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   code: { flex: 1, gap: 2 },
-  replaceButton: { marginRight: -spacing.sm },
-  actions: { flexWrap: 'wrap' },
+  replaceButton: { marginHorizontal: -spacing.sm },
+  actions: { flexWrap: 'wrap', gap: spacing.sm },
   action: { flexGrow: 1 },
 });

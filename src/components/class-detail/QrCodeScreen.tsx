@@ -45,7 +45,10 @@ export function QrCodeScreen(): ReactElement {
               <JoinQrCode url={joinUrl} size={size} />
               <View style={styles.caption}>
                 <Text tone="secondary" align="center">
-                  Scan with your phone’s camera, or enter this code at {new URL(joinUrl).host}/join
+                  Scan with your phone’s camera, or enter the code at
+                </Text>
+                <Text variant={isLandscape ? 'heading' : 'bodyStrong'} tone="brand" align="center">
+                  {new URL(joinUrl).host}/join
                 </Text>
                 <Text
                   variant={contentWidth < CAPTION_WIDTH - spacing.xl ? 'title' : 'display'}

@@ -72,6 +72,7 @@ export function GridRow({ student, assignments, columns, now, onPress }: Props):
           variant="caption"
           tone="secondary"
           align="center"
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
           style={{ width: columns.count * columns.columnWidth }}
         >
           Hasn’t joined yet

@@ -1,6 +1,7 @@
 import partition from 'lodash/partition';
 import { type ReactElement, useState } from 'react';
 
+import { EducatorGuard } from '@/src/components/shared/EducatorGuard';
 import { QueryContent } from '@/src/components/shared/QueryContent';
 import { Button, EmptyState, PagedRowGroup, SectionLabel, StackScreen } from '@/src/components/ui';
 import { useListOwnLessonsQuery } from '@/src/data/api';
@@ -13,7 +14,17 @@ import { type LessonEntry, listLessonEntries } from './lessonEntries';
 import { LessonEntryRow } from './LessonEntryRow';
 import { NewLessonSheet } from './NewLessonSheet';
 
+const TITLE = 'My lessons';
+
 export function MyLessonsScreen(): ReactElement {
+  return (
+    <EducatorGuard title={TITLE}>
+      <OwnLessons />
+    </EducatorGuard>
+  );
+}
+
+function OwnLessons(): ReactElement {
   const query = useListOwnLessonsQuery();
   const edits = useAppSelector(selectLessonEdits);
   const isOnline = useIsOnline();
@@ -32,7 +43,7 @@ export function MyLessonsScreen(): ReactElement {
 
   return (
     <StackScreen
-      title="My lessons"
+      title={TITLE}
       footer={
         <Button
           label="New lesson"

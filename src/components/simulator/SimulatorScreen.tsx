@@ -1,17 +1,11 @@
 import { type ReactElement, useState } from 'react';
 
+import { EducatorGuard } from '@/src/components/shared/EducatorGuard';
 import { CatalogFallback } from '@/src/components/shared/manikin/CatalogFallback';
-import {
-  Banner,
-  EmptyState,
-  IconButton,
-  ScreenBannerContext,
-  StackScreen,
-} from '@/src/components/ui';
-import { selectIsEducator } from '@/src/data/session/sessionSlice';
+import { Banner, IconButton, ScreenBannerContext, StackScreen } from '@/src/components/ui';
+import type { Scenario } from '@/src/data/api';
 import { useIsOnline } from '@/src/hooks/useIsOnline';
 import { useSoundCatalog } from '@/src/hooks/useSoundCatalog';
-import { useAppSelector } from '@/src/hooks/useStore';
 import { useIsLargeText, useIsWideLayout } from '@/src/theme';
 
 import { CommandBar } from './connection/CommandBar';
@@ -20,6 +14,7 @@ import { DeviceSheet } from './connection/DeviceSheet';
 import { useCommands } from './connection/useCommands';
 import { useSimulator } from './connection/useSimulator';
 import { RateCards } from './RateCards';
+import { EditScenarioSheet } from './scenarios/EditScenarioSheet';
 import { SaveScenarioSheet } from './scenarios/SaveScenarioSheet';
 import { ScenarioList } from './scenarios/ScenarioList';
 import { SimulatorLayout } from './SimulatorLayout';
@@ -29,15 +24,10 @@ import { useScenarioEditor } from './useScenarioEditor';
 const TITLE = 'Simulator Control';
 
 export function SimulatorScreen(): ReactElement {
-  if (useAppSelector(selectIsEducator)) return <SimulatorControl />;
   return (
-    <StackScreen title={TITLE}>
-      <EmptyState
-        icon="lock-outline"
-        title="For educators"
-        message="Ask your school’s Bellside admin to invite you as an educator."
-      />
-    </StackScreen>
+    <EducatorGuard title={TITLE}>
+      <SimulatorControl />
+    </EducatorGuard>
   );
 }
 
@@ -52,6 +42,7 @@ function SimulatorControl(): ReactElement {
   const hasFooter = !useIsLargeText() && !isWide;
   const [siteId, setSiteId] = useState('aortic');
   const [openSheet, setOpenSheet] = useState<'devices' | 'save' | null>(null);
+  const [editedScenario, setEditedScenario] = useState<Scenario | null>(null);
   const openDevices = (): void => setOpenSheet('devices');
   const openSave = (): void => setOpenSheet('save');
   const closeSheet = (): void => setOpenSheet(null);
@@ -84,7 +75,7 @@ function SimulatorControl(): ReactElement {
       >
         <SimulatorLayout
           device={<DeviceRow state={simulator.state} onPress={openDevices} />}
-          scenarios={<ScenarioList editor={editor} onSave={openSave} />}
+          scenarios={<ScenarioList editor={editor} onSave={openSave} onEdit={setEditedScenario} />}
           sounds={
             catalog.status === 'ready' ? (
               <SiteEditor editor={editor} siteId={siteId} onSelectSite={setSiteId} />
@@ -97,6 +88,9 @@ function SimulatorControl(): ReactElement {
         />
         {openSheet === 'devices' && <DeviceSheet simulator={simulator} onClose={closeSheet} />}
         {openSheet === 'save' && <SaveScenarioSheet editor={editor} onClose={closeSheet} />}
+        {editedScenario && (
+          <EditScenarioSheet scenario={editedScenario} onClose={() => setEditedScenario(null)} />
+        )}
       </StackScreen>
     </ScreenBannerContext>
   );

@@ -104,3 +104,12 @@ test('Retry loads the class after a failure', async () => {
 
   expect(screen.getByText('ABCD 2345')).toBeVisible();
 });
+
+test('a search moves the roster to the top of the screen', async () => {
+  await renderDetail();
+
+  fireEvent.changeText(screen.getByLabelText('Search students'), 'jose');
+
+  expect(screen.getByText('José Sample')).toBeVisible();
+  expect(screen.queryByText('Progress dashboard')).toBeNull();
+});

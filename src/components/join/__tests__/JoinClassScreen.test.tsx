@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Camera } from 'expo-camera';
-import { Linking } from 'react-native';
+import { DeviceEventEmitter, Linking } from 'react-native';
 
 import { createErrorResponse } from '@/src/testing/fakeApi';
 import { flushUpdates, pressControl } from '@/src/testing/interactions';
@@ -142,4 +142,15 @@ test('declining the class returns to the typed code', async () => {
   await pressControl('Not my class');
 
   expect(screen.getByLabelText('Class code or link')).toHaveDisplayValue('ABCD2345');
+});
+
+test('the scanner makes room for the keyboard', async () => {
+  await renderJoinScreen();
+
+  await act(async () =>
+    DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { screenY: 400 } }),
+  );
+
+  expect(screen.queryByRole('button', { name: 'Scan QR code' })).toBeNull();
+  expect(screen.getByRole('button', { name: 'Find class' })).toBeVisible();
 });

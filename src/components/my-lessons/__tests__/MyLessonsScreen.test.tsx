@@ -52,3 +52,10 @@ test('disables every action offline', async () => {
     expect(screen.getByRole('button', { name })).toBeDisabled();
   }
 });
+
+test('a learner cannot start a lesson', async () => {
+  await renderScreen(<MyLessonsScreen />);
+
+  expect(screen.getByText('For educators')).toBeVisible();
+  expect(screen.queryByRole('button', { name: 'New lesson' })).toBeNull();
+});

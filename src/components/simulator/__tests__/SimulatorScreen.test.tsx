@@ -47,6 +47,14 @@ async function increaseHeartRate() {
   await pressControl('Scenarios', 'radio');
 }
 
+const phoneWindow = Dimensions.get('window');
+
+function widenWindow() {
+  act(() => Dimensions.set({ window: { ...phoneWindow, width: 1024 } }));
+}
+
+beforeEach(() => Dimensions.set({ window: phoneWindow }));
+
 test('offers no command until a manikin is connected', async () => {
   await renderSimulator();
 
@@ -109,16 +117,23 @@ test('a refusal stays visible when the layout changes', async () => {
         JSON.stringify({ type: 'error', id: JSON.parse(text).id, code: 'unknown_sound' }),
       ),
   });
-  const phoneWindow = Dimensions.get('window');
   await renderSimulator({ transport: { ...transport, open } });
   await pairManikin('adult-basic.test');
   await pressControl('Send');
 
-  act(() => Dimensions.set({ window: { ...phoneWindow, width: 1024 } }));
-  const refusal = screen.queryByText(/doesn’t have one of these sounds/);
-  act(() => Dimensions.set({ window: phoneWindow }));
+  widenWindow();
 
-  expect(refusal).not.toBeNull();
+  expect(screen.getByText(/doesn’t have one of these sounds/)).toBeVisible();
+});
+
+test('a typed scenario name is kept when the layout changes', async () => {
+  await renderSimulator();
+  await pressControl('Options for Final exam');
+  fireEvent.changeText(screen.getByLabelText('Scenario name'), 'Station 4');
+
+  widenWindow();
+
+  expect(screen.getByLabelText('Scenario name')).toHaveDisplayValue('Station 4');
 });
 
 test('closing the save sheet asks before it discards the typed name', async () => {

@@ -27,7 +27,7 @@ export function EditScenarioSheet({ scenario, onClose }: Props): ReactElement {
 
   return (
     <NameSheet
-      title={scenario.name}
+      title="Edit scenario"
       submitLabel="Rename"
       noun="scenario"
       initialName={scenario.name}

@@ -18,15 +18,13 @@ import { useSoundCatalog } from '@/src/hooks/useSoundCatalog';
 
 import { summarizeSetup } from '../describeSetup';
 import type { ScenarioEditor } from '../useScenarioEditor';
-import { EditScenarioSheet } from './EditScenarioSheet';
 
-type Props = { editor: ScenarioEditor; onSave: () => void };
+type Props = { editor: ScenarioEditor; onSave: () => void; onEdit: (scenario: Scenario) => void };
 
-export function ScenarioList({ editor, onSave }: Props): ReactElement {
+export function ScenarioList({ editor, onSave, onEdit }: Props): ReactElement {
   const isOnline = useIsOnline();
   const { soundsById } = useSoundCatalog();
   const { error, isFetching, refetch } = useListScenariosQuery();
-  const [editedScenario, setEditedScenario] = useState<Scenario | null>(null);
   const [requestedScenario, setRequestedScenario] = useState<Preset | null>(null);
   const { savedScenarios } = editor;
 
@@ -78,7 +76,7 @@ export function ScenarioList({ editor, onSave }: Props): ReactElement {
                 tone="secondary"
                 label={`Options for ${scenario.name}`}
                 disabled={!isOnline}
-                onPress={() => setEditedScenario(scenario)}
+                onPress={() => onEdit(scenario)}
               />,
             ),
           )}
@@ -97,9 +95,6 @@ export function ScenarioList({ editor, onSave }: Props): ReactElement {
       <SectionLabel>Presets</SectionLabel>
       <RowGroup>{editor.presets.map((preset) => renderRow(preset))}</RowGroup>
 
-      {editedScenario && (
-        <EditScenarioSheet scenario={editedScenario} onClose={() => setEditedScenario(null)} />
-      )}
       {requestedScenario && (
         <DiscardDialog
           visible
