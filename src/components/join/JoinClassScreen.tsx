@@ -1,4 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
+import castArray from 'lodash/castArray';
 import { type ReactElement, useEffect, useState } from 'react';
 
 import { Skeleton, StackScreen } from '@/src/components/ui';
@@ -13,7 +14,9 @@ import { JoinErrorBanner } from './JoinErrorBanner';
 import { JoinScanner } from './JoinScanner';
 
 export function JoinClassScreen(): ReactElement {
-  const { code, token } = useLocalSearchParams<{ code?: string; token?: string }>();
+  const params = useLocalSearchParams();
+  // A repeated parameter is a new array on each render, which would repeat the effect's request.
+  const [code, token] = [params.code, params.token].map((value) => castArray(value)[0]);
   const isOnline = useIsOnline();
   const [previewClass, { data, error, isLoading, originalArgs, reset }] = usePreviewClassMutation();
   const isKeyboardVisible = useIsKeyboardVisible();

@@ -31,9 +31,10 @@ const soundCatalogSlice = createSlice({
 
 export const { selectSounds, selectSites } = soundCatalogSlice.selectors;
 
+/** It has no prototype, because an ID from a URL can be any word, such as `constructor`. */
 export const selectSoundsById = createSelector(
   [selectSounds],
-  (sounds): Partial<Record<string, Sound>> => keyBy(sounds, 'id'),
+  (sounds): Partial<Record<string, Sound>> => Object.setPrototypeOf(keyBy(sounds, 'id'), null),
 );
 
 /** Both manikins have the same site IDs, names and landmarks; use `selectSites` for coordinates. */

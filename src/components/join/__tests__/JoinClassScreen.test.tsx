@@ -103,6 +103,12 @@ test('an invitation link goes straight to the class', async () => {
   expect(fakeApi.getRequests(PREVIEW)).toMatchObject([{ body: { token: '0a1b' } }]);
 });
 
+test('a link with a repeated parameter makes one request', async () => {
+  const { fakeApi } = await renderJoinScreen({}, { url: '/screen-under-test?token=0a&token=1b' });
+
+  expect(fakeApi.getRequests(PREVIEW)).toMatchObject([{ body: { token: '0a' } }]);
+});
+
 test('a closed class keeps the typed code', async () => {
   await renderJoinScreen({
     [PREVIEW]: createErrorResponse(404, 'class_not_found', 'Class not found or closed'),

@@ -103,7 +103,7 @@ test('a link to a locked sound leads to the Paywall', async () => {
   expect(screen).toHavePathname('/paywall');
 });
 
-test('an unknown sound ID says that the sound was not found', async () => {
-  await renderSound('unknown');
+test.each(['unknown', 'constructor'])('the sound ID %s is not found', async (soundId) => {
+  await renderSound(soundId);
   expect(screen.getByText('Sound not found')).toBeOnTheScreen();
 });
