@@ -6,9 +6,9 @@ mod health;
 mod middleware;
 mod openapi;
 pub mod validation;
+mod web_app;
 
 use axum::Router;
-use tower_http::services::{ServeDir, ServeFile};
 use utoipa_axum::router::OpenApiRouter;
 
 use crate::error::ApiError;
@@ -51,10 +51,7 @@ pub fn build_router(state: AppState) -> Router {
     let api = Router::from(build_api_router()).fallback(async || ApiError::NotFound);
     let mut router = Router::new().nest("/api", middleware::apply_api_layers(api));
     if let Some(directory) = &state.config.web_directory {
-        // The web app routes on the client, so every other path gets its one page.
-        let page = ServeFile::new(directory.join("index.html"));
-        let files = ServeDir::new(directory).precompressed_br();
-        router = router.fallback_service(files.fallback(page));
+        router = router.merge(web_app::build_router(directory));
     }
     middleware::apply_common_layers(router.with_state(state))
 }

@@ -10,6 +10,8 @@ use crate::support::{ResponseExt, TestApp};
 fn create_web_directory() -> TempDir {
     let directory = TempDir::new().unwrap();
     std::fs::write(directory.path().join("index.html"), "<p>App</p>").unwrap();
+    std::fs::create_dir(directory.path().join("assets")).unwrap();
+    std::fs::write(directory.path().join("assets/logo.1a2b.png"), "").unwrap();
     directory
 }
 
@@ -130,4 +132,24 @@ async fn client_route_gets_the_web_app(pool: PgPool) {
         .get("/sounds/normal-heart")
         .await
         .assert_text("<p>App</p>");
+}
+
+#[sqlx::test]
+async fn only_hashed_files_are_immutable(pool: PgPool) {
+    let web_directory = create_web_directory();
+    let path = web_directory.path().to_owned();
+    let app = TestApp::with_config(pool, |config| config.web_directory = Some(path)).await;
+
+    for (path, expected_policy) in [
+        (
+            "/assets/logo.1a2b.png",
+            "public, max-age=31536000, immutable",
+        ),
+        ("/assets/missing.1a2b.png", "no-cache"),
+        ("/sounds/normal-heart", "no-cache"),
+    ] {
+        let response = app.server.get(path).await;
+
+        response.assert_header("cache-control", expected_policy);
+    }
 }
