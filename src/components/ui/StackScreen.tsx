@@ -35,7 +35,7 @@ export function StackScreen({
   const header = (
     <>
       <View style={styles.header}>
-        <View style={[styles.side, styles.leading, { width: actionWidth }]}>
+        <View style={styles.side}>
           <IconButton
             icon={modal ? 'close' : 'chevron-left'}
             label={modal ? 'Close' : 'Back'}
@@ -43,17 +43,20 @@ export function StackScreen({
             style={styles.backButton}
           />
         </View>
-        <Text
-          variant="bodyStrong"
-          role={title ? 'heading' : undefined}
-          aria-level={title ? 1 : undefined}
-          align="center"
-          numberOfLines={2}
-          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-          style={styles.title}
-        >
-          {title}
-        </Text>
+        <View style={styles.titleArea}>
+          <View style={[styles.spacer, { width: Math.max(0, actionWidth - MIN_TOUCH_SIZE) }]} />
+          <Text
+            variant="bodyStrong"
+            role={title ? 'heading' : undefined}
+            aria-level={title ? 1 : undefined}
+            align="center"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+            style={styles.title}
+          >
+            {title}
+          </Text>
+        </View>
         <View onLayout={handleActionLayout} style={[styles.side, styles.action]}>
           {action}
         </View>
@@ -69,8 +72,9 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   side: { minWidth: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center' },
   backButton: { marginLeft: -spacing.sm },
-  // As wide as the action, which centers the title, unless the title needs the space.
-  leading: { flexShrink: 1000 },
-  title: { flexGrow: 1, flexShrink: 1 },
+  titleArea: { flex: 1, flexDirection: 'row' },
+  // Balances a wide action, which centers the title, unless the title needs the space.
+  spacer: { flexShrink: 1 },
+  title: { flexGrow: 1, flexShrink: 0, maxWidth: '100%' },
   action: { justifyContent: 'flex-end' },
 });
