@@ -3,7 +3,7 @@
 use std::net::IpAddr;
 use std::path::PathBuf;
 
-use clap::{Args, Parser, value_parser};
+use clap::{Args, Parser};
 use lettre::message::Mailbox;
 use url::Url;
 
@@ -58,7 +58,7 @@ pub struct DatabaseConfig {
     pub database_url: String,
 
     /// Maximum number of PostgreSQL connections
-    #[arg(long, env, default_value_t = 32, value_parser = value_parser!(u32).range(4..))]
+    #[arg(long, env, default_value_t = 16)]
     pub database_pool_size: u32,
 }
 

@@ -5,12 +5,12 @@ use std::sync::Arc;
 
 use sqlx::PgPool;
 
+use crate::attempts::AnswerWriter;
 use crate::auth::federated::Provider;
 use crate::auth::passwords::PasswordHasher;
 use crate::auth::tokens::TokenKeys;
 use crate::classes::changes::ClassChanges;
 use crate::config::Config;
-use crate::database::ReservedConnections;
 use crate::lessons::VersionStore;
 use crate::lessons::curated::{read_curated_lessons, store_curated_lessons};
 use crate::mail::Mailer;
@@ -27,7 +27,7 @@ pub struct AppState(Arc<Services>);
 pub struct Services {
     pub config: Config,
     pub pool: PgPool,
-    pub reserved_connections: ReservedConnections,
+    pub answer_writer: AnswerWriter,
     pub mailer: Mailer,
     pub oauth_provider: Option<Provider>,
     pub class_changes: ClassChanges,
@@ -56,7 +56,7 @@ impl AppState {
         sync_videos(&pool, &video_catalog, &catalog).await?;
         let recording_storage = RecordingStorage::new(&config.media_directory);
         Ok(Self(Arc::new(Services {
-            reserved_connections: ReservedConnections::new(pool.clone()),
+            answer_writer: AnswerWriter::spawn(pool.clone()),
             mailer: Mailer::new(&config.mail)?,
             oauth_provider: config.oauth.clone().map(Provider::new).transpose()?,
             class_changes: ClassChanges::default(),

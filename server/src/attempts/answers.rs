@@ -2,16 +2,12 @@
 
 use garde::Validate;
 use serde::{Deserialize, Serialize};
+use sqlx::PgExecutor;
 use sqlx::types::Json;
-use sqlx::{PgConnection, PgExecutor};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::deadlines::GRACE_PERIOD;
-use crate::auth::sessions::diagnose_missing_row;
-use crate::error::{ApiError, ApiResult};
 use crate::lessons::content::{MAX_BLOCK_ID_LENGTH, MAX_CHOICE_COUNT};
-use crate::state::AppState;
 
 pub(super) const UNKNOWN_QUESTION_MESSAGE: &str = "This is not a question of the attempt.";
 
@@ -25,61 +21,6 @@ pub struct Answer {
     pub sequence: i32,
     #[garde(length(max = MAX_CHOICE_COUNT), inner(range(min = 0, max = MAX_CHOICE_COUNT as i32 - 1)))]
     pub selected_indexes: Vec<i32>,
-}
-
-/// Saves one answer of the session's user. This is the busiest write of an exam.
-pub async fn save_answer(
-    state: &AppState,
-    session_id: Uuid,
-    attempt_id: Uuid,
-    answer: &Answer,
-) -> ApiResult<()> {
-    let is_known_question = state
-        .reserved_connections
-        .run_query(async |connection| {
-            upsert_answer(connection, session_id, attempt_id, answer).await
-        })
-        .await?;
-    match is_known_question {
-        Some(true) => Ok(()),
-        Some(false) => Err(ApiError::invalid_field("blockId", UNKNOWN_QUESTION_MESSAGE)),
-        None => Err(diagnose_missing_row(&state.pool, session_id).await),
-    }
-}
-
-/// Returns whether the answer names a question, or `None` unless the session is live and its user
-/// owns the attempt.
-async fn upsert_answer(
-    connection: &mut PgConnection,
-    session_id: Uuid,
-    attempt_id: Uuid,
-    answer: &Answer,
-) -> sqlx::Result<Option<bool>> {
-    // The share lock makes a concurrent submission either score this answer or make it late.
-    sqlx::query_scalar!(
-        r#"WITH attempt AS (
-               SELECT $3 = ANY(question_ids) AS is_known_question,
-                      status <> 'in_progress' OR coalesce(
-                          lesson_type = 'assessment' AND now() - make_interval(secs => $6) > least(time_limit_at, due_at),
-                          false) AS late
-               FROM attempts, get_attempt_terms(attempts)
-               WHERE id = $1 AND user_id = (SELECT user_id FROM live_sessions WHERE id = $2)
-               FOR SHARE OF attempts),
-           saved AS (
-               INSERT INTO answers (attempt_id, block_id, late, sequence, selected_indexes)
-               SELECT $1, $3, late, $4, $5 FROM attempt WHERE is_known_question
-               ON CONFLICT (attempt_id, block_id, late) DO UPDATE
-               SET sequence = $4, selected_indexes = $5 WHERE answers.sequence < $4)
-           SELECT is_known_question AS "is_known_question!" FROM attempt"#,
-        attempt_id,
-        session_id,
-        answer.block_id,
-        answer.sequence,
-        &answer.selected_indexes,
-        GRACE_PERIOD.as_seconds_f64(),
-    )
-    .fetch_optional(connection)
-    .await
 }
 
 /// Saves the answers of a submission, whose attempt the caller has locked.

@@ -31,13 +31,7 @@ async fn load_open_assessment(
     session_id: Uuid,
     attempt_id: Uuid,
 ) -> ApiResult<Arc<LessonVersion>> {
-    let version_id = state
-        .reserved_connections
-        .run_query(async |connection| {
-            find_open_version_id(connection, session_id, attempt_id).await
-        })
-        .await?;
-    let Some(version_id) = version_id else {
+    let Some(version_id) = find_open_version_id(&state.pool, session_id, attempt_id).await? else {
         return Err(diagnose_missing_row(&state.pool, session_id).await);
     };
     let version = state

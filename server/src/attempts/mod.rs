@@ -1,5 +1,6 @@
 //! Attempts at lessons: starting, saving answers, submitting, scoring and deadlines.
 
+mod answer_writer;
 pub mod answers;
 mod assessment;
 mod assignments;
@@ -12,5 +13,6 @@ pub mod scoring;
 mod start;
 mod submission;
 
+pub use answer_writer::AnswerWriter;
 pub use answers::Answer;
 pub use queries::{Attempt, AttemptStatus};

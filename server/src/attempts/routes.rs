@@ -118,7 +118,10 @@ async fn save_answer(
     Path(attempt_id): Path<Uuid>,
     Json(answer): Json<Answer>,
 ) -> ApiResult<StatusCode> {
-    answers::save_answer(&state, session_id, attempt_id, &answer).await?;
+    state
+        .answer_writer
+        .save_answer(session_id, attempt_id, answer)
+        .await?;
     Ok(StatusCode::NO_CONTENT)
 }
 

@@ -1,6 +1,8 @@
 use axum::http::StatusCode;
+use futures_util::future::join_all;
 use serde_json::json;
 use sqlx::PgPool;
+use uuid::Uuid;
 
 use crate::support::lessons::build_answer;
 use crate::support::{ResponseExt, TestApp};
@@ -112,4 +114,65 @@ async fn signed_out_session_saves_no_answer(pool: PgPool) {
 
     response.assert_status_unauthorized();
     assert_eq!(app.count_rows("answers").await, 0);
+}
+
+#[sqlx::test]
+async fn newer_of_two_simultaneous_answers_is_kept(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let assessment = app.create_assigned_lesson("assessment").await;
+    let attempt_id = assessment.start_attempt().await;
+
+    let (newer, older) = tokio::join!(
+        assessment.save_answer(attempt_id, build_answer(0, 2, 0)),
+        assessment.save_answer(attempt_id, build_answer(0, 1, 1)),
+    );
+
+    newer.assert_status_success();
+    older.assert_status_success();
+    assert_eq!(
+        assessment.get_detail(attempt_id).await["answers"],
+        json!([build_answer(0, 2, 0)])
+    );
+}
+
+#[sqlx::test]
+async fn each_of_several_simultaneous_answers_gets_its_own_status(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let assessment = app.create_assigned_lesson("assessment").await;
+    let attempt_id = assessment.start_attempt().await;
+
+    let responses = join_all([
+        assessment.save_answer(Uuid::new_v4(), build_answer(0, 1, 0)),
+        assessment.save_answer(attempt_id, build_answer(0, 1, 0)),
+        assessment.save_answer(attempt_id, build_answer(99, 2, 0)),
+    ])
+    .await;
+
+    let statuses: Vec<u16> = responses
+        .iter()
+        .map(|response| response.status_code().as_u16())
+        .collect();
+    assert_eq!(statuses, [404, 204, 422]);
+}
+
+#[sqlx::test]
+async fn answer_that_waits_for_a_submission_is_late(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let assessment = app.create_assigned_lesson("assessment").await;
+    let attempt_id = assessment.start_attempt().await;
+    let mut submission = app.pool.begin().await.unwrap();
+    sqlx::query("UPDATE attempts SET status = 'submitted', submitted_at = now()")
+        .execute(&mut *submission)
+        .await
+        .unwrap();
+
+    tokio::join!(
+        assessment.save_answer(attempt_id, build_answer(0, 1, 0)),
+        async {
+            app.wait_for_blocked_statement().await;
+            submission.commit().await.unwrap();
+        }
+    );
+
+    assert_eq!(app.count_rows("answers WHERE late").await, 1);
 }

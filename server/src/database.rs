@@ -1,7 +1,5 @@
 //! The connection pool and migrations.
 
-mod reserved;
-
 use std::time::Duration;
 
 use anyhow::Context;
@@ -9,7 +7,6 @@ use apalis_postgres::PostgresStorage;
 use sqlx::postgres::PgPoolOptions;
 use sqlx::{Connection, Executor, PgPool};
 
-pub use self::reserved::ReservedConnections;
 use crate::config::DatabaseConfig;
 
 const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(10);
