@@ -49,7 +49,7 @@ test('the code of a closed class is refused', async ({ page, openDevice }) => {
   const { id, joinCode, educator } = await createClass();
   await openSignedIn(page, educator, `/classes/${id}`);
   await page.getByRole('switch', { name: 'Open for joining' }).click();
-  await expect(page.getByText('Only email invitations work')).toBeVisible();
+  await expect(page.getByText('Only by invitation')).toBeVisible();
 
   const learnerPage = await openDevice();
   await openSignedIn(learnerPage, await createLearner(), '/join');
