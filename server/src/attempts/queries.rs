@@ -101,15 +101,19 @@ pub async fn lock_user_results(
     Ok(())
 }
 
-pub(super) async fn list_open_attempt_ids(
+/// Lists the user's open attempts at a lesson, and `requested_id` if any attempt has that ID.
+pub(super) async fn list_resumable_ids(
     executor: impl PgExecutor<'_>,
     user_id: Uuid,
     lesson_id: &str,
+    requested_id: Uuid,
 ) -> sqlx::Result<Vec<Uuid>> {
     sqlx::query_scalar!(
-        "SELECT id FROM attempts WHERE user_id = $1 AND lesson_id = $2 AND status = 'in_progress'",
+        r#"SELECT id AS "id!" FROM attempts WHERE user_id = $1 AND lesson_id = $2 AND status = 'in_progress'
+           UNION ALL SELECT id FROM attempts WHERE id = $3"#,
         user_id,
         lesson_id,
+        requested_id,
     )
     .fetch_all(executor)
     .await

@@ -51,6 +51,7 @@ struct AttemptDetail {
 async fn build_attempt_detail(
     state: &AppState,
     mut attempt: Attempt,
+    answers: Vec<Answer>,
     can_open_lesson: bool,
 ) -> ApiResult<AttemptDetail> {
     // The job ends it too, but a learner who reopens the app must not wait for the job.
@@ -67,7 +68,7 @@ async fn build_attempt_detail(
     Ok(AttemptDetail {
         lesson: (can_open_lesson || is_open_assessment)
             .then(|| Lesson::for_learner(&version, &state.catalog)),
-        answers: answers::list_answers(&state.pool, attempt.id).await?,
+        answers,
         assessment_blocks: if is_open_assessment {
             build_assessment_blocks(attempt.id, &version.content)
         } else {
@@ -85,8 +86,10 @@ async fn start_attempt(
     user: CurrentUser,
     Json(request): Json<StartAttemptRequest>,
 ) -> ApiResult<Json<AttemptDetail>> {
-    let attempt = start_or_resume(&state, user.id, request).await?;
-    Ok(Json(build_attempt_detail(&state, attempt, true).await?))
+    let (attempt, answers) = start_or_resume(&state, user.id, request).await?;
+    Ok(Json(
+        build_attempt_detail(&state, attempt, answers, true).await?,
+    ))
 }
 
 #[utoipa::path(get, path = "/attempts/{attemptId}", tag = "attempts", params(("attemptId" = Uuid, Path)), responses((status = 200, body = AttemptDetail)))]
@@ -105,8 +108,9 @@ async fn get_attempt(
             Err(ApiError::NotFound | ApiError::PremiumRequired) => false,
             Err(error) => return Err(error),
         };
+    let answers = answers::list_answers(&state.pool, attempt.id).await?;
     Ok(Json(
-        build_attempt_detail(&state, attempt, can_open_lesson).await?,
+        build_attempt_detail(&state, attempt, answers, can_open_lesson).await?,
     ))
 }
 

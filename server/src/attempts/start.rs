@@ -6,13 +6,13 @@ use serde::Deserialize;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
+use super::answers::list_answers;
 use super::assignments::{choose_assignment, list_student_assignments};
 use super::deadlines::{end_if_overdue, schedule_deadline_job};
 use super::queries::{
-    NewAttempt, find_attempt, insert_attempt, list_open_attempt_ids, lock_attempt,
-    lock_user_results,
+    NewAttempt, get_attempt, insert_attempt, list_resumable_ids, lock_attempt, lock_user_results,
 };
-use super::{Attempt, AttemptStatus};
+use super::{Answer, Attempt, AttemptStatus};
 use crate::error::{ApiError, ApiResult};
 use crate::lessons::queries::require_lesson_access;
 use crate::state::AppState;
@@ -29,25 +29,28 @@ pub struct StartAttemptRequest {
     assignment_id: Option<Uuid>,
 }
 
+/// Returns the attempt with the answers saved so far.
 pub async fn start_or_resume(
     state: &AppState,
     user_id: Uuid,
     request: StartAttemptRequest,
-) -> ApiResult<Attempt> {
+) -> ApiResult<(Attempt, Vec<Answer>)> {
     let mut transaction = state.pool.begin().await?;
     lock_user_results(&mut transaction, user_id).await?;
     // A replay needs access too, because the response holds the lesson.
     let version_id = require_lesson_access(&mut *transaction, user_id, &request.lesson_id).await?;
-    if let Some(replayed) = find_attempt(&mut *transaction, request.id).await? {
-        return if replayed.user_id == user_id && replayed.lesson_id == request.lesson_id {
-            Ok(replayed)
-        } else {
-            Err(ApiError::NotFound)
-        };
+    let resumable_ids =
+        list_resumable_ids(&mut *transaction, user_id, &request.lesson_id, request.id).await?;
+    if resumable_ids.contains(&request.id) {
+        let replayed = get_attempt(&mut *transaction, request.id).await?;
+        if replayed.user_id != user_id || replayed.lesson_id != request.lesson_id {
+            return Err(ApiError::NotFound);
+        }
+        return Ok((replayed, list_answers(&mut *transaction, request.id).await?));
     }
 
     let mut open_attempts = Vec::new();
-    for attempt_id in list_open_attempt_ids(&mut *transaction, user_id, &request.lesson_id).await? {
+    for attempt_id in resumable_ids {
         if let Some(attempt) = lock_attempt(&mut transaction, attempt_id).await? {
             open_attempts.push(end_if_overdue(state, &mut transaction, attempt).await?);
         }
@@ -59,11 +62,14 @@ pub async fn start_or_resume(
         list_student_assignments(&mut *transaction, user_id, Some(&request.lesson_id)).await?;
     let assignment_id =
         choose_assignment(&assignments, request.assignment_id, now)?.map(|chosen| chosen.id);
-    let attempt = match open_attempts
+    let (attempt, answers) = match open_attempts
         .into_iter()
         .find(|open| open.assignment_id == assignment_id)
     {
-        Some(open_attempt) => open_attempt,
+        Some(open_attempt) => {
+            let answers = list_answers(&mut *transaction, open_attempt.id).await?;
+            (open_attempt, answers)
+        }
         None => {
             let version = state
                 .lesson_versions
@@ -78,9 +84,9 @@ pub async fn start_or_resume(
             };
             let attempt = insert_attempt(&mut transaction, new_attempt).await?;
             schedule_deadline_job(&mut transaction, &attempt).await?;
-            attempt
+            (attempt, Vec::new())
         }
     };
     transaction.commit().await?;
-    Ok(attempt)
+    Ok((attempt, answers))
 }
