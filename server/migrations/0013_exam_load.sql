@@ -56,6 +56,7 @@ CREATE INDEX ON attempts (user_id, started_at DESC);
 -- A class's revision is its `class_revisions.revision` plus its number of rows here.
 CREATE TABLE pending_class_changes (class_id uuid NOT NULL, notifies boolean NOT NULL DEFAULT true);
 CREATE INDEX ON pending_class_changes (class_id);
+COMMENT ON COLUMN class_revisions.revision IS 'Grows by one for each published change';
 
 CREATE OR REPLACE FUNCTION record_class_change(changed_class_id uuid) RETURNS void LANGUAGE plpgsql AS $$
 BEGIN

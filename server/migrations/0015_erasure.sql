@@ -2,14 +2,14 @@
 ALTER TABLE mails ADD COLUMN user_id uuid REFERENCES users ON DELETE CASCADE;
 CREATE INDEX ON mails (user_id);
 
--- When the file was uploaded or last left a lesson. An unused upload expires from this time.
+-- When the file was uploaded, or last entered or left a draft. An unused upload expires from this time.
 ALTER TABLE media_assets ADD COLUMN last_used_at timestamptz NOT NULL DEFAULT now();
 
-CREATE FUNCTION record_media_use() RETURNS trigger LANGUAGE plpgsql AS $$
+CREATE FUNCTION record_media_unlink() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
     UPDATE media_assets SET last_used_at = now() WHERE id = OLD.media_id;
     RETURN NULL;
 END $$;
 
-CREATE TRIGGER record_use AFTER DELETE ON lesson_media
-FOR EACH ROW EXECUTE FUNCTION record_media_use();
+CREATE TRIGGER record_unlink AFTER DELETE ON lesson_media
+FOR EACH ROW EXECUTE FUNCTION record_media_unlink();

@@ -1,4 +1,4 @@
-//! What handlers and jobs share. Only caches live here, so any instance can serve any request.
+//! What handlers and jobs share. Nothing here outlives a request except caches, so any instance can serve any request.
 
 use std::ops::Deref;
 use std::sync::Arc;

@@ -5,6 +5,7 @@ use std::sync::Arc;
 use std::time::Duration;
 
 use anyhow::Context;
+use chrono::{DateTime, Utc};
 use serde::Serialize;
 use sqlx::PgPool;
 use sqlx::types::Json;
@@ -23,7 +24,7 @@ const BATCH_INTERVAL: Duration = Duration::from_millis(25);
 const BATCH_SIZE: usize = 8;
 
 #[derive(Clone, Copy)]
-enum Outcome {
+enum SaveOutcome {
     Saved,
     UnknownQuestion,
     /// The session has ended, or its user has no such attempt.
@@ -34,10 +35,12 @@ enum Outcome {
 struct PendingAnswer {
     session_id: Uuid,
     attempt_id: Uuid,
+    /// Decides lateness, so that a wait for a connection does not count against the student.
+    received_at: DateTime<Utc>,
     #[serde(flatten)]
     answer: Answer,
     #[serde(skip)]
-    reply: oneshot::Sender<Result<Outcome, Arc<sqlx::Error>>>,
+    reply: oneshot::Sender<Result<SaveOutcome, Arc<sqlx::Error>>>,
 }
 
 pub struct AnswerWriter {
@@ -66,36 +69,39 @@ impl AnswerWriter {
             .send(PendingAnswer {
                 session_id,
                 attempt_id,
+                received_at: Utc::now(),
                 answer,
                 reply,
             })
             .ok();
         match result.await.context("the answer writer has stopped")? {
-            Ok(Outcome::Saved) => Ok(()),
-            Ok(Outcome::UnknownQuestion) => {
+            Ok(SaveOutcome::Saved) => Ok(()),
+            Ok(SaveOutcome::UnknownQuestion) => {
                 Err(ApiError::invalid_field("blockId", UNKNOWN_QUESTION_MESSAGE))
             }
-            Ok(Outcome::NoAttempt) => Err(diagnose_missing_row(&self.pool, session_id).await),
+            Ok(SaveOutcome::NoAttempt) => Err(diagnose_missing_row(&self.pool, session_id).await),
             Err(error) => Err(ApiError::Unavailable(error.into())),
         }
     }
 }
 
 async fn run_batch_loop(pool: PgPool, mut receiver: mpsc::UnboundedReceiver<PendingAnswer>) {
-    let mut write_time = Instant::now();
+    let mut write_deadline = Instant::now();
     while let Some(first) = receiver.recv().await {
         let mut batch = vec![first];
         while batch.len() < BATCH_SIZE
-            && let Ok(Some(pending)) = timeout_at(write_time, receiver.recv()).await
+            && let Ok(Some(pending)) = timeout_at(write_deadline, receiver.recv()).await
         {
             batch.push(pending);
         }
-        write_time = Instant::now() + BATCH_INTERVAL;
+        write_deadline = Instant::now() + BATCH_INTERVAL;
         tokio::spawn(write_batch(pool.clone(), batch));
     }
 }
 
-async fn write_batch(pool: PgPool, batch: Vec<PendingAnswer>) {
+async fn write_batch(pool: PgPool, mut batch: Vec<PendingAnswer>) {
+    // Attempts are locked in the order of their IDs, as in a start, so that the two cannot deadlock.
+    batch.sort_by_key(|pending| pending.attempt_id);
     let outcomes = upsert_answers(&pool, &batch).await.map_err(Arc::new);
     for (index, pending) in batch.into_iter().enumerate() {
         let result = outcomes
@@ -108,18 +114,19 @@ async fn write_batch(pool: PgPool, batch: Vec<PendingAnswer>) {
 }
 
 /// Returns the outcome of each answer, in the order of `batch`.
-async fn upsert_answers(pool: &PgPool, batch: &[PendingAnswer]) -> sqlx::Result<Vec<Outcome>> {
+async fn upsert_answers(pool: &PgPool, batch: &[PendingAnswer]) -> sqlx::Result<Vec<SaveOutcome>> {
     // The share lock makes a concurrent submission either score an answer or make it late.
     sqlx::query!(
         r#"WITH request AS (
                SELECT *
                FROM ROWS FROM (jsonb_to_recordset($1) AS (
-                        session_id uuid, attempt_id uuid, "blockId" text, sequence integer, "selectedIndexes" integer[]))
+                        session_id uuid, attempt_id uuid, received_at timestamptz,
+                        "blockId" text, sequence integer, "selectedIndexes" integer[]))
                     WITH ORDINALITY AS answer
                LEFT JOIN LATERAL (
                    SELECT "blockId" = ANY(question_ids) AS is_known_question,
                           status <> 'in_progress' OR coalesce(
-                              lesson_type = 'assessment' AND now() - make_interval(secs => $2) > least(time_limit_at, due_at),
+                              lesson_type = 'assessment' AND answer.received_at - make_interval(secs => $2) > least(time_limit_at, due_at),
                               false) AS late
                    FROM attempts, get_attempt_terms(attempts)
                    WHERE id = attempt_id AND user_id = (SELECT user_id FROM live_sessions WHERE id = session_id)
@@ -138,9 +145,9 @@ async fn upsert_answers(pool: &PgPool, batch: &[PendingAnswer]) -> sqlx::Result<
         GRACE_PERIOD.as_seconds_f64(),
     )
     .map(|row| match row.is_known_question {
-        Some(true) => Outcome::Saved,
-        Some(false) => Outcome::UnknownQuestion,
-        None => Outcome::NoAttempt,
+        Some(true) => SaveOutcome::Saved,
+        Some(false) => SaveOutcome::UnknownQuestion,
+        None => SaveOutcome::NoAttempt,
     })
     .fetch_all(pool)
     .await

@@ -40,7 +40,7 @@ pub struct StudentAssignment {
     #[schema(required)]
     time_limit_min: Option<i32>,
     pub opens_at: DateTime<Utc>,
-    pub due_at: DateTime<Utc>,
+    due_at: DateTime<Utc>,
     max_attempts: i32,
     submitted_count: i32,
     /// Submitted and expired attempts. Both count toward `maxAttempts`.

@@ -39,7 +39,7 @@ pub async fn start_or_resume(
     lock_user_results(&mut transaction, user_id).await?;
     // A replay needs access too, because the response holds the lesson.
     let version_id = require_lesson_access(&mut *transaction, user_id, &request.lesson_id).await?;
-    let resumable_ids =
+    let mut resumable_ids =
         list_resumable_ids(&mut *transaction, user_id, &request.lesson_id, request.id).await?;
     if resumable_ids.contains(&request.id) {
         let replayed = get_attempt(&mut *transaction, request.id).await?;
@@ -49,6 +49,8 @@ pub async fn start_or_resume(
         return Ok((replayed, list_answers(&mut *transaction, request.id).await?));
     }
 
+    // The order of locks, as in the answer writer.
+    resumable_ids.sort();
     let mut open_attempts = Vec::new();
     for attempt_id in resumable_ids {
         if let Some(attempt) = lock_attempt(&mut transaction, attempt_id).await? {

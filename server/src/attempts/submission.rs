@@ -174,7 +174,10 @@ async fn submit_untimed(
         return Err(ATTEMPTS_EXHAUSTED);
     }
     save_answers(&mut **transaction, attempt.id, &request.answers, false).await?;
-    if assignment.is_some_and(|assignment| submitted_at > assignment.due_at + GRACE_PERIOD) {
+    if attempt
+        .due_at
+        .is_some_and(|due_at| submitted_at > due_at + GRACE_PERIOD)
+    {
         return Ok(expire_attempt(transaction, &attempt).await?);
     }
     complete_attempt(state, transaction, &attempt, submitted_at).await

@@ -126,11 +126,13 @@ pub async fn link_draft_media(
     lesson_id: &str,
     content: &LessonContent,
 ) -> sqlx::Result<()> {
+    // The update keeps a concurrent expiry, which cannot see the new link, from erasing the upload.
     sqlx::query!(
         "WITH unlinked AS (
-             DELETE FROM lesson_media WHERE lesson_id = $1 AND NOT published AND media_id <> ALL($2))
+             DELETE FROM lesson_media WHERE lesson_id = $1 AND NOT published AND media_id <> ALL($2)),
+         used AS (UPDATE media_assets SET last_used_at = now() WHERE id = ANY($2) RETURNING id)
          INSERT INTO lesson_media (lesson_id, media_id, published)
-         SELECT $1, id, false FROM media_assets WHERE id = ANY($2) ON CONFLICT DO NOTHING",
+         SELECT $1, id, false FROM used ON CONFLICT DO NOTHING",
         lesson_id,
         &content.list_media_ids(),
     )

@@ -18,6 +18,9 @@ pub(super) async fn run_cleanup_loop(state: AppState) {
     let mut interval = tokio::time::interval(CLEANUP_INTERVAL);
     loop {
         interval.tick().await;
+        if let Err(error) = publish_pending_changes(&state.pool).await {
+            tracing::warn!(%error, "cannot publish class changes");
+        }
         if let Err(error) = delete_expired_data(&state).await {
             tracing::warn!("cannot delete expired data: {error:#}");
         }
@@ -26,7 +29,6 @@ pub(super) async fn run_cleanup_loop(state: AppState) {
 
 pub async fn delete_expired_data(state: &AppState) -> anyhow::Result<()> {
     delete_finished_jobs(&state.pool).await?;
-    publish_pending_changes(&state.pool).await?;
     delete_expired_mails(&state.pool).await?;
     delete_expired_sessions(&state.pool).await?;
     delete_expired_tokens(&state.pool).await?;

@@ -16,6 +16,8 @@ const PARTIAL_RETENTION: Duration = Duration::from_secs(3600);
 
 /// Frees the quota of uploads that no draft or published version has used for a long time.
 pub async fn erase_unused_uploads(state: &AppState) -> anyhow::Result<()> {
+    // Commits last, so that an interrupted run leaves no file without its row.
+    let mut transaction = state.pool.begin().await?;
     // A locked row is being added to a lesson.
     let assets = sqlx::query!(
         "DELETE FROM media_assets WHERE id IN (
@@ -26,7 +28,7 @@ pub async fn erase_unused_uploads(state: &AppState) -> anyhow::Result<()> {
          RETURNING id, owner_id",
         UNUSED_RETENTION_DAYS,
     )
-    .fetch_all(&state.pool)
+    .fetch_all(&mut *transaction)
     .await?;
     for asset in assets {
         let path = get_file_path(&state.config, asset.owner_id, asset.id);
@@ -34,7 +36,7 @@ pub async fn erase_unused_uploads(state: &AppState) -> anyhow::Result<()> {
             tracing::warn!(%error, media_id = %asset.id, "cannot erase an unused upload");
         }
     }
-    Ok(())
+    Ok(transaction.commit().await?)
 }
 
 /// Erases the partial files that a killed server left.

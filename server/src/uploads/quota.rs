@@ -16,7 +16,7 @@ const QUOTA_EXCEEDED: ApiError = ApiError::refused(
 );
 
 /// Inserts the asset's row, and returns its creation time.
-pub(super) async fn insert_within_quota(
+pub(super) async fn insert_asset_within_quota(
     transaction: &mut PgTransaction<'_>,
     id: Uuid,
     owner_id: Uuid,

@@ -15,7 +15,7 @@ use uuid::Uuid;
 
 use super::asset::{MediaAsset, build_media_url};
 use super::file_type::detect_allowed_type;
-use super::quota::insert_within_quota;
+use super::quota::insert_asset_within_quota;
 use super::storage::{create_partial_file, persist_file};
 use crate::auth::Educator;
 use crate::error::{ApiError, ApiResult};
@@ -96,7 +96,8 @@ async fn upload_media(
     let id = Uuid::new_v4();
     let mut transaction = state.pool.begin().await?;
     let created_at =
-        insert_within_quota(&mut transaction, id, educator.id, &file_type, size_bytes).await?;
+        insert_asset_within_quota(&mut transaction, id, educator.id, &file_type, size_bytes)
+            .await?;
     // Before the commit, so that no row lacks its file.
     persist_file(&state.config, file, educator.id, id)
         .await

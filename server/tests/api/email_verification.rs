@@ -62,7 +62,7 @@ async fn resending_stops_after_ten_mails(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn signing_up_again_and_again_stops_after_ten_mails(pool: PgPool) {
+async fn repeated_sign_up_is_throttled_after_ten_mails(pool: PgPool) {
     let app = TestApp::new(pool).await;
     for _ in 0..10 {
         app.create_password_user(EMAIL).await.delete("/me").await;

@@ -130,6 +130,20 @@ async fn quiz_finished_after_the_due_time_expires_with_its_answers(pool: PgPool)
 }
 
 #[sqlx::test]
+async fn removed_students_quiz_expires_after_the_due_time(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let quiz = app.create_assigned_lesson("quiz").await;
+    let attempt_id = quiz.start_attempt().await;
+    app.execute_sql("UPDATE memberships SET status = 'removed'")
+        .await;
+    app.set_due_in(TimeDelta::hours(-1)).await;
+
+    let attempt = quiz.submit_now(attempt_id, 4).await.expect_json();
+
+    assert_eq!(attempt["status"], "expired");
+}
+
+#[sqlx::test]
 async fn offline_attempt_is_scored_on_the_version_that_it_began_on(pool: PgPool) {
     let app = TestApp::new(pool).await;
     let quiz = app.create_assigned_lesson("quiz").await;
