@@ -4,7 +4,7 @@ import { deleteExportFiles } from '@/src/storage/exportFiles';
 import { deleteAllMediaFiles } from '@/src/storage/mediaFiles';
 
 import { addTagTypes, api } from './api';
-import { removeAttemptAudio } from './attempts/attemptActions';
+import { removeAttemptMedia } from './attempts/attemptActions';
 import { selectLatestResult } from './attempts/attemptsSlice';
 import { restoreAttempts, suspendAttempts } from './attempts/suspendedAttemptsSlice';
 import { clearConditionalResponses } from './conditionalRequests';
@@ -46,7 +46,7 @@ export function createListeners(): Middleware {
   startListening({
     predicate: (_action, state, previousState) =>
       selectLatestResult(state)?.id !== selectLatestResult(previousState)?.id,
-    effect: (_action, { dispatch }) => dispatch(removeAttemptAudio()),
+    effect: (_action, { dispatch }) => dispatch(removeAttemptMedia()),
   });
 
   return middleware;

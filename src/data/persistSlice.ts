@@ -7,7 +7,10 @@ import { createPersistConfig, type StorageOptions } from '@/src/storage/persistC
 import { signedOut } from './session/signedOut';
 
 type Options<State> = StorageOptions<State> & {
-  /** For state that belongs to the device. By default, sign-out resets the slice. */
+  /**
+   * Exempts the slice from the reset at sign-out. A slice that holds account data must then record
+   * the owner's account ID, and withhold that data from other accounts.
+   */
   keepOnSignOut?: boolean;
 };
 

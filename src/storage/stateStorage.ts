@@ -14,29 +14,25 @@ const FILE_MARKER = 'file';
  * stores 6 MB in all; a browser's `localStorage` holds about 5 MB.
  */
 export function createStateStorage(): Storage {
-  const fileKeys = new Set<string>();
-
   async function getItem(key: string): Promise<string | null> {
     const row = await AsyncStorage.getItem(key);
-    if (row !== FILE_MARKER) return row;
-    fileKeys.add(key);
-    return readStateFile(key);
+    return row === FILE_MARKER ? readStateFile(key) : row;
   }
 
   async function setItem(key: string, value: string): Promise<void> {
     if (value.length > MAX_ROW_LENGTH) {
-      fileKeys.add(key);
       await writeStateFile(key, value);
       await AsyncStorage.setItem(key, FILE_MARKER);
     } else {
       await AsyncStorage.setItem(key, value);
-      if (fileKeys.delete(key)) await deleteStateFile(key);
+      // Unconditional, because another tab or an interrupted write may have left a file.
+      await deleteStateFile(key);
     }
   }
 
   async function removeItem(key: string): Promise<void> {
     await AsyncStorage.removeItem(key);
-    if (fileKeys.delete(key)) await deleteStateFile(key);
+    await deleteStateFile(key);
   }
 
   return { getItem, setItem: serializeCalls(setItem), removeItem };

@@ -1,7 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 import { max } from 'date-fns/max';
 import { startOfMinute } from 'date-fns/startOfMinute';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useController, useForm, useFormState } from 'react-hook-form';
 
 import { Banner, Button, RowGroup, showToast, SwitchRow } from '@/src/components/ui';
@@ -22,9 +22,21 @@ const DEFAULT_EXTENSION_DAYS = 2;
 const EXTRA_TIME_RANGE = { min: 0, max: 600, step: 5 };
 const EXTRA_ATTEMPTS_RANGE = { min: 0, max: 10 };
 
-type Props = { assignment: Assignment; userId: string; saved?: Accommodation; onDone: () => void };
+type Props = {
+  assignment: Assignment;
+  userId: string;
+  saved?: Accommodation;
+  onDirtyChange: (isDirty: boolean) => void;
+  onDone: () => void;
+};
 
-export function AccommodationForm({ assignment, userId, saved, onDone }: Props): ReactElement {
+export function AccommodationForm({
+  assignment,
+  userId,
+  saved,
+  onDirtyChange,
+  onDone,
+}: Props): ReactElement {
   const isOnline = useIsOnline();
   const now = useNow();
   const [setAccommodation] = useSetAccommodationMutation();
@@ -40,7 +52,8 @@ export function AccommodationForm({ assignment, userId, saved, onDone }: Props):
     },
   });
   const { control } = form;
-  const { errors, isSubmitting } = useFormState({ control });
+  const { errors, isDirty, isSubmitting } = useFormState({ control });
+  useEffect(() => onDirtyChange(isDirty), [isDirty, onDirtyChange]);
   const { field: laterDueTime } = useController({ control, name: 'hasLaterDueTime' });
   const path = { classId: assignment.classId, assignmentId: assignment.id, userId };
   const isClosed = new Date(assignment.dueAt) < now && !laterDueTime.value;

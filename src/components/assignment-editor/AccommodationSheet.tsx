@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { Sheet } from '@/src/components/ui';
+import { GuardedSheet } from '@/src/components/shared/GuardedSheet';
 import type { Accommodation, Assignment } from '@/src/data/api';
 
 import { AccommodationForm } from './AccommodationForm';
@@ -21,11 +21,12 @@ export function AccommodationSheet({
   onClose,
 }: Props): ReactElement {
   const [student, setStudent] = useState(initialStudent);
+  const [isDirty, setIsDirty] = useState(false);
   return (
-    <Sheet
-      visible
+    <GuardedSheet
       title={student?.name ?? 'Choose a student'}
       scroll={student !== undefined}
+      isDirty={isDirty}
       onClose={onClose}
     >
       {student ? (
@@ -33,11 +34,12 @@ export function AccommodationSheet({
           assignment={assignment}
           userId={student.userId}
           saved={accommodations.find(({ userId }) => userId === student.userId)}
+          onDirtyChange={setIsDirty}
           onDone={onClose}
         />
       ) : (
         <StudentPicker classId={assignment.classId} onSelect={setStudent} />
       )}
-    </Sheet>
+    </GuardedSheet>
   );
 }

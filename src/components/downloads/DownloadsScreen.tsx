@@ -65,7 +65,7 @@ export function DownloadsScreen(): ReactElement {
         <EmptyState
           icon="download-outline"
           title="No downloads yet"
-          message="Sounds that you play or download are kept here, so that they work offline."
+          message="Sounds and lessons that you download are kept here, so that they work offline."
           action={{ label: 'Browse the Library', onPress: () => router.dismissTo('/') }}
         />
       ) : (
@@ -89,7 +89,8 @@ export function DownloadsScreen(): ReactElement {
               ))}
             </View>
             <Text variant="caption" tone="secondary">
-              Kept on this device, so that it plays offline.
+              Downloads stay until you remove them. Anything you only played may be cleared to save
+              space.
             </Text>
           </Card>
           <RowGroup>

@@ -7,11 +7,11 @@ import type { LessonSummary } from '@/src/data/api';
 import { selectOpenAttempts } from '@/src/data/attempts/attemptsSlice';
 import { selectStoredLessons } from '@/src/data/lessons/lessonContentSlice';
 import { loadLesson } from '@/src/data/lessons/loadLesson';
-import { selectCachedFiles } from '@/src/data/media/mediaCacheSlice';
+import { areFilesPinned, selectCachedFiles } from '@/src/data/media/mediaCacheSlice';
 import { useMediaDownload } from '@/src/hooks/useMediaDownload';
 import { useAppDispatch, useAppSelector } from '@/src/hooks/useStore';
 
-/** A lesson is downloaded when the device has the version that it would play, and all its files. */
+/** A lesson is downloaded when the version that it would play is stored and its files are pinned. */
 export function useLessonDownloads(summaries: LessonSummary[]): Downloads {
   const dispatch = useAppDispatch();
   const catalog = useMediaCatalog();
@@ -28,7 +28,7 @@ export function useLessonDownloads(summaries: LessonSummary[]): Downloads {
   });
   const downloadedCount = useAppSelector((state) => {
     const files = selectCachedFiles(state);
-    return urlLists.filter((urls) => urls.every((url) => url in files)).length;
+    return urlLists.filter((urls) => areFilesPinned(files, urls)).length;
   });
 
   function start(): void {

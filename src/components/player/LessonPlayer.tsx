@@ -51,7 +51,7 @@ export function LessonPlayer({ summary: { id, title, type } }: Props): ReactElem
         title={title}
         error={startState.error}
         onRetry={() => setStartState({ status: 'pending' })}
-        onReread={type === 'lesson' ? openReadOnlyLesson : undefined}
+        onOpenReadOnly={type === 'lesson' ? openReadOnlyLesson : undefined}
       />
     );
   }

@@ -13,7 +13,7 @@ type Props = {
   onRetry: () => void;
   offlineMessage?: string;
   /** Offered when the assignment has no attempts left. */
-  onReread?: () => void;
+  onOpenReadOnly?: () => void;
 };
 
 const RETURN_ACTION = { label: 'Back to Learn', onPress: returnToLearn };
@@ -22,7 +22,7 @@ function Explanation({
   error,
   onRetry,
   offlineMessage = 'This isn’t downloaded yet. Go online to open it, and it will stay on this device.',
-  onReread,
+  onOpenReadOnly,
 }: Props): ReactElement {
   const isOnline = useIsOnline();
   const { code, status } = toRequestError(error);
@@ -42,7 +42,9 @@ function Explanation({
         icon="flag-checkered"
         title="No attempts left"
         message="You’ve used all your attempts for this assignment. Your best result counts."
-        action={onReread ? { label: 'Read it again', onPress: onReread } : RETURN_ACTION}
+        action={
+          onOpenReadOnly ? { label: 'Read it again', onPress: onOpenReadOnly } : RETURN_ACTION
+        }
       />
     );
   }

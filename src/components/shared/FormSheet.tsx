@@ -1,10 +1,10 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { type Control, type FieldValues, useFormState } from 'react-hook-form';
 
-import { Banner, Button, Sheet } from '@/src/components/ui';
+import { Banner, Button } from '@/src/components/ui';
 import { useIsOnline } from '@/src/hooks/useIsOnline';
 
-import { DiscardDialog } from './DiscardDialog';
+import { GuardedSheet } from './GuardedSheet';
 
 type Props<Values extends FieldValues> = {
   title: string;
@@ -26,12 +26,11 @@ export function FormSheet<Values extends FieldValues>({
 }: Props<Values>): ReactElement {
   const isOnline = useIsOnline();
   const { errors, isDirty, isSubmitting } = useFormState({ control });
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   return (
-    <Sheet
-      visible
+    <GuardedSheet
       title={title}
-      onClose={isDirty ? () => setIsConfirmingDiscard(true) : onClose}
+      isDirty={isDirty}
+      onClose={onClose}
       footer={
         <Button
           label={submitLabel}
@@ -43,11 +42,6 @@ export function FormSheet<Values extends FieldValues>({
     >
       {errors.root?.message && <Banner family="error" message={errors.root.message} />}
       {children}
-      <DiscardDialog
-        visible={isConfirmingDiscard}
-        onConfirm={onClose}
-        onCancel={() => setIsConfirmingDiscard(false)}
-      />
-    </Sheet>
+    </GuardedSheet>
   );
 }

@@ -71,8 +71,8 @@ export function finishAttempt(attemptId: string): AppThunk<boolean> {
   };
 }
 
-/** Deletes the cached audio of the attempt that ended last. An assessment's URLs are per attempt. */
-export function removeAttemptAudio(): AppThunk<Promise<void>> {
+/** Deletes the cached media of the attempt that ended last. An assessment's URLs are per attempt. */
+export function removeAttemptMedia(): AppThunk<Promise<void>> {
   return (dispatch, getState) => {
     const prefix = `/attempts/${selectLatestResult(getState())?.id}/`;
     const urls = Object.keys(selectCachedFiles(getState()));

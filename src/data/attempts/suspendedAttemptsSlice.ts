@@ -17,7 +17,7 @@ const itemSchema = z.object({
 
 type SuspendedAttempt = z.infer<typeof itemSchema>;
 
-/** Attempts that exist only on this device, from the expiry of a session until its user signs in. */
+/** Attempts that exist only on this device, from the expiry of a session until the next sign-in. */
 const suspendedAttemptsSlice = createSlice({
   name: 'suspendedAttempts',
   initialState: { items: [] as SuspendedAttempt[] },
@@ -25,13 +25,13 @@ const suspendedAttemptsSlice = createSlice({
     attemptSuspended(state, { payload }: PayloadAction<SuspendedAttempt>) {
       state.items.unshift(payload);
     },
-    attemptsRestored(state, { payload: accountId }: PayloadAction<string>) {
-      state.items = state.items.filter((item) => item.accountId !== accountId);
+    suspendedAttemptsCleared(state) {
+      state.items = [];
     },
   },
 });
 
-const { attemptSuspended, attemptsRestored } = suspendedAttemptsSlice.actions;
+const { attemptSuspended, suspendedAttemptsCleared } = suspendedAttemptsSlice.actions;
 
 /** `sessionState` is the state before the session of `accountId` ended. */
 export function suspendAttempts(accountId: string, sessionState: RootState): AppThunk {
@@ -45,6 +45,7 @@ export function suspendAttempts(accountId: string, sessionState: RootState): App
   };
 }
 
+/** Reopens the attempts of `accountId` and deletes those of every other account. */
 export function restoreAttempts(accountId: string): AppThunk {
   return (dispatch, getState) => {
     const items = getState().suspendedAttempts.items.filter((item) => item.accountId === accountId);
@@ -52,7 +53,7 @@ export function restoreAttempts(accountId: string): AppThunk {
       dispatch(lessonStored(lesson));
       dispatch(attemptOpened(attempt));
     }
-    if (items.length > 0) dispatch(attemptsRestored(accountId));
+    dispatch(suspendedAttemptsCleared());
   };
 }
 

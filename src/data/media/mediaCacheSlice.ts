@@ -46,6 +46,11 @@ const mediaCacheSlice = createSlice({
 export const { mediaCached, mediaUsed, mediaPinned, mediaRemoved } = mediaCacheSlice.actions;
 export const { selectCachedFiles, selectCachedMediaSize } = mediaCacheSlice.selectors;
 
+/** Whether all of `urls` are exempt from eviction. Only then is an item shown as downloaded. */
+export function areFilesPinned(files: CachedFiles, urls: string[]): boolean {
+  return urls.every((url) => files[url]?.isPinned);
+}
+
 export const mediaCacheReducer = persistSlice(mediaCacheSlice, {
   schema: z.object({ files: z.record(z.string(), cachedFileSchema) }),
   migrations: [

@@ -105,6 +105,29 @@ test('reads every address of a list that wraps onto a second line', () => {
   expect(validRows.map(({ lineNumber }) => lineNumber)).toEqual([1, 1, 2, 2]);
 });
 
+test.each([
+  ['quoted addresses on one line', '"a@example.edu","b@example.edu"'],
+  ['quoted recipients on one line', '"Ana <a@example.edu>","Ben <b@example.edu>"'],
+  ['an advisor column', 'a@example.edu,prof@example.edu\nb@example.edu,prof@example.edu'],
+  ['a spaced advisor column', 'a@example.edu, prof@example.edu\nb@example.edu, prof@example.edu'],
+  ['a partly empty advisor column', 'a@example.edu,\nb@example.edu,prof@example.edu'],
+  [
+    'a quoted advisor column',
+    '"a@example.edu","prof@example.edu"\n"b@example.edu","prof@example.edu"',
+  ],
+])('reads the students of a headerless file with %s', (_description, text) => {
+  expect(parseText(text)).toMatchObject({
+    validRows: [{ email: 'a@example.edu' }, { email: 'b@example.edu' }],
+    invalidRows: [],
+  });
+});
+
+test('reads named recipients from several lines', () => {
+  const text = 'Ana <a@example.edu>; Ben <b@example.edu>\nCy <c@example.edu>';
+
+  expect(parseText(text).validRows.map(({ name }) => name)).toEqual(['Ana', 'Ben', 'Cy']);
+});
+
 test('asks for a comma between an address and its name', () => {
   expect(parseText('ana@example.edu Ana Silva').error).toMatch(/Put a comma between/);
 });

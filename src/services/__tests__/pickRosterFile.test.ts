@@ -45,6 +45,14 @@ test('does not read an oversized file', async () => {
   expect(mockReadBytes).not.toHaveBeenCalled();
 });
 
+test('deletes the cached copy of an oversized file', async () => {
+  getDocumentAsync.mockResolvedValue({ assets: [{ ...asset, size: 500_000_000 }] });
+
+  await pickRosterFile();
+
+  expect(mockDelete).toHaveBeenCalledWith('file:///cache/roster.txt');
+});
+
 test('resolves to null when the picker is canceled', async () => {
   getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
 

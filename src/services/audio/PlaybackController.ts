@@ -143,10 +143,15 @@ export class PlaybackController extends ObservableState<PlaybackState> {
       this.updateState({ durationSec: player.duration });
       if (load.shouldPlay) this.startPlayer();
     } catch {
-      if (this.pendingLoad !== load) return;
-      this.stop();
-      this.updateState({ clip, status: 'error' });
+      if (this.pendingLoad === load) this.stopWithError();
     }
+  }
+
+  /** Keeps the clip in the state, so that `play` loads it again. */
+  private stopWithError(): void {
+    const { clip } = this.state;
+    this.stop();
+    this.updateState({ clip, status: 'error' });
   }
 
   /** Makes `player` current, and resolves when it has reached its start position. */
@@ -204,7 +209,13 @@ export class PlaybackController extends ObservableState<PlaybackState> {
     this.updateState({ status: this.settings.loop ? 'playing' : 'paused' });
     // `play` is synchronous and `seekTo` is not, so without the wait iOS would play from the end.
     this.isRewinding = true;
-    await this.seek(0).finally(() => (this.isRewinding = false));
-    if (this.player === player && this.state.status === 'playing') player.play();
+    try {
+      await this.seek(0);
+      if (this.player === player && this.state.status === 'playing') player.play();
+    } catch {
+      if (this.player === player && !this.pendingLoad) this.stopWithError();
+    } finally {
+      this.isRewinding = false;
+    }
   }
 }

@@ -1,7 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
 import { MAX_ROSTER_BYTES, OVERSIZED_ROSTER, type ParsedRoster, parseRoster } from '../parseRoster';
-import { readPickedFile } from './readPickedFile';
+import { readPickedFile, releasePickedFile } from './readPickedFile';
 
 export type RosterSource = { name: string; roster: ParsedRoster };
 
@@ -11,8 +11,10 @@ export async function pickRosterFile(): Promise<RosterSource | null> {
   const asset = assets?.[0];
   if (!asset) return null;
   const isOversized = (asset.size ?? 0) > MAX_ROSTER_BYTES;
-  return {
-    name: asset.name,
-    roster: isOversized ? OVERSIZED_ROSTER : parseRoster(await readPickedFile(asset)),
-  };
+  try {
+    const roster = isOversized ? OVERSIZED_ROSTER : parseRoster(await readPickedFile(asset));
+    return { name: asset.name, roster };
+  } finally {
+    releasePickedFile(asset);
+  }
 }

@@ -4,3 +4,7 @@ export async function readPickedFile({ uri }: DocumentPickerAsset): Promise<Uint
   const response = await fetch(uri);
   return new Uint8Array(await response.arrayBuffer());
 }
+
+export function releasePickedFile({ uri }: DocumentPickerAsset): void {
+  URL.revokeObjectURL(uri);
+}

@@ -21,12 +21,19 @@ test('a long value replaces another', async () => {
   expect(await createStateStorage().getItem('key')).toBe(SECOND_VALUE);
 });
 
-test('a short value deletes the file of the long one', async () => {
+test('a short value deletes the file that another instance wrote', async () => {
   await createStateStorage().setItem('key', FIRST_VALUE);
-  const storage = createStateStorage();
-  await storage.getItem('key');
 
-  await storage.setItem('key', 'short');
+  await createStateStorage().setItem('key', 'short');
+
+  expect(fakeFiles.size).toBe(0);
+});
+
+test('removing a key deletes a file that its row does not refer to', async () => {
+  await createStateStorage().setItem('key', FIRST_VALUE);
+  await AsyncStorage.setItem('key', 'short');
+
+  await createStateStorage().removeItem('key');
 
   expect(fakeFiles.size).toBe(0);
 });

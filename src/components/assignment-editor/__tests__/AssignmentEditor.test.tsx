@@ -83,6 +83,17 @@ test('stays open when the save fails', async () => {
   expect(screen.getByText('Murmurs')).toBeVisible();
 });
 
+test('asks before it discards an edited accommodation', async () => {
+  await renderEditor(<EditAssignmentScreen />, 'assignmentId=assignment-1');
+  await pressControl(/Add for one student/);
+  await pressControl(/Ana/);
+  await pressControl('Increase extra minutes');
+
+  fireEvent.press(screen.getAllByRole('button', { name: 'Close' }).at(-1));
+
+  expect(screen.getByText('Discard your changes?')).toBeVisible();
+});
+
 test('gives one student extra time', async () => {
   const route = `PUT ${ACCOMMODATIONS}/ana`;
   const { fakeApi } = await renderEditor(<EditAssignmentScreen />, 'assignmentId=assignment-1', {

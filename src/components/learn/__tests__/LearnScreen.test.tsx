@@ -1,9 +1,11 @@
 import { act, screen } from 'expo-router/testing-library';
+import mapValues from 'lodash/mapValues';
 
 import { finishAttempt, recordAnswer } from '@/src/data/attempts/attemptActions';
 import { stepChanged } from '@/src/data/attempts/attemptsSlice';
 import { beginAttempt } from '@/src/data/attempts/beginAttempt';
 import { wentOffline, wentOnline } from '@/src/data/connectivitySlice';
+import { mediaCached, selectCachedFiles } from '@/src/data/media/mediaCacheSlice';
 import { freeEntitlement } from '@/src/testing/entitlements';
 import { createErrorResponse, type FakeRoutes, networkError } from '@/src/testing/fakeApi';
 import { fakeDownload } from '@/src/testing/fakeFileSystem';
@@ -121,6 +123,17 @@ test("a download holds the question's sound and those of its wrong choices", asy
       expect.stringMatching(/mitral-regurgitation/),
     ],
   );
+});
+
+test('an item whose files are cached but not pinned has a download button', async () => {
+  const { store } = await renderLearn(buildLessonRoutes({ ...quiz, blocks: [soundQuestionBlock] }));
+  await pressControl('Download Murmurs');
+  const files = selectCachedFiles(store.getState());
+  const unpinnedFiles = mapValues(files, (file) => ({ ...file, isPinned: false }));
+
+  act(() => void store.dispatch(mediaCached(unpinnedFiles)));
+
+  expect(screen.getByRole('button', { name: 'Download Murmurs' })).toBeVisible();
 });
 
 test('lists the stored items after a restart, offline', async () => {

@@ -1,13 +1,15 @@
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
+import { cacheMedia } from '@/src/data/media/mediaCache';
+import { listDownloadUrls } from '@/src/data/sounds/clip';
 import { freeEntitlement } from '@/src/testing/entitlements';
 import { networkError } from '@/src/testing/fakeApi';
 import { getAudiblePlayers, listAudibleUrls } from '@/src/testing/fakeAudio';
 import { fakeDownload } from '@/src/testing/fakeFileSystem';
 import { flushUpdates, pressControl } from '@/src/testing/interactions';
 import { renderScreen } from '@/src/testing/renderScreen';
-import { catalogRoutes } from '@/src/testing/soundFixtures';
+import { catalogRoutes, fineCrackles } from '@/src/testing/soundFixtures';
 
 import { LibraryScreen } from '../LibraryScreen';
 
@@ -88,6 +90,13 @@ test('Download all skips locked sounds', async () => {
     expect.stringContaining('aortic-stenosis'),
     expect.anything(),
   );
+});
+
+test('a sound that is cached but not pinned does not count as downloaded', async () => {
+  const { store } = await renderLibrary();
+  for (const url of listDownloadUrls(fineCrackles))
+    await act(() => store.dispatch(cacheMedia(url)));
+  expect(screen.getByText('0 of 4 downloaded')).toBeOnTheScreen();
 });
 
 test('a failed download says so', async () => {

@@ -1,4 +1,5 @@
-import { useEffect } from 'react';
+import minBy from 'lodash/minBy';
+import { useEffect, useRef } from 'react';
 
 import { listUploadUrls } from '@/src/components/shared/lesson/lessonMedia';
 import type { AssessmentBlock } from '@/src/data/api';
@@ -7,7 +8,7 @@ import { selectCachedFiles } from '@/src/data/media/mediaCacheSlice';
 import { usePrefetchedMedia } from '@/src/hooks/usePrefetchedMedia';
 import { useAppDispatch, useAppSelector } from '@/src/hooks/useStore';
 
-/** A hall of students starts together. Unpaced, later files would delay everyone's first one. */
+/** Limits the prefetch rate, so that simultaneous starts do not delay each client's first file. */
 const PREFETCH_INTERVAL_MS = 30_000;
 
 function listBlockUrls({ audioUrls, media }: AssessmentBlock): string[] {
@@ -21,12 +22,25 @@ export function useAssessmentMedia(blocks: AssessmentBlock[], stepIndex: number)
   usePrefetchedMedia(listBlockUrls(blocks[stepIndex]));
 
   const otherBlocks = [...blocks.slice(stepIndex + 1), ...blocks.slice(0, stepIndex)];
-  const nextUrl = otherBlocks.flatMap(listBlockUrls).find((url) => !cachedFiles[url]);
+  const uncachedUrls = useRef<string[]>([]);
   useEffect(() => {
-    if (nextUrl === undefined) return;
-    // The file's player reports the failure if the user reaches it.
-    const cacheNextFile = (): void => void dispatch(cacheMedia(nextUrl)).catch(() => undefined);
+    uncachedUrls.current = otherBlocks.flatMap(listBlockUrls).filter((url) => !cachedFiles[url]);
+  });
+
+  useEffect(() => {
+    const requestCounts = new Map<string, number>();
+    const getRequestCount = (url: string): number => requestCounts.get(url) ?? 0;
+
+    function cacheNextFile(): void {
+      // A URL that failed is retried only after every other URL has been requested.
+      const url = minBy(uncachedUrls.current, getRequestCount);
+      if (url === undefined) return;
+      requestCounts.set(url, getRequestCount(url) + 1);
+      // The file's player reports the failure if the user reaches it.
+      dispatch(cacheMedia(url)).catch(() => undefined);
+    }
+
     const timer = setInterval(cacheNextFile, PREFETCH_INTERVAL_MS);
     return () => clearInterval(timer);
-  }, [dispatch, nextUrl]);
+  }, [dispatch]);
 }

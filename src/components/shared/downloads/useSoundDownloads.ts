@@ -1,5 +1,9 @@
 import type { Sound } from '@/src/data/api';
-import { type CachedFiles, selectCachedFiles } from '@/src/data/media/mediaCacheSlice';
+import {
+  areFilesPinned,
+  type CachedFiles,
+  selectCachedFiles,
+} from '@/src/data/media/mediaCacheSlice';
 import { listDownloadUrls } from '@/src/data/sounds/clip';
 import { useMediaDownload } from '@/src/hooks/useMediaDownload';
 import { useAppSelector } from '@/src/hooks/useStore';
@@ -7,7 +11,7 @@ import { useAppSelector } from '@/src/hooks/useStore';
 import { type Downloads, showDownloadError } from './downloads';
 
 function countDownloadedSounds(sounds: Sound[], files: CachedFiles): number {
-  return sounds.filter((sound) => listDownloadUrls(sound).every((url) => url in files)).length;
+  return sounds.filter((sound) => areFilesPinned(files, listDownloadUrls(sound))).length;
 }
 
 export function useSoundDownloads(sounds: Sound[]): Downloads {

@@ -48,15 +48,14 @@ test('another account does not get the attempt', async () => {
   expect(selectOpenAttempts(store.getState())).toEqual([]);
 });
 
-test("the attempt outlasts another account's session", async () => {
+test("another account's sign-in deletes the attempt", async () => {
   const { store, fakeApi } = await answerOffline();
   await expireSession(store);
+  expect(store.getState().suspendedAttempts.items).toHaveLength(1);
+
   await signInAs(store, fakeApi, educator);
-  store.dispatch(signedOut());
 
-  await signInAs(store, fakeApi, learner);
-
-  expect(selectOpenAttempts(store.getState())).toMatchObject(expectedAttempts);
+  expect(store.getState().suspendedAttempts.items).toEqual([]);
 });
 
 test('signing out erases a restored attempt', async () => {

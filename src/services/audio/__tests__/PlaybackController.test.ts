@@ -193,3 +193,11 @@ test('the playhead advances between status events without notifying subscribers'
   expect(controller.playhead.position.get()).toBeCloseTo(1.5, 1);
   expect(subscriber).not.toHaveBeenCalled();
 });
+
+test.each([true, false])('a failed rewind is an error when loop is %s', async (loop) => {
+  const { controller, player } = await startPlayback({ loop, speed: 0.5 });
+  jest.spyOn(player, 'seekTo').mockRejectedValue(new Error('Seek failed'));
+  player.emitStatus({ didJustFinish: true });
+  await flushPromises();
+  expect(controller.getState()).toMatchObject({ clip: firstClip, status: 'error' });
+});

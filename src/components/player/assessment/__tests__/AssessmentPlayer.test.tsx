@@ -8,6 +8,7 @@ import { wentOffline, wentOnline } from '@/src/data/connectivitySlice';
 import { selectCachedFiles } from '@/src/data/media/mediaCacheSlice';
 import { startConnectivityMonitor } from '@/src/services/connectivity';
 import { type FakeRoutes, networkError } from '@/src/testing/fakeApi';
+import { fakeDownload } from '@/src/testing/fakeFileSystem';
 import { flushFrames, pressControl } from '@/src/testing/interactions';
 import {
   ATTEMPT_ID,
@@ -27,7 +28,7 @@ const ATTEMPT_ROUTE = `GET /attempts/${ATTEMPT_ID}`;
 
 const assessment: Lesson = { ...quiz, id: 'exam', type: 'assessment', timeLimitMin: 1, blocks: [] };
 
-const assessmentBlocks = ['q1', 'q2'].map((id, index): AssessmentBlock => ({
+const buildBlock = (id: string, index: number): AssessmentBlock => ({
   id,
   kind: 'question',
   heading: '',
@@ -35,7 +36,9 @@ const assessmentBlocks = ['q1', 'q2'].map((id, index): AssessmentBlock => ({
   siteIds: [],
   audioUrls: [`/attempts/${ATTEMPT_ID}/blocks/${index}/clips/0/audio.wav`],
   question: { type: 'identify_sound', prompt: `Prompt of ${id}`, choices: ['First', 'Second'] },
-}));
+});
+
+const assessmentBlocks = ['q1', 'q2'].map(buildBlock);
 
 const buildOpenDetail = (remainingMs: number) =>
   buildDetail(assessment, { assessmentBlocks, remainingMs });
@@ -61,8 +64,8 @@ async function renderAssessment(routes: FakeRoutes = {}) {
   return { ...context, listSubmissions };
 }
 
-async function startAssessment() {
-  const context = await renderAssessment();
+async function startAssessment(routes: FakeRoutes = {}) {
+  const context = await renderAssessment(routes);
   await pressControl('Start assessment');
   await flushFrames();
   return context;
@@ -167,6 +170,35 @@ test("downloads the first question's audio at once, and the next one's after 30 
   await advanceTime(30_000);
 
   expect(listCachedUrls()).toEqual(assessmentBlocks.flatMap(({ audioUrls }) => audioUrls));
+});
+
+describe('with three questions', () => {
+  const blocks = ['q1', 'q2', 'q3'].map(buildBlock);
+  const [firstUrl, secondUrl, thirdUrl] = blocks.flatMap(({ audioUrls }) => audioUrls);
+  const detail = buildDetail(assessment, { assessmentBlocks: blocks, remainingMs: 10 * MINUTE_MS });
+  const routes = { 'POST /attempts/start': detail, [ATTEMPT_ROUTE]: detail };
+  const listCachedUrls = (store) => Object.keys(selectCachedFiles(store.getState()));
+
+  test('a step change does not restart the prefetch interval', async () => {
+    const { store } = await startAssessment(routes);
+    await advanceTime(20_000);
+    await pressControl('Skip');
+
+    await advanceTime(10_000);
+
+    expect(listCachedUrls(store)).toEqual([firstUrl, secondUrl, thirdUrl]);
+  });
+
+  test('a failed prefetch is retried after the later files', async () => {
+    const { store } = await startAssessment(routes);
+    fakeDownload.mockRejectedValueOnce(new Error('Connection reset'));
+
+    await advanceTime(30_000);
+    await advanceTime(30_000);
+    await advanceTime(30_000);
+
+    expect(listCachedUrls(store)).toEqual([firstUrl, thirdUrl, secondUrl]);
+  });
 });
 
 test('deletes its audio from the device when it ends', async () => {
