@@ -54,6 +54,33 @@ test('the Bowel tile lists only bowel sounds', async ({ page }) => {
     await expect(rows.getByText(title, { exact: true })).toBeVisible();
 });
 
+test('a reload keeps the search text and the filters', async ({ page }) => {
+  await openSignedIn(page, await createLearner());
+  await page.getByRole('checkbox', { name: /^Lungs/ }).click();
+  await page.getByRole('searchbox').fill('rales');
+
+  await page.reload();
+
+  await expect(page.getByRole('searchbox')).toHaveValue('rales');
+  await expect(page.getByRole('radio', { name: 'Lungs' })).toBeChecked();
+});
+
+test('scrolling reaches the last sound, and a search returns to the top', async ({ page }) => {
+  const session = await createSubscriber();
+  const sounds = await callApi<Sound[]>(session, 'GET', '/sounds');
+  await openSignedIn(page, session);
+  await page.getByTestId('sound-row').first().hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 600);
+    const lastTitle = page.getByText(sounds.at(-1)!.title, { exact: true });
+    await expect(lastTitle).toBeInViewport({ timeout: 100 });
+  }).toPass({ intervals: [0] });
+  await page.getByRole('searchbox').fill('s');
+
+  await expect(page.getByRole('heading', { name: /results$/ })).toBeInViewport();
+});
+
 test('Show on manikin opens the Manikin tab with the sound', async ({ page }) => {
   await openSignedIn(page, await createLearner());
   await openSound(page, 'Mitral regurgitation');

@@ -54,14 +54,14 @@ export function searchSounds<Item>(index: SearchIndex<Item>, query: string): Ite
     .split(' ')
     .slice(1)
     .map((word) => ` ${word.length >= MIN_PLURAL_LENGTH ? word.replace(/s$/, '') : word}`);
+  const hasPrefixes = (text: string): boolean => prefixes.every((prefix) => text.includes(prefix));
 
   const exactMatches: Item[] = [];
   const matchesByField = Array.from({ length: FIELD_COUNT }, (): Item[] => []);
   for (const { sound, names, fields } of index) {
-    const fieldIndex = fields.findIndex((text) =>
-      prefixes.every((prefix) => text.includes(prefix)),
-    );
-    if (fieldIndex < 0) continue;
+    // The last field contains the others, so it rejects a sound in one scan.
+    if (!hasPrefixes(fields[FIELD_COUNT - 1])) continue;
+    const fieldIndex = fields.findIndex(hasPrefixes);
     (names.includes(exactName) ? exactMatches : matchesByField[fieldIndex]).push(sound);
   }
   return exactMatches.concat(...matchesByField);

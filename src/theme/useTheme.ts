@@ -3,16 +3,20 @@ import { Appearance } from 'react-native';
 
 import { type Theme, themes } from './colors';
 
+// Nearly every component subscribes, so they share one Appearance listener.
+const subscribers = new Set<() => void>();
+
 // Chromium drops the change event if the media query is read between the change and the next
 // frame, so renders read this copy.
 let colorScheme = Appearance.getColorScheme();
 Appearance.addChangeListener((preferences) => {
   colorScheme = preferences.colorScheme;
+  subscribers.forEach((onChange) => onChange());
 });
 
 function subscribeToColorScheme(onChange: () => void): () => void {
-  const subscription = Appearance.addChangeListener(onChange);
-  return () => subscription.remove();
+  subscribers.add(onChange);
+  return () => subscribers.delete(onChange);
 }
 
 function getTheme(): Theme {

@@ -1,14 +1,15 @@
-import { type ReactElement, useEffect, useRef } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { getClipLocation } from '@/src/components/shared/audio';
-import { RowGroupItem, SectionLabel } from '@/src/components/ui';
+import { SectionLabel } from '@/src/components/ui';
 import { useIsContentLocked } from '@/src/hooks/useIsContentLocked';
+import { useLayoutSize } from '@/src/hooks/useLayoutSize';
 import { usePlayback } from '@/src/hooks/usePlayback';
 import { useSoundCatalog } from '@/src/hooks/useSoundCatalog';
 import { PAGE_MARGIN, spacing } from '@/src/theme';
 
-import type { LibraryItem } from './libraryItems';
+import { type LibraryItem, takeRows } from './libraryItems';
 import { SoundRow } from './SoundRow';
 
 type Props = {
@@ -19,8 +20,13 @@ type Props = {
   scrollKey: string;
 };
 
-const INITIAL_ITEM_COUNT = 14;
+const MIN_ROW_HEIGHT = 56;
 const RENDERED_SCREEN_COUNT = 5;
+
+/** A keystroke then updates the mounted rows, which costs much less than replacing them. */
+function getItemKey(_item: LibraryItem, index: number): string {
+  return String(index);
+}
 
 /** A FlatList, because FlashList throws when filtering removes rows that it is still measuring. */
 export function LibraryList({ items, header, emptyState, scrollKey }: Props): ReactElement {
@@ -29,10 +35,22 @@ export function LibraryList({ items, header, emptyState, scrollKey }: Props): Re
   const isLocked = useIsContentLocked();
   const { clip, status, position, toggle, stop } = usePlayback();
 
-  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [scrollKey]);
+  // A search replaces every rendered row, so rows below the viewport wait until the list scrolls.
+  // This holds the `scrollKey` under which it left the top.
+  const [scrolledKey, setScrolledKey] = useState<string>();
+  const windowSize = useWindowDimensions();
+  const [viewport = windowSize, handleLayout] = useLayoutSize();
+  const firstPage = takeRows(items, Math.ceil(viewport.height / MIN_ROW_HEIGHT));
+
+  const isScrollOutdated = scrolledKey !== undefined && scrolledKey !== scrollKey;
+  useEffect(() => {
+    if (isScrollOutdated) listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [isScrollOutdated, scrollKey]);
 
   // A sound whose row is filtered out would have no Pause button.
-  const isClipListed = items.some((item) => item.key === clip?.soundId);
+  const isClipListed = items.some(
+    (item) => item.type === 'sound' && item.sound.id === clip?.soundId,
+  );
   useEffect(() => {
     if (!isClipListed) stop();
   }, [isClipListed, stop]);
@@ -42,27 +60,32 @@ export function LibraryList({ items, header, emptyState, scrollKey }: Props): Re
       return <SectionLabel style={styles.heading}>{item.title}</SectionLabel>;
     const { sound, isFirst, isLast } = item;
     return (
-      <RowGroupItem isFirst={isFirst} isLast={isLast}>
-        <SoundRow
-          sound={sound}
-          location={getClipLocation(sound, sitesById)}
-          isLocked={isLocked(sound)}
-          status={clip?.soundId === sound.id ? status : 'idle'}
-          position={position}
-          toggle={toggle}
-        />
-      </RowGroupItem>
+      <SoundRow
+        sound={sound}
+        isFirst={isFirst}
+        isLast={isLast}
+        location={getClipLocation(sound, sitesById)}
+        isLocked={isLocked(sound)}
+        status={clip?.soundId === sound.id ? status : 'idle'}
+        position={position}
+        toggle={toggle}
+      />
     );
   }
 
   return (
     <FlatList
       ref={listRef}
-      data={items}
+      testID="sound-list"
+      data={scrolledKey === scrollKey ? items : firstPage}
       renderItem={renderItem}
-      keyExtractor={(item) => item.key}
-      initialNumToRender={INITIAL_ITEM_COUNT}
+      keyExtractor={getItemKey}
+      initialNumToRender={firstPage.length}
       windowSize={RENDERED_SCREEN_COUNT}
+      onLayout={handleLayout}
+      onScroll={({ nativeEvent }) =>
+        setScrolledKey(nativeEvent.contentOffset.y > 0 ? scrollKey : undefined)
+      }
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
       keyboardShouldPersistTaps="handled"

@@ -8,7 +8,7 @@ import {
   usePlaybackErrorMessage,
 } from '@/src/components/shared/audio';
 import { SoundDownloadButton } from '@/src/components/shared/downloads/SoundDownloadButton';
-import { Icon, ListRow, Text } from '@/src/components/ui';
+import { Icon, ListRow, RowGroupItem, Text } from '@/src/components/ui';
 import type { Sound } from '@/src/data/api';
 import { getClip } from '@/src/data/sounds/clip';
 import { selectHeardSoundIds } from '@/src/data/sounds/listeningSlice';
@@ -21,6 +21,8 @@ import { spacing } from '@/src/theme';
 
 type Props = Pick<Playback, 'status' | 'position' | 'toggle'> & {
   sound: Sound;
+  isFirst: boolean;
+  isLast: boolean;
   location: string | undefined;
   isLocked: boolean;
 };
@@ -39,6 +41,8 @@ function RowWaveform({ sound, position }: Pick<Props, 'sound' | 'position'>): Re
 
 export function SoundRow({
   sound,
+  isFirst,
+  isLast,
   location,
   isLocked,
   status,
@@ -50,39 +54,41 @@ export function SoundRow({
   const detail = joinDetails([sound.siteIds.length > 0 && location, sourceNames[sound.source]]);
   const openSound = (): void => router.push(isLocked ? '/paywall' : `/sounds/${sound.id}`);
   return (
-    <ListRow
-      testID="sound-row"
-      title={sound.title}
-      detail={detail}
-      accessibilityLabel={[sound.title, detail, isHeard && 'heard', isLocked && 'locked']
-        .filter(Boolean)
-        .join(', ')}
-      onPress={openSound}
-      leadingAction={
-        <PlayButton
-          status={status}
-          title={sound.title}
-          variant={status === 'playing' ? 'primary' : 'secondary'}
-          family={sound.category}
-          onPress={isLocked ? openSound : () => toggle(getClip(sound))}
-        />
-      }
-      trailing={
-        isLocked ? (
-          <Icon name="lock-outline" size={22} tone="secondary" />
-        ) : (
-          isHeard && <Icon name="check-circle" size={22} tone="success" />
-        )
-      }
-      trailingAction={!isLocked && <SoundDownloadButton sound={sound} />}
-    >
-      {status === 'playing' && <RowWaveform sound={sound} position={position} />}
-      {status === 'error' && (
-        <Text variant="caption" tone="error" role="alert">
-          {errorMessage}
-        </Text>
-      )}
-    </ListRow>
+    <RowGroupItem isFirst={isFirst} isLast={isLast}>
+      <ListRow
+        testID="sound-row"
+        title={sound.title}
+        detail={detail}
+        accessibilityLabel={[sound.title, detail, isHeard && 'heard', isLocked && 'locked']
+          .filter(Boolean)
+          .join(', ')}
+        onPress={openSound}
+        leadingAction={
+          <PlayButton
+            status={status}
+            title={sound.title}
+            variant={status === 'playing' ? 'primary' : 'secondary'}
+            family={sound.category}
+            onPress={isLocked ? openSound : () => toggle(getClip(sound))}
+          />
+        }
+        trailing={
+          isLocked ? (
+            <Icon name="lock-outline" size={22} tone="secondary" />
+          ) : (
+            isHeard && <Icon name="check-circle" size={22} tone="success" />
+          )
+        }
+        trailingAction={!isLocked && <SoundDownloadButton sound={sound} />}
+      >
+        {status === 'playing' && <RowWaveform sound={sound} position={position} />}
+        {status === 'error' && (
+          <Text variant="caption" tone="error" role="alert">
+            {errorMessage}
+          </Text>
+        )}
+      </ListRow>
+    </RowGroupItem>
   );
 }
 

@@ -50,6 +50,22 @@ test('an empty result offers to show all sounds', async () => {
   expect(listTitles()).toHaveLength(4);
 });
 
+test('a list at its top renders only the rows that fill the viewport', async () => {
+  await renderLibrary();
+  fireEvent(screen.getByTestId('sound-list'), 'layout', {
+    nativeEvent: { layout: { width: 390, height: 100 } },
+  });
+  expect(listTitles()).toEqual(['Aortic stenosis', 'Mitral regurgitation']);
+});
+
+test('a download in progress does not show on the sound that takes over its row', async () => {
+  await renderLibrary();
+  fakeDownload.mockReturnValue(new Promise(() => {}));
+  await pressControl('Download Aortic stenosis');
+  fireEvent.changeText(screen.getByLabelText('Search sounds and findings'), 'rales');
+  expect(screen.getByRole('button', { name: 'Download Fine crackles' })).not.toBeBusy();
+});
+
 test('playing a locked sound opens the Paywall', async () => {
   await renderLibrary(freeRoutes);
   await pressControl('Play Aortic stenosis');

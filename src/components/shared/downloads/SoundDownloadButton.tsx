@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import type { Tone } from '@/src/components/ui';
 import type { Sound } from '@/src/data/api';
@@ -9,5 +9,21 @@ import { useSoundDownloads } from './useSoundDownloads';
 type Props = { sound: Sound; tone?: Tone };
 
 export function SoundDownloadButton({ sound, tone }: Props): ReactElement {
-  return <DownloadControl title={sound.title} downloads={useSoundDownloads([sound])} tone={tone} />;
+  const downloads = useSoundDownloads([sound]);
+  // A list reuses this button for other sounds, which must not show the download in progress.
+  const [startedSoundId, setStartedSoundId] = useState<string>();
+  const isDownloading = downloads.isDownloading && startedSoundId === sound.id;
+
+  function startDownload(): void {
+    setStartedSoundId(sound.id);
+    downloads.start();
+  }
+
+  return (
+    <DownloadControl
+      title={sound.title}
+      downloads={{ ...downloads, isDownloading, start: startDownload }}
+      tone={tone}
+    />
+  );
 }

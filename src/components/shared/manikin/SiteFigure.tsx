@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card, Text } from '@/src/components/ui';
 import type { AuscultationSite, Category } from '@/src/data/api';
+import { useLayoutSize } from '@/src/hooks/useLayoutSize';
 import { useSoundCatalog } from '@/src/hooks/useSoundCatalog';
 import { spacing, useTheme } from '@/src/theme';
 
@@ -18,7 +19,6 @@ import {
 } from './view/geometry';
 import { Marker, MARKER_BOX_SIZE } from './view/Marker';
 import { SideMarks } from './view/SideMarks';
-import { useLayoutSize } from './view/useLayoutSize';
 
 type Props = { siteIds: string[] };
 

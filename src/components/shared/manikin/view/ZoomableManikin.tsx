@@ -6,6 +6,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { IconButton } from '@/src/components/ui';
 import type { AuscultationSite, ManikinSex, ManikinView } from '@/src/data/api';
+import { useLayoutSize } from '@/src/hooks/useLayoutSize';
 import { type FamilyName, useTheme } from '@/src/theme';
 
 import { describeBody } from '../siteGroups';
@@ -23,7 +24,6 @@ import type { MarkerAppearance } from './Marker';
 import { PinnedMarker } from './PinnedMarker';
 import { SideMarks } from './SideMarks';
 import { useCamera } from './useCamera';
-import { useLayoutSize } from './useLayoutSize';
 import { type SiteHandlers, useManikinGesture } from './useManikinGesture';
 
 export type ManikinMarker = MarkerAppearance & { id: string; point: Point };

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import type { LayoutChangeEvent } from 'react-native';
+import type { LayoutChangeEvent, LayoutRectangle } from 'react-native';
 
-import type { Size } from './geometry';
+type Size = Pick<LayoutRectangle, 'width' | 'height'>;
 
 /** Returns a view's last nonzero size, and its `onLayout` handler. A hidden tab measures zero on the web. */
 export function useLayoutSize(): [Size | undefined, (event: LayoutChangeEvent) => void] {

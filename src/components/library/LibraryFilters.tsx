@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { CATEGORY_OPTIONS } from '@/src/components/shared/sounds/soundOptions';
+import { ChipRow, type Option, SegmentedControl } from '@/src/components/ui';
+import type { Sound } from '@/src/data/api';
+import { spacing, useIsSidebarLayout } from '@/src/theme';
+
+import { CategoryTiles } from './CategoryTiles';
+import { DownloadBar } from './DownloadBar';
+import { type Facets, filterSounds } from './soundFilter';
+
+type Props = Facets & {
+  sounds: Sound[];
+  isSearching: boolean;
+  onChange: (changes: Partial<Facets>) => void;
+};
+
+const CATEGORY_FILTERS: Option<Facets['category']>[] = [
+  { value: 'all', label: 'Everything' },
+  ...CATEGORY_OPTIONS,
+];
+
+const SOURCE_FILTERS: Option<Facets['source']>[] = [
+  { value: 'all', label: 'All' },
+  { value: 'real', label: 'Real patients' },
+  { value: 'simulated', label: 'Simulated' },
+];
+
+/** During a search, chips replace the tiles above the list, so that results clear the keyboard. */
+export function LibraryFilters({
+  sounds,
+  category,
+  source,
+  isSearching,
+  onChange,
+}: Props): ReactElement {
+  const hasSidebar = useIsSidebarLayout();
+  const changeCategory = (value: Facets['category']): void => onChange({ category: value });
+  return (
+    <View style={styles.filters}>
+      {isSearching && !hasSidebar ? (
+        <ChipRow
+          label="Category"
+          options={CATEGORY_FILTERS}
+          value={category}
+          onChange={changeCategory}
+        />
+      ) : (
+        <CategoryTiles sounds={sounds} value={category} onChange={changeCategory} />
+      )}
+      <SegmentedControl
+        label="Source"
+        options={SOURCE_FILTERS}
+        value={source}
+        onChange={(value) => onChange({ source: value })}
+      />
+      {!isSearching && <DownloadBar sounds={filterSounds(sounds, { category, source })} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  filters: { gap: spacing.md },
+});
