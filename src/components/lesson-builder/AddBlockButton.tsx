@@ -8,9 +8,12 @@ import { createBlock, LESSON_LIMITS } from '@/src/data/authoring/lessonContent';
 import { BLOCK_KINDS, blockKinds } from './blockKinds';
 import type { Draft } from './DraftGuard';
 
-type Props = { draft: Draft };
+type Props = { draft: Draft; onAdd: () => void };
 
-export function AddBlockButton({ draft: { lessonId, content, update } }: Props): ReactElement {
+export function AddBlockButton({
+  draft: { lessonId, content, update },
+  onAdd,
+}: Props): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const isFull = content.blocks.length >= LESSON_LIMITS.blockCount;
 
@@ -18,6 +21,7 @@ export function AddBlockButton({ draft: { lessonId, content, update } }: Props):
     const block = createBlock(kind);
     update((current) => ({ ...current, blocks: [...current.blocks, block] }));
     setIsOpen(false);
+    onAdd();
     openBlockEditor(lessonId, block.id);
   }
 
@@ -38,6 +42,7 @@ export function AddBlockButton({ draft: { lessonId, content, update } }: Props):
               icon={blockKinds[kind].icon}
               title={blockKinds[kind].name}
               detail={blockKinds[kind].hint}
+              hidesChevron
               onPress={() => addBlock(kind)}
             />
           ))}

@@ -3,32 +3,41 @@ import type { AnimatedRef } from 'react-native-reanimated';
 import type Animated from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 
+import type { Block } from '@/src/data/api';
 import { moveBlock } from '@/src/data/authoring/lessonContent';
+import { editLesson } from '@/src/data/authoring/lessonEditing';
+import { useAppDispatch } from '@/src/hooks/useStore';
 import { spacing } from '@/src/theme';
 
 import { BlockRow } from './BlockRow';
-import type { Draft } from './DraftGuard';
 import type { Problem } from './problems';
 
 type Props = {
-  draft: Draft;
+  lessonId: string;
+  /** The lesson's blocks from the first, which may be fewer than all. */
+  blocks: Block[];
   problems: Problem[];
   /** Scrolls while a block is dragged to its edge. */
   scrollRef: AnimatedRef<Animated.ScrollView>;
 };
 
-export function BlockList({ draft, problems, scrollRef }: Props): ReactElement {
+export function BlockList({ lessonId, blocks, problems, scrollRef }: Props): ReactElement {
+  const dispatch = useAppDispatch();
+
+  // Independent of the content, so that a keystroke renders only the row that it changes.
   function reorderBlocks(fromIndex: number, toIndex: number): void {
     if (fromIndex === toIndex) return;
-    draft.update((current) => ({
-      ...current,
-      blocks: moveBlock(current.blocks, fromIndex, toIndex),
-    }));
+    dispatch(
+      editLesson(lessonId, (current) => ({
+        ...current,
+        blocks: moveBlock(current.blocks, fromIndex, toIndex),
+      })),
+    );
   }
 
   return (
     <Sortable.Grid
-      data={draft.content.blocks}
+      data={blocks}
       columns={1}
       rowGap={spacing.sm}
       customHandle
@@ -41,11 +50,11 @@ export function BlockList({ draft, problems, scrollRef }: Props): ReactElement {
       onDragEnd={({ fromIndex, toIndex }) => reorderBlocks(fromIndex, toIndex)}
       renderItem={({ item: block, index }) => (
         <BlockRow
-          lessonId={draft.lessonId}
+          lessonId={lessonId}
           block={block}
           index={index}
           problem={problems.find(({ blockId }) => blockId === block.id)?.message}
-          onMove={(toIndex) => reorderBlocks(index, toIndex)}
+          onMove={reorderBlocks}
         />
       )}
     />

@@ -15,13 +15,14 @@ import { joinDetails } from '@/src/services/formatText';
 import { MIN_TOUCH_SIZE, spacing } from '@/src/theme';
 
 import { blockKinds, questionTypeNames } from './blockKinds';
+import { shortenFileName } from './shortenFileName';
 
 type Props = {
   lessonId: string;
   block: Block;
   index: number;
   problem: string | undefined;
-  onMove: (toIndex: number) => void;
+  onMove: (fromIndex: number, toIndex: number) => void;
 };
 
 const MAX_TITLE_LENGTH = 64;
@@ -47,7 +48,8 @@ export function BlockRow({ lessonId, block, index, problem, onMove }: Props): Re
     (block.siteIds.length > 0 && 'Manikin sites') ||
     (block.media && 'Your upload');
   const text = (question?.prompt || block.heading || block.body).replace(/\*\*/g, '').trim();
-  const title = truncate(text.split('\n')[0] || source || name, {
+  const placeholder = upload ? shortenFileName(upload.fileName) : 'Not filled in yet';
+  const title = truncate(text.split('\n')[0] || source || placeholder, {
     length: MAX_TITLE_LENGTH,
     omission: '…',
     separator: ' ',
@@ -76,7 +78,7 @@ export function BlockRow({ lessonId, block, index, problem, onMove }: Props): Re
               aria-label={`Drag to move block ${index + 1}`}
               accessibilityActions={MOVE_ACTIONS}
               onAccessibilityAction={({ nativeEvent }) =>
-                onMove(index + (nativeEvent.actionName === 'moveUp' ? -1 : 1))
+                onMove(index, index + (nativeEvent.actionName === 'moveUp' ? -1 : 1))
               }
               style={styles.handle}
             >

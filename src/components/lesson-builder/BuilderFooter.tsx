@@ -5,7 +5,7 @@ import {
   openAssignmentEditor,
   openBlockEditor,
 } from '@/src/components/shared/authoring/navigation';
-import { Banner, Button, Text } from '@/src/components/ui';
+import { Banner, Button, Text, type Tone } from '@/src/components/ui';
 import { selectIsUploading } from '@/src/data/authoring/uploadsSlice';
 import { useIsKeyboardVisible } from '@/src/hooks/useIsKeyboardVisible';
 import { useIsOnline } from '@/src/hooks/useIsOnline';
@@ -18,6 +18,8 @@ import type { Problem } from './problems';
 import type { DraftActions } from './useDraftActions';
 
 type Props = { draft: Draft; actions: DraftActions };
+
+const CONFLICT_TITLE = 'This was changed on another device';
 
 function describeStatus({ saved, hasUnsavedChanges }: Draft, isUploading: boolean): string {
   if (isUploading) return 'You can publish when the upload ends.';
@@ -41,19 +43,30 @@ export function BuilderFooter({ draft, actions }: Props): ReactElement {
   // The footer does not scroll, so a banner would leave no room for the lesson.
   const isCompact = useIsLargeText() || isKeyboardVisible;
   const isBlocked = !useIsOnline() || pendingAction !== undefined;
+  const hasKnownProblems = problems.length > 0 && !hasUnsavedChanges;
   const isUpToDate = saved?.published && !saved.hasDraft && !hasUnsavedChanges;
 
   if (actions.hasConflict) {
     return (
       <>
-        <Banner
-          family="warning"
-          title="This was changed on another device"
-          message="Choose which version to keep. The other one is lost."
+        {isCompact ? (
+          <FooterNote tone="warning">{CONFLICT_TITLE}</FooterNote>
+        ) : (
+          <Banner
+            family="warning"
+            title={CONFLICT_TITLE}
+            message="Choose which version to keep. The other one is lost."
+          />
+        )}
+        <Button
+          label="Keep this version"
+          compact
+          disabled={isBlocked}
+          onPress={actions.overwriteDraft}
         />
-        <Button label="Keep this version" disabled={isBlocked} onPress={actions.overwriteDraft} />
         <Button
           label="Use the other version"
+          compact
           variant="secondary"
           disabled={isBlocked}
           onPress={actions.discardChanges}
@@ -67,17 +80,11 @@ export function BuilderFooter({ draft, actions }: Props): ReactElement {
       {problems.length > 0 && !isCompact ? (
         <ProblemBanner draft={draft} problems={problems} />
       ) : (
-        <Text
-          variant="caption"
-          tone={problems.length > 0 ? 'error' : 'secondary'}
-          align="center"
-          aria-live="polite"
-          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-        >
+        <FooterNote tone={problems.length > 0 ? 'error' : 'secondary'}>
           {problems.length > 0
             ? describeProblem(draft, problems[0])
             : describeStatus(draft, isUploading)}
-        </Text>
+        </FooterNote>
       )}
       {isUpToDate ? (
         <Button
@@ -99,13 +106,27 @@ export function BuilderFooter({ draft, actions }: Props): ReactElement {
           <Button
             label="Publish"
             loading={pendingAction === 'publish'}
-            disabled={isBlocked || isUploading}
+            disabled={isBlocked || isUploading || hasKnownProblems}
             onPress={actions.publishDraft}
             style={styles.button}
           />
         </View>
       )}
     </>
+  );
+}
+
+function FooterNote({ tone, children }: { tone: Tone; children: string }): ReactElement {
+  return (
+    <Text
+      variant="caption"
+      tone={tone}
+      align="center"
+      aria-live="polite"
+      maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+    >
+      {children}
+    </Text>
   );
 }
 

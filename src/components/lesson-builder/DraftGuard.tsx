@@ -36,7 +36,9 @@ export function DraftGuard({ children }: Props): ReactElement {
   if (!content) {
     return (
       <StackScreen title="Lesson Builder" modal>
-        <QueryContent query={query}>{() => null}</QueryContent>
+        <QueryContent query={query} errorTitle="This lesson didn’t load">
+          {() => null}
+        </QueryContent>
       </StackScreen>
     );
   }

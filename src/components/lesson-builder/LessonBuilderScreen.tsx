@@ -3,10 +3,9 @@ import type { ReactElement } from 'react';
 import { useAnimatedRef } from 'react-native-reanimated';
 import type Animated from 'react-native-reanimated';
 
-import { IconButton, SectionLabel, StackScreen, Text } from '@/src/components/ui';
+import { IconButton, SectionLabel, StackScreen } from '@/src/components/ui';
 
-import { AddBlockButton } from './AddBlockButton';
-import { BlockList } from './BlockList';
+import { BlockSection } from './BlockSection';
 import { BuilderFooter } from './BuilderFooter';
 import { DiscardChangesButton } from './DiscardChangesButton';
 import { type Draft, DraftGuard } from './DraftGuard';
@@ -19,7 +18,7 @@ export function LessonBuilderScreen(): ReactElement {
 }
 
 function LessonBuilder({ draft }: { draft: Draft }): ReactElement {
-  const { lessonId, content, saved } = draft;
+  const { lessonId, saved } = draft;
   const actions = useDraftActions(draft);
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   return (
@@ -37,13 +36,7 @@ function LessonBuilder({ draft }: { draft: Draft }): ReactElement {
       footer={<BuilderFooter draft={draft} actions={actions} />}
     >
       <LessonSettings draft={draft} problems={actions.problems} />
-      <SectionLabel>Blocks</SectionLabel>
-      {content.blocks.length === 0 ? (
-        <Text tone="secondary">Each block is one screen that your students step through.</Text>
-      ) : (
-        <BlockList draft={draft} problems={actions.problems} scrollRef={scrollRef} />
-      )}
-      <AddBlockButton draft={draft} />
+      <BlockSection draft={draft} problems={actions.problems} scrollRef={scrollRef} />
       <SectionLabel>Details</SectionLabel>
       <LessonDetails draft={draft} />
       {saved && draft.hasUnsavedChanges && (

@@ -1,5 +1,6 @@
 import isEmpty from 'lodash/isEmpty';
 import { useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 import { showToast } from '@/src/components/ui';
 import { usePublishOwnLessonMutation } from '@/src/data/api';
@@ -37,8 +38,9 @@ export function useDraftActions(draft: Draft): DraftActions {
   function showError(error: unknown): void {
     const { code, fieldErrors } = toRequestError(error);
     if (code === 'draft_conflict' && draft.hasUnsavedChanges) return setHasConflict(true);
-    if (fieldErrors) setRefusal({ content, problems: fieldErrors });
-    showToast(getErrorMessage(error), 'error');
+    if (!fieldErrors) return showToast(getErrorMessage(error), 'error');
+    setRefusal({ content, problems: fieldErrors });
+    AccessibilityInfo.announceForAccessibility(getErrorMessage(error));
   }
 
   function runAction(action: Action, request: () => Promise<unknown>): void {
@@ -53,7 +55,10 @@ export function useDraftActions(draft: Draft): DraftActions {
   async function saveAndPublish(): Promise<void> {
     const latest = (await dispatch(saveLesson(lessonId))) ?? saved;
     if (!latest) return;
-    if (!isEmpty(latest.problems)) return showToast('Saved as a draft, not published.', 'error');
+    if (!isEmpty(latest.problems)) {
+      // The footer shows the problems, and a toast would cover them.
+      return AccessibilityInfo.announceForAccessibility('Saved as a draft, not published.');
+    }
     const publishLessonRequest = { revision: latest.revision };
     await publishLesson({ lessonId, publishLessonRequest }).unwrap();
     await dispatch(fetchOwnLesson(lessonId));

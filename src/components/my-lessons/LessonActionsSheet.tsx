@@ -63,6 +63,7 @@ export function LessonActionsSheet({ entry, onClose }: Props): ReactElement {
           <ListRow
             icon="content-copy"
             title="Make a copy"
+            hidesChevron
             detail={edit && 'Without your unsaved changes'}
             disabled={disabled}
             onPress={() => copyLesson(lessonId)}
@@ -72,6 +73,7 @@ export function LessonActionsSheet({ entry, onClose }: Props): ReactElement {
           <ListRow
             icon={saved.archived ? 'archive-arrow-up-outline' : 'archive-outline'}
             title={saved.archived ? 'Restore' : 'Archive'}
+            hidesChevron
             detail={saved.archived ? undefined : 'Its assignments and results stay'}
             disabled={disabled}
             onPress={() => void toggleArchived()}

@@ -54,7 +54,7 @@ function OwnLessons(): ReactElement {
       }
     >
       {currentEntries.length > 0 && renderRows(currentEntries)}
-      <QueryContent query={query}>
+      <QueryContent query={query} errorTitle="Your lessons didn’t load">
         {() =>
           currentEntries.length === 0 && (
             <EmptyState

@@ -81,6 +81,7 @@ function CopySources({ onClose }: Props): ReactElement {
                 family={lesson.category ?? 'brand'}
                 title={lesson.title}
                 detail={describeLessonSummary(lesson)}
+                hidesChevron
                 disabled={!isOnline || isCopying}
                 onPress={() => copyLesson(lesson.id)}
               />

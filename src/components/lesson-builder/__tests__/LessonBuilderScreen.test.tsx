@@ -1,4 +1,5 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
+import range from 'lodash/range';
 
 import { editLesson, fetchOwnLesson } from '@/src/data/authoring/lessonEditing';
 import {
@@ -110,4 +111,24 @@ test('a lesson has no pass mark until it becomes a quiz', async () => {
   await pressControl('Quiz', 'radio');
 
   expect(screen.getByText('Pass mark')).toBeVisible();
+});
+
+test('a saved draft with a problem cannot be published until it is edited', async () => {
+  await renderBuilder(buildOwnLesson(blocks, { problems: { title: 'Add a title.' } }));
+  expect(screen.getByRole('button', { name: 'Publish' })).toBeDisabled();
+
+  typeTitle('Gallops');
+
+  expect(screen.getByRole('button', { name: 'Publish' })).toBeEnabled();
+});
+
+test('a long lesson renders its later blocks on request', async () => {
+  await renderBuilder(
+    buildOwnLesson(range(1, 32).map((number) => buildTextBlock(`Step ${number}`))),
+  );
+  expect(screen.queryByText('Step 31')).toBeNull();
+
+  fireEvent.press(screen.getByText('Show all 31 blocks'));
+
+  expect(screen.getByText('Step 31')).toBeOnTheScreen();
 });

@@ -70,6 +70,7 @@ export function BlockActions({ draft: { lessonId, content, update }, block }: Pr
         <ListRow
           icon="content-copy"
           title="Duplicate"
+          hidesChevron
           disabled={blocks.length >= LESSON_LIMITS.blockCount}
           onPress={duplicateBlock}
         />

@@ -51,7 +51,12 @@ export function ChoiceFields({ question, onChange }: Props): ReactElement {
           />
         )}
         {!isFull && !hasSoundChoices(question) && (
-          <ListRow icon="plus" title="Add a choice" onPress={() => onChange(addChoice(question))} />
+          <ListRow
+            icon="plus"
+            title="Add a choice"
+            hidesChevron
+            onPress={() => onChange(addChoice(question))}
+          />
         )}
       </RowGroup>
     </>

@@ -31,6 +31,8 @@ const DIAGRAM_OPTIONS: Option<Diagram>[] = [
   { value: 'artery-stenosis', label: 'Narrowed artery' },
 ];
 
+const getStructureName = (id: string): string => upperFirst(lowerCase(id));
+
 export function DiagramEditor({ anatomy, onChange }: Props): ReactElement {
   const [isChoosing, setIsChoosing] = useState(false);
   const selectedIds = anatomy.structureIds;
@@ -51,7 +53,7 @@ export function DiagramEditor({ anatomy, onChange }: Props): ReactElement {
         />
         <ListRow
           title="Highlight"
-          detail={selectedIds.length > 0 ? `${selectedIds.length} chosen` : 'Nothing yet'}
+          detail={selectedIds.map(getStructureName).join(', ') || 'Nothing yet'}
           onPress={() => setIsChoosing(true)}
         />
         <ListRow title="Remove this diagram" destructive onPress={() => onChange(undefined)} />
@@ -72,7 +74,7 @@ export function DiagramEditor({ anatomy, onChange }: Props): ReactElement {
           {structureIds.map((id) => (
             <CheckRow
               key={id}
-              title={upperFirst(lowerCase(id))}
+              title={getStructureName(id)}
               isChecked={selectedIds.includes(id)}
               onToggle={() => onChange({ ...anatomy, structureIds: xor(selectedIds, [id]) })}
             />

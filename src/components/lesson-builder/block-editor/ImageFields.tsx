@@ -38,6 +38,7 @@ export function ImageFields(props: BlockFieldProps): ReactElement {
             icon="heart-outline"
             title="Anatomy diagram"
             detail="Highlight the structures that you teach"
+            hidesChevron
             onPress={() => onChange({ anatomy: FIRST_DIAGRAM })}
           />
           <ListRow

@@ -8,8 +8,10 @@ import { cancelUpload, type PickedFile, uploadFile } from '@/src/data/authoring/
 import { selectUpload } from '@/src/data/authoring/uploadsSlice';
 import { useIsOnline } from '@/src/hooks/useIsOnline';
 import { useAppDispatch, useAppSelector } from '@/src/hooks/useStore';
+import { joinDetails } from '@/src/services/formatText';
 import { pickDocument, pickFromPhotoLibrary } from '@/src/services/uploads/pickFile';
 
+import { shortenFileName } from '../shortenFileName';
 import type { BlockFieldProps } from './blockFields';
 import { UploadProgress } from './UploadProgress';
 
@@ -18,7 +20,7 @@ type Props = BlockFieldProps & {
   children?: ReactNode;
 };
 
-type UploadOptions = { title: string; formats: string; mime: string; photoType?: MediaType };
+type UploadOptions = { title: string; formats?: string; mime: string; photoType?: MediaType };
 
 const AUDIO: UploadOptions = { title: 'Upload audio', formats: 'WAV, MP3 or M4A', mime: 'audio/*' };
 const UPLOAD_OPTIONS: Partial<Record<BlockKind, UploadOptions>> = {
@@ -29,7 +31,7 @@ const UPLOAD_OPTIONS: Partial<Record<BlockKind, UploadOptions>> = {
     photoType: 'images',
   },
   video: { title: 'Upload a video', formats: 'MP4', mime: 'video/mp4', photoType: 'videos' },
-  file: { title: 'Upload a PDF', formats: 'PDF', mime: 'application/pdf' },
+  file: { title: 'Upload a PDF', mime: 'application/pdf' },
 };
 
 /** For a block with no library source: its upload, the upload's progress, or the ways to add one. */
@@ -69,7 +71,7 @@ export function SourceChooser({ lessonId, block, onChange, children }: Props): R
       {upload?.errorMessage && (
         <Banner
           family="error"
-          title={`${upload.fileName} wasn’t uploaded`}
+          title={`${shortenFileName(upload.fileName)} wasn’t uploaded`}
           message={upload.errorMessage}
           onDismiss={() => dispatch(cancelUpload(target))}
         />
@@ -87,7 +89,7 @@ export function SourceChooser({ lessonId, block, onChange, children }: Props): R
         <ListRow
           icon="tray-arrow-up"
           title={title}
-          detail={isOnline ? `${formats}, up to 100 MB` : 'Go online to upload'}
+          detail={isOnline ? joinDetails([formats, 'Up to 100\u00a0MB']) : 'Go online to upload'}
           disabled={!isOnline}
           onPress={() => uploadSelection(pickDocument(mime))}
         />

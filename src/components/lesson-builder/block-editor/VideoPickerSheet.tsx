@@ -24,6 +24,7 @@ export function VideoPickerSheet({ visible, onSelect, onClose }: Props): ReactEl
                 icon="play-box-outline"
                 family={video.category}
                 title={video.title}
+                hidesChevron
                 detail={joinDetails([describeVideo(video), formatClockTime(video.durationSec)])}
                 onPress={() => onSelect(video.id)}
               />
