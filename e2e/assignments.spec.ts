@@ -14,7 +14,8 @@ test('an assignment made in the editor leads the student’s Learn tab', async (
   await page.getByRole('button', { name: /Choose what to assign/ }).click();
   await page.getByRole('radio', { name: 'Quizzes' }).click();
   await page.getByRole('button', { name: /Systolic murmurs/ }).click();
-  await page.getByLabel('Due', { exact: true }).fill('2099-03-02T17:00');
+  await page.getByLabel('Due date').fill('2099-03-02');
+  await page.getByLabel('Due time').fill('17:00');
   await page.getByRole('button', { name: 'Increase attempts' }).click();
   await page.getByRole('button', { name: 'Assign', exact: true }).click();
   await expect(page.getByText('Due Mon, Mar 2, 5:00 PM')).toBeVisible();

@@ -68,7 +68,7 @@ test('an educator creates a class and an assignment', async ({ page }) => {
   await pressButton(page, 'New assignment');
   await pressButton(page, /Choose what to assign/);
   await pressButton(page, /^Using the stethoscope/);
-  await typeByKeyboard(page.getByLabel('Due', { exact: true }), '03022099');
+  await typeByKeyboard(page.getByLabel('Due date'), '03022099');
   await pressButton(page, 'Assign');
 
   await expect(getButton(page, /Using the stethoscope.*Due Mon, Mar 2/)).toBeVisible();

@@ -1,4 +1,5 @@
 import { addDays } from 'date-fns/addDays';
+import { endOfDay } from 'date-fns/endOfDay';
 import { max } from 'date-fns/max';
 import { startOfMinute } from 'date-fns/startOfMinute';
 import { type ReactElement, useEffect } from 'react';
@@ -45,7 +46,7 @@ export function AccommodationForm({
     defaultValues: {
       hasLaterDueTime: Boolean(saved?.dueAt),
       dueAt: startOfMinute(
-        saved?.dueAt ?? addDays(max([assignment.dueAt, now]), DEFAULT_EXTENSION_DAYS),
+        saved?.dueAt ?? addDays(max([assignment.dueAt, endOfDay(now)]), DEFAULT_EXTENSION_DAYS),
       ),
       extraTimeMin: saved?.extraTimeMin ?? 0,
       extraAttempts: saved?.extraAttempts ?? 0,

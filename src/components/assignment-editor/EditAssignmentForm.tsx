@@ -111,6 +111,7 @@ export function EditAssignmentForm({ title, assignment }: Props): ReactElement {
           <ListRow
             icon="archive-arrow-up-outline"
             title="Restore assignment"
+            hidesChevron
             disabled={!canEditClass}
             onPress={() => reportOutcome(setArchived(false), 'Assignment restored')}
           />

@@ -19,7 +19,7 @@ export function EditAssignmentScreen(): ReactElement {
   if (assignment) return <EditAssignmentForm title={TITLE} assignment={assignment} />;
   return (
     <StackScreen title={TITLE} modal>
-      <QueryContent query={query}>
+      <QueryContent query={query} errorTitle="This assignment didn’t load">
         {() => (
           <EmptyState
             icon="magnify"

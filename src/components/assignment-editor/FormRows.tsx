@@ -40,7 +40,9 @@ export function DateTimeRow<Values extends FieldValues>({
   return (
     <FieldRow hint={hint} error={fieldState.error?.message}>
       <View style={styles.line}>
-        <Text variant="bodyStrong">{label}</Text>
+        <Text variant="bodyStrong" style={styles.label}>
+          {label}
+        </Text>
         <DateTimeInput
           label={label}
           value={field.value}
@@ -69,6 +71,8 @@ export function StepperRow<Values extends FieldValues>({
 
 const styles = StyleSheet.create({
   row: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  // Equal label widths make the Opens and Due rows wrap at the same screen width.
+  label: { minWidth: 52 },
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -55,9 +55,8 @@ export function LessonPickerSheet({ selectedId, onSelect, onClose }: Props): Rea
       family={lesson.category ?? 'brand'}
       title={lesson.title}
       detail={describeLessonSummary(lesson)}
-      trailing={
-        lesson.id === selectedId ? <Icon name="check" tone="brand" label="Selected" /> : <></>
-      }
+      trailing={lesson.id === selectedId && <Icon name="check" tone="brand" label="Selected" />}
+      hidesChevron
       onPress={() => {
         onSelect(lesson.id);
         onClose();

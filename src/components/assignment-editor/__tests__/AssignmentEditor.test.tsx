@@ -4,6 +4,8 @@ import { buildAssignment, buildStudent, nursingClass } from '@/src/testing/class
 import { networkError } from '@/src/testing/fakeApi';
 import { pressControl } from '@/src/testing/interactions';
 import { renderClassScreen } from '@/src/testing/renderClassScreen';
+import { renderScreen } from '@/src/testing/renderScreen';
+import { educator } from '@/src/testing/testStore';
 
 import { EditAssignmentScreen } from '../EditAssignmentScreen';
 import { NewAssignmentScreen } from '../NewAssignmentScreen';
@@ -108,4 +110,22 @@ test('gives one student extra time', async () => {
   expect(fakeApi.getRequests(route)).toMatchObject([
     { body: { dueAt: null, extraTimeMin: 5, extraAttempts: 0 } },
   ]);
+});
+
+function renderWithoutClassId(classes) {
+  const routes = { 'GET /classes': classes, 'GET /lessons': [quiz] };
+  return renderScreen(<NewAssignmentScreen />, { user: educator, routes });
+}
+
+test('selects the only class of an educator', async () => {
+  await renderWithoutClassId([nursingClass]);
+
+  expect(await screen.findByText('Nursing year 2')).toBeVisible();
+});
+
+test('asks for a class instead of showing the form when every class is archived', async () => {
+  await renderWithoutClassId([{ ...nursingClass, archived: true }]);
+
+  expect(await screen.findByText('Start a class first')).toBeVisible();
+  expect(screen.queryByRole('button', { name: 'Assign' })).toBeNull();
 });
