@@ -21,6 +21,8 @@ type Props = {
   onClose: () => void;
   /** Rendered under the field. `runAction` handles another action's outcome like that of `onSubmit`. */
   renderActions?: (runAction: (action: Promise<unknown>) => Promise<void>) => ReactNode;
+  /** Renders the actions above the field instead. */
+  showsActionsFirst?: boolean;
 };
 
 export const MAX_NAME_LENGTH = 100;
@@ -32,6 +34,7 @@ export function NameSheet({
   initialName = '',
   onSubmit,
   renderActions,
+  showsActionsFirst,
   ...sheetProps
 }: Props): ReactElement {
   const nameSchema = z
@@ -51,6 +54,7 @@ export function NameSheet({
 
   return (
     <FormSheet control={form.control} onSubmit={submitForm} {...sheetProps}>
+      {showsActionsFirst && actions}
       <FormTextField
         control={form.control}
         name="name"
@@ -60,7 +64,7 @@ export function NameSheet({
         enterKeyHint="done"
         onSubmitEditing={() => submitForm()}
       />
-      {actions}
+      {!showsActionsFirst && actions}
     </FormSheet>
   );
 }

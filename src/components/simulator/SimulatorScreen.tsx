@@ -54,7 +54,7 @@ function SimulatorControl(): ReactElement {
     <Banner
       family="warning"
       icon="cloud-off-outline"
-      message="No internet. You can send, but not save."
+      message="Offline. You can send, but not save."
     />
   );
 

@@ -217,7 +217,7 @@ test('updates the saved scenario that the draft started from', async () => {
   await increaseHeartRate();
 
   await pressControl('Save scenario');
-  await pressControl(/Update Final exam/);
+  await pressControl(/Update the original/);
 
   expect(fakeApi.getRequests(route)).toMatchObject([
     { body: { name: 'Final exam', heartRate: 91 } },

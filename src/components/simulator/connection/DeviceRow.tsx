@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { Badge, ListRow, RowGroup } from '@/src/components/ui';
+import { Badge, Icon, ListRow, RowGroup } from '@/src/components/ui';
 import { modelProfiles } from '@/src/data/simulator/models';
 import { selectDevices, selectModel } from '@/src/data/simulator/simulatorSlice';
 import { useAppSelector } from '@/src/hooks/useStore';
 import type { ConnectionState } from '@/src/services/simulator/SimulatorConnection';
+import { spacing } from '@/src/theme';
 
 import { statusBadges } from './connectionText';
 
@@ -20,11 +22,18 @@ export function DeviceRow({ state, onPress }: Props): ReactElement {
       <ListRow
         title={device?.name ?? (host ? 'New manikin' : 'No manikin')}
         detail={host && !device ? host : modelProfiles[device?.model ?? selectedModel].name}
-        trailing={<Badge {...statusBadges[state.status]} />}
-        trailingIcon="chevron-down"
-        family="neutral"
+        trailing={
+          <View style={styles.status}>
+            <Badge {...statusBadges[state.status]} />
+            <Icon name="chevron-down" tone="secondary" />
+          </View>
+        }
         onPress={onPress}
       />
     </RowGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  status: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginRight: -spacing.xs },
+});

@@ -58,7 +58,7 @@ export function DeviceSheet({ simulator, onClose }: Props): ReactElement {
               icon={device.host === currentHost ? 'access-point' : 'history'}
               family={device.host === currentHost ? 'brand' : 'neutral'}
               title={device.name}
-              detail={`${modelProfiles[device.model].name} · ${device.host}`}
+              detail={`${modelProfiles[device.model].name}\n${device.host}`}
               onPress={() => connectAndClose(device.host)}
               trailingAction={
                 <IconButton
@@ -96,7 +96,7 @@ export function DeviceSheet({ simulator, onClose }: Props): ReactElement {
       )}
       {state.status === 'disconnected' && (
         <>
-          <SectionLabel>Without a manikin</SectionLabel>{' '}
+          <SectionLabel>Without a manikin</SectionLabel>
           <RowGroup>
             <SelectRow
               label="Prepare scenarios for"

@@ -41,6 +41,7 @@ export function EditScenarioSheet({ scenario, onClose }: Props): ReactElement {
             <ListRow
               icon="content-copy"
               title="Duplicate"
+              hidesChevron
               disabled={isDuplicating}
               onPress={() =>
                 runAction(

@@ -1,13 +1,17 @@
 import type { ReactElement } from 'react';
 
 import { NameSheet } from '@/src/components/shared/NameSheet';
-import { ListRow, RowGroup, showToast } from '@/src/components/ui';
+import { ListRow, RowGroup, SectionLabel, showToast } from '@/src/components/ui';
 import {
   type Scenario,
   useCreateScenarioMutation,
   useUpdateScenarioMutation,
 } from '@/src/data/api';
+import { modelProfiles } from '@/src/data/simulator/models';
+import { useSoundCatalog } from '@/src/hooks/useSoundCatalog';
+import { joinDetails } from '@/src/services/formatText';
 
+import { summarizeSetup } from '../describeSetup';
 import type { ScenarioEditor } from '../useScenarioEditor';
 
 type Props = { editor: ScenarioEditor; onClose: () => void };
@@ -16,6 +20,7 @@ type Props = { editor: ScenarioEditor; onClose: () => void };
 export function SaveScenarioSheet({ editor, onClose }: Props): ReactElement {
   const [createScenario] = useCreateScenarioMutation();
   const [updateScenario, { isLoading: isUpdating }] = useUpdateScenarioMutation();
+  const { soundsById } = useSoundCatalog();
   const { model, setup } = editor;
   const original = editor.savedScenarios?.find(({ id }) => id === editor.source?.id);
 
@@ -36,20 +41,26 @@ export function SaveScenarioSheet({ editor, onClose }: Props): ReactElement {
       title="Save scenario"
       submitLabel="Save as new"
       noun="scenario"
+      hint={joinDetails([modelProfiles[model].name, summarizeSetup(setup, soundsById)])}
+      showsActionsFirst
       onSubmit={saveAsNew}
       onClose={onClose}
       renderActions={(runAction) =>
         original &&
         editor.isEdited && (
-          <RowGroup>
-            <ListRow
-              icon="content-save-outline"
-              title={`Update ${original.name}`}
-              detail="Replaces its sounds and rates with yours"
-              disabled={isUpdating}
-              onPress={() => runAction(replaceOriginal(original))}
-            />
-          </RowGroup>
+          <>
+            <RowGroup>
+              <ListRow
+                icon="content-save-outline"
+                title="Update the original"
+                detail={original.name}
+                hidesChevron
+                disabled={isUpdating}
+                onPress={() => runAction(replaceOriginal(original))}
+              />
+            </RowGroup>
+            <SectionLabel>Or keep both</SectionLabel>
+          </>
         )
       }
     />

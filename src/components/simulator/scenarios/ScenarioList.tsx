@@ -6,6 +6,7 @@ import {
   Icon,
   IconButton,
   ListRow,
+  PagedRowGroup,
   RowGroup,
   SectionLabel,
   SkeletonRows,
@@ -47,7 +48,7 @@ export function ScenarioList({ editor, onSave, onEdit }: Props): ReactElement {
             <Icon name="radiobox-blank" tone="secondary" />
           )
         }
-        trailing={<></>}
+        hidesChevron
         trailingAction={action}
         onPress={() => (editor.isEdited ? setRequestedScenario : loadScenario)(scenario)}
       />
@@ -67,29 +68,35 @@ export function ScenarioList({ editor, onSave, onEdit }: Props): ReactElement {
       )}
       {!savedScenarios && isFetching && <SkeletonRows rowCount={1} />}
       {savedScenarios && (
-        <RowGroup>
-          {savedScenarios.map((scenario) =>
-            renderRow(
-              scenario,
-              <IconButton
-                icon="dots-horizontal"
-                tone="secondary"
-                label={`Options for ${scenario.name}`}
-                disabled={!isOnline}
-                onPress={() => onEdit(scenario)}
-              />,
+        <PagedRowGroup>
+          {[
+            <ListRow
+              key="save"
+              leading={<Icon name="plus" tone="brand" />}
+              title="Save current settings"
+              detail={
+                savedScenarios.length === 0
+                  ? 'Adjust a preset, then keep it as your own'
+                  : undefined
+              }
+              hidesChevron
+              disabled={!isOnline}
+              onPress={onSave}
+            />,
+            ...savedScenarios.map((scenario) =>
+              renderRow(
+                scenario,
+                <IconButton
+                  icon="dots-horizontal"
+                  tone="secondary"
+                  label={`Options for ${scenario.name}`}
+                  disabled={!isOnline}
+                  onPress={() => onEdit(scenario)}
+                />,
+              ),
             ),
-          )}
-          <ListRow
-            leading={<Icon name="plus" tone="brand" />}
-            title="Save current settings"
-            detail={
-              savedScenarios.length === 0 ? 'Adjust a preset, then keep it as your own' : undefined
-            }
-            disabled={!isOnline}
-            onPress={onSave}
-          />
-        </RowGroup>
+          ]}
+        </PagedRowGroup>
       )}
 
       <SectionLabel>Presets</SectionLabel>

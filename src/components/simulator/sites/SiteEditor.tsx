@@ -142,6 +142,7 @@ export function SiteEditor({ editor, siteId, onSelectSite }: Props): ReactElemen
 const styles = StyleSheet.create({
   editor: { flexGrow: 1, gap: spacing.sm },
   card: { flexGrow: 1, borderRadius: radii.card, overflow: 'hidden' },
-  manikin: { minHeight: 240 },
+  // The least height at which the side marks clear the tools.
+  manikin: { minHeight: 232 },
   turnButton: { position: 'absolute', left: spacing.sm, bottom: spacing.sm },
 });

@@ -12,6 +12,7 @@ import type { AuscultationSite, Category, Sound } from '@/src/data/api';
 import { assignSound, DEFAULT_VOLUME, findSetting, SETUP_RANGES } from '@/src/data/simulator/setup';
 import { getClip } from '@/src/data/sounds/clip';
 import { useIsContentLocked } from '@/src/hooks/useIsContentLocked';
+import { useIsKeyboardVisible } from '@/src/hooks/useIsKeyboardVisible';
 import { usePlayback } from '@/src/hooks/usePlayback';
 import { useSoundCatalog } from '@/src/hooks/useSoundCatalog';
 import { spacing } from '@/src/theme';
@@ -46,6 +47,7 @@ export function SitePanel({
   const isLocked = useIsContentLocked();
   const { status, toggle, stop } = usePlayback({ loop: true });
   const playbackErrorMessage = usePlaybackErrorMessage();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [isSystemWide, setIsSystemWide] = useState(false);
 
@@ -125,12 +127,15 @@ export function SitePanel({
           </RowGroup>
         }
         footer={
-          <Button
-            label="No sound"
-            icon="volume-off"
-            variant="secondary"
-            onPress={() => chooseSound(null)}
-          />
+          !isKeyboardVisible && (
+            <Button
+              label="No sound"
+              icon="volume-off"
+              variant="secondary"
+              compact
+              onPress={() => chooseSound(null)}
+            />
+          )
         }
       />
     </>
