@@ -4,7 +4,15 @@ import { Fragment, type ReactElement } from 'react';
 
 import { useCanEditClass } from '@/src/components/shared/classes/useCanEditClass';
 import { QueryContent } from '@/src/components/shared/QueryContent';
-import { Button, EmptyState, ListRow, RowGroup, SectionLabel, Text } from '@/src/components/ui';
+import {
+  Button,
+  EmptyState,
+  ListRow,
+  PagedRowGroup,
+  RowGroup,
+  SectionLabel,
+  Text,
+} from '@/src/components/ui';
 import { type Assignment, type Class, useListAssignmentsQuery } from '@/src/data/api';
 import { lessonTypeIcons, lessonTypeNames } from '@/src/data/lessons/lessonTypes';
 import { useNow } from '@/src/hooks/useNow';
@@ -27,6 +35,11 @@ function describeSchedule({ opensAt, dueAt }: Assignment, phase: Phase): string 
     : `Due ${formatDateTime(dueAt)}`;
 }
 
+/** The server lists by due time. Past work shows the most recent first. */
+function orderAssignments(assignments: Assignment[], phase: Phase): Assignment[] {
+  return phase === 'Closed' || phase === 'Archived' ? [...assignments].reverse() : assignments;
+}
+
 type Props = { classInfo: Class };
 
 export function AssignmentList({ classInfo }: Props): ReactElement {
@@ -47,8 +60,8 @@ export function AssignmentList({ classInfo }: Props): ReactElement {
   const renderPhase = (phase: Phase): ReactElement => (
     <Fragment key={phase}>
       <SectionLabel>{phase}</SectionLabel>
-      <RowGroup>
-        {assignmentsByPhase[phase].map((assignment) => (
+      <PagedRowGroup>
+        {orderAssignments(assignmentsByPhase[phase], phase).map((assignment) => (
           <ListRow
             key={assignment.id}
             icon={lessonTypeIcons[assignment.lessonType]}
@@ -62,7 +75,7 @@ export function AssignmentList({ classInfo }: Props): ReactElement {
             </Text>
           </ListRow>
         ))}
-      </RowGroup>
+      </PagedRowGroup>
     </Fragment>
   );
 

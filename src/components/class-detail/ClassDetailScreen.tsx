@@ -3,11 +3,10 @@ import { type ReactElement, useState } from 'react';
 
 import { useCanEditClass } from '@/src/components/shared/classes/useCanEditClass';
 import { QueryContent } from '@/src/components/shared/QueryContent';
-import { IconButton, Skeleton, SkeletonRows, StackScreen } from '@/src/components/ui';
+import { IconButton, StackScreen } from '@/src/components/ui';
 import { useGetClassQuery } from '@/src/data/api';
-import { radii } from '@/src/theme';
 
-import { ClassPanes } from './ClassPanes';
+import { ClassPanes, ClassPanesSkeleton } from './ClassPanes';
 import { ClassSettingsSheet } from './ClassSettingsSheet';
 
 export function ClassDetailScreen(): ReactElement {
@@ -16,12 +15,6 @@ export function ClassDetailScreen(): ReactElement {
   const canEdit = useCanEditClass(classId);
   const [isEditing, setIsEditing] = useState(false);
 
-  const skeleton = (
-    <>
-      <Skeleton height={190} radius={radii.card} />
-      <SkeletonRows />
-    </>
-  );
   return (
     <StackScreen
       title={query.data?.name ?? 'Class'}
@@ -36,7 +29,11 @@ export function ClassDetailScreen(): ReactElement {
         />
       }
     >
-      <QueryContent query={query} errorTitle="This class didn’t load" skeleton={skeleton}>
+      <QueryContent
+        query={query}
+        errorTitle="This class didn’t load"
+        skeleton={<ClassPanesSkeleton />}
+      >
         {(classInfo) => (
           <>
             <ClassPanes classInfo={classInfo} />

@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { type Option, SegmentedControl } from '@/src/components/ui';
+import { type Option, SegmentedControl, Skeleton, SkeletonRows } from '@/src/components/ui';
 import type { Class } from '@/src/data/api';
-import { spacing, useIsWideLayout } from '@/src/theme';
+import { radii, spacing, useIsWideLayout } from '@/src/theme';
 
 import { AssignmentList } from './AssignmentList';
 import { ClassOverview } from './ClassOverview';
@@ -48,6 +48,23 @@ export function ClassPanes({ classInfo }: Props): ReactElement {
           )}
         </RosterList>
       </View>
+    </View>
+  );
+}
+
+export function ClassPanesSkeleton(): ReactElement {
+  const isWide = useIsWideLayout();
+  return (
+    <View style={styles.panes}>
+      <View style={[styles.pane, styles.paneContent]}>
+        <Skeleton height={152} radius={radii.card} />
+        <SkeletonRows />
+      </View>
+      {isWide && (
+        <View style={styles.pane}>
+          <SkeletonRows rowCount={8} />
+        </View>
+      )}
     </View>
   );
 }

@@ -35,7 +35,6 @@ export function ClassSettingsSheet({ classInfo, onClose }: Props): ReactElement 
       onClose={onClose}
       renderActions={() => (
         <>
-          {' '}
           <RowGroup>
             <ListRow
               icon="archive-outline"

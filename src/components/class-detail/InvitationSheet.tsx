@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { describeStudent } from '@/src/components/shared/classes/describeStudent';
 import { useCanEditClass } from '@/src/components/shared/classes/useCanEditClass';
+import { useCanInviteToClass } from '@/src/components/shared/classes/useCanInviteToClass';
 import { reportOutcome } from '@/src/components/shared/reportOutcome';
 import { useConfirmation } from '@/src/components/shared/useConfirmation';
 import { ListRow, RowGroup, Sheet, Text } from '@/src/components/ui';
@@ -16,6 +17,7 @@ type Props = { classId: string; entry: RosterEntry; onClose: () => void };
 
 export function InvitationSheet({ classId, entry, onClose }: Props): ReactElement | null {
   const canEdit = useCanEditClass(classId);
+  const canInvite = useCanInviteToClass(classId);
   const [resendInvitation] = useResendClassInvitationMutation();
   const [cancelInvitation] = useCancelClassInvitationMutation();
   const { requestConfirmation, dialog } = useConfirmation();
@@ -48,7 +50,8 @@ export function InvitationSheet({ classId, entry, onClose }: Props): ReactElemen
           icon="email-sync-outline"
           title="Resend invitation"
           detail="The earlier link stops working"
-          disabled={!canEdit}
+          hidesChevron
+          disabled={!canInvite}
           onPress={resendAndClose}
         />
         <ListRow

@@ -105,7 +105,11 @@ export function RosterList({ classInfo, isRosterHidden, children }: Props): Reac
         ListHeaderComponent={
           <View style={styles.header}>
             {(isRosterHidden || searchText === '') && children}
-            {!isRosterHidden && <QueryContent query={query}>{renderToolbar}</QueryContent>}
+            {!isRosterHidden && (
+              <QueryContent query={query} errorTitle="The roster didn’t load">
+                {renderToolbar}
+              </QueryContent>
+            )}
           </View>
         }
         renderItem={({ item, index }) => (

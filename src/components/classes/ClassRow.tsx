@@ -1,10 +1,12 @@
 import { format } from 'date-fns/format';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Badge, ListRow, Text } from '@/src/components/ui';
 import type { Class } from '@/src/data/api';
 import { formatCount, joinDetails } from '@/src/services/formatText';
+import { spacing } from '@/src/theme';
 
 type Props = { classInfo: Class };
 
@@ -22,7 +24,11 @@ export function ClassRow({ classInfo }: Props): ReactElement {
       ])}
       onPress={() => router.push(`/classes/${id}`)}
     >
-      {!archived && licenseEnded && <Badge label="License ended" family="warning" />}
+      {!archived && licenseEnded && (
+        <View style={styles.badge}>
+          <Badge label="License ended" family="warning" />
+        </View>
+      )}
       {!archived && !licenseEnded && nextDueAt && (
         <Text variant="caption" tone="secondary">
           Next due {format(nextDueAt, 'EEE, MMM d')}
@@ -31,3 +37,7 @@ export function ClassRow({ classInfo }: Props): ReactElement {
     </ListRow>
   );
 }
+
+const styles = StyleSheet.create({
+  badge: { marginTop: spacing.xs },
+});

@@ -9,6 +9,7 @@ import {
   EmptyState,
   IconButton,
   ListRow,
+  PagedRowGroup,
   RowGroup,
   SectionLabel,
   SkeletonRows,
@@ -120,10 +121,10 @@ export function ClassesScreen(): ReactElement {
 
 function ClassRows({ classes }: { classes: Class[] }): ReactElement {
   return (
-    <RowGroup>
+    <PagedRowGroup>
       {classes.map((classInfo) => (
         <ClassRow key={classInfo.id} classInfo={classInfo} />
       ))}
-    </RowGroup>
+    </PagedRowGroup>
   );
 }

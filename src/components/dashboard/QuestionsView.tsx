@@ -3,7 +3,14 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { QueryContent } from '@/src/components/shared/QueryContent';
-import { EmptyState, RowGroup, SectionLabel, SelectRow, Text } from '@/src/components/ui';
+import {
+  EmptyState,
+  PagedRowGroup,
+  RowGroup,
+  SectionLabel,
+  SelectRow,
+  Text,
+} from '@/src/components/ui';
 import {
   type Assignment,
   type QuestionStatistics,
@@ -47,14 +54,14 @@ function StatisticsList({ statistics }: { statistics: QuestionStatistics[] }): R
   return (
     <>
       <SectionLabel>Hardest first</SectionLabel>
-      <RowGroup>
+      <PagedRowGroup>
         {sortBy(
           askedQuestions,
           ({ correctCount, studentCount }) => correctCount / studentCount,
         ).map((entry) => (
           <QuestionStatisticsRow key={statistics.indexOf(entry)} statistics={entry} />
         ))}
-      </RowGroup>
+      </PagedRowGroup>
       <Text variant="caption" tone="secondary">
         Counts each student’s first attempt.
       </Text>

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useConfirmation } from '@/src/components/shared/useConfirmation';
-import { Badge, ListRow, RowGroup, SectionLabel } from '@/src/components/ui';
+import { Badge, ListRow, PagedRowGroup, RowGroup, SectionLabel } from '@/src/components/ui';
 import { useRemoveEducatorMutation, type StaffMember } from '@/src/data/api';
 import { useIsOnline } from '@/src/hooks/useIsOnline';
 
@@ -31,7 +31,17 @@ export function EducatorSection({ educators }: Props): ReactElement {
   return (
     <>
       <SectionLabel>Educators</SectionLabel>
-      <RowGroup>
+      {IS_LICENSE_EDITABLE && (
+        <RowGroup>
+          <ListRow
+            icon="account-plus-outline"
+            title="Invite an educator"
+            disabled={!isOnline}
+            onPress={() => router.push('/license/invite')}
+          />
+        </RowGroup>
+      )}
+      <PagedRowGroup>
         {educators.map((educator) => (
           <ListRow
             key={educator.id}
@@ -49,15 +59,7 @@ export function EducatorSection({ educators }: Props): ReactElement {
             }
           />
         ))}
-        {IS_LICENSE_EDITABLE && (
-          <ListRow
-            icon="account-plus-outline"
-            title="Invite an educator"
-            disabled={!isOnline}
-            onPress={() => router.push('/license/invite')}
-          />
-        )}
-      </RowGroup>
+      </PagedRowGroup>
       {dialog}
     </>
   );

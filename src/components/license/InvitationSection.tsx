@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { describeEndDate } from '@/src/components/shared/licenses/describeEndDate';
 import { reportOutcome } from '@/src/components/shared/reportOutcome';
 import { useConfirmation } from '@/src/components/shared/useConfirmation';
-import { ListRow, RowGroup, SectionLabel } from '@/src/components/ui';
+import { ListRow, PagedRowGroup, SectionLabel } from '@/src/components/ui';
 import {
   useInviteEducatorMutation,
   useWithdrawStaffInvitationMutation,
@@ -46,7 +46,7 @@ export function InvitationSection({ invitations }: Props): ReactElement | null {
   return (
     <>
       <SectionLabel>Invited</SectionLabel>
-      <RowGroup>
+      <PagedRowGroup>
         {invitations.map((invitation) => (
           <ListRow
             key={invitation.id}
@@ -70,7 +70,7 @@ export function InvitationSection({ invitations }: Props): ReactElement | null {
             }
           />
         ))}
-      </RowGroup>
+      </PagedRowGroup>
       {dialog}
     </>
   );

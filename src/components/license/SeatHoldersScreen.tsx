@@ -1,5 +1,5 @@
-import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactElement, useRef, useState } from 'react';
+import { type ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button, EmptyState, SearchField, StackScreen, Text } from '@/src/components/ui';
 import { type SeatHolder, useListSeatHoldersQuery } from '@/src/data/api';
@@ -15,6 +15,13 @@ export function SeatHoldersScreen(): ReactElement {
     error,
     refetch,
   } = useListSeatHoldersQuery(query, { refetchOnMountOrArgChange: true });
+
+  const scrollRef = useRef<ScrollView>(null);
+
+  function changeQuery(nextSearch: string, nextPageIndex: number): void {
+    setQuery({ search: nextSearch, pageIndex: nextPageIndex });
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }
 
   function renderHolders(holders: SeatHolder[]): ReactElement {
     if (holders.length > 0) return <SeatHolderRows holders={holders} />;
@@ -40,7 +47,8 @@ export function SeatHoldersScreen(): ReactElement {
         variant="secondary"
         compact
         disabled={isDisabled}
-        onPress={() => setQuery({ search, pageIndex: pageIndex + offset })}
+        onPress={() => changeQuery(search, pageIndex + offset)}
+        style={styles.pageButton}
       />
     );
   }
@@ -62,13 +70,17 @@ export function SeatHoldersScreen(): ReactElement {
         <SearchField
           placeholder="Search by name or email"
           value={search}
-          onChangeText={(text) => setQuery({ search: text, pageIndex: 0 })}
+          onChangeText={(text) => changeQuery(text, 0)}
         />
       }
       footer={pager}
+      scrollRef={scrollRef}
     >
       {/* The previous page stays visible while a search loads, unless that search fails. */}
-      <LicenseQueryContent query={{ currentData: error ? undefined : page, error, refetch }}>
+      <LicenseQueryContent
+        query={{ currentData: error ? undefined : page, error, refetch }}
+        errorTitle="The learners didn’t load"
+      >
         {({ items }) => renderHolders(items)}
       </LicenseQueryContent>
     </StackScreen>
@@ -77,4 +89,5 @@ export function SeatHoldersScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   pager: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  pageButton: { minWidth: 96 },
 });

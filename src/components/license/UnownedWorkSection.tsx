@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
-import { reportOutcome } from '@/src/components/shared/reportOutcome';
-import { ListRow, OptionSheet, RowGroup, SectionLabel } from '@/src/components/ui';
+import { useConfirmation } from '@/src/components/shared/useConfirmation';
+import { ListRow, OptionSheet, PagedRowGroup, SectionLabel } from '@/src/components/ui';
 import {
   useTransferWorkMutation,
   type StaffMember,
@@ -30,21 +30,30 @@ export function UnownedWorkSection({ work, educators }: Props): ReactElement | n
   const isOnline = useIsOnline();
   const [transferWork] = useTransferWorkMutation();
   const [selectedItem, setSelectedItem] = useState<Item | null>(null);
+  const { requestConfirmation, dialog } = useConfirmation();
   const items = [
     ...work.classes.map(({ id, name }): Item => ({ id, title: name, kind: 'Class' })),
     ...work.lessons.map(({ id, title }): Item => ({ id, title, kind: 'Lesson' })),
   ];
-  if (items.length === 0) return null;
+  if (items.length === 0) return dialog;
 
-  function transferItem(item: Item, educatorId: string): void {
-    const transferWorkRequest = buildTransfer(item, educatorId);
-    void reportOutcome(transferWork({ transferWorkRequest }).unwrap(), `${item.kind} handed over`);
+  function confirmTransfer(item: Item, educatorId: string): void {
+    const educator = educators.find(({ id }) => id === educatorId);
+    requestConfirmation({
+      title: `Hand over to ${educator?.displayName}?`,
+      message: `${item.title} becomes theirs. You can’t take it back while they are an educator.`,
+      confirmLabel: 'Hand over',
+      successMessage: `${item.kind} handed over`,
+      destructive: false,
+      runAction: () =>
+        transferWork({ transferWorkRequest: buildTransfer(item, educatorId) }).unwrap(),
+    });
   }
 
   return (
     <>
       <SectionLabel>Needs an educator</SectionLabel>
-      <RowGroup>
+      <PagedRowGroup>
         {items.map((item) => (
           <ListRow
             key={item.id}
@@ -57,7 +66,7 @@ export function UnownedWorkSection({ work, educators }: Props): ReactElement | n
             onPress={IS_LICENSE_EDITABLE ? () => setSelectedItem(item) : undefined}
           />
         ))}
-      </RowGroup>
+      </PagedRowGroup>
       {selectedItem && (
         <OptionSheet
           visible
@@ -68,10 +77,11 @@ export function UnownedWorkSection({ work, educators }: Props): ReactElement | n
             detail: email,
           }))}
           value=""
-          onChange={(educatorId) => transferItem(selectedItem, educatorId)}
+          onChange={(educatorId) => confirmTransfer(selectedItem, educatorId)}
           onClose={() => setSelectedItem(null)}
         />
       )}
+      {dialog}
     </>
   );
 }

@@ -26,7 +26,7 @@ export function ImportSummary({
             ? `${formatCount(invitedCount, 'student')} invited`
             : 'Nobody new to invite'
         }
-        message={sentences.filter(Boolean).join(' ')}
+        message={sentences.filter(Boolean).join('\n')}
       />
     </RowGroup>
   );

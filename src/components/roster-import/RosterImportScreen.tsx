@@ -27,7 +27,9 @@ export function RosterImportScreen(): ReactElement {
   if (!classQuery.data && classQuery.error) {
     return (
       <StackScreen title={TITLE} modal>
-        <QueryContent query={classQuery}>{() => null}</QueryContent>
+        <QueryContent query={classQuery} errorTitle="This class didn’t load">
+          {() => null}
+        </QueryContent>
       </StackScreen>
     );
   }

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AnswerLine } from '@/src/components/shared/classes/AnswerLine';
 import { QueryContent } from '@/src/components/shared/QueryContent';
-import { RowGroup, SectionLabel, StackScreen, Text } from '@/src/components/ui';
+import { PagedRowGroup, SectionLabel, StackScreen, Text } from '@/src/components/ui';
 import { type ReviewedQuestion, useGetAttemptReviewQuery } from '@/src/data/api';
 import { useLiveClass } from '@/src/hooks/useLiveClass';
 import { spacing } from '@/src/theme';
@@ -61,7 +61,7 @@ export function StudentAttemptScreen(): ReactElement {
 
   return (
     <StackScreen title={query.data?.attempt.lessonTitle ?? 'Attempt'}>
-      <QueryContent query={query}>
+      <QueryContent query={query} errorTitle="This attempt didn’t load">
         {(review) => (
           <>
             <AttemptSummary classId={classId} attempt={review.attempt} />
@@ -69,11 +69,11 @@ export function StudentAttemptScreen(): ReactElement {
             {review.questions.length > 0 && (
               <SectionLabel>{describeAnswers(review.questions)}</SectionLabel>
             )}
-            <RowGroup>
+            <PagedRowGroup>
               {review.questions.map((reviewedQuestion, index) => (
                 <QuestionRow key={index} number={index + 1} {...reviewedQuestion} />
               ))}
-            </RowGroup>
+            </PagedRowGroup>
           </>
         )}
       </QueryContent>

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { describeStudent } from '@/src/components/shared/classes/describeStudent';
+import { useCanInviteToClass } from '@/src/components/shared/classes/useCanInviteToClass';
 import { reportOutcome } from '@/src/components/shared/reportOutcome';
 import { Banner, IconButton, ListRow, RowGroup } from '@/src/components/ui';
 import { type StudentProgress, useResendClassInvitationMutation } from '@/src/data/api';
@@ -11,10 +12,11 @@ type Props = { classId: string; userId: string; student: StudentProgress; canEdi
 
 export function StudentProfile({ classId, userId, student, canEdit }: Props): ReactElement {
   const { email, invitationId } = student;
+  const canInvite = useCanInviteToClass(classId);
   const [resendInvitation] = useResendClassInvitationMutation();
   const [isEditing, setIsEditing] = useState(false);
   const resendAction =
-    invitationId && canEdit
+    invitationId && canInvite
       ? {
           label: 'Resend',
           onPress: () =>

@@ -5,7 +5,15 @@ import { StyleSheet, View } from 'react-native';
 import { ScoreBadge } from '@/src/components/shared/attempts/ScoreBadge';
 import { outcomeFamilies, resultMarks } from '@/src/components/shared/classes/outcomeStyles';
 import { StatisticCard } from '@/src/components/shared/classes/StatisticCard';
-import { Badge, EmptyState, ListRow, RowGroup, SectionLabel, Text } from '@/src/components/ui';
+import {
+  Badge,
+  EmptyState,
+  ListRow,
+  PagedRowGroup,
+  RowGroup,
+  SectionLabel,
+  Text,
+} from '@/src/components/ui';
 import type { Assignment, AssignmentResult, ClassAttempt } from '@/src/data/api';
 import { useNow } from '@/src/hooks/useNow';
 import { getOutcome, hasOpened, outcomeNames, summarizeResults } from '@/src/services/classResults';
@@ -81,23 +89,26 @@ export function StudentResults({ classId, assignments, results, attempts }: Prop
       {outstandingRows.length > 0 && (
         <>
           <SectionLabel>Not handed in</SectionLabel>
-          <RowGroup>{outstandingRows}</RowGroup>
+          <PagedRowGroup>{outstandingRows}</PagedRowGroup>
         </>
       )}
       <SectionLabel>Attempts</SectionLabel>
-      <RowGroup>
-        {attempts.length === 0 && (
+      {attempts.length === 0 ? (
+        <RowGroup>
           <EmptyState
             icon="clipboard-text-outline"
             family="neutral"
             title="No attempts yet"
             message="Each attempt at an assignment appears here, with its answers."
           />
-        )}
-        {attempts.map((attempt) => (
-          <AttemptRow key={attempt.id} classId={classId} attempt={attempt} />
-        ))}
-      </RowGroup>
+        </RowGroup>
+      ) : (
+        <PagedRowGroup>
+          {attempts.map((attempt) => (
+            <AttemptRow key={attempt.id} classId={classId} attempt={attempt} />
+          ))}
+        </PagedRowGroup>
+      )}
     </>
   );
 }

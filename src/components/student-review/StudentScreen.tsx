@@ -46,7 +46,7 @@ export function StudentScreen(): ReactElement {
 
   return (
     <StackScreen title={student?.name ?? 'Student'}>
-      <QueryContent query={progressQuery}>
+      <QueryContent query={progressQuery} errorTitle="This student didn’t load">
         {({ assignments }) =>
           student ? (
             <>
@@ -56,7 +56,7 @@ export function StudentScreen(): ReactElement {
                 student={student}
                 canEdit={canEdit}
               />
-              <QueryContent query={attemptsQuery}>
+              <QueryContent query={attemptsQuery} errorTitle="The attempts didn’t load">
                 {(attempts) => (
                   <StudentResults
                     classId={classId}

@@ -113,3 +113,25 @@ test('a search moves the roster to the top of the screen', async () => {
   expect(screen.getByText('José Sample')).toBeVisible();
   expect(screen.queryByText('Progress dashboard')).toBeNull();
 });
+
+test('an invitation cannot be resent after the license has ended', async () => {
+  await renderDetail({ 'GET /classes/class-1': { ...nursingClass, licenseEnded: true } });
+
+  await pressControl(/Ben Sample/);
+
+  expect(screen.getByRole('button', { name: /Resend invitation/ })).toBeDisabled();
+});
+
+test('closed assignments are listed from the most recent', async () => {
+  await renderDetail({
+    'GET /classes/class-1/assignments': [
+      buildAssignment({ id: 'first', lessonTitle: 'Week 1', dueAt: '2020-01-08T12:00:00Z' }),
+      buildAssignment({ id: 'second', lessonTitle: 'Week 2', dueAt: '2020-01-15T12:00:00Z' }),
+    ],
+  });
+
+  await pressControl('Assignments', 'radio');
+  await screen.findByText('Week 1');
+
+  expect(screen.getAllByText(/^Week/)[0]).toHaveTextContent('Week 2');
+});
