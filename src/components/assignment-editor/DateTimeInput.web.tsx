@@ -45,7 +45,7 @@ export function DateTimeInput({
         aria-label={`${label} date`}
         min="2000-01-01"
         max="9999-12-31"
-        widthEm={8.375}
+        widthEm={8.125}
         disabled={disabled}
         value={date}
         onValidValue={(nextDate) => onChange(new Date(`${nextDate}T${time}`))}
@@ -53,7 +53,7 @@ export function DateTimeInput({
       <PartInput
         type="time"
         aria-label={`${label} time`}
-        widthEm={7.375}
+        widthEm={7.625}
         disabled={disabled}
         value={time}
         onValidValue={(nextTime) => onChange(new Date(`${date}T${nextTime}`))}
@@ -93,6 +93,8 @@ function PartInput({ value, widthEm, onValidValue, ...inputProps }: PartInputPro
         colorScheme: scheme,
         fontFamily: fontFamilies.regular,
         fontSize: textStyles.body.fontSize,
+        // The widest date and time then fit side by side at 320 pt.
+        letterSpacing: -0.4,
       }}
     />
   );

@@ -35,6 +35,12 @@ function RosterCount({ roster }: { roster: RosterEntry[] }): ReactElement {
   );
 }
 
+function describeEmptyRoster({ archived, licenseEnded }: Class): string {
+  if (licenseEnded) return 'Students can join once your license is renewed.';
+  if (archived) return 'Restore the class to bring students in.';
+  return 'Show the QR code in class, or invite students by email. They appear here as they join.';
+}
+
 export function RosterList({ classInfo, isRosterHidden, children }: Props): ReactElement {
   const classId = classInfo.id;
   const query = useGetRosterQuery({ classId });
@@ -62,11 +68,7 @@ export function RosterList({ classInfo, isRosterHidden, children }: Props): Reac
         <EmptyState
           icon="account-plus-outline"
           title="No students yet"
-          message={
-            acceptsStudents
-              ? 'Show the QR code in class, or invite students by email. They appear here as they join.'
-              : 'Nobody can join this class now.'
-          }
+          message={describeEmptyRoster(classInfo)}
           action={acceptsStudents ? importAction : undefined}
         />
       </RowGroup>

@@ -103,7 +103,13 @@ export function DashboardHeader({
 
 const styles = StyleSheet.create({
   header: { gap: spacing.md, paddingBottom: spacing.md, paddingHorizontal: PAGE_MARGIN },
-  status: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
+  status: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    rowGap: spacing.xs,
+  },
   row: { flexDirection: 'row', gap: spacing.md },
   wideRow: { gap: spacing.xl },
   pane: { flex: 1, justifyContent: 'space-between', gap: spacing.sm },

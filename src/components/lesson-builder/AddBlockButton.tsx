@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { openBlockEditor } from '@/src/components/shared/authoring/navigation';
-import { Button, ListRow, RowGroup, Sheet } from '@/src/components/ui';
+import { Button, ListRow, RowGroup, Sheet, Text } from '@/src/components/ui';
 import type { BlockKind } from '@/src/data/api';
 import { createBlock, LESSON_LIMITS } from '@/src/data/authoring/lessonContent';
 
@@ -15,7 +15,6 @@ export function AddBlockButton({
   onAdd,
 }: Props): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
-  const isFull = content.blocks.length >= LESSON_LIMITS.blockCount;
 
   function addBlock(kind: BlockKind): void {
     const block = createBlock(kind);
@@ -27,13 +26,19 @@ export function AddBlockButton({
 
   return (
     <>
-      <Button
-        label={isFull ? `${LESSON_LIMITS.blockCount} blocks is the most` : 'Add a block'}
-        icon="plus"
-        variant="secondary"
-        disabled={isFull}
-        onPress={() => setIsOpen(true)}
-      />
+      {content.blocks.length >= LESSON_LIMITS.blockCount ? (
+        <Text variant="caption" tone="secondary" align="center">
+          A lesson holds up to {LESSON_LIMITS.blockCount} blocks. Remove one to add another.
+        </Text>
+      ) : (
+        <Button
+          label="Add a block"
+          icon="plus"
+          variant="secondary"
+
+          onPress={() => setIsOpen(true)}
+        />
+      )}
       <Sheet visible={isOpen} title="Add a block" onClose={() => setIsOpen(false)}>
         <RowGroup>
           {BLOCK_KINDS.map((kind) => (

@@ -19,8 +19,6 @@ import type { DraftActions } from './useDraftActions';
 
 type Props = { draft: Draft; actions: DraftActions };
 
-const CONFLICT_TITLE = 'This was changed on another device';
-
 function describeStatus({ saved, hasUnsavedChanges }: Draft, isUploading: boolean): string {
   if (isUploading) return 'You can publish when the upload ends.';
   if (hasUnsavedChanges) return 'Not saved yet. Your work stays on this device.';
@@ -50,11 +48,13 @@ export function BuilderFooter({ draft, actions }: Props): ReactElement {
     return (
       <>
         {isCompact ? (
-          <FooterNote tone="warning">{CONFLICT_TITLE}</FooterNote>
+          <FooterNote tone="warning">
+            Changed on another device. The version you don’t keep is lost.
+          </FooterNote>
         ) : (
           <Banner
             family="warning"
-            title={CONFLICT_TITLE}
+            title="This was changed on another device"
             message="Choose which version to keep. The other one is lost."
           />
         )}

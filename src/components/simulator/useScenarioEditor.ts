@@ -39,6 +39,11 @@ export type ScenarioEditor = {
   adoptSetup: (setup: Setup) => void;
 };
 
+/** Orders "Station 2" before "Station 10". */
+function compareNames(first: Scenario, second: Scenario): number {
+  return first.name.localeCompare(second.name, 'en-US', { numeric: true });
+}
+
 /** The draft that Send transmits. Each model has its own, which survives a restart. */
 export function useScenarioEditor(connectionState: ConnectionState): ScenarioEditor {
   const dispatch = useAppDispatch();
@@ -47,7 +52,8 @@ export function useScenarioEditor(connectionState: ConnectionState): ScenarioEdi
   const presets = listPresets(model);
   const draft = useAppSelector(selectDraft) ?? { sourceId: presets[0].id, setup: presets[0] };
 
-  const savedScenarios = allScenarios?.filter((scenario) => scenario.model === model) ?? null;
+  const savedScenarios =
+    allScenarios?.filter((scenario) => scenario.model === model).sort(compareNames) ?? null;
   const scenarios = [...(savedScenarios ?? []), ...presets];
   const source = scenarios.find(({ id }) => id === draft.sourceId);
   const isEdited = !source || compareSetups(source, draft.setup).count > 0;

@@ -254,3 +254,14 @@ test('a learner gets no controls', async () => {
   expect(screen.getByText('For educators')).toBeVisible();
   expect(screen.queryByRole('button', { name: 'Connect a manikin' })).toBeNull();
 });
+
+test('lists numbered scenarios in numeric order', async () => {
+  const scenarios = ['Station 10', 'Station 2'].map((name) => ({
+    ...savedScenario,
+    id: name,
+    name,
+  }));
+  await renderSimulator({ routes: { 'GET /scenarios': scenarios } });
+
+  expect(screen.getAllByText(/^Station/)[0]).toHaveTextContent('Station 2');
+});
