@@ -26,6 +26,7 @@ export function SignOutRow(): ReactElement {
         icon="logout"
         family="neutral"
         title="Sign out"
+        hidesChevron
         onPress={() => setIsConfirming(true)}
       />
       <ConfirmDialog

@@ -13,7 +13,7 @@ type Props = {
   /** Says what to do next. */
   message: string;
   family?: FamilyName;
-  action?: { label: string; onPress: () => void; disabled?: boolean };
+  action?: { label: string; onPress: () => void; disabled?: boolean; loading?: boolean };
 };
 
 export function EmptyState({

@@ -3,9 +3,14 @@ import { View } from 'react-native';
 
 import { EmptyState } from './EmptyState';
 
-type Props = { title?: string; message: string; onRetry: () => void };
+type Props = { title?: string; message: string; onRetry: () => void; isRetrying?: boolean };
 
-export function ErrorState({ title = 'That didn’t load', message, onRetry }: Props): ReactElement {
+export function ErrorState({
+  title = 'That didn’t load',
+  message,
+  onRetry,
+  isRetrying,
+}: Props): ReactElement {
   return (
     <View role="alert">
       <EmptyState
@@ -13,7 +18,7 @@ export function ErrorState({ title = 'That didn’t load', message, onRetry }: P
         family="error"
         title={title}
         message={message}
-        action={{ label: 'Retry', onPress: onRetry }}
+        action={{ label: 'Retry', onPress: onRetry, loading: isRetrying }}
       />
     </View>
   );

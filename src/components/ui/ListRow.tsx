@@ -1,7 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type FamilyName, type IconName, spacing, useIsLargeText } from '@/src/theme';
+import {
+  type FamilyName,
+  type IconName,
+  radii,
+  spacing,
+  useIsLargeText,
+  useTheme,
+} from '@/src/theme';
 
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
@@ -24,7 +31,7 @@ type Props = {
   trailingAction?: ReactNode;
   /** Rendered under the detail line. */
   children?: ReactNode;
-  /** For a row that selects something, or whose picture already invites a press. */
+  /** For a row that acts or selects instead of opening something, or whose picture invites a press. */
   hidesChevron?: boolean;
   destructive?: boolean;
   disabled?: boolean;
@@ -51,6 +58,7 @@ export function ListRow({
   accessibilityLabel,
   testID,
 }: Props): ReactElement {
+  const { colors } = useTheme();
   const isLargeText = useIsLargeText();
   const iconFamily = destructive ? 'error' : family;
   const hasTrailingContent = Boolean(trailing || trailingIcon || trailingAction);
@@ -85,7 +93,8 @@ export function ListRow({
           onPress={() => onPress()}
           disabled={disabled}
           aria-label={accessibilityLabel}
-          style={styles.content}
+          style={[styles.content, styles.pressable]}
+          pressedStyle={{ backgroundColor: colors.track }}
         >
           {content}
         </Touchable>
@@ -108,6 +117,12 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     paddingVertical: spacing.md,
+  },
+  // Extends the pressed highlight beyond the content without moving the content.
+  pressable: {
+    marginHorizontal: -spacing.sm,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.control,
   },
   body: { flex: 1, flexDirection: 'row', alignItems: 'center', columnGap: spacing.md },
   wrappingBody: { flexWrap: 'wrap', rowGap: spacing.xs },

@@ -46,7 +46,7 @@ export function Sheet({
         ]}
       >
         <View style={styles.header}>
-          <Text variant="heading" role="heading" aria-level={2} style={styles.fill}>
+          <Text variant="heading" role="heading" aria-level={2} style={styles.title}>
             {title}
           </Text>
           <IconButton icon="close" label="Close" onPress={onClose} />
@@ -58,7 +58,11 @@ export function Sheet({
         ) : (
           <View style={[styles.content, styles.fill]}>{children}</View>
         )}
-        {footer && <View style={styles.content}>{footer}</View>}
+        {footer && (
+          <View style={[styles.content, styles.footer, { borderColor: colors.border }]}>
+            {footer}
+          </View>
+        )}
       </View>
     </Overlay>
   );
@@ -80,6 +84,8 @@ const styles = StyleSheet.create({
     padding: spacing.sm,
     paddingLeft: PAGE_MARGIN,
   },
+  title: { flex: 1, paddingVertical: spacing.sm },
   content: { gap: spacing.md, padding: PAGE_MARGIN, paddingTop: spacing.xs },
+  footer: { paddingTop: spacing.md, borderTopWidth: 1 },
   fill: { flex: 1 },
 });

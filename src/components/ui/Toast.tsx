@@ -52,7 +52,13 @@ export function ToastHost(): ReactElement | null {
   return (
     <WindowOverlay>
       <View style={[styles.layer, { bottom: bottomInset + TAB_BAR_CLEARANCE }]}>
-        <View role="alert" style={[styles.toast, { backgroundColor: colors.textPrimary }]}>
+        <View
+          role="alert"
+          style={[
+            styles.toast,
+            { backgroundColor: colors.textPrimary, boxShadow: `0 4px 20px ${colors.shadow}` },
+          ]}
+        >
           <Icon
             name={toast.kind === 'error' ? 'alert-circle' : 'check-circle'}
             size={20}

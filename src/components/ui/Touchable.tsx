@@ -8,7 +8,11 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-type Props = Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> };
+type Props = Omit<PressableProps, 'style'> & {
+  style?: StyleProp<ViewStyle>;
+  /** Replaces the reduced opacity of the pressed state. */
+  pressedStyle?: StyleProp<ViewStyle>;
+};
 
 type KeyEvent = GestureResponderEvent & { key: string };
 
@@ -16,7 +20,12 @@ type KeyEvent = GestureResponderEvent & { key: string };
 const SPACE_KEY_ROLES: Props['role'][] = ['checkbox', 'radio', 'switch', 'tab'];
 
 /** A Pressable with the button role and the app's pressed and disabled appearance. */
-export function Touchable({ style, disabled, ...pressableProps }: Props): ReactElement {
+export function Touchable({
+  style,
+  pressedStyle = styles.pressed,
+  disabled,
+  ...pressableProps
+}: Props): ReactElement {
   // React Native's types omit `onKeyDown`, which react-native-web supports.
   const keyHandlers = {
     onKeyDown: (event: KeyEvent): void => {
@@ -29,7 +38,7 @@ export function Touchable({ style, disabled, ...pressableProps }: Props): ReactE
     <Pressable
       role="button"
       disabled={disabled}
-      style={({ pressed }) => [pressed && styles.pressed, disabled && styles.disabled, style]}
+      style={({ pressed }) => [pressed && pressedStyle, disabled && styles.disabled, style]}
       {...keyHandlers}
       {...pressableProps}
     />

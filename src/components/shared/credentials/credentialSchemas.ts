@@ -8,7 +8,7 @@ const MAX_DISPLAY_NAME_LENGTH = 100;
 const emailSchema = z
   .string()
   .trim()
-  .min(1, 'Enter your email address.')
+  .min(1, 'Enter an email address.')
   .pipe(
     z.email({
       pattern: z.regexes.unicodeEmail,
