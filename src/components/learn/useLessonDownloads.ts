@@ -1,11 +1,16 @@
+import difference from 'lodash/difference';
 import { useState } from 'react';
 
 import { type Downloads, showDownloadError } from '@/src/components/shared/downloads/downloads';
-import { listLessonUrls } from '@/src/components/shared/lesson/lessonMedia';
+import { listLessonUrls, type MediaCatalog } from '@/src/components/shared/lesson/lessonMedia';
 import { useMediaCatalog } from '@/src/components/shared/lesson/useMediaCatalog';
 import type { LessonSummary } from '@/src/data/api';
 import { selectOpenAttempts } from '@/src/data/attempts/attemptsSlice';
-import { selectStoredLessons } from '@/src/data/lessons/lessonContentSlice';
+import { findRemovedUploads } from '@/src/data/lessons/findRemovedUploads';
+import {
+  selectRemovedUploadUrls,
+  selectStoredLessons,
+} from '@/src/data/lessons/lessonContentSlice';
 import { loadLesson } from '@/src/data/lessons/loadLesson';
 import { areFilesPinned, selectCachedFiles } from '@/src/data/media/mediaCacheSlice';
 import { useMediaDownload } from '@/src/hooks/useMediaDownload';
@@ -16,6 +21,7 @@ export function useLessonDownloads(summaries: LessonSummary[]): Downloads {
   const dispatch = useAppDispatch();
   const catalog = useMediaCatalog();
   const storedLessons = useAppSelector(selectStoredLessons);
+  const removedUploadUrls = useAppSelector(selectRemovedUploadUrls);
   const openAttempts = useAppSelector(selectOpenAttempts);
   const { isDownloading, download, cancel } = useMediaDownload();
   const [isLoadingLessons, setIsLoadingLessons] = useState(false);
@@ -24,19 +30,27 @@ export function useLessonDownloads(summaries: LessonSummary[]): Downloads {
     const lesson = storedLessons[id];
     const isCurrent =
       lesson?.versionId === versionId || openAttempts.some(({ lessonId }) => lessonId === id);
-    return lesson && catalog && isCurrent ? [listLessonUrls(lesson, catalog)] : [];
+    return lesson && catalog && isCurrent
+      ? [difference(listLessonUrls(lesson, catalog), removedUploadUrls)]
+      : [];
   });
   const downloadedCount = useAppSelector((state) => {
     const files = selectCachedFiles(state);
     return urlLists.filter((urls) => areFilesPinned(files, urls)).length;
   });
 
+  async function loadUrls(mediaCatalog: MediaCatalog): Promise<string[]> {
+    const lessons = await Promise.all(summaries.map(({ id }) => dispatch(loadLesson(id))));
+    const urls = lessons.flatMap((lesson) => listLessonUrls(lesson, mediaCatalog));
+    return difference(urls, await dispatch(findRemovedUploads(lessons)));
+  }
+
   function start(): void {
     if (!catalog) return showDownloadError();
     setIsLoadingLessons(true);
-    Promise.all(summaries.map(({ id }) => dispatch(loadLesson(id))))
+    loadUrls(catalog)
       .finally(() => setIsLoadingLessons(false))
-      .then((lessons) => download(lessons.flatMap((lesson) => listLessonUrls(lesson, catalog))))
+      .then(download)
       .catch(showDownloadError);
   }
 

@@ -8,3 +8,4 @@ const mediaStatusApi = api.injectEndpoints({
 });
 
 export const { useCheckMediaQuery } = mediaStatusApi;
+export const { checkMedia } = mediaStatusApi.endpoints;

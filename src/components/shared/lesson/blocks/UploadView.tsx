@@ -4,8 +4,9 @@ import { ClipPlayer } from '@/src/components/shared/audio';
 import { UploadedVideoPlayer } from '@/src/components/shared/video/UploadedVideoPlayer';
 import { Banner } from '@/src/components/ui';
 import type { MediaReference } from '@/src/data/api';
+import { selectRemovedUploadUrls } from '@/src/data/lessons/lessonContentSlice';
 import { useCheckMediaQuery } from '@/src/data/media/mediaStatus';
-import { toRequestError } from '@/src/data/requestError';
+import { useAppSelector } from '@/src/hooks/useStore';
 
 import { UploadedDocument } from './UploadedDocument';
 import { UploadedImage } from './UploadedImage';
@@ -14,8 +15,10 @@ type Props = { media: Pick<MediaReference, 'url' | 'mime'>; title: string };
 
 /** An educator's upload, in the player that its type needs. */
 export function UploadView({ media: { url, mime }, title }: Props): ReactElement {
-  const { error } = useCheckMediaQuery(url);
-  if (toRequestError(error).status === 404) {
+  // A 404 adds `url` to the stored list, which also holds offline.
+  useCheckMediaQuery(url);
+  const isRemoved = useAppSelector(selectRemovedUploadUrls).includes(url);
+  if (isRemoved) {
     return (
       <Banner
         family="neutral"
