@@ -2,12 +2,20 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { EmptyState, StackScreen } from '@/src/components/ui';
+import { pendingLinkOpened } from '@/src/data/session/pendingLinkSlice';
 import { selectIsSignedIn } from '@/src/data/session/sessionSlice';
-import { useAppSelector } from '@/src/hooks/useStore';
+import { useAppDispatch, useAppSelector } from '@/src/hooks/useStore';
 
 export function NotFoundScreen(): ReactElement {
+  const dispatch = useAppDispatch();
   const isSignedIn = useAppSelector(selectIsSignedIn);
-  const openFirstScreen = (): void => router.replace(isSignedIn ? '/' : '/sign-in');
+
+  function openFirstScreen(): void {
+    // Otherwise the link would open this screen again after sign-in.
+    dispatch(pendingLinkOpened());
+    router.replace(isSignedIn ? '/' : '/sign-in');
+  }
+
   return (
     <StackScreen title="" onBack={openFirstScreen}>
       <EmptyState
