@@ -3,14 +3,24 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Banner, KeyboardAvoider, Text } from '@/src/components/ui';
+import { Banner, IconTile, KeyboardAvoider, Text } from '@/src/components/ui';
 import { useIsKeyboardVisible } from '@/src/hooks/useIsKeyboardVisible';
-import { columnWidths, radii, spacing, useIsWideLayout, useTheme } from '@/src/theme';
+import {
+  columnWidths,
+  type FamilyName,
+  type IconName,
+  radii,
+  spacing,
+  useIsWideLayout,
+  useTheme,
+} from '@/src/theme';
 
 import { AuthHero, type HeroSize } from './AuthHero';
 
 type Props = {
   title: string;
+  /** Shown above the title of a screen that reports an outcome. */
+  icon?: { name: IconName; family: FamilyName };
   /** An error that belongs to no field. */
   error?: string;
   /** Shortens the brand panel on a phone, to make room for a longer form. */
@@ -27,7 +37,13 @@ function getHeroSize(windowHeight: number, isLongForm: boolean): HeroSize {
 }
 
 /** The frame of every signed-out form. */
-export function AuthLayout({ title, error, isLongForm = false, children }: Props): ReactElement {
+export function AuthLayout({
+  title,
+  icon,
+  error,
+  isLongForm = false,
+  children,
+}: Props): ReactElement {
   const { colors, families } = useTheme();
   const insets = useSafeAreaInsets();
   const isWide = useIsWideLayout();
@@ -62,6 +78,7 @@ export function AuthLayout({ title, error, isLongForm = false, children }: Props
           ]}
         >
           <View style={[styles.column, styles.form]}>
+            {icon && <IconTile icon={icon.name} family={icon.family} size={56} round />}
             <Text variant={isWide ? 'title' : 'heading'} role="heading" aria-level={1}>
               {title}
             </Text>

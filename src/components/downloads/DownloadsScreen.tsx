@@ -89,8 +89,8 @@ export function DownloadsScreen(): ReactElement {
               ))}
             </View>
             <Text variant="caption" tone="secondary">
-              Downloads stay until you remove them. Anything you only played may be cleared to save
-              space.
+              Downloads stay until you remove them. Sounds saved from playing or for daily practice
+              may be cleared to save space.
             </Text>
           </Card>
           <RowGroup>

@@ -20,7 +20,7 @@ export function JoinClassScreen(): ReactElement {
   const isOnline = useIsOnline();
   const [previewClass, { data, error, isLoading, originalArgs, reset }] = usePreviewClassMutation();
   const isKeyboardVisible = useIsKeyboardVisible();
-  const [codeText, setCodeText] = useState('');
+  const [codeText, setCodeText] = useState(code ?? '');
   const request = originalArgs?.joinRequest;
 
   useEffect(() => {
@@ -28,11 +28,17 @@ export function JoinClassScreen(): ReactElement {
   }, [code, token, previewClass]);
 
   const findClass = (joinRequest: JoinRequest): void => void previewClass({ joinRequest });
+
+  function clearClass(): void {
+    reset();
+    if (codeText === code) setCodeText('');
+  }
+
   const isOpeningLink = isLoading && request?.code === code && request?.token === token;
 
   function renderContent(): ReactElement {
     if (data && request)
-      return <JoinConfirmation joinableClass={data} request={request} onCancel={reset} />;
+      return <JoinConfirmation joinableClass={data} request={request} onCancel={clearClass} />;
     if (isOpeningLink) return <Skeleton height={200} radius={radii.card} />;
     return (
       <>

@@ -35,7 +35,7 @@ export function LicenseCodeScreen(): ReactElement {
         name="code"
         kind="code"
         label="License code"
-        hint="12 letters and numbers. For an 8-character code, choose Join a class."
+        hint="12 letters and numbers. If yours has 8, go back and choose Join a class."
         autoFocus
         onSubmit={submitForm}
       />

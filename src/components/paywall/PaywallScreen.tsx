@@ -17,6 +17,7 @@ import { useEntitlement } from '@/src/hooks/useEntitlement';
 import { useIsOnline } from '@/src/hooks/useIsOnline';
 import type { PlanId } from '@/src/services/billing/BillingService';
 
+import { EndedAccessBanner } from './EndedAccessBanner';
 import { PlanPicker } from './PlanPicker';
 import { formatPrice, PLAN_PERIODS } from './planText';
 import { PremiumBenefits } from './PremiumBenefits';
@@ -71,6 +72,7 @@ export function PaywallScreen(): ReactElement {
 
   return (
     <StackScreen title={TITLE} modal width="narrow" footer={footer}>
+      <EndedAccessBanner />
       <PremiumBenefits />
       <PlanPicker
         status={status}

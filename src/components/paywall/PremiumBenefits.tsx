@@ -5,9 +5,9 @@ import { Card, Icon, Text } from '@/src/components/ui';
 import { spacing, type IconName } from '@/src/theme';
 
 const BENEFITS: { icon: IconName; text: string }[] = [
-  { icon: 'waveform', text: '100+ real and simulated sounds' },
+  { icon: 'waveform', text: 'More than 100 sounds' },
   { icon: 'stethoscope', text: 'Every finding on the manikin' },
-  { icon: 'school-outline', text: 'All lessons, cases and videos' },
+  { icon: 'school-outline', text: 'Lessons, cases and videos' },
 ];
 
 export function PremiumBenefits(): ReactElement {

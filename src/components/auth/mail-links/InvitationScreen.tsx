@@ -22,7 +22,10 @@ export function InvitationScreen(): ReactElement {
   if (invitation) return <InvitationOffer invitation={invitation} token={token} />;
   if (hasErrorCode(error, 'invalid_token')) {
     return (
-      <AuthLayout title="This link no longer works">
+      <AuthLayout
+        title="This link no longer works"
+        icon={{ name: 'link-variant-off', family: 'warning' }}
+      >
         <Text tone="secondary">
           {getErrorMessage(error)} If you still need it, ask the person who invited you to send a
           new one.

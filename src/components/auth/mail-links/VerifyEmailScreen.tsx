@@ -16,7 +16,7 @@ export function VerifyEmailScreen(): ReactElement {
 
   if (isSuccess) {
     return (
-      <AuthLayout title="Your email is confirmed">
+      <AuthLayout title="Your email is confirmed" icon={{ name: 'check-bold', family: 'success' }}>
         <Text tone="secondary">Invitations from your school will now reach your account.</Text>
         <LeaveLinkButton />
       </AuthLayout>
@@ -24,7 +24,10 @@ export function VerifyEmailScreen(): ReactElement {
   }
   if (hasErrorCode(error, 'invalid_token')) {
     return (
-      <AuthLayout title="This link no longer works">
+      <AuthLayout
+        title="This link no longer works"
+        icon={{ name: 'link-variant-off', family: 'warning' }}
+      >
         <Text tone="secondary">
           It has expired or was already used. If your email still needs confirming, you can send a
           new link from Account.

@@ -160,3 +160,12 @@ test('the scanner makes room for the keyboard', async () => {
   expect(screen.queryByRole('button', { name: 'Scan QR code' })).toBeNull();
   expect(screen.getByRole('button', { name: 'Find class' })).toBeVisible();
 });
+
+test('the code of a refused link is in the field', async () => {
+  await renderJoinScreen(
+    { [PREVIEW]: createErrorResponse(404, 'class_not_found') },
+    { url: '/screen-under-test?code=ABCD2345' },
+  );
+
+  expect(screen.getByLabelText('Class code or link')).toHaveDisplayValue('ABCD2345');
+});

@@ -113,3 +113,29 @@ test('disables purchasing while offline', async () => {
 
   expect(screen.getByRole('button', { name: /Subscribe/ })).toBeDisabled();
 });
+
+test.each([
+  [
+    'Your school’s license has ended',
+    {
+      licenses: [
+        {
+          institutionName: 'Test School',
+          endsAt: '2020-01-01T00:00:00Z',
+          trial: false,
+          active: false,
+        },
+      ],
+    },
+  ],
+  [
+    'Your subscription has ended',
+    { subscription: { planId: 'annual', expiresAt: '2020-01-01T00:00:00Z', active: false } },
+  ],
+])('says "%s" to a user who had access', async (expected, grants) => {
+  await renderScreen(<PaywallScreen />, {
+    routes: { 'GET /me/entitlement': { ...freeEntitlement, ...grants } },
+  });
+
+  expect(screen.getByText(expected)).toBeVisible();
+});

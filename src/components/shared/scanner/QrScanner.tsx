@@ -74,5 +74,7 @@ const styles = StyleSheet.create({
     borderWidth: 3,
     borderRadius: radii.sheet,
     borderColor: themes.dark.colors.onSolid,
+    // Dims the picture around the frame, which would be invisible on white paper.
+    boxShadow: `0 0 0 200px ${themes.light.colors.scrim}`,
   },
 });
