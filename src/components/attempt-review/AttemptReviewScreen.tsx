@@ -1,62 +1,53 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import {
-  describeResult,
-  describeUnsyncedResult,
-} from '@/src/components/shared/attempts/describeResult';
+import { describeResult } from '@/src/components/shared/attempts/describeResult';
 import { ResultCard } from '@/src/components/shared/attempts/ResultCard';
 import { openLesson } from '@/src/components/shared/lesson/navigation';
+import { LoadFailure } from '@/src/components/shared/LoadFailure';
 import {
   Banner,
   Button,
   EmptyState,
-  ErrorState,
   navigateBack,
+  Skeleton,
   SkeletonRows,
   StackScreen,
 } from '@/src/components/ui';
 import { useGetAttemptQuery } from '@/src/data/api';
 import { selectUnsyncedAttempts } from '@/src/data/attempts/unsyncedAttempts';
-import { getErrorMessage } from '@/src/data/errorMessages';
-import { selectStoredLesson } from '@/src/data/lessons/lessonContentSlice';
+import { findLessonAssignment } from '@/src/data/lessons/assignments';
 import { toRequestError } from '@/src/data/requestError';
-import { useIsOnline } from '@/src/hooks/useIsOnline';
+import { useOpenAssignments } from '@/src/hooks/useOpenAssignments';
 import { useAppSelector } from '@/src/hooks/useStore';
 import { formatDateTime } from '@/src/services/formatText';
+import { radii } from '@/src/theme';
 
 import { AnswerList } from './AnswerList';
+import { UnsyncedAttemptReview } from './UnsyncedAttemptReview';
+
+const RESULT_CARD_HEIGHT = 120;
 
 /** One of the user's own attempts, from the server or, until it syncs, from the offline queue. */
 export function AttemptReviewScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const isOnline = useIsOnline();
+  const assignments = useOpenAssignments();
   const unsynced = useAppSelector(selectUnsyncedAttempts).find((attempt) => attempt.id === id);
-  const stored = useAppSelector((state) => selectStoredLesson(state, unsynced?.lessonId ?? ''));
   const { data, error, isFetching, refetch } = useGetAttemptQuery(
     { attemptId: id },
     { skip: unsynced !== undefined },
   );
 
-  if (unsynced) {
-    return (
-      <StackScreen title={unsynced.title}>
-        <ResultCard
-          caption={formatDateTime(unsynced.submittedAt)}
-          outcome={describeUnsyncedResult(unsynced, isOnline)}
-        />
-        {stored?.versionId === unsynced.lessonVersionId && (
-          <AnswerList lesson={stored} answers={unsynced.answers} />
-        )}
-      </StackScreen>
-    );
-  }
+  if (unsynced) return <UnsyncedAttemptReview attempt={unsynced} />;
 
   if (!data) {
     return (
       <StackScreen title="Your result">
         {!error || isFetching ? (
-          <SkeletonRows />
+          <>
+            <Skeleton height={RESULT_CARD_HEIGHT} radius={radii.card} />
+            <SkeletonRows />
+          </>
         ) : toRequestError(error).status === 404 ? (
           <EmptyState
             icon="text-box-search-outline"
@@ -65,7 +56,7 @@ export function AttemptReviewScreen(): ReactElement {
             action={{ label: 'Go back', onPress: navigateBack }}
           />
         ) : (
-          <ErrorState message={getErrorMessage(error)} onRetry={refetch} />
+          <LoadFailure error={error} onRetry={refetch} />
         )}
       </StackScreen>
     );
@@ -73,6 +64,8 @@ export function AttemptReviewScreen(): ReactElement {
 
   const { attempt, lesson, answers } = data;
   const isOpen = attempt.status === 'in_progress';
+  const canStart = findLessonAssignment(assignments, attempt.lessonId)?.attemptsLeft !== 0;
+
   function renderAnswers(): ReactElement | null {
     if (isOpen) return null;
     if (attempt.lessonType === 'assessment') {
@@ -100,7 +93,8 @@ export function AttemptReviewScreen(): ReactElement {
     <StackScreen
       title={attempt.lessonTitle}
       footer={
-        lesson && (
+        lesson &&
+        canStart && (
           <Button
             label={isOpen ? 'Continue' : 'Start again'}
             variant={isOpen ? 'primary' : 'secondary'}

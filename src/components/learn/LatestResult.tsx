@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,7 +6,7 @@ import {
   describeUnsyncedResult,
 } from '@/src/components/shared/attempts/describeResult';
 import { ResultCard } from '@/src/components/shared/attempts/ResultCard';
-import { openLesson } from '@/src/components/shared/lesson/navigation';
+import { openAttemptReview, openLesson } from '@/src/components/shared/lesson/navigation';
 import { Button } from '@/src/components/ui';
 import { resultDismissed } from '@/src/data/attempts/attemptsSlice';
 import type { AttemptResult } from '@/src/data/attempts/openAttempt';
@@ -39,12 +38,12 @@ export function LatestResult({ result }: Props): ReactElement | null {
   const unsynced = isUnsynced ? queued : undefined;
   const actions: Action[] = [];
   if (lessonType !== 'assessment' && lesson?.questionCount !== 0) {
-    const onPress = (): void => router.push({ pathname: '/attempts/[id]', params: { id } });
+    const onPress = (): void => openAttemptReview(id);
     actions.push({ label: 'Review answers', onPress });
   }
   if (unsynced?.failure) {
     actions.push({
-      label: 'Retry',
+      label: 'Send again',
       onPress: () => dispatch(submissionRetried(unsynced.submissionId)),
     });
   }

@@ -2,9 +2,9 @@ import { useFocusEffect } from 'expo-router';
 import { type ReactElement, useCallback, useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
 
-import { ChipRow, ErrorState, type Option, SkeletonRows, TabScreen } from '@/src/components/ui';
+import { LoadFailure } from '@/src/components/shared/LoadFailure';
+import { ChipRow, type Option, SkeletonRows, TabScreen } from '@/src/components/ui';
 import { selectLatestResult } from '@/src/data/attempts/attemptsSlice';
-import { getErrorMessage } from '@/src/data/errorMessages';
 import {
   type LearnFilter,
   learnFilterChanged,
@@ -55,8 +55,7 @@ export function LearnScreen(): ReactElement {
   function renderSection(): ReactElement {
     if (section === 'video') return <VideoLibrary />;
     if (status === 'loading') return <SkeletonRows rowCount={8} />;
-    if (status === 'error')
-      return <ErrorState message={getErrorMessage(error)} onRetry={refetch} />;
+    if (status === 'error') return <LoadFailure error={error} onRetry={refetch} />;
     return <LessonList type={section} lessons={lessons} />;
   }
 

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Countdown } from '@/src/components/shared/attempts/Countdown';
+import { EndTime } from '@/src/components/shared/attempts/EndTime';
 import { useAssessment } from '@/src/components/shared/attempts/useAssessment';
 import { openLesson } from '@/src/components/shared/lesson/navigation';
 import { Card, Icon, ProgressBar, Text } from '@/src/components/ui';
@@ -32,12 +33,12 @@ function ResumeCard({ attempt, lesson, children }: CardProps): ReactElement {
           <Text variant="overline" tone={family}>
             {lesson.type === 'assessment' ? 'Timer running' : 'Continue'}
           </Text>
-          <Text variant="heading">{attempt.lessonTitle}</Text>
+          <Text variant="lead">{attempt.lessonTitle}</Text>
           <Text variant="caption" tone="secondary" tabular>
             {position}
           </Text>
         </View>
-        {children ?? (
+        {children || (
           <View style={[styles.playIcon, { backgroundColor }]}>
             <Icon name="arrow-right" tone="onSolid" size={26} />
           </View>
@@ -54,9 +55,13 @@ function ResumeCard({ attempt, lesson, children }: CardProps): ReactElement {
 
 /** Keeps the deadline enforced while the learner is outside the player. */
 function AssessmentCard(props: CardProps): ReactElement {
-  const { detail } = useAssessment(props.attempt.id);
+  const { id, assessment } = props.attempt;
+  const { detail, isServerUnreachable } = useAssessment(id);
+  const endTime = isServerUnreachable && assessment && <EndTime endsAt={assessment.endsAt} />;
   return (
-    <ResumeCard {...props}>{detail && <Countdown deadlineMs={detail.deadlineMs} />}</ResumeCard>
+    <ResumeCard {...props}>
+      {detail ? <Countdown deadlineMs={detail.deadlineMs} /> : endTime}
+    </ResumeCard>
   );
 }
 

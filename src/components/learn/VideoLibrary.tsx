@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { LoadFailure } from '@/src/components/shared/LoadFailure';
 import { VideoRow } from '@/src/components/shared/video/VideoRow';
 import {
-  ErrorState,
   PagedRowGroup,
   SectionLabel,
   SegmentedControl,
@@ -11,7 +11,6 @@ import {
   Text,
 } from '@/src/components/ui';
 import type { Video, VideoKind } from '@/src/data/api';
-import { getErrorMessage } from '@/src/data/errorMessages';
 import { useVideoCatalog } from '@/src/hooks/useVideoCatalog';
 import { spacing } from '@/src/theme';
 
@@ -34,7 +33,7 @@ export function VideoLibrary(): ReactElement {
   const { videos, watchedVideoIds, status, error, refetch } = useVideoCatalog();
   const [filter, setFilter] = useState<Filter>('all');
   if (status === 'loading') return <SkeletonRows />;
-  if (status === 'error') return <ErrorState message={getErrorMessage(error)} onRetry={refetch} />;
+  if (status === 'error') return <LoadFailure error={error} onRetry={refetch} />;
 
   const sections = SECTIONS.filter(({ kind }) => filter === 'all' || filter === kind)
     .map(({ title, kind, source }) => ({

@@ -23,7 +23,7 @@ export function describeLesson(
 ): string {
   const { type, completed, bestScore, passMark } = lesson;
   if (openAttempt) return describePosition(openAttempt);
-  if (unsyncedAttempt) return unsyncedAttempt.failure ? 'Result not saved' : 'Result pending';
+  if (unsyncedAttempt) return unsyncedAttempt.failure ? 'Result not synced' : 'Result pending';
   if (type === 'assessment' && lesson.openAttemptId) return 'In progress';
   if (type === 'lesson' || bestScore === null)
     return completed ? 'Completed' : describeLength(lesson);

@@ -1,6 +1,7 @@
 import { type ReactElement, useEffect, useState } from 'react';
 
 import { LessonPreview } from '@/src/components/shared/lesson/LessonPreview';
+import { StepSkeleton } from '@/src/components/shared/lesson/StepSkeleton';
 import { navigateBack, showToast } from '@/src/components/ui';
 import type { Lesson, LessonSummary } from '@/src/data/api';
 import { selectOpenAttempt } from '@/src/data/attempts/attemptsSlice';
@@ -8,18 +9,20 @@ import { beginAttempt } from '@/src/data/attempts/beginAttempt';
 import { getErrorMessage } from '@/src/data/errorMessages';
 import { selectStoredLesson } from '@/src/data/lessons/lessonContentSlice';
 import { loadLesson } from '@/src/data/lessons/loadLesson';
+import { hasErrorCode } from '@/src/data/requestError';
 import { useAppDispatch, useAppSelector } from '@/src/hooks/useStore';
 
 import { AttemptSteps } from './AttemptSteps';
+import { NoAttemptsLeft } from './NoAttemptsLeft';
 import { PlayerError } from './PlayerError';
-import { PlayerSkeleton } from './PlayerSkeleton';
 
 type Props = { summary: LessonSummary };
 
 type StartState = { status: 'pending' | 'done' } | { status: 'failed'; error: unknown };
 
 /** Starts or resumes a lesson, quiz or case. */
-export function LessonPlayer({ summary: { id, title, type } }: Props): ReactElement {
+export function LessonPlayer({ summary }: Props): ReactElement {
+  const { id, title, type } = summary;
   const dispatch = useAppDispatch();
   const lesson = useAppSelector((state) => selectStoredLesson(state, id));
   const attempt = useAppSelector((state) => selectOpenAttempt(state, id));
@@ -45,17 +48,23 @@ export function LessonPlayer({ summary: { id, title, type } }: Props): ReactElem
     const message = 'You’ve handed this in, so your answers aren’t saved.';
     return <LessonPreview content={readOnlyLesson} message={message} onClose={navigateBack} />;
   }
+  if (startState.status === 'failed' && hasErrorCode(startState.error, 'attempts_exhausted')) {
+    return (
+      <NoAttemptsLeft
+        summary={summary}
+        onOpenReadOnly={type === 'lesson' ? openReadOnlyLesson : undefined}
+      />
+    );
+  }
   if (startState.status === 'failed') {
     return (
       <PlayerError
         title={title}
         error={startState.error}
         onRetry={() => setStartState({ status: 'pending' })}
-        onOpenReadOnly={type === 'lesson' ? openReadOnlyLesson : undefined}
       />
     );
   }
-  if (startState.status === 'pending' || !lesson || !attempt)
-    return <PlayerSkeleton title={title} />;
+  if (startState.status === 'pending' || !lesson || !attempt) return <StepSkeleton title={title} />;
   return <AttemptSteps lesson={lesson} attempt={attempt} />;
 }

@@ -12,17 +12,12 @@ type Props = {
   error: unknown;
   onRetry: () => void;
   offlineMessage?: string;
-  /** Offered when the assignment has no attempts left. */
-  onOpenReadOnly?: () => void;
 };
-
-const RETURN_ACTION = { label: 'Back to Learn', onPress: returnToLearn };
 
 function Explanation({
   error,
   onRetry,
   offlineMessage = 'This isn’t downloaded yet. Go online to open it, and it will stay on this device.',
-  onOpenReadOnly,
 }: Props): ReactElement {
   const isOnline = useIsOnline();
   const { code, status } = toRequestError(error);
@@ -36,18 +31,6 @@ function Explanation({
       />
     );
   }
-  if (code === 'attempts_exhausted') {
-    return (
-      <EmptyState
-        icon="flag-checkered"
-        title="No attempts left"
-        message="You’ve used all your attempts for this assignment. Your best result counts."
-        action={
-          onOpenReadOnly ? { label: 'Read it again', onPress: onOpenReadOnly } : RETURN_ACTION
-        }
-      />
-    );
-  }
   if (status === 404 || status === 409) {
     return (
       <EmptyState
@@ -58,7 +41,7 @@ function Explanation({
             ? 'It may have been removed, or it isn’t assigned to you.'
             : getErrorMessage(error)
         }
-        action={RETURN_ACTION}
+        action={{ label: 'Back to Learn', onPress: returnToLearn }}
       />
     );
   }
@@ -67,7 +50,7 @@ function Explanation({
       <EmptyState
         icon="cloud-off-outline"
         family="neutral"
-        title="You’re offline"
+        title="This needs a connection"
         message={offlineMessage}
         action={{ label: 'Retry', onPress: onRetry }}
       />

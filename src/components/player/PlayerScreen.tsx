@@ -1,13 +1,13 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { StepSkeleton } from '@/src/components/shared/lesson/StepSkeleton';
 import { useIsContentLocked } from '@/src/hooks/useIsContentLocked';
 import { useLessonCatalog } from '@/src/hooks/useLessonCatalog';
 
 import { AssessmentPlayer } from './assessment/AssessmentPlayer';
 import { LessonPlayer } from './LessonPlayer';
 import { PlayerError } from './PlayerError';
-import { PlayerSkeleton } from './PlayerSkeleton';
 
 export function PlayerScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -16,7 +16,7 @@ export function PlayerScreen(): ReactElement {
   const summary = lessons.find((lesson) => lesson.id === id);
 
   if (!summary) {
-    if (isFetching) return <PlayerSkeleton />;
+    if (isFetching) return <StepSkeleton />;
     return <PlayerError error={error ?? { status: 404, code: 'not_found' }} onRetry={refetch} />;
   }
   // The server lets an assessment that is under way run to its end.

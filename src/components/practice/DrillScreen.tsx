@@ -27,7 +27,10 @@ export function DrillScreen(): ReactElement {
   if (!session && data && !isFetching) setSession(createSession(data));
 
   if (hasErrorCode(error, 'premium_required')) return <Redirect href="/paywall" />;
-  if (!session) return <RoundPlaceholder title={TITLE} error={error} onRetry={refetch} />;
+  if (!session)
+    return (
+      <RoundPlaceholder title={TITLE} error={isFetching ? undefined : error} onRetry={refetch} />
+    );
   if (isFinished) return <PracticeSummary title={TITLE} session={session} />;
   return (
     <RoundPlayer

@@ -54,7 +54,11 @@ export function PracticeSummary({
       <RoundScore
         correctCount={correctCount}
         totalCount={round.items.length}
-        advice="A sound you keep getting right comes back less and less often."
+        advice={
+          correctCount === round.items.length
+            ? 'A sound you keep getting right comes back less and less often.'
+            : 'The sounds you missed come back tomorrow, in new patients.'
+        }
       />
       <UnsyncedResults />
       <SectionLabel>This round</SectionLabel>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { EmptyState, ErrorState, SkeletonRows, StackScreen } from '@/src/components/ui';
+import { StepSkeleton } from '@/src/components/shared/lesson/StepSkeleton';
+import { EmptyState, ErrorState, StackScreen } from '@/src/components/ui';
 import { getErrorMessage } from '@/src/data/errorMessages';
 import { useIsOnline } from '@/src/hooks/useIsOnline';
 
@@ -10,27 +11,19 @@ type Props = { title: string; error: unknown; onRetry: () => void };
 export function RoundPlaceholder({ title, error, onRetry }: Props): ReactElement {
   const isOnline = useIsOnline();
 
-  function renderState(): ReactElement {
-    if (!isOnline) {
-      return (
+  if (isOnline && !error) return <StepSkeleton title={title} />;
+  return (
+    <StackScreen title={title} modal>
+      {isOnline ? (
+        <ErrorState message={getErrorMessage(error)} onRetry={onRetry} />
+      ) : (
         <EmptyState
           icon="cloud-off-outline"
           family="neutral"
           title="No round on this device"
           message="Connect to the internet to get your next patients."
         />
-      );
-    }
-    return error ? (
-      <ErrorState message={getErrorMessage(error)} onRetry={onRetry} />
-    ) : (
-      <SkeletonRows />
-    );
-  }
-
-  return (
-    <StackScreen title={title} modal>
-      {renderState()}
+      )}
     </StackScreen>
   );
 }

@@ -1,8 +1,7 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { ScoreBadge } from '@/src/components/shared/attempts/ScoreBadge';
-import { openLesson } from '@/src/components/shared/lesson/navigation';
+import { openAttemptReview, openLesson } from '@/src/components/shared/lesson/navigation';
 import { ListRow } from '@/src/components/ui';
 import type { Attempt } from '@/src/data/api';
 import { lessonTypeNames } from '@/src/data/lessons/lessonTypes';
@@ -17,9 +16,7 @@ export function AttemptRow({ attempt }: Props): ReactElement {
       title={lessonTitle}
       detail={`${lessonTypeNames[lessonType]} · ${formatPastDay(submittedAt ?? startedAt)}`}
       trailing={<ScoreBadge attempt={attempt} />}
-      onPress={() =>
-        status === 'in_progress' ? openLesson(lessonId) : router.push(`/attempts/${id}`)
-      }
+      onPress={() => (status === 'in_progress' ? openLesson(lessonId) : openAttemptReview(id))}
     />
   );
 }

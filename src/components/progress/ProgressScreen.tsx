@@ -1,13 +1,13 @@
 import { type ReactElement, useState } from 'react';
 
 import { UnsyncedResults } from '@/src/components/shared/attempts/UnsyncedResults';
-import { ErrorState, Skeleton, SkeletonRows, TabScreen } from '@/src/components/ui';
+import { LoadFailure } from '@/src/components/shared/LoadFailure';
+import { Skeleton, SkeletonRows, TabScreen } from '@/src/components/ui';
 import { useGetProgressSummaryQuery, useListAttemptsQuery } from '@/src/data/api';
-import { getErrorMessage } from '@/src/data/errorMessages';
 import { selectProgressSummary } from '@/src/data/progressSlice';
 import { useLessonCatalog } from '@/src/hooks/useLessonCatalog';
 import { useAppSelector } from '@/src/hooks/useStore';
-import { radii } from '@/src/theme';
+import { radii, useIsSidebarLayout } from '@/src/theme';
 
 import { AssignmentResults } from './AssignmentResults';
 import { CompletionCard } from './CompletionCard';
@@ -20,6 +20,7 @@ export function ProgressScreen(): ReactElement {
   const attemptsQuery = useListAttemptsQuery({});
   const catalog = useLessonCatalog();
   const summary = useAppSelector(selectProgressSummary);
+  const isSidebarLayout = useIsSidebarLayout();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   async function refreshProgress(): Promise<void> {
@@ -45,7 +46,7 @@ export function ProgressScreen(): ReactElement {
     if (summary) {
       return (
         <>
-          <RecentAttempts />
+          <RecentAttempts query={attemptsQuery} />
           <AssignmentResults assignments={catalog.assignments} />
         </>
       );
@@ -54,7 +55,7 @@ export function ProgressScreen(): ReactElement {
     return (
       <>
         <UnsyncedResults />
-        <ErrorState message={getErrorMessage(summaryQuery.error)} onRetry={refreshProgress} />
+        <LoadFailure error={summaryQuery.error} onRetry={refreshProgress} />
       </>
     );
   }
@@ -62,6 +63,7 @@ export function ProgressScreen(): ReactElement {
   return (
     <TabScreen
       title="Progress"
+      width={isSidebarLayout ? 'wide' : undefined}
       refresh={{ refreshing: isRefreshing, onRefresh: refreshProgress }}
       sidebar={renderSidebar()}
     >

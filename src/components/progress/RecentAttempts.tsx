@@ -1,7 +1,9 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 
-import { Badge, ListRow, RowGroup, SectionLabel } from '@/src/components/ui';
+import { openAttemptReview } from '@/src/components/shared/lesson/navigation';
+import { QueryContent } from '@/src/components/shared/QueryContent';
+import { Badge, ListRow, RowGroup, SectionLabel, SkeletonRows } from '@/src/components/ui';
 import { selectUnsyncedAttempts } from '@/src/data/attempts/unsyncedAttempts';
 import { selectLatestAttempts } from '@/src/data/progressSlice';
 import { useAppSelector } from '@/src/hooks/useStore';
@@ -9,12 +11,35 @@ import { formatPastDay } from '@/src/services/formatText';
 
 import { AttemptRow } from './AttemptRow';
 
+type Props = { query: ComponentProps<typeof QueryContent>['query'] };
+
 const VISIBLE_ATTEMPT_COUNT = 5;
 
-export function RecentAttempts(): ReactElement {
+export function RecentAttempts({ query }: Props): ReactElement {
   const unsyncedAttempts = useAppSelector(selectUnsyncedAttempts);
   const queuedIds = unsyncedAttempts.map(({ id }) => id);
   const attempts = useAppSelector(selectLatestAttempts).filter(({ id }) => !queuedIds.includes(id));
+
+  if (attempts.length + unsyncedAttempts.length === 0) {
+    return (
+      <>
+        <SectionLabel>Recent attempts</SectionLabel>
+        <QueryContent query={query} skeleton={<SkeletonRows rowCount={3} />}>
+          {() => (
+            <RowGroup>
+              <ListRow
+                icon="school-outline"
+                title="Nothing here yet"
+                detail="Start with a lesson or a quiz"
+                onPress={() => router.navigate('/learn')}
+              />
+            </RowGroup>
+          )}
+        </QueryContent>
+      </>
+    );
+  }
+
   return (
     <>
       <SectionLabel>Recent attempts</SectionLabel>
@@ -27,7 +52,7 @@ export function RecentAttempts(): ReactElement {
             trailing={
               failure ? <Badge label="Not synced" family="error" /> : <Badge label="Pending" />
             }
-            onPress={() => router.push(`/attempts/${id}`)}
+            onPress={() => openAttemptReview(id)}
           />
         ))}
         {attempts.slice(0, VISIBLE_ATTEMPT_COUNT).map((attempt) => (
@@ -35,14 +60,6 @@ export function RecentAttempts(): ReactElement {
         ))}
         {attempts.length > VISIBLE_ATTEMPT_COUNT && (
           <ListRow title="See all attempts" onPress={() => router.push('/attempts')} />
-        )}
-        {attempts.length + unsyncedAttempts.length === 0 && (
-          <ListRow
-            icon="school-outline"
-            title="Nothing here yet"
-            detail="Start with a lesson or a quiz"
-            onPress={() => router.navigate('/learn')}
-          />
         )}
       </RowGroup>
     </>

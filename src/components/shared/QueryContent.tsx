@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 
-import { EmptyState, ErrorState, SkeletonRows } from '@/src/components/ui';
-import { getErrorMessage } from '@/src/data/errorMessages';
+import { EmptyState, SkeletonRows } from '@/src/components/ui';
 import { hasErrorCode } from '@/src/data/requestError';
 import { useIsOnline } from '@/src/hooks/useIsOnline';
 
+import { LoadFailure } from './LoadFailure';
+
 type Props<Data> = {
-  query: { currentData?: Data; error?: unknown; refetch: () => unknown };
+  query: { currentData?: Data; error?: unknown; isFetching?: boolean; refetch: () => unknown };
   skeleton?: ReactNode;
   errorTitle?: string;
   children: (data: Data) => ReactNode;
@@ -20,7 +21,7 @@ export function QueryContent<Data>({
   children,
 }: Props<Data>): ReactNode {
   const isOnline = useIsOnline();
-  const { currentData, error, refetch } = query;
+  const { currentData, error, isFetching, refetch } = query;
   if (hasErrorCode(error, 'forbidden') || hasErrorCode(error, 'not_found')) {
     return (
       <EmptyState
@@ -32,19 +33,6 @@ export function QueryContent<Data>({
     );
   }
   if (currentData !== undefined) return children(currentData);
-  if (!isOnline) {
-    return (
-      <EmptyState
-        icon="cloud-off-outline"
-        family="neutral"
-        title="This needs a connection"
-        message="It will load by itself when you’re back online."
-      />
-    );
-  }
-  return error ? (
-    <ErrorState title={errorTitle} message={getErrorMessage(error)} onRetry={refetch} />
-  ) : (
-    skeleton
-  );
+  if (isOnline && !error) return skeleton;
+  return <LoadFailure title={errorTitle} error={error} onRetry={refetch} isRetrying={isFetching} />;
 }

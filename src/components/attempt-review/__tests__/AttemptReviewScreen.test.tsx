@@ -1,9 +1,12 @@
-import { screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 
-import type { Lesson } from '@/src/data/api';
-import { pressControl } from '@/src/testing/interactions';
+import { api, type Lesson } from '@/src/data/api';
+import { enqueueSubmission } from '@/src/data/submissions/enqueueSubmission';
+import { createErrorResponse } from '@/src/testing/fakeApi';
+import { flushUpdates, pressControl } from '@/src/testing/interactions';
 import {
   ATTEMPT_ID,
+  buildAssignment,
   buildAttempt,
   buildDetail,
   buildLessonRoutes,
@@ -48,4 +51,36 @@ test('shows only the score of an assessment', async () => {
 
   expect(screen.getByLabelText('Score 33 out of 100')).toBeVisible();
   expect(screen.getByText(/Its answers stay hidden/)).toBeVisible();
+});
+
+test('has no Start again when the assignment has no attempts left', async () => {
+  const { store, fakeApi } = await renderReview(quiz);
+  expect(screen.getByRole('button', { name: 'Start again' })).toBeVisible();
+  fakeApi.routes['GET /me/assignments'] = [buildAssignment(quiz, { endedCount: 2 })];
+
+  act(() => void store.dispatch(api.endpoints.listMyAssignments.initiate()));
+  await flushUpdates();
+
+  expect(screen.queryByRole('button', { name: 'Start again' })).toBeNull();
+});
+
+test('resends a refused attempt', async () => {
+  const { store, fakeApi } = await renderReview(quiz);
+  fakeApi.routes['POST /attempts'] = createErrorResponse(409, 'assignment_closed');
+  const args = {
+    submitAttemptRequest: {
+      id: ATTEMPT_ID,
+      lessonVersionId: quiz.versionId,
+      submittedAt: '2026-01-01T10:05:00Z',
+    },
+  };
+  act(
+    () =>
+      void store.dispatch(enqueueSubmission({ endpoint: 'submitAttempt', args, title: 'Murmurs' })),
+  );
+  await flushUpdates();
+
+  await pressControl('Send again: Murmurs');
+
+  expect(fakeApi.getRequests('POST /attempts')).toHaveLength(2);
 });

@@ -13,6 +13,7 @@ import { flushUpdates, pressControl } from '@/src/testing/interactions';
 import {
   ATTEMPT_ID,
   buildAssignment,
+  buildBlock,
   buildLessonRoutes,
   buildSummary,
   quiz,
@@ -99,14 +100,14 @@ test("a result is pending offline, and then shows the server's score", async () 
   expect(screen.getByText('Passed')).toBeVisible();
 });
 
-test('a refused result shows the reason, and Retry sends it again', async () => {
+test('a refused result shows the reason, and can be resent', async () => {
   const refusal = createErrorResponse(409, 'assignment_closed', 'This assignment has closed.');
   const context = await renderLearn({ 'POST /attempts': refusal });
   await completeQuiz(context);
   expect(screen.getByText(/This assignment has closed/)).toBeVisible();
   Object.assign(context.fakeApi.routes, buildLessonRoutes(quiz));
 
-  await pressControl('Retry');
+  await pressControl('Send again');
 
   expect(screen.getByLabelText('Score 80 out of 100')).toBeVisible();
 });
@@ -158,4 +159,34 @@ test('keeps the section and the track after a restart', async () => {
 
   expect(screen.getByRole('radio', { name: 'Quizzes' })).toBeChecked();
   expect(screen.getByRole('radio', { name: 'Nursing track' })).toBeChecked();
+});
+
+test('an assignment with no attempts left has no due date', async () => {
+  await renderLearn({ 'GET /me/assignments': [buildAssignment(quiz, { endedCount: 2 })] });
+
+  expect(screen.getByText('Quiz · No attempts left')).toBeVisible();
+  expect(screen.queryByText('Due Mar 15')).toBeNull();
+});
+
+test('a locked assignment has no download button', async () => {
+  await renderLearn({
+    'GET /lessons': [buildSummary(quiz, { premium: true })],
+    'GET /me/assignments': [buildAssignment(quiz)],
+    'GET /me/entitlement': freeEntitlement,
+  });
+
+  expect(screen.queryByRole('button', { name: 'Download Murmurs' })).toBeNull();
+});
+
+test('a download skips an upload that was removed', async () => {
+  const media = { id: 'media-1', url: '/media/media-1.png', mime: 'image/png' };
+  await renderLearn({
+    ...buildLessonRoutes({ ...quiz, blocks: [buildBlock('b1', { kind: 'image', media })] }),
+    'HEAD /media/media-1.png': createErrorResponse(404, 'not_found'),
+  });
+
+  await pressControl('Download Murmurs');
+
+  expect(screen.getByLabelText('Murmurs is downloaded')).toBeVisible();
+  expect(fakeDownload).not.toHaveBeenCalled();
 });

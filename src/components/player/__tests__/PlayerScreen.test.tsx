@@ -8,6 +8,8 @@ import { listAudibleUrls } from '@/src/testing/fakeAudio';
 import { fakeDownload } from '@/src/testing/fakeFileSystem';
 import { flushFrames, pressControl } from '@/src/testing/interactions';
 import {
+  buildAssignment,
+  buildAttempt,
   buildBlock,
   buildLessonRoutes,
   buildQuestionBlock,
@@ -168,4 +170,21 @@ test('Retry opens an item whose start failed', async () => {
   await pressControl('Retry');
 
   expect(screen.getByText('Prompt of q1')).toBeVisible();
+});
+
+test('a quiz with no attempts left leads to the review of its best attempt', async () => {
+  const submitted = { assignmentId: 'assignment-1', status: 'submitted' } as const;
+  const items = [
+    buildAttempt(quiz, { ...submitted, id: 'latest', score: 33 }),
+    buildAttempt(quiz, { ...submitted, id: 'best', score: 67 }),
+  ];
+  await renderPlayer(quiz, {
+    'POST /attempts/start': createErrorResponse(409, 'attempts_exhausted'),
+    'GET /me/assignments': [buildAssignment(quiz, { endedCount: 2, bestScore: 67 })],
+    'GET /attempts': { items, nextCursor: null },
+  });
+
+  await pressControl('Review answers');
+
+  expect(screen).toHavePathname('/attempts/best');
 });

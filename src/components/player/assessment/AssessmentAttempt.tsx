@@ -2,16 +2,16 @@ import { isAfter } from 'date-fns/isAfter';
 import { type ReactElement, useEffect } from 'react';
 
 import { Countdown } from '@/src/components/shared/attempts/Countdown';
+import { EndTime } from '@/src/components/shared/attempts/EndTime';
 import { useAssessment } from '@/src/components/shared/attempts/useAssessment';
 import { returnToLearn } from '@/src/components/shared/lesson/navigation';
+import { StepSkeleton } from '@/src/components/shared/lesson/StepSkeleton';
 import { selectLatestResult, selectOpenAttemptById } from '@/src/data/attempts/attemptsSlice';
 import { useNow } from '@/src/hooks/useNow';
 import { useAppSelector } from '@/src/hooks/useStore';
 
 import { PlayerError } from '../PlayerError';
-import { PlayerSkeleton } from '../PlayerSkeleton';
 import { AssessmentSteps } from './AssessmentSteps';
-import { EndTime } from './EndTime';
 
 type Props = { attemptId: string; title: string };
 
@@ -38,7 +38,7 @@ export function AssessmentAttempt({ attemptId, title }: Props): ReactElement {
       return <AssessmentSteps attempt={attempt} blocks={blocks} timer={timer} />;
     }
   }
-  if (hasEnded || !error) return <PlayerSkeleton title={title} />;
+  if (hasEnded || !error) return <StepSkeleton title={title} />;
   return (
     <PlayerError
       title={title}

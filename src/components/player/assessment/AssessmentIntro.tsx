@@ -15,6 +15,7 @@ import { useAppDispatch } from '@/src/hooks/useStore';
 import { formatCount, formatDateTime, joinDetails } from '@/src/services/formatText';
 import { spacing } from '@/src/theme';
 
+import { NoAttemptsLeft } from '../NoAttemptsLeft';
 import { AssessmentRules } from './AssessmentRules';
 
 type Props = {
@@ -39,7 +40,7 @@ export function AssessmentIntro({ summary, isResultPending, onStart }: Props): R
 
   function findBlockingReason(): string | undefined {
     if (isResultPending) return 'Your last attempt is still syncing.';
-    if (assignment?.attemptsLeft === 0) return 'You’ve used all your attempts.';
+
     return isOnline ? undefined : 'Go online to start.';
   }
 
@@ -50,6 +51,8 @@ export function AssessmentIntro({ summary, isResultPending, onStart }: Props): R
       .then(onStart, setError)
       .finally(() => setIsStarting(false));
   }
+
+  if (assignment?.attemptsLeft === 0) return <NoAttemptsLeft summary={summary} />;
 
   const blockingReason = findBlockingReason();
   return (

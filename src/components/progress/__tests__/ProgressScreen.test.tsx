@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { enqueueSubmission } from '@/src/data/submissions/enqueueSubmission';
 import { networkError } from '@/src/testing/fakeApi';
 import { pressControl } from '@/src/testing/interactions';
-import { buildAssignment, quiz } from '@/src/testing/lessonFixtures';
+import { buildAssignment, buildAttempt, quiz } from '@/src/testing/lessonFixtures';
 import { renderScreen } from '@/src/testing/renderScreen';
 import { catalogRoutes } from '@/src/testing/soundFixtures';
 
@@ -117,4 +117,63 @@ test('shows a pending result when nothing has loaded', async () => {
   });
 
   expect(await screen.findByText('Pending')).toBeVisible();
+});
+
+test('a submitted assignment opens its best attempt', async () => {
+  const attempt = buildAttempt(quiz, {
+    assignmentId: 'assignment-1',
+    status: 'submitted',
+    score: 80,
+  });
+  await renderScreen(<ProgressScreen />, {
+    routes: {
+      ...routes,
+      'GET /attempts': { items: [attempt], nextCursor: null },
+      'GET /me/assignments': [buildAssignment(quiz, { submittedCount: 1, bestScore: 80 })],
+    },
+  });
+
+  await pressControl(/Nursing year 2/);
+
+  expect(screen).toHavePathname('/attempts/attempt-1');
+});
+
+test('an assignment whose result is queued is no longer to do', async () => {
+  const { store } = await renderScreen(<ProgressScreen />, {
+    routes: {
+      ...routes,
+      'GET /me/assignments': [buildAssignment(quiz)],
+      'POST /attempts': networkError,
+    },
+  });
+  await screen.findByText('To do');
+
+  await act(async () => {
+    const args = {
+      submitAttemptRequest: {
+        id: 'attempt-1',
+        assignmentId: 'assignment-1',
+        submittedAt: '2026-01-01T10:05:00Z',
+      },
+    };
+    store.dispatch(enqueueSubmission({ endpoint: 'submitAttempt', args, title: 'Murmurs' }));
+  });
+
+  expect(screen.queryByText('To do')).toBeNull();
+});
+
+test('asks for a connection when nothing has loaded offline', async () => {
+  await renderScreen(<ProgressScreen />, {
+    routes: { ...routes, 'GET /progress': networkError },
+    isOnline: false,
+  });
+
+  expect(await screen.findByText('This needs a connection')).toBeVisible();
+});
+
+test('does not report an empty history when the attempts failed to load', async () => {
+  await renderScreen(<ProgressScreen />, { routes: { ...routes, 'GET /attempts': networkError } });
+
+  expect(await screen.findByText('That didn’t load')).toBeVisible();
+  expect(screen.queryByText('Nothing here yet')).toBeNull();
 });

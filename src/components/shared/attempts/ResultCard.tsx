@@ -31,7 +31,7 @@ export function ResultCard({ caption, outcome, onDismiss, children }: Props): Re
           <Text
             variant="captionStrong"
             tone="secondary"
-            numberOfLines={2}
+            numberOfLines={3}
             style={onDismiss && styles.caption}
           >
             {caption}

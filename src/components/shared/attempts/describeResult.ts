@@ -14,7 +14,7 @@ export type Outcome = {
 export function describeUnsyncedResult({ failure }: UnsyncedAttempt, isOnline: boolean): Outcome {
   if (failure) {
     return {
-      verdict: 'Not saved',
+      verdict: 'Not synced',
       message: `${failure.message} Your answers are still on this device.`,
       family: 'error',
       icon: 'cloud-alert',
@@ -60,8 +60,8 @@ export function describeResult({ status, score, passMark, lessonType }: AttemptR
         score,
       }
     : {
-        verdict: 'Not passed yet',
-        message: `You need ${passMark} to pass.`,
+        verdict: 'Not passed',
+        message: `The pass mark is ${passMark}.`,
         family: 'warning',
         icon: 'close-thick',
         score,

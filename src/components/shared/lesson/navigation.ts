@@ -8,3 +8,7 @@ export function openLesson(lessonId: string): void {
 export function returnToLearn(): void {
   router.dismissTo('/learn');
 }
+
+export function openAttemptReview(attemptId: string): void {
+  router.push({ pathname: '/attempts/[id]', params: { id: attemptId } });
+}

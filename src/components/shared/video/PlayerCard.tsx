@@ -51,7 +51,7 @@ export function PlayerCard({
     ) : (
       <VideoNotice
         icon="cloud-off-outline"
-        title="You’re offline"
+        title="This needs a connection"
         message="This video will load when you’re back online."
       />
     );

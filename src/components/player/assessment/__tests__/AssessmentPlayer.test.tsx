@@ -257,7 +257,7 @@ describe('after an offline restart', () => {
 
   test('shows the end time until the server gives the time left', async () => {
     const { store, fakeApi } = await restartOffline(0);
-    expect(screen.getByText(/^Ends \d+:\d\d [AP]M$/)).toBeVisible();
+    expect(screen.getByText(/^Ends at \d+:\d\d [AP]M$/)).toBeVisible();
     fakeApi.routes[ATTEMPT_ROUTE] = buildOpenDetail(12_000);
 
     act(() => void store.dispatch(wentOnline()));
@@ -281,4 +281,13 @@ describe('after an offline restart', () => {
     expect(screen.getByText('Your answers are saved. Go online to continue.')).toBeVisible();
     expect(selectUnsyncedAttempts(store.getState())).toEqual([]);
   });
+});
+
+test('shows the best score instead of the rules when no attempts are left', async () => {
+  await renderAssessment({
+    'GET /me/assignments': [buildAssignment(assessment, { endedCount: 2, bestScore: 60 })],
+    'GET /attempts': { items: [], nextCursor: null },
+  });
+
+  expect(screen.getByText('Your best score is 60. The pass mark is 70.')).toBeVisible();
 });

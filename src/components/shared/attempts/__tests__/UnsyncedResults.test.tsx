@@ -22,11 +22,11 @@ test('counts pending results', async () => {
   expect(screen.getByText('2 results')).toBeVisible();
 });
 
-test('sends a refused result again on Retry', async () => {
+test('resends a refused result', async () => {
   const fakeApi = await renderRefusedResult();
   fakeApi.routes[RESULT_ROUTE] = null;
 
-  fireEvent.press(screen.getByRole('button', { name: 'Retry Gallops' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Send again: Gallops' }));
 
   await waitFor(() => expect(screen.queryByText('Not synced yet')).toBeNull());
   expect(fakeApi.getRequests(RESULT_ROUTE)).toHaveLength(2);

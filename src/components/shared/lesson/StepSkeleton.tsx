@@ -7,7 +7,8 @@ import { radii, spacing } from '@/src/theme';
 
 type Props = { title?: string };
 
-export function PlayerSkeleton({ title = '' }: Props): ReactElement {
+/** The loading state of a StepScreen. */
+export function StepSkeleton({ title = '' }: Props): ReactElement {
   return (
     <StackScreen title={title} modal subheader={<Skeleton height={8} />}>
       <View accessible role="progressbar" aria-label="Loading" style={styles.stack}>
