@@ -119,3 +119,24 @@ test('a finding on the back turns the manikin and plays', async ({ page }) => {
   await expect(page.getByRole('img', { name: 'Male manikin, back' })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Pause' })).toBeVisible();
 });
+
+test('on a small phone the player fits, and the manikin turns from a sheet', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await openSignedIn(page, await createLearner(), '/manikin?soundId=mitral-regurgitation');
+  await expect(page.getByRole('button', { name: 'Choose a finding' })).toBeInViewport({ ratio: 1 });
+
+  await page.getByRole('button', { name: 'Turn or change the manikin' }).click();
+  await page.getByRole('radio', { name: 'Back' }).click();
+
+  await expect(page.getByRole('img', { name: 'Male manikin, back' })).toBeVisible();
+});
+
+test('a change of layout keeps the body mounted', async ({ page }) => {
+  await openSignedIn(page, await createLearner(), '/manikin');
+  const body = await page.getByTestId('manikin-body').elementHandle();
+
+  await page.setViewportSize({ width: 1024, height: 768 });
+
+  await expect(page.getByRole('button', { name: 'List of sites' })).toBeHidden();
+  expect(await body!.evaluate((element) => element.isConnected)).toBe(true);
+});

@@ -3,6 +3,7 @@ import sortBy from 'lodash/sortBy';
 import { type ReactElement, useState } from 'react';
 
 import { SoundPickerSheet } from '@/src/components/shared/audio';
+import { useIsShortLayout } from '@/src/components/shared/manikin/useIsShortLayout';
 import { Button, SegmentedControl, Text } from '@/src/components/ui';
 import type { Category, Sound } from '@/src/data/api';
 import { useIsContentLocked } from '@/src/hooks/useIsContentLocked';
@@ -16,7 +17,8 @@ type Props = {
   siteSoundId: string | undefined;
   onFindingSelect: (sound: Sound) => void;
   onSiteSoundSelect: (sound: Sound) => void;
-  onReset: () => void;
+  /** Undefined while the patient is healthy. */
+  onReset: (() => void) | undefined;
 };
 
 type Scope = 'patient' | 'site' | 'real';
@@ -50,6 +52,7 @@ export function FindingPicker({
   const [isOpen, setIsOpen] = useState(false);
   const [scope, setScope] = useState<Scope>('patient');
   const isLocked = useIsContentLocked();
+  const isShort = useIsShortLayout();
   const hasRecordings = listSounds(sounds, 'real', category).length > 0;
   const explanations: Record<Scope, string> = {
     patient: 'Hear it grow, fade and radiate from site to site.',
@@ -65,7 +68,7 @@ export function FindingPicker({
 
   function handleReset(): void {
     setIsOpen(false);
-    onReset();
+    onReset?.();
   }
 
   return (
@@ -73,7 +76,7 @@ export function FindingPicker({
       <Button
         label="Finding"
         accessibilityLabel="Choose a finding"
-        icon="playlist-edit"
+        icon={isShort ? undefined : 'playlist-edit'}
         variant="secondary"
         family={category}
         compact
@@ -96,12 +99,14 @@ export function FindingPicker({
           </>
         }
         footer={
-          <Button
-            label="Reset to a healthy patient"
-            variant="secondary"
-            compact
-            onPress={handleReset}
-          />
+          onReset && (
+            <Button
+              label="Reset to a healthy patient"
+              variant="secondary"
+              compact
+              onPress={handleReset}
+            />
+          )
         }
         sounds={listSounds(sounds, scope, category)}
         selectedId={scope === 'site' ? siteSoundId : findingId}

@@ -1,4 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
+import isEmpty from 'lodash/isEmpty';
 import omitBy from 'lodash/omitBy';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -116,7 +117,7 @@ export function FreeExamination({ catalog, normalSounds }: Props): ReactElement 
           siteSoundId={siteSounds[position.siteId]?.id}
           onFindingSelect={selectFinding}
           onSiteSoundSelect={selectSiteSound}
-          onReset={resetPatient}
+          onReset={finding || !isEmpty(siteSounds) ? resetPatient : undefined}
         />
       }
     />

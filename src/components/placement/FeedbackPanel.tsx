@@ -60,7 +60,7 @@ export function FeedbackPanel({ answer, bestSite, playback, isLast, onNext }: Pr
 }
 
 const styles = StyleSheet.create({
-  text: { gap: spacing.xs, padding: spacing.xs },
+  text: { gap: spacing.xs, paddingHorizontal: spacing.xs, paddingTop: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   fill: { flex: 1 },
 });

@@ -21,7 +21,7 @@ export function PlacementScreen(): ReactElement {
   if (isReady && sounds.length > 0)
     return <PlacementRound sounds={sounds} firstSoundId={soundId} catalog={catalog} />;
   return (
-    <StackScreen title="Placement" modal>
+    <StackScreen title="Placement" modal width="wide">
       {isReady ? (
         <EmptyState
           icon="lock-outline"

@@ -20,7 +20,7 @@ type Props = {
   /** `shade` is for use on the category's solid color, `tint` on a card. */
   variant?: 'shade' | 'tint';
   height?: number;
-  /** Trims the padding, for a short panel. */
+  /** Trims the padding, and the breath phases of a heart sound, for a short panel. */
   isDense?: boolean;
 };
 
@@ -50,7 +50,8 @@ export function LabeledWaveform({
 
   const paddingVertical = isDense ? spacing.xs : spacing.md;
   const annotations = waveform?.annotations ?? [];
-  const [breaths, findings] = partition(annotations, ({ kind }) => BREATH_KINDS.includes(kind));
+  const [allBreaths, findings] = partition(annotations, ({ kind }) => BREATH_KINDS.includes(kind));
+  const breaths = isDense && category === 'cardiac' ? [] : allBreaths;
   const labelNames = uniq([...findings, ...breaths].map(({ label }) => label)).join(', ');
   const labelRowCount = [findings, breaths].filter((row) => row.length > 0).length;
 

@@ -4,12 +4,17 @@ import { StyleSheet, View } from 'react-native';
 import { ErrorState, Skeleton } from '@/src/components/ui';
 import { getErrorMessage } from '@/src/data/errorMessages';
 import type { SoundCatalog } from '@/src/hooks/useSoundCatalog';
-import { MIN_TOUCH_SIZE, radii, spacing } from '@/src/theme';
+import { MIN_TOUCH_SIZE, radii, useTheme } from '@/src/theme';
+
+import { ManikinLayout } from './ManikinLayout';
 
 type Props = { catalog: SoundCatalog };
 
+const PLAYER_HEIGHT = 96;
+
 /** Replaces a manikin while the device has no copy of the sounds and sites. */
 export function CatalogFallback({ catalog }: Props): ReactElement {
+  const backgroundColor = useTheme().colors.track;
   if (catalog.status === 'error') {
     return (
       <ErrorState
@@ -20,15 +25,22 @@ export function CatalogFallback({ catalog }: Props): ReactElement {
     );
   }
   return (
-    <View accessible role="progressbar" aria-label="Loading" style={styles.skeleton}>
-      <Skeleton height={MIN_TOUCH_SIZE} radius={radii.control} />
-      <Skeleton height={360} radius={radii.card} />
-      <Skeleton width="60%" />
-      <Skeleton width="40%" height={12} />
+    <View accessible role="progressbar" aria-label="Loading" style={styles.grow}>
+      <ManikinLayout
+        controls={<Skeleton height={MIN_TOUCH_SIZE} radius={radii.control} />}
+        manikin={<View style={[styles.grow, { backgroundColor }]} />}
+        panel={
+          <>
+            <Skeleton width="60%" />
+            <Skeleton width="85%" height={12} />
+            <Skeleton height={PLAYER_HEIGHT} radius={radii.control} />
+          </>
+        }
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  skeleton: { gap: spacing.md },
+  grow: { flexGrow: 1 },
 });

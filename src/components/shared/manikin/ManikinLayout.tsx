@@ -4,6 +4,8 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Card } from '@/src/components/ui';
 import { radii, spacing, useIsSidebarLayout, useTheme } from '@/src/theme';
 
+import { useIsShortLayout } from './useIsShortLayout';
+
 type Props = {
   controls: ReactNode;
   manikin: ReactNode;
@@ -13,13 +15,23 @@ type Props = {
   sidebar?: ReactNode;
 };
 
+const MIN_MANIKIN_HEIGHTS = { short: 216, regular: 264 };
+
 /** Gives the manikin all the height that is left: above the panel, or beside it in the sidebar layout. */
 export function ManikinLayout({ controls, manikin, panel, sidebar }: Props): ReactElement {
   const backgroundColor = useTheme().colors.surface;
-  if (useIsSidebarLayout()) {
-    return (
-      <View style={styles.panes}>
-        <View style={[styles.card, styles.manikinPane]}>{manikin}</View>
+  const hasSidebar = useIsSidebarLayout();
+  const isShort = useIsShortLayout();
+  const minHeight = isShort ? MIN_MANIKIN_HEIGHTS.short : MIN_MANIKIN_HEIGHTS.regular;
+  // The manikin has the same position in the tree in both layouts, so a rotation does not remount it.
+  return (
+    <View style={[styles.grow, hasSidebar ? styles.panes : styles.stack]}>
+      {!hasSidebar && controls}
+      <View style={[styles.card, styles.grow, { backgroundColor }]}>
+        <View style={[styles.grow, { minHeight }]}>{manikin}</View>
+        {!hasSidebar && <View style={[styles.panel, isShort && styles.shortPanel]}>{panel}</View>}
+      </View>
+      {hasSidebar && (
         <View style={styles.sidePane}>
           <ScrollView style={StyleSheet.absoluteFill} contentContainerStyle={styles.stack}>
             {controls}
@@ -27,16 +39,7 @@ export function ManikinLayout({ controls, manikin, panel, sidebar }: Props): Rea
             {sidebar}
           </ScrollView>
         </View>
-      </View>
-    );
-  }
-  return (
-    <View style={[styles.stack, styles.grow]}>
-      {controls}
-      <View style={[styles.card, styles.grow, { backgroundColor }]}>
-        {manikin}
-        <View style={styles.panel}>{panel}</View>
-      </View>
+      )}
     </View>
   );
 }
@@ -46,7 +49,7 @@ const styles = StyleSheet.create({
   stack: { gap: spacing.sm },
   card: { borderRadius: radii.card, overflow: 'hidden' },
   panel: { gap: spacing.sm, padding: spacing.md },
-  panes: { flexGrow: 1, minHeight: 480, flexDirection: 'row', gap: spacing.lg },
-  manikinPane: { flex: 1 },
+  shortPanel: { paddingVertical: spacing.sm },
+  panes: { minHeight: 480, flexDirection: 'row', gap: spacing.lg },
   sidePane: { width: '40%', minWidth: 320, maxWidth: 400 },
 });

@@ -158,6 +158,7 @@ export function Examination({
             playback={playback}
             clip={clip}
             site={site}
+            framedSites={framedSites}
             category={category}
             soundTitle={soundTitle}
           />

@@ -7,6 +7,8 @@ import type { Category } from '@/src/data/api';
 import { spacing, useIsLargeText } from '@/src/theme';
 
 import { BodyToggles } from '../BodyToggles';
+import { useIsShortLayout } from '../useIsShortLayout';
+import { BodySheetButton } from './BodySheetButton';
 
 type Props = ComponentProps<typeof BodyToggles> & {
   category: Category;
@@ -20,6 +22,7 @@ export function ExaminationToggles({
   ...bodyProps
 }: Props): ReactElement {
   const isLargeText = useIsLargeText();
+  const isShort = useIsShortLayout();
   return (
     <View style={styles.toggles}>
       <SegmentedControl
@@ -29,9 +32,13 @@ export function ExaminationToggles({
         onChange={onCategoryChange}
         style={styles.systems}
       />
-      <View style={bodyProps.isSexFixed && !isLargeText ? styles.side : styles.fullRow}>
-        <BodyToggles {...bodyProps} />
-      </View>
+      {isShort ? (
+        <BodySheetButton family={category} {...bodyProps} />
+      ) : (
+        <View style={bodyProps.isSexFixed && !isLargeText ? styles.side : styles.fullRow}>
+          <BodyToggles {...bodyProps} />
+        </View>
+      )}
     </View>
   );
 }

@@ -6,15 +6,19 @@ import type { AuscultationSite } from '@/src/data/api';
 import { type FamilyName, radii, spacing } from '@/src/theme';
 
 import { isNeckSite } from '../siteGroups';
+import { useIsShortLayout } from '../useIsShortLayout';
 
 type Props = { site: AuscultationSite; family: FamilyName; onPress: () => void };
 
 /** Leads to the region of `site`, which is outside the current frame. */
 export function RegionButton({ site, family, onPress }: Props): ReactElement {
+  const icon = isNeckSite(site) ? 'arrow-up' : 'arrow-down';
+  // With its icon, the button would cover a femoral site of the smaller manikin.
+  const isShort = useIsShortLayout();
   return (
     <Button
       label={isNeckSite(site) ? 'Neck' : 'Abdomen'}
-      icon={isNeckSite(site) ? 'arrow-up' : 'arrow-down'}
+      icon={isShort ? undefined : icon}
       family={family}
       compact
       onPress={onPress}

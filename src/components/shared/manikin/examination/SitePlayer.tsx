@@ -1,3 +1,4 @@
+import maxBy from 'lodash/maxBy';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,54 +13,61 @@ import type { AuscultationSite, Category } from '@/src/data/api';
 import type { Clip } from '@/src/data/sounds/clip';
 import type { Playback } from '@/src/hooks/usePlayback';
 import { useWaveform } from '@/src/hooks/useWaveform';
-import { spacing, textStyles, useIsLargeText, useIsWideLayout } from '@/src/theme';
+import { MIN_TOUCH_SIZE, spacing, useIsWideLayout } from '@/src/theme';
+
+import { useIsShortLayout } from '../useIsShortLayout';
+import { SiteCaption } from './SiteCaption';
 
 type Props = {
   playback: Playback;
   clip: Clip;
   site: AuscultationSite;
+  /** The player reserves room for the longest landmark of these. */
+  framedSites: AuscultationSite[];
   category: Category;
   /** Names what is heard. Without it the player names only the site, and labels nothing. */
   soundTitle: string | undefined;
 };
 
-const WAVEFORM_HEIGHTS = { phone: 76, wide: 120 };
+const WAVEFORM_HEIGHTS = { phone: 84, wide: 120 };
 const UNLABELED_HEIGHT = 44;
 
-export function SitePlayer({ playback, clip, site, category, soundTitle }: Props): ReactElement {
+export function SitePlayer({
+  playback,
+  clip,
+  site,
+  framedSites,
+  category,
+  soundTitle,
+}: Props): ReactElement {
   const hasFailed = playback.status === 'error';
   const errorMessage = usePlaybackErrorMessage();
   const waveform = useWaveform(clip.waveformUrl, hasFailed);
   const isWide = useIsWideLayout();
   const height = isWide ? WAVEFORM_HEIGHTS.wide : WAVEFORM_HEIGHTS.phone;
-  const isLargeText = useIsLargeText();
-  // A constant height keeps the manikin still while the stethoscope moves between sites.
-  // The arteries have the longest landmarks.
-  const lineCount = category === 'bruit' && !isWide ? 3 : 2;
+  const isShort = useIsShortLayout();
   const waveformProps = { waveform, category, position: playback.position, height };
-  const location = soundTitle ? `${site.shortName} · ${site.landmark}` : site.landmark;
+  const describeSite = ({ shortName, landmark }: AuscultationSite): string =>
+    soundTitle ? `${shortName} · ${landmark}` : landmark;
   return (
     <>
       <View accessible aria-live="polite" style={styles.text}>
         <Text variant="bodyStrong">{soundTitle ?? site.shortName}</Text>
-        <Text
-          variant="caption"
+        <SiteCaption
+          text={hasFailed ? errorMessage : describeSite(site)}
+          longestText={maxBy(framedSites.map(describeSite), 'length') ?? ''}
           tone={hasFailed ? 'error' : 'secondary'}
-          numberOfLines={isLargeText ? undefined : lineCount}
-          style={{ minHeight: lineCount * textStyles.caption.lineHeight }}
-        >
-          {hasFailed ? errorMessage : location}
-        </Text>
+        />
       </View>
       <View style={styles.transport}>
         <PlayButton
           status={playback.status}
           family={category}
-          size={52}
+          size={isShort ? MIN_TOUCH_SIZE : 52}
           onPress={() => playback.toggle(clip)}
         />
         <View style={styles.waveform}>
-          {soundTitle ? (
+          {soundTitle && !isShort ? (
             <LabeledWaveform variant="tint" isDense {...waveformProps} />
           ) : (
             <CompactWaveform {...waveformProps} height={UNLABELED_HEIGHT} />
@@ -72,7 +80,6 @@ export function SitePlayer({ playback, clip, site, category, soundTitle }: Props
 
 const styles = StyleSheet.create({
   text: { paddingHorizontal: spacing.xs },
-
   transport: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   waveform: { flex: 1 },
 });

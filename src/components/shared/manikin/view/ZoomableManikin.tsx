@@ -158,7 +158,7 @@ function Scene({
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, minHeight: 272, overflow: 'hidden' },
+  container: { flexGrow: 1, overflow: 'hidden' },
   layers: { ...StyleSheet.absoluteFillObject, pointerEvents: 'none' },
   body: { position: 'absolute', left: 0, top: 0, ...BODY_SIZE },
 });
