@@ -6,7 +6,7 @@ import { mediaPinned } from '@/src/data/media/mediaCacheSlice';
 
 import { useAppDispatch } from './useStore';
 
-type MediaDownload = {
+export type MediaDownload = {
   isDownloading: boolean;
   /** Rejects at the first failure. Files that finished stay cached, so a repeat resumes. */
   download: (urls: string[]) => Promise<void>;

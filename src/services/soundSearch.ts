@@ -38,7 +38,13 @@ export function buildSearchIndex<Item extends SearchableSound>(
     return {
       sound,
       names,
-      fields: [title, names, withGroup, withGroup + normalizeText(sound.listenFor)],
+      // "Click without murmur" is not a title match for "murmur".
+      fields: [
+        title.split(' without ')[0],
+        names,
+        withGroup,
+        withGroup + normalizeText(sound.listenFor),
+      ],
     };
   });
 }

@@ -63,7 +63,9 @@ function Comparison({ sound }: Props): ReactElement {
         />
       }
       footer={
-        !isLocked(otherSound) && (
+        isLocked(otherSound) ? (
+          <Button label="Unlock" onPress={() => router.push('/paywall')} />
+        ) : (
           <Button
             label={playback.clip ? 'Switch sound' : 'Start listening'}
             icon={playback.clip ? 'swap-vertical' : 'play'}
@@ -87,7 +89,6 @@ function Comparison({ sound }: Props): ReactElement {
             family={otherSound.category}
             title={otherSound.title}
             message="This is a Premium sound. Unlock it, or choose another."
-            action={{ label: 'Unlock', onPress: () => router.push('/paywall') }}
           />
         </Card>
       ) : (

@@ -50,7 +50,8 @@ export function ComparedSoundCard({ sound, playback }: Props): ReactElement {
         category={sound.category}
         position={isCurrent ? playback.position : undefined}
         variant={isCurrent ? 'shade' : 'tint'}
-        height={136}
+        height={104}
+        isDense
       />
       <Text variant="caption" tone={tone} role={status === 'error' ? 'alert' : undefined}>
         {status === 'error' ? errorMessage : sound.listenFor}

@@ -4,11 +4,12 @@ import { DownloadSummary } from '@/src/components/shared/downloads/DownloadSumma
 import { useSoundDownloads } from '@/src/components/shared/downloads/useSoundDownloads';
 import type { Sound } from '@/src/data/api';
 import { useIsContentLocked } from '@/src/hooks/useIsContentLocked';
+import type { MediaDownload } from '@/src/hooks/useMediaDownload';
 
-type Props = { sounds: Sound[] };
+type Props = { sounds: Sound[]; mediaDownload: MediaDownload };
 
-export function DownloadBar({ sounds }: Props): ReactElement {
+export function DownloadBar({ sounds, mediaDownload }: Props): ReactElement {
   const isLocked = useIsContentLocked();
-  const downloads = useSoundDownloads(sounds.filter((sound) => !isLocked(sound)));
-  return <DownloadSummary downloads={downloads} />;
+  const unlockedSounds = sounds.filter((sound) => !isLocked(sound));
+  return <DownloadSummary downloads={useSoundDownloads(unlockedSounds, mediaDownload)} />;
 }

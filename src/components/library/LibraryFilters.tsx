@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CATEGORY_OPTIONS } from '@/src/components/shared/sounds/soundOptions';
-import { ChipRow, type Option, SegmentedControl } from '@/src/components/ui';
+import { type Option, SegmentedControl } from '@/src/components/ui';
 import type { Sound } from '@/src/data/api';
+import type { MediaDownload } from '@/src/hooks/useMediaDownload';
 import { spacing, useIsSidebarLayout } from '@/src/theme';
 
 import { CategoryTiles } from './CategoryTiles';
@@ -13,11 +14,12 @@ import { type Facets, filterSounds } from './soundFilter';
 type Props = Facets & {
   sounds: Sound[];
   isSearching: boolean;
+  mediaDownload: MediaDownload;
   onChange: (changes: Partial<Facets>) => void;
 };
 
 const CATEGORY_FILTERS: Option<Facets['category']>[] = [
-  { value: 'all', label: 'Everything' },
+  { value: 'all', label: 'All' },
   ...CATEGORY_OPTIONS,
 ];
 
@@ -27,12 +29,13 @@ const SOURCE_FILTERS: Option<Facets['source']>[] = [
   { value: 'simulated', label: 'Simulated' },
 ];
 
-/** During a search, chips replace the tiles above the list, so that results clear the keyboard. */
+/** During a search, one row replaces the tiles above the list, so that results clear the keyboard. */
 export function LibraryFilters({
   sounds,
   category,
   source,
   isSearching,
+  mediaDownload,
   onChange,
 }: Props): ReactElement {
   const hasSidebar = useIsSidebarLayout();
@@ -40,7 +43,7 @@ export function LibraryFilters({
   return (
     <View style={styles.filters}>
       {isSearching && !hasSidebar ? (
-        <ChipRow
+        <SegmentedControl
           label="Category"
           options={CATEGORY_FILTERS}
           value={category}
@@ -55,7 +58,12 @@ export function LibraryFilters({
         value={source}
         onChange={(value) => onChange({ source: value })}
       />
-      {!isSearching && <DownloadBar sounds={filterSounds(sounds, { category, source })} />}
+      {!isSearching && (
+        <DownloadBar
+          sounds={filterSounds(sounds, { category, source })}
+          mediaDownload={mediaDownload}
+        />
+      )}
     </View>
   );
 }

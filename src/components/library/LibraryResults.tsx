@@ -1,19 +1,19 @@
 import type { ReactElement } from 'react';
 
-import { EmptyState } from '@/src/components/ui';
 import type { Sound } from '@/src/data/api';
 import { useIsContentLocked } from '@/src/hooks/useIsContentLocked';
 import { useSoundSearch } from '@/src/hooks/useSoundSearch';
 
+import { LibraryEmptyState } from './LibraryEmptyState';
 import { buildCatalogItems, buildResultItems } from './libraryItems';
 import { LibraryList } from './LibraryList';
-import { type Facets, filterSounds } from './soundFilter';
+import { type Facets, filterSounds, type SoundFilter } from './soundFilter';
 
 type Props = Facets & {
   sounds: Sound[];
   query: string;
   header: ReactElement | undefined;
-  onClearFilter: () => void;
+  onFilterChange: (changes: Partial<SoundFilter>) => void;
 };
 
 export function LibraryResults({
@@ -22,10 +22,11 @@ export function LibraryResults({
   category,
   source,
   header,
-  onClearFilter,
+  onFilterChange,
 }: Props): ReactElement {
   const isLocked = useIsContentLocked();
-  const matches = filterSounds(useSoundSearch(sounds, query), { category, source });
+  const allMatches = useSoundSearch(sounds, query);
+  const matches = filterSounds(allMatches, { category, source });
   const isSearching = query !== '';
   return (
     <LibraryList
@@ -34,15 +35,10 @@ export function LibraryResults({
       }
       header={header}
       emptyState={
-        <EmptyState
-          icon={isSearching ? 'magnify' : 'waveform'}
-          title={isSearching ? 'No sounds found' : 'No recordings here yet'}
-          message={
-            isSearching
-              ? 'Try another name for the finding, such as “rales” or “MR”.'
-              : 'The simulated sounds cover every category.'
-          }
-          action={{ label: 'Show all sounds', onPress: onClearFilter }}
+        <LibraryEmptyState
+          isSearching={isSearching}
+          hasHiddenMatches={allMatches.length > 0}
+          onFilterChange={onFilterChange}
         />
       }
       // A filter in the header stays under the finger that changed it.

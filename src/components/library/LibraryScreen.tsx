@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 import { ErrorState, SearchField, TabScreen } from '@/src/components/ui';
 import { type Sound, useListCompletedItemsQuery } from '@/src/data/api';
 import { getErrorMessage } from '@/src/data/errorMessages';
+import { useMediaDownload } from '@/src/hooks/useMediaDownload';
 import { useSoundCatalog } from '@/src/hooks/useSoundCatalog';
 import { useIsSidebarLayout } from '@/src/theme';
 
 import { LibraryFilters } from './LibraryFilters';
 import { LibraryResults } from './LibraryResults';
 import { LibrarySkeleton } from './LibrarySkeleton';
-import { NO_FILTER } from './soundFilter';
 import { useSoundFilter } from './useSoundFilter';
 
 type Props = { sounds: Sound[] };
@@ -18,6 +18,8 @@ function Library({ sounds }: Props): ReactElement {
   const hasSidebar = useIsSidebarLayout();
   const [{ searchText, category, source }, updateFilter] = useSoundFilter();
   const query = searchText.trim();
+  // Held here because a search or a rotation unmounts the download bar.
+  const mediaDownload = useMediaDownload();
 
   const filters = (
     <LibraryFilters
@@ -25,6 +27,7 @@ function Library({ sounds }: Props): ReactElement {
       category={category}
       source={source}
       isSearching={query !== ''}
+      mediaDownload={mediaDownload}
       onChange={updateFilter}
     />
   );
@@ -42,7 +45,7 @@ function Library({ sounds }: Props): ReactElement {
         category={category}
         source={source}
         header={hasSidebar ? undefined : filters}
-        onClearFilter={() => updateFilter(NO_FILTER)}
+        onFilterChange={updateFilter}
       />
     </TabScreen>
   );
@@ -52,11 +55,12 @@ export function LibraryScreen(): ReactElement {
   const { sounds, status, error, refetch } = useSoundCatalog();
   // The listening slice stores the response.
   useListCompletedItemsQuery();
+  const hasSidebar = useIsSidebarLayout();
 
   if (status === 'loading') return <LibrarySkeleton />;
   if (status === 'ready') return <Library sounds={sounds} />;
   return (
-    <TabScreen title="Library">
+    <TabScreen title="Library" width={hasSidebar ? 'wide' : undefined}>
       <ErrorState
         title="The Library didn’t load"
         message={getErrorMessage(error)}

@@ -20,12 +20,14 @@ export function LibrarySkeleton(): ReactElement {
         ))}
       </View>
       <Skeleton height={MIN_TOUCH_SIZE} radius={radii.control} />
+      <Skeleton width="40%" height={20} />
     </>
   );
   return (
     <TabScreen title="Library" sidebar={hasSidebar ? filters : undefined}>
       <Skeleton height={48} radius={radii.control} />
       {!hasSidebar && filters}
+      <Skeleton width="55%" />
       <SkeletonRows />
     </TabScreen>
   );

@@ -12,11 +12,12 @@ import { Banner, Text } from '@/src/components/ui';
 import type { Sound } from '@/src/data/api';
 import { type ClipParameters, getClip, resolveClipParameters } from '@/src/data/sounds/clip';
 import { maneuverNames, sourceNames } from '@/src/data/sounds/soundNames';
+import { useIsOnline } from '@/src/hooks/useIsOnline';
 import { usePlayback } from '@/src/hooks/usePlayback';
 import { useSoundCatalog } from '@/src/hooks/useSoundCatalog';
 import { useWaveform } from '@/src/hooks/useWaveform';
 import { joinDetails } from '@/src/services/formatText';
-import { categoryNames, spacing } from '@/src/theme';
+import { categoryNames, radii, spacing, useTheme } from '@/src/theme';
 
 import { ClipControls } from './ClipControls';
 import { TransportControls } from './TransportControls';
@@ -25,14 +26,20 @@ type Props = { sound: Sound; waveformHeight?: number };
 
 /** A longer title would take three lines at 320 pt, and push the controls off the screen. */
 const MAX_LARGE_TITLE_LENGTH = 24;
+const DEFAULT_WAVEFORM_HEIGHT = 168;
 
 /** The player of Sound Detail, drawn on the category's solid color. */
-export function SoundPlayer({ sound, waveformHeight }: Props): ReactElement {
+export function SoundPlayer({
+  sound,
+  waveformHeight = DEFAULT_WAVEFORM_HEIGHT,
+}: Props): ReactElement {
   const { sitesById } = useSoundCatalog();
   const [settings, setSettings] = useState({ loop: true, speed: 1 });
   const [chosenParameters, setChosenParameters] = useState<ClipParameters>({});
   const { status, position, durationSec, select, toggle, play, seek } = usePlayback(settings);
   const errorMessage = usePlaybackErrorMessage();
+  const isOnline = useIsOnline();
+  const backgroundColor = useTheme().families[sound.category].shade;
 
   const parameters = resolveClipParameters(sound, chosenParameters);
   const clip = getClip(sound, parameters);
@@ -52,10 +59,14 @@ export function SoundPlayer({ sound, waveformHeight }: Props): ReactElement {
       : rate && `${parameters[rate.parameter]} ${rate.unit}`,
     sound.recording?.patient,
   ]);
-  const errorAction =
+  const errorProps =
     audioUrl === sound.audioUrl
-      ? { label: 'Retry', onPress: () => play(clip) }
-      : { label: 'Reset', onPress: () => setChosenParameters({}) };
+      ? { message: errorMessage, action: { label: 'Retry', onPress: () => play(clip) } }
+      : {
+          // A download holds the default clip only, so the sound itself may be on the device.
+          message: isOnline ? errorMessage : 'Go online to hear it with these settings.',
+          action: { label: 'Reset', onPress: () => setChosenParameters({}) },
+        };
 
   return (
     <View style={styles.player}>
@@ -77,12 +88,18 @@ export function SoundPlayer({ sound, waveformHeight }: Props): ReactElement {
         </Text>
       </View>
       <View>
-        <LabeledWaveform
-          waveform={waveform}
-          category={sound.category}
-          position={position}
-          height={waveformHeight}
-        />
+        {status === 'error' ? (
+          <View style={[styles.errorPanel, { minHeight: waveformHeight, backgroundColor }]}>
+            <Banner family="error" {...errorProps} />
+          </View>
+        ) : (
+          <LabeledWaveform
+            waveform={waveform}
+            category={sound.category}
+            position={position}
+            height={waveformHeight}
+          />
+        )}
         <Scrubber
           position={position}
           durationSec={durationSec || sound.durationSec}
@@ -97,7 +114,6 @@ export function SoundPlayer({ sound, waveformHeight }: Props): ReactElement {
           onSettingsChange={setSettings}
         />
       </View>
-      {status === 'error' && <Banner family="error" message={errorMessage} action={errorAction} />}
       <ClipControls
         sound={sound}
         parameters={parameters}
@@ -109,4 +125,6 @@ export function SoundPlayer({ sound, waveformHeight }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   player: { gap: spacing.lg },
+  // It takes the waveform's space, so that the controls do not move.
+  errorPanel: { justifyContent: 'center', padding: spacing.md, borderRadius: radii.card },
 });

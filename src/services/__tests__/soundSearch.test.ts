@@ -39,3 +39,13 @@ test.each([
 test('a blank query returns every sound in order', () => {
   expect(searchSounds(index, ' ')).toEqual(index.map((entry) => entry.sound));
 });
+
+test('a title that negates the query ranks after one that names it', () => {
+  const sounds = ['Click without murmur', 'Flow murmur'].map((title) => ({
+    title,
+    synonyms: [],
+    group: '',
+    listenFor: '',
+  }));
+  expect(searchSounds(buildSearchIndex(sounds), 'murmur')[0].title).toBe('Flow murmur');
+});

@@ -25,6 +25,16 @@ const listTitles = () =>
     .queryAllByRole('button', { name: /^Play / })
     .map((button) => button.props.accessibilityLabel.replace('Play ', ''));
 
+/** Returns the function that settles the downloads. A pending one would be shared with later tests. */
+function suspendDownloads() {
+  let reject: (error: Error) => void;
+  fakeDownload.mockReturnValue(new Promise((_resolve, rejectPromise) => (reject = rejectPromise)));
+  return () => {
+    reject(new Error('Connection reset'));
+    return flushUpdates();
+  };
+}
+
 test('a category tile filters the list', async () => {
   await renderLibrary();
   await pressControl(/^Lungs/, 'checkbox');
@@ -50,6 +60,14 @@ test('an empty result offers to show all sounds', async () => {
   expect(listTitles()).toHaveLength(4);
 });
 
+test('a search whose matches are filtered out offers to search all sounds', async () => {
+  await renderLibrary();
+  await pressControl(/^Heart/, 'checkbox');
+  fireEvent.changeText(screen.getByLabelText('Search sounds and findings'), 'rales');
+  await pressControl('Search all sounds');
+  expect(listTitles()).toEqual(['Fine crackles']);
+});
+
 test('a list at its top renders only the rows that fill the viewport', async () => {
   await renderLibrary();
   fireEvent(screen.getByTestId('sound-list'), 'layout', {
@@ -60,10 +78,11 @@ test('a list at its top renders only the rows that fill the viewport', async () 
 
 test('a download in progress does not show on the sound that takes over its row', async () => {
   await renderLibrary();
-  fakeDownload.mockReturnValue(new Promise(() => {}));
+  const failDownloads = suspendDownloads();
   await pressControl('Download Aortic stenosis');
   fireEvent.changeText(screen.getByLabelText('Search sounds and findings'), 'rales');
   expect(screen.getByRole('button', { name: 'Download Fine crackles' })).not.toBeBusy();
+  await failDownloads();
 });
 
 test('playing a locked sound opens the Paywall', async () => {
@@ -113,6 +132,16 @@ test('a sound that is cached but not pinned does not count as downloaded', async
   for (const url of listDownloadUrls(fineCrackles))
     await act(() => store.dispatch(cacheMedia(url)));
   expect(screen.getByText('0 of 4 downloaded')).toBeOnTheScreen();
+});
+
+test('Download all can still be stopped after a search', async () => {
+  await renderLibrary();
+  const failDownloads = suspendDownloads();
+  await pressControl('Download all');
+  fireEvent.changeText(screen.getByLabelText('Search sounds and findings'), 'rales');
+  await pressControl('Clear search');
+  expect(screen.getByRole('button', { name: 'Stop' })).toBeOnTheScreen();
+  await failDownloads();
 });
 
 test('a failed download says so', async () => {

@@ -25,7 +25,7 @@ type Props = {
 const BAR_PITCH = 3;
 const UNPLAYED_OPACITY = 0.45;
 
-/** One window of a waveform, with its played part in full color. Without data it is a flat line. */
+/** One window of a waveform, with its played part in full color. Without data it is a faint line. */
 export function WaveformTrace({
   waveform,
   timeWindow,
@@ -59,7 +59,7 @@ export function WaveformTrace({
   }));
 
   return (
-    <View style={{ height }}>
+    <View style={[{ height }, !waveform && styles.placeholder]}>
       <View style={styles.unplayed}>{bars}</View>
       <Animated.View style={[styles.mask, maskStyle]}>
         <Animated.View style={playedStyle}>{bars}</Animated.View>
@@ -72,6 +72,7 @@ export function WaveformTrace({
 }
 
 const styles = StyleSheet.create({
+  placeholder: { opacity: 0.25 },
   unplayed: { position: 'absolute', opacity: UNPLAYED_OPACITY },
   mask: { position: 'absolute', overflow: 'hidden' },
   cursor: { position: 'absolute', top: -2, bottom: -2, left: -1, width: 2, borderRadius: 1 },

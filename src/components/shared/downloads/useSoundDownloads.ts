@@ -5,7 +5,7 @@ import {
   selectCachedFiles,
 } from '@/src/data/media/mediaCacheSlice';
 import { listDownloadUrls } from '@/src/data/sounds/clip';
-import { useMediaDownload } from '@/src/hooks/useMediaDownload';
+import type { MediaDownload } from '@/src/hooks/useMediaDownload';
 import { useAppSelector } from '@/src/hooks/useStore';
 
 import { type Downloads, showDownloadError } from './downloads';
@@ -14,8 +14,10 @@ function countDownloadedSounds(sounds: Sound[], files: CachedFiles): number {
   return sounds.filter((sound) => areFilesPinned(files, listDownloadUrls(sound))).length;
 }
 
-export function useSoundDownloads(sounds: Sound[]): Downloads {
-  const { isDownloading, download, cancel } = useMediaDownload();
+export function useSoundDownloads(
+  sounds: Sound[],
+  { isDownloading, download, cancel }: MediaDownload,
+): Downloads {
   const downloadedCount = useAppSelector((state) =>
     countDownloadedSounds(sounds, selectCachedFiles(state)),
   );

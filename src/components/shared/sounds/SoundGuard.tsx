@@ -19,14 +19,20 @@ export function SoundGuard({ children }: Props): ReactElement {
   if (sound && !isLocked(sound)) return children(sound);
 
   return (
-    <StackScreen title={sound?.title ?? 'Sound'}>
+    <StackScreen title="Sound">
       {status === 'loading' && (
         <>
           <Skeleton height={320} radius={radii.card} />
           <SkeletonRows rowCount={3} />
         </>
       )}
-      {status === 'error' && <ErrorState message={getErrorMessage(error)} onRetry={refetch} />}
+      {status === 'error' && (
+        <ErrorState
+          title="This sound didn’t load"
+          message={getErrorMessage(error)}
+          onRetry={refetch}
+        />
+      )}
       {status === 'ready' && !sound && (
         <EmptyState
           icon="magnify"
@@ -39,8 +45,8 @@ export function SoundGuard({ children }: Props): ReactElement {
         <EmptyState
           icon="lock-outline"
           family={sound.category}
-          title="This is a Premium sound"
-          message="Subscribe, join a class or enter a license code to hear it."
+          title={sound.title}
+          message="This is a Premium sound. Subscribe, join a class or enter a license code to hear it."
           action={{ label: 'Unlock', onPress: () => router.push('/paywall') }}
         />
       )}
