@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
+import { wentOffline } from '@/src/data/connectivitySlice';
 import { freeEntitlement } from '@/src/testing/entitlements';
 import { getAudiblePlayers, listAudibleUrls } from '@/src/testing/fakeAudio';
 import { fakeDownload } from '@/src/testing/fakeFileSystem';
@@ -106,4 +107,12 @@ test('a link to a locked sound leads to the Paywall', async () => {
 test.each(['unknown', 'constructor'])('the sound ID %s is not found', async (soundId) => {
   await renderSound(soundId);
   expect(screen.getByText('Sound not found')).toBeOnTheScreen();
+});
+
+test('offline, a setting whose clip is not cached asks for a connection', async () => {
+  const { store } = await renderSound();
+  act(() => void store.dispatch(wentOffline()));
+  fakeDownload.mockRejectedValue(new Error('Network request failed'));
+  await pressControl('Bell', 'radio');
+  expect(screen.getByText('Go online to hear it with these settings.')).toBeOnTheScreen();
 });
