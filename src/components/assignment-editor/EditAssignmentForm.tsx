@@ -65,6 +65,9 @@ export function EditAssignmentForm({ title, assignment }: Props): ReactElement {
       updateAssignmentRequest: { archived: isArchived },
     }).unwrap();
 
+  const restoreAssignment = (): Promise<void> =>
+    reportOutcome(setArchived(false), 'Assignment restored');
+
   const confirmArchiving = (): void =>
     requestConfirmation({
       title: 'Archive this assignment?',
@@ -79,9 +82,9 @@ export function EditAssignmentForm({ title, assignment }: Props): ReactElement {
     <AssignmentEditorLayout
       title={title}
       control={form.control}
-      submitLabel="Save"
-      disabled={!canEdit}
-      onSubmit={submitForm}
+      submitLabel={archived ? 'Restore assignment' : 'Save'}
+      disabled={!canEditClass}
+      onSubmit={archived ? restoreAssignment : submitForm}
     >
       <RowGroup>
         <ListRow
@@ -106,16 +109,8 @@ export function EditAssignmentForm({ title, assignment }: Props): ReactElement {
       )}
       <ScheduleFields control={form.control} disabled={!canEdit} />
       <AccommodationList assignment={assignment} disabled={!canEdit} />
-      <RowGroup style={styles.archiving}>
-        {archived ? (
-          <ListRow
-            icon="archive-arrow-up-outline"
-            title="Restore assignment"
-            hidesChevron
-            disabled={!canEditClass}
-            onPress={() => reportOutcome(setArchived(false), 'Assignment restored')}
-          />
-        ) : (
+      {!archived && (
+        <RowGroup style={styles.archiving}>
           <ListRow
             icon="archive-outline"
             title="Archive assignment"
@@ -123,8 +118,8 @@ export function EditAssignmentForm({ title, assignment }: Props): ReactElement {
             disabled={!canEditClass}
             onPress={confirmArchiving}
           />
-        )}
-      </RowGroup>
+        </RowGroup>
+      )}
       {dialog}
     </AssignmentEditorLayout>
   );

@@ -129,3 +129,15 @@ test('asks for a class instead of showing the form when every class is archived'
   expect(await screen.findByText('Start a class first')).toBeVisible();
   expect(screen.queryByRole('button', { name: 'Assign' })).toBeNull();
 });
+
+test('the main action of an archived assignment restores it', async () => {
+  const updateRoute = 'PATCH /classes/class-1/assignments/assignment-1';
+  const { fakeApi } = await renderEditor(<EditAssignmentScreen />, 'assignmentId=assignment-1', {
+    'GET /classes/class-1/assignments': [buildAssignment({ archived: true })],
+    [updateRoute]: buildAssignment(),
+  });
+
+  await pressControl('Restore assignment');
+
+  expect(fakeApi.getRequests(updateRoute).map(({ body }) => body)).toEqual([{ archived: false }]);
+});
