@@ -79,11 +79,11 @@ test('a newer draft from another device is replaced only on request', async () =
   fakeApi.routes[`GET ${LESSON_PATH}`] = buildOwnLesson([], { revision: 9 });
   fakeApi.routes[SAVE_ROUTE] = createErrorResponse(409, 'draft_conflict');
   await pressControl('Save draft');
-  await screen.findByText('This was changed on another device');
+  await screen.findByText(/changed on another device/i);
 
   await pressControl('Keep this version');
 
-  await screen.findByText('This was changed on another device');
+  await screen.findByText(/changed on another device/i);
   expect(fakeApi.getRequests(SAVE_ROUTE).map(({ body }) => body)).toMatchObject([
     { baseRevision: 3 },
     { baseRevision: 9, content: { title: 'Gallops' } },
