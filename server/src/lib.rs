@@ -6,6 +6,7 @@ pub mod assignments;
 pub mod attempts;
 pub mod auth;
 pub mod authoring;
+pub mod batcher;
 pub mod classes;
 pub mod cli;
 pub mod codes;

@@ -5,10 +5,11 @@ use std::sync::Arc;
 
 use sqlx::PgPool;
 
-use crate::attempts::AnswerWriter;
+use crate::attempts::{AnswerWrite, AttemptStart, OpenAttemptLookup};
 use crate::auth::federated::Provider;
 use crate::auth::passwords::PasswordHasher;
 use crate::auth::tokens::TokenKeys;
+use crate::batcher::Batcher;
 use crate::classes::changes::ClassChanges;
 use crate::config::Config;
 use crate::lessons::VersionStore;
@@ -27,7 +28,9 @@ pub struct AppState(Arc<Services>);
 pub struct Services {
     pub config: Config,
     pub pool: PgPool,
-    pub answer_writer: AnswerWriter,
+    pub answer_writes: Batcher<AnswerWrite>,
+    pub attempt_starts: Batcher<AttemptStart>,
+    pub open_attempt_lookups: Batcher<OpenAttemptLookup>,
     pub mailer: Mailer,
     pub oauth_provider: Option<Provider>,
     pub class_changes: ClassChanges,
@@ -56,7 +59,9 @@ impl AppState {
         sync_videos(&pool, &video_catalog, &catalog).await?;
         let recording_storage = RecordingStorage::new(&config.media_directory);
         Ok(Self(Arc::new(Services {
-            answer_writer: AnswerWriter::spawn(pool.clone()),
+            answer_writes: Batcher::spawn(pool.clone()),
+            attempt_starts: Batcher::spawn(pool.clone()),
+            open_attempt_lookups: Batcher::spawn(pool.clone()),
             mailer: Mailer::new(&config.mail)?,
             oauth_provider: config.oauth.clone().map(Provider::new).transpose()?,
             class_changes: ClassChanges::default(),

@@ -36,7 +36,7 @@ pub async fn disable_account(
     revoke_credentials(transaction, user_id).await?;
     discard_unpublished_changes(transaction, user_id).await?;
     pass_work_to_institution(transaction, user_id).await?;
-    enqueue_jobs(transaction, [Job::EraseDeletedAccounts], Utc::now()).await
+    enqueue_jobs(transaction, [Job::EraseDeletedAccounts]).await
 }
 
 /// The job names no account, so that its own row holds no user ID afterwards.

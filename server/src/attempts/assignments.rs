@@ -27,12 +27,14 @@ const ASSIGNMENT_NOT_OPEN: ApiError = ApiError::refused(
 );
 
 /// An assignment with one student's accommodation and results.
-#[derive(Serialize, ToSchema)]
+#[derive(Clone, Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct StudentAssignment {
     pub id: Uuid,
+    #[serde(skip)]
+    pub user_id: Uuid,
     class_name: String,
-    lesson_id: String,
+    pub lesson_id: String,
     lesson_title: String,
     lesson_type: LessonType,
     pass_mark: i32,
@@ -76,10 +78,19 @@ pub async fn list_student_assignments(
     user_id: Uuid,
     lesson_id: Option<&str>,
 ) -> sqlx::Result<Vec<StudentAssignment>> {
+    let lesson_ids = lesson_id.map(|id| vec![id.to_owned()]);
+    list_assignments_of_students(executor, &[user_id], lesson_ids.as_deref()).await
+}
+
+pub(super) async fn list_assignments_of_students(
+    executor: impl PgExecutor<'_>,
+    user_ids: &[Uuid],
+    lesson_ids: Option<&[String]>,
+) -> sqlx::Result<Vec<StudentAssignment>> {
     sqlx::query_as!(
         StudentAssignment,
-        r#"SELECT assignment_id AS "id!", classes.name AS class_name, lessons.id AS lesson_id,
-                  title AS lesson_title, type AS "lesson_type: LessonType", pass_mark,
+        r#"SELECT assignment_id AS "id!", user_id AS "user_id!", classes.name AS class_name,
+                  lessons.id AS lesson_id, title AS lesson_title, type AS "lesson_type: LessonType", pass_mark,
                   time_limit_min + extra_time_min AS time_limit_min, opens_at AS "opens_at!",
                   due_at AS "due_at!", max_attempts AS "max_attempts!", archived AS "archived!",
                   submitted_count AS "submitted_count!", ended_count AS "ended_count!", best_score
@@ -91,12 +102,12 @@ pub async fn list_student_assignments(
                SELECT count(submitted_at)::integer AS submitted_count,
                       count(*) FILTER (WHERE status <> 'in_progress')::integer AS ended_count,
                       max(score) AS best_score
-               FROM attempts WHERE attempts.assignment_id = assignment.assignment_id AND user_id = $1
+               FROM attempts WHERE assignment_id = assignment.assignment_id AND user_id = assignment.user_id
            ) AS results
-           WHERE assignment.user_id = $1 AND ($2::text IS NULL OR lessons.id = $2)
+           WHERE user_id = ANY($1) AND ($2::text[] IS NULL OR assignment.lesson_id = ANY($2))
            ORDER BY due_at, assignment_id"#,
-        user_id,
-        lesson_id,
+        user_ids,
+        lesson_ids,
     )
     .fetch_all(executor)
     .await

@@ -8,7 +8,7 @@ use super::completion::{complete_attempt, expire_attempt};
 use super::queries::{get_attempt, lock_attempt};
 use super::{Attempt, AttemptStatus};
 use crate::error::ApiResult;
-use crate::jobs::{Job, enqueue_jobs};
+use crate::jobs::{Job, enqueue_jobs, schedule_jobs};
 use crate::state::AppState;
 
 /// How long after the deadline answers in flight still count.
@@ -49,17 +49,17 @@ pub(super) async fn end_if_overdue(
     Ok(get_attempt(&mut **transaction, attempt.id).await?)
 }
 
-pub(super) async fn schedule_deadline_job(
+pub(super) async fn schedule_deadline_jobs(
     connection: &mut PgConnection,
-    attempt: &Attempt,
+    attempts: &[Attempt],
 ) -> anyhow::Result<()> {
-    let Some(deadline) = attempt.get_deadline() else {
-        return Ok(());
-    };
-    let job = Job::EnforceDeadline {
-        attempt_id: attempt.id,
-    };
-    enqueue_jobs(connection, [job], deadline + GRACE_PERIOD + JOB_MARGIN).await
+    let jobs = attempts.iter().filter_map(|attempt| {
+        let job = Job::EnforceDeadline {
+            attempt_id: attempt.id,
+        };
+        Some((job, attempt.get_deadline()? + GRACE_PERIOD + JOB_MARGIN))
+    });
+    schedule_jobs(connection, jobs.collect()).await
 }
 
 /// Call when an assignment's due time may have moved earlier. A later one needs no call.
@@ -80,7 +80,7 @@ pub async fn reschedule_deadlines(
     let jobs = attempt_ids
         .into_iter()
         .map(|attempt_id| Job::EnforceDeadline { attempt_id });
-    enqueue_jobs(connection, jobs, Utc::now()).await
+    enqueue_jobs(connection, jobs).await
 }
 
 /// Ends the attempt if it is overdue. If its deadline has moved later, schedules another check.
@@ -89,7 +89,7 @@ pub async fn enforce_deadline(state: &AppState, attempt_id: Uuid) -> ApiResult<(
     if let Some(attempt) = lock_attempt(&mut transaction, attempt_id).await? {
         let attempt = end_if_overdue(state, &mut transaction, attempt).await?;
         if attempt.status == AttemptStatus::InProgress {
-            schedule_deadline_job(&mut transaction, &attempt).await?;
+            schedule_deadline_jobs(&mut transaction, &[attempt]).await?;
         }
     }
     Ok(transaction.commit().await?)

@@ -5,12 +5,13 @@ use std::sync::Arc;
 use axum::extract::{Request, State};
 use axum::http::HeaderMap;
 use axum::response::Response;
+use sqlx::PgPool;
 use utoipa_axum::routes;
 use uuid::Uuid;
 
 use super::assessment::choose_clip_variant;
-use super::queries::find_open_version_id;
 use crate::auth::sessions::diagnose_missing_row;
+use crate::batcher::BatchInput;
 use crate::error::{ApiError, ApiResult};
 use crate::http::ApiRouter;
 use crate::http::extract::Path;
@@ -25,13 +26,46 @@ pub fn build_router() -> ApiRouter {
         .routes(routes!(get_attempt_upload))
 }
 
+/// Finds the lesson version of an attempt that is in progress and belongs to a live session's user.
+pub struct OpenAttemptLookup {
+    session_id: Uuid,
+    attempt_id: Uuid,
+}
+
+impl BatchInput for OpenAttemptLookup {
+    type Output = Option<Uuid>;
+
+    async fn run_batch(pool: &PgPool, lookups: &[Self]) -> anyhow::Result<Vec<Option<Uuid>>> {
+        let (session_ids, attempt_ids): (Vec<Uuid>, Vec<Uuid>) = lookups
+            .iter()
+            .map(|lookup| (lookup.session_id, lookup.attempt_id))
+            .unzip();
+        let version_ids = sqlx::query_scalar!(
+            "SELECT (SELECT lesson_version_id FROM attempts
+                     WHERE id = attempt_id AND status = 'in_progress'
+                       AND user_id = (SELECT user_id FROM live_sessions WHERE id = session_id))
+             FROM unnest($1::uuid[], $2::uuid[]) WITH ORDINALITY AS lookup (session_id, attempt_id)
+             ORDER BY ordinality",
+            &session_ids,
+            &attempt_ids,
+        )
+        .fetch_all(pool)
+        .await?;
+        Ok(version_ids)
+    }
+}
+
 /// Loads the assessment of an attempt that the session's user has in progress.
 async fn load_open_assessment(
     state: &AppState,
     session_id: Uuid,
     attempt_id: Uuid,
 ) -> ApiResult<Arc<LessonVersion>> {
-    let Some(version_id) = find_open_version_id(&state.pool, session_id, attempt_id).await? else {
+    let lookup = OpenAttemptLookup {
+        session_id,
+        attempt_id,
+    };
+    let Some(version_id) = state.open_attempt_lookups.run_input(lookup).await? else {
         return Err(diagnose_missing_row(&state.pool, session_id).await);
     };
     let version = state

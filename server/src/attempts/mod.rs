@@ -11,8 +11,12 @@ pub mod queries;
 pub mod routes;
 pub mod scoring;
 mod start;
+mod start_batch;
+mod start_context;
 mod submission;
 
-pub use answer_writer::AnswerWriter;
+pub use answer_writer::AnswerWrite;
 pub use answers::Answer;
+pub use media::OpenAttemptLookup;
 pub use queries::{Attempt, AttemptStatus};
+pub use start::AttemptStart;

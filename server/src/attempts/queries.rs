@@ -1,10 +1,11 @@
 use chrono::{DateTime, Utc};
 use serde::Serialize;
+use sqlx::types::Json;
 use sqlx::{PgExecutor, PgTransaction};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use crate::lessons::{LessonType, LessonVersion};
+use crate::lessons::LessonType;
 
 #[derive(Clone, Copy, Debug, PartialEq, Serialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "snake_case")]
@@ -15,7 +16,7 @@ pub enum AttemptStatus {
     Expired,
 }
 
-#[derive(Serialize, ToSchema)]
+#[derive(Clone, Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct Attempt {
     pub id: Uuid,
@@ -93,29 +94,25 @@ pub async fn lock_user_results(
     transaction: &mut PgTransaction<'_>,
     user_id: Uuid,
 ) -> sqlx::Result<()> {
-    let (high_bits, low_bits) = user_id.as_u64_pair();
-    let lock_key = (high_bits ^ low_bits).cast_signed();
-    sqlx::query!("SELECT FROM pg_advisory_xact_lock($1)", lock_key)
+    sqlx::query!("SELECT FROM lock_user_results($1)", user_id)
         .execute(&mut **transaction)
         .await?;
     Ok(())
 }
 
-/// Lists the user's open attempts at a lesson, and `requested_id` if any attempt has that ID.
-pub(super) async fn list_resumable_ids(
-    executor: impl PgExecutor<'_>,
-    user_id: Uuid,
-    lesson_id: &str,
-    requested_id: Uuid,
+/// Like `lock_user_results`, for the users of those of `session_ids` that are live. Returns their IDs.
+pub(super) async fn lock_session_results(
+    transaction: &mut PgTransaction<'_>,
+    session_ids: &[Uuid],
 ) -> sqlx::Result<Vec<Uuid>> {
+    // In the order of the IDs, so that two batches cannot deadlock.
     sqlx::query_scalar!(
-        r#"SELECT id AS "id!" FROM attempts WHERE user_id = $1 AND lesson_id = $2 AND status = 'in_progress'
-           UNION ALL SELECT id FROM attempts WHERE id = $3"#,
-        user_id,
-        lesson_id,
-        requested_id,
+        r#"SELECT user_id AS "user_id!"
+           FROM (SELECT user_id FROM live_sessions WHERE id = ANY($1) ORDER BY user_id) AS session,
+                lock_user_results(user_id)"#,
+        session_ids,
     )
-    .fetch_all(executor)
+    .fetch_all(&mut **transaction)
     .await
 }
 
@@ -139,46 +136,28 @@ pub(super) async fn list_attempt_ids(
     .await
 }
 
-pub(super) struct NewAttempt<'a> {
+#[derive(Serialize)]
+pub(super) struct NewAttempt {
     pub id: Uuid,
     pub user_id: Uuid,
-    pub version: &'a LessonVersion,
+    pub lesson_id: String,
+    pub lesson_version_id: Uuid,
     pub assignment_id: Option<Uuid>,
     pub started_at: DateTime<Utc>,
 }
 
-pub(super) async fn insert_attempt(
+/// Skips an attempt whose ID is taken. Returns the IDs of the others.
+pub(super) async fn insert_attempts(
     transaction: &mut PgTransaction<'_>,
-    attempt: NewAttempt<'_>,
-) -> sqlx::Result<Attempt> {
-    sqlx::query!(
-        "INSERT INTO attempts (id, user_id, lesson_id, lesson_version_id, assignment_id, started_at)
-         VALUES ($1, $2, $3, $4, $5, $6)",
-        attempt.id,
-        attempt.user_id,
-        attempt.version.lesson_id,
-        attempt.version.id,
-        attempt.assignment_id,
-        attempt.started_at,
-    )
-    .execute(&mut **transaction)
-    .await?;
-    get_attempt(&mut **transaction, attempt.id).await
-}
-
-/// Returns the lesson version of an attempt that is in progress and belongs to a live session's user.
-pub(super) async fn find_open_version_id(
-    executor: impl PgExecutor<'_>,
-    session_id: Uuid,
-    attempt_id: Uuid,
-) -> sqlx::Result<Option<Uuid>> {
+    attempts: &[NewAttempt],
+) -> sqlx::Result<Vec<Uuid>> {
     sqlx::query_scalar!(
-        "SELECT lesson_version_id FROM attempts
-         WHERE id = $1 AND status = 'in_progress'
-           AND user_id = (SELECT user_id FROM live_sessions WHERE id = $2)",
-        attempt_id,
-        session_id,
+        "INSERT INTO attempts (id, user_id, lesson_id, lesson_version_id, assignment_id, started_at)
+         SELECT id, user_id, lesson_id, lesson_version_id, assignment_id, started_at
+         FROM jsonb_populate_recordset(NULL::attempts, $1) ORDER BY id
+         ON CONFLICT (id) DO NOTHING RETURNING id",
+        Json(attempts) as _,
     )
-    .fetch_optional(executor)
+    .fetch_all(&mut **transaction)
     .await
 }

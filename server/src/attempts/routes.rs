@@ -7,6 +7,7 @@ use utoipa::{IntoParams, ToSchema};
 use utoipa_axum::routes;
 use uuid::Uuid;
 
+use super::answer_writer::write_answer;
 use super::assessment::{AssessmentBlock, build_assessment_blocks};
 use super::assignments::{StudentAssignment, list_student_assignments};
 use super::deadlines::enforce_deadline;
@@ -83,10 +84,10 @@ async fn build_attempt_detail(
 #[utoipa::path(post, path = "/attempts/start", tag = "attempts", responses((status = 200, body = AttemptDetail)))]
 async fn start_attempt(
     State(state): State<AppState>,
-    user: CurrentUser,
+    UncheckedSessionId(session_id): UncheckedSessionId,
     Json(request): Json<StartAttemptRequest>,
 ) -> ApiResult<Json<AttemptDetail>> {
-    let (attempt, answers) = start_or_resume(&state, user.id, request).await?;
+    let (attempt, answers) = start_or_resume(&state, session_id, request).await?;
     Ok(Json(
         build_attempt_detail(&state, attempt, answers, true).await?,
     ))
@@ -122,10 +123,7 @@ async fn save_answer(
     Path(attempt_id): Path<Uuid>,
     Json(answer): Json<Answer>,
 ) -> ApiResult<StatusCode> {
-    state
-        .answer_writer
-        .save_answer(session_id, attempt_id, answer)
-        .await?;
+    write_answer(&state, session_id, attempt_id, answer).await?;
     Ok(StatusCode::NO_CONTENT)
 }
 
@@ -133,10 +131,10 @@ async fn save_answer(
 #[utoipa::path(post, path = "/attempts", tag = "attempts", responses((status = 200, body = Attempt)))]
 async fn submit_attempt(
     State(state): State<AppState>,
-    user: CurrentUser,
+    UncheckedSessionId(session_id): UncheckedSessionId,
     Json(request): Json<SubmitAttemptRequest>,
 ) -> ApiResult<Json<Attempt>> {
-    Ok(Json(submit(&state, user.id, request).await?))
+    Ok(Json(submit(&state, session_id, request).await?))
 }
 
 #[derive(Deserialize, Validate, IntoParams)]

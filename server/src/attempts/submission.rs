@@ -12,7 +12,9 @@ use super::answers::{UNKNOWN_QUESTION_MESSAGE, save_answers};
 use super::assignments::{ATTEMPTS_EXHAUSTED, choose_assignment, list_student_assignments};
 use super::completion::{complete_attempt, expire_attempt};
 use super::deadlines::{GRACE_PERIOD, end_if_overdue};
-use super::queries::{NewAttempt, get_attempt, insert_attempt, lock_attempt, lock_user_results};
+use super::queries::{
+    NewAttempt, get_attempt, insert_attempts, lock_attempt, lock_session_results,
+};
 use super::{Answer, Attempt, AttemptStatus};
 use crate::error::{ApiError, ApiResult};
 use crate::http::validation::validate_timestamp;
@@ -40,11 +42,12 @@ pub struct SubmitAttemptRequest {
 
 pub async fn submit(
     state: &AppState,
-    user_id: Uuid,
+    session_id: Uuid,
     request: SubmitAttemptRequest,
 ) -> ApiResult<Attempt> {
     let mut transaction = state.pool.begin().await?;
-    lock_user_results(&mut transaction, user_id).await?;
+    let user_ids = lock_session_results(&mut transaction, &[session_id]).await?;
+    let user_id = *user_ids.first().ok_or(ApiError::Unauthorized)?;
     let attempt = match lock_attempt(&mut transaction, request.id).await? {
         Some(attempt) if attempt.user_id == user_id => attempt,
         Some(_) => return Err(ApiError::NotFound),
@@ -116,11 +119,14 @@ async fn insert_offline_attempt(
     let attempt = NewAttempt {
         id: request.id,
         user_id,
-        version: &version,
+        lesson_id: version.lesson_id.clone(),
+        lesson_version_id: version.id,
         assignment_id: assignment.map(|assignment| assignment.id),
         started_at: request.started_at.min(submitted_at),
     };
-    Ok(insert_attempt(transaction, attempt).await?)
+    let inserted_ids = insert_attempts(transaction, &[attempt]).await?;
+    let attempt_id = *inserted_ids.first().ok_or(ApiError::NotFound)?;
+    Ok(get_attempt(&mut **transaction, attempt_id).await?)
 }
 
 async fn submit_assessment(

@@ -13,22 +13,20 @@ const CLASS_ARCHIVED: ApiError = ApiError::refused(
     "This class is archived. Restore it to make changes.",
 );
 
-/// Returns the class's revision, if the educator owns the class.
 pub async fn require_own_class(
     executor: impl PgExecutor<'_>,
     educator: Educator,
     class_id: Uuid,
-) -> ApiResult<i64> {
-    sqlx::query_scalar!(
-        r#"SELECT coalesce(revision, 0) + (SELECT count(*) FROM pending_class_changes WHERE class_id = $1) AS "revision!"
-           FROM classes LEFT JOIN class_revisions ON class_id = id
-           WHERE id = $1 AND educator_id = $2"#,
+) -> ApiResult<()> {
+    sqlx::query!(
+        "SELECT id FROM classes WHERE id = $1 AND educator_id = $2",
         class_id,
         educator.id,
     )
     .fetch_optional(executor)
     .await?
-    .ok_or(ApiError::NotFound)
+    .ok_or(ApiError::NotFound)?;
+    Ok(())
 }
 
 /// Locks the educator's class against joins and other changes. Returns whether it is archived.

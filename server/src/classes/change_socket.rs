@@ -48,8 +48,7 @@ struct Subscription {
 impl Subscription {
     async fn authorize(&self) -> ApiResult<()> {
         let user = authenticate_session(&self.state.pool, self.session_id).await?;
-        require_own_class(&self.state.pool, Educator::try_from(user)?, self.class_id).await?;
-        Ok(())
+        require_own_class(&self.state.pool, Educator::try_from(user)?, self.class_id).await
     }
 
     /// Runs until the client leaves or loses access to the class.

@@ -6,9 +6,10 @@ use axum::http::StatusCode;
 use axum::http::request::Parts;
 use axum::response::Response;
 use serde::Serialize;
+use sqlx::PgPool;
 use uuid::Uuid;
 
-use super::access::require_own_class;
+use crate::auth::{Educator, UncheckedSessionId};
 use crate::error::{ApiError, ApiResult};
 use crate::http::etag::{IfNoneMatch, attach_etag};
 use crate::http::extract::{Json, Path};
@@ -18,7 +19,7 @@ use crate::state::AppState;
 /// revision before the handler reads the data, so that a change in between causes one more download.
 pub struct ClassPoll {
     pub class_id: Uuid,
-    revision: i64,
+    revision: String,
     if_none_match: IfNoneMatch,
 }
 
@@ -26,15 +27,40 @@ impl FromRequestParts<AppState> for ClassPoll {
     type Rejection = ApiError;
 
     async fn from_request_parts(parts: &mut Parts, state: &AppState) -> ApiResult<Self> {
-        let educator = parts.extract_with_state(state).await?;
+        let UncheckedSessionId(session_id) = parts.extract_with_state(state).await?;
         let Path(class_id) = parts.extract().await?;
         let Ok(if_none_match) = parts.extract().await;
+        let Some(revision) = find_revision(&state.pool, session_id, class_id).await? else {
+            // 401 and 403 come before 404.
+            Educator::from_request_parts(parts, state).await?;
+            return Err(ApiError::NotFound);
+        };
         Ok(Self {
             class_id,
-            revision: require_own_class(&state.pool, educator, class_id).await?,
+            revision,
             if_none_match,
         })
     }
+}
+
+/// Returns `None` unless the session is live and its user is the class's educator.
+async fn find_revision(
+    pool: &PgPool,
+    session_id: Uuid,
+    class_id: Uuid,
+) -> sqlx::Result<Option<String>> {
+    // Restoring a backup sets the count back. It also gives the table a new OID, so no revision repeats.
+    sqlx::query_scalar!(
+        r#"SELECT concat(classes.tableoid, '-', coalesce(revision, 0) + pending_count) AS "revision!"
+           FROM classes LEFT JOIN class_revisions ON class_id = id,
+                (SELECT count(*) AS pending_count FROM pending_class_changes WHERE class_id = $1) AS pending
+           WHERE id = $1
+             AND educator_id = (SELECT user_id FROM live_sessions WHERE id = $2 AND role <> 'learner')"#,
+        class_id,
+        session_id,
+    )
+    .fetch_optional(pool)
+    .await
 }
 
 impl ClassPoll {

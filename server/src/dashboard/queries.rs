@@ -38,21 +38,16 @@ pub async fn list_late_answer_keys(
     executor: impl PgExecutor<'_>,
     assignment_ids: &[Uuid],
 ) -> sqlx::Result<Vec<(Uuid, Uuid)>> {
-    // The join narrows the attempts to a few. As a condition, `late_answers` would be probed for
-    // every attempt, or read every answer.
-    let rows = sqlx::query!(
-        r#"SELECT user_id, assignment_id AS "assignment_id!",
-                  EXISTS (SELECT FROM late_answers WHERE attempt_id = attempts.id) AS "has_late_answers!"
-           FROM attempts
-           WHERE assignment_id = ANY($1) AND id IN (SELECT attempt_id FROM answers WHERE late)"#,
+    sqlx::query!(
+        r#"SELECT (SELECT user_id FROM attempts WHERE id = attempt_id) AS "user_id!", assignment_id
+           FROM late_attempts CROSS JOIN LATERAL (
+               SELECT FROM late_answers WHERE attempt_id = late_attempts.attempt_id LIMIT 1) AS late_answer
+           WHERE assignment_id = ANY($1)"#,
         assignment_ids,
     )
+    .map(|row| (row.user_id, row.assignment_id))
     .fetch_all(executor)
-    .await?;
-    let late_rows = rows.into_iter().filter(|row| row.has_late_answers);
-    Ok(late_rows
-        .map(|row| (row.user_id, row.assignment_id))
-        .collect())
+    .await
 }
 
 pub struct AccommodatedDueTime {

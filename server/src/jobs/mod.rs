@@ -60,10 +60,18 @@ impl Job {
 pub async fn enqueue_jobs(
     connection: &mut PgConnection,
     jobs: impl IntoIterator<Item = Job>,
-    run_at: DateTime<Utc>,
+) -> anyhow::Result<()> {
+    let now = Utc::now();
+    schedule_jobs(connection, jobs.into_iter().map(|job| (job, now)).collect()).await
+}
+
+/// Like `enqueue_jobs`, with the time at which each job runs.
+pub async fn schedule_jobs(
+    connection: &mut PgConnection,
+    jobs: Vec<(Job, DateTime<Utc>)>,
 ) -> anyhow::Result<()> {
     let mut tasks_by_queue: HashMap<Queue, Vec<_>> = HashMap::new();
-    for job in jobs {
+    for (job, run_at) in jobs {
         let task = TaskBuilder::new(serde_json::to_vec(&job)?)
             .run_at_time(run_at.into())
             .max_attempts(MAX_ATTEMPTS);

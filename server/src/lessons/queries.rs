@@ -62,26 +62,35 @@ pub async fn list_visible_lessons(
     .await
 }
 
+/// A row of the SQL function `get_lesson_access`. Without a row, the user cannot see the lesson.
+#[derive(Default)]
+pub struct LessonAccess {
+    pub version_id: Option<Uuid>,
+    pub is_locked: Option<bool>,
+}
+
+impl LessonAccess {
+    pub fn require_version_id(&self) -> ApiResult<Uuid> {
+        if self.is_locked == Some(true) {
+            return Err(ApiError::PremiumRequired);
+        }
+        self.version_id.ok_or(ApiError::NotFound)
+    }
+}
+
 /// Returns the ID of the lesson's published version, if the user can open the lesson now.
 pub async fn require_lesson_access(
     executor: impl PgExecutor<'_>,
     user_id: Uuid,
     lesson_id: &str,
 ) -> ApiResult<Uuid> {
-    let lesson = sqlx::query!(
-        r#"SELECT published_version_id AS "version_id!",
-                  premium AND NOT EXISTS (SELECT FROM premium_users WHERE user_id = $1) AS "is_locked!"
-           FROM lessons
-           WHERE id = $2 AND published_version_id IS NOT NULL
-             AND id IN (SELECT id FROM visible_lesson_ids($1))"#,
+    let access = sqlx::query_as!(
+        LessonAccess,
+        "SELECT version_id, is_locked FROM get_lesson_access($1, $2)",
         user_id,
         lesson_id,
     )
     .fetch_optional(executor)
-    .await?
-    .ok_or(ApiError::NotFound)?;
-    if lesson.is_locked {
-        return Err(ApiError::PremiumRequired);
-    }
-    Ok(lesson.version_id)
+    .await?;
+    access.unwrap_or_default().require_version_id()
 }

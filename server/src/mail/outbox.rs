@@ -1,6 +1,5 @@
 //! The table of mails that wait to be sent.
 
-use chrono::Utc;
 use sqlx::types::Json;
 use sqlx::{PgConnection, PgPool};
 use uuid::Uuid;
@@ -47,7 +46,7 @@ async fn insert_mails(
     )
     .execute(&mut *connection)
     .await?;
-    enqueue_jobs(connection, mail_ids.into_iter().map(build_job), Utc::now()).await
+    enqueue_jobs(connection, mail_ids.into_iter().map(build_job)).await
 }
 
 pub(super) async fn find_mail(pool: &PgPool, mail_id: Uuid) -> sqlx::Result<Option<Mail>> {

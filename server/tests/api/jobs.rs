@@ -3,7 +3,7 @@
 use std::collections::HashSet;
 use std::time::{Duration, Instant};
 
-use bellside_server::jobs::{Job, delete_expired_data, enqueue_jobs};
+use bellside_server::jobs::{Job, delete_expired_data, schedule_jobs};
 use chrono::{DateTime, TimeDelta, Utc};
 use sqlx::PgPool;
 
@@ -11,7 +11,7 @@ use crate::support::{TestApp, wait_until};
 
 async fn enqueue_job(app: &TestApp, run_at: DateTime<Utc>) {
     let mut connection = app.pool.acquire().await.unwrap();
-    enqueue_jobs(&mut connection, [Job::EraseDeletedAccounts], run_at)
+    schedule_jobs(&mut connection, vec![(Job::EraseDeletedAccounts, run_at)])
         .await
         .unwrap();
 }

@@ -8,6 +8,7 @@ mod authoring;
 mod classes;
 mod clips;
 mod credential_races;
+mod database;
 mod deletion;
 mod email_verification;
 mod federated_login;

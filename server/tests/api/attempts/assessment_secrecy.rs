@@ -1,4 +1,5 @@
 use axum::http::StatusCode;
+use futures_util::future::join_all;
 use serde_json::json;
 use sqlx::PgPool;
 use uuid::Uuid;
@@ -162,4 +163,24 @@ async fn signed_out_session_gets_no_audio(pool: PgPool) {
     let response = assessment.student.get(&audio_url).await;
 
     response.assert_status_unauthorized();
+}
+
+#[sqlx::test]
+async fn each_of_several_simultaneous_audio_requests_is_authorized_alone(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let assessment = app.create_assigned_lesson("assessment").await;
+    let audio_url = get_first_audio_url(&assessment, assessment.start_attempt().await).await;
+    let (student, educator) = (&assessment.student, &assessment.educator);
+
+    let responses = join_all(
+        [educator, student, student, educator, educator]
+            .map(|user| user.get(&audio_url).into_future()),
+    )
+    .await;
+
+    let statuses: Vec<u16> = responses
+        .iter()
+        .map(|response| response.status_code().as_u16())
+        .collect();
+    assert_eq!(statuses, [404, 200, 200, 404, 404]);
 }

@@ -1,3 +1,4 @@
+use axum::http::StatusCode;
 use bellside_server::attempts::completion::accept_late_work;
 use bellside_server::attempts::queries::{get_attempt, lock_attempt};
 use bellside_server::attempts::{Attempt, AttemptStatus};
@@ -109,6 +110,17 @@ async fn reopened_app_gets_a_score_before_the_job_runs(pool: PgPool) {
         assessment.get_detail(attempt_id).await["attempt"]["score"],
         20
     );
+}
+
+#[sqlx::test]
+async fn start_ends_an_overdue_attempt_before_counting_attempts(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let (assessment, _) = start_with_one_answer(&app).await;
+    app.advance_time(TimeDelta::hours(1)).await;
+
+    let response = assessment.send_start().await;
+
+    response.assert_error(StatusCode::CONFLICT, "attempts_exhausted");
 }
 
 #[sqlx::test]

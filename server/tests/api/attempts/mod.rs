@@ -2,4 +2,5 @@ mod answers;
 mod assessment_secrecy;
 mod assignments;
 mod deadlines;
+mod simultaneous_starts;
 mod submission;
