@@ -40,8 +40,8 @@ impl<T: BatchInput> Batcher<T> {
         Self { sender }
     }
 
-    /// Returns after the batch has committed. A failed batch answers 503, which the app retries,
-    /// because the cause can be another request's input.
+    /// Returns after the batch has committed. A failed batch answers 503 rather than 500, because
+    /// the cause can be another request's input, and then a retry succeeds.
     pub async fn run_input(&self, input: T) -> ApiResult<T::Output> {
         let (reply, result) = oneshot::channel();
         // If this fails, `reply` is dropped and the next line reports it.
@@ -64,12 +64,12 @@ async fn run_batch_loop<T: BatchInput>(
             batch.push(next);
         }
         deadline = Instant::now() + BATCH_INTERVAL;
-        tokio::spawn(send_replies(pool.clone(), batch));
+        tokio::spawn(run_batch_and_reply(pool.clone(), batch));
     }
 }
 
 /// A failed `send` only means that the client has disconnected.
-async fn send_replies<T: BatchInput>(pool: PgPool, batch: Vec<(T, Reply<T>)>) {
+async fn run_batch_and_reply<T: BatchInput>(pool: PgPool, batch: Vec<(T, Reply<T>)>) {
     let (inputs, replies): (Vec<_>, Vec<_>) = batch.into_iter().unzip();
     match T::run_batch(&pool, &inputs).await.map_err(Arc::new) {
         Ok(outputs) => {

@@ -59,7 +59,7 @@ impl BatchInput for AnswerWrite {
     async fn run_batch(pool: &PgPool, writes: &[Self]) -> anyhow::Result<Vec<SaveOutcome>> {
         // The share lock makes a concurrent submission either score an answer or make it late.
         let outcomes = sqlx::query!(
-        r#"WITH request AS (
+            r#"WITH request AS (
                    SELECT *
                    FROM ROWS FROM (jsonb_to_recordset($1) AS (
                             session_id uuid, attempt_id uuid, received_at timestamptz,
@@ -83,16 +83,16 @@ impl BatchInput for AnswerWrite {
                    SET sequence = excluded.sequence, selected_indexes = excluded.selected_indexes
                    WHERE answers.sequence < excluded.sequence)
                SELECT is_known_question FROM request ORDER BY ordinality"#,
-        Json(writes) as _,
-        GRACE_PERIOD.as_seconds_f64(),
-    )
-    .map(|row| match row.is_known_question {
-        Some(true) => SaveOutcome::Saved,
-        Some(false) => SaveOutcome::UnknownQuestion,
-        None => SaveOutcome::NoAttempt,
-    })
-    .fetch_all(pool)
-    .await?;
+            Json(writes) as _,
+            GRACE_PERIOD.as_seconds_f64(),
+        )
+        .map(|row| match row.is_known_question {
+            Some(true) => SaveOutcome::Saved,
+            Some(false) => SaveOutcome::UnknownQuestion,
+            None => SaveOutcome::NoAttempt,
+        })
+        .fetch_all(pool)
+        .await?;
         Ok(outcomes)
     }
 }

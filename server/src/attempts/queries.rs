@@ -100,8 +100,8 @@ pub async fn lock_user_results(
     Ok(())
 }
 
-/// Like `lock_user_results`, for the users of those of `session_ids` that are live. Returns their IDs.
-pub(super) async fn lock_session_results(
+/// Like `lock_user_results`, for the user of each live session. Returns the user IDs.
+pub(super) async fn lock_user_results_by_session(
     transaction: &mut PgTransaction<'_>,
     session_ids: &[Uuid],
 ) -> sqlx::Result<Vec<Uuid>> {

@@ -6,7 +6,9 @@ use uuid::Uuid;
 
 use super::assignments::choose_assignment;
 use super::deadlines::schedule_deadline_jobs;
-use super::queries::{NewAttempt, insert_attempts, list_attempts_by_id, lock_session_results};
+use super::queries::{
+    NewAttempt, insert_attempts, list_attempts_by_id, lock_user_results_by_session,
+};
 use super::start::AttemptStart;
 use super::start_context::{StartContext, load_start_contexts};
 use super::{Attempt, AttemptStatus};
@@ -33,7 +35,7 @@ impl BatchInput for AttemptStart {
     async fn run_batch(pool: &PgPool, starts: &[Self]) -> anyhow::Result<Vec<Self::Output>> {
         let mut transaction = pool.begin().await?;
         let session_ids: Vec<Uuid> = starts.iter().map(|start| start.session_id).collect();
-        lock_session_results(&mut transaction, &session_ids).await?;
+        lock_user_results_by_session(&mut transaction, &session_ids).await?;
         let contexts = load_start_contexts(&mut transaction, starts).await?;
 
         let mut new_attempts = Vec::new();

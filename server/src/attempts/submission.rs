@@ -13,7 +13,7 @@ use super::assignments::{ATTEMPTS_EXHAUSTED, choose_assignment, list_student_ass
 use super::completion::{complete_attempt, expire_attempt};
 use super::deadlines::{GRACE_PERIOD, end_if_overdue};
 use super::queries::{
-    NewAttempt, get_attempt, insert_attempts, lock_attempt, lock_session_results,
+    NewAttempt, get_attempt, insert_attempts, lock_attempt, lock_user_results_by_session,
 };
 use super::{Answer, Attempt, AttemptStatus};
 use crate::error::{ApiError, ApiResult};
@@ -46,7 +46,7 @@ pub async fn submit(
     request: SubmitAttemptRequest,
 ) -> ApiResult<Attempt> {
     let mut transaction = state.pool.begin().await?;
-    let user_ids = lock_session_results(&mut transaction, &[session_id]).await?;
+    let user_ids = lock_user_results_by_session(&mut transaction, &[session_id]).await?;
     let user_id = *user_ids.first().ok_or(ApiError::Unauthorized)?;
     let attempt = match lock_attempt(&mut transaction, request.id).await? {
         Some(attempt) if attempt.user_id == user_id => attempt,

@@ -14,7 +14,8 @@ use crate::error::{ApiError, ApiResult};
 use crate::state::AppState;
 
 /// The session that a signed bearer token names, which may have ended. An exam's busiest routes
-/// take it and join `live_sessions` in their first statement; every other route takes `CurrentUser`.
+/// take it and join `live_sessions` in their first statement. Every other route takes `CurrentUser`,
+/// which also extends the session.
 pub struct UncheckedSessionId(pub Uuid);
 
 impl FromRequestParts<AppState> for UncheckedSessionId {

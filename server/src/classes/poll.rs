@@ -49,9 +49,11 @@ async fn find_revision(
     session_id: Uuid,
     class_id: Uuid,
 ) -> sqlx::Result<Option<String>> {
-    // Restoring a backup sets the count back. It also gives the table a new OID, so no revision repeats.
+    // Restoring a backup sets the count back. It also recreates the table or starts a new cluster,
+    // so the first two parts keep a revision from repeating.
     sqlx::query_scalar!(
-        r#"SELECT concat(classes.tableoid, '-', coalesce(revision, 0) + pending_count) AS "revision!"
+        r#"SELECT concat_ws('-', classes.tableoid, extract(epoch FROM pg_postmaster_start_time()),
+                            coalesce(revision, 0) + pending_count) AS "revision!"
            FROM classes LEFT JOIN class_revisions ON class_id = id,
                 (SELECT count(*) AS pending_count FROM pending_class_changes WHERE class_id = $1) AS pending
            WHERE id = $1

@@ -48,6 +48,31 @@ async fn two_devices_starting_the_last_attempt_share_it(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn start_waits_for_a_start_on_another_instance(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let assessment = app.create_assigned_lesson("assessment").await;
+    let mut other_start = app.pool.begin().await.unwrap();
+    let other_id: Uuid = sqlx::query_scalar(
+        "INSERT INTO attempts (id, user_id, lesson_id, lesson_version_id, assignment_id, started_at)
+         SELECT gen_random_uuid(), $1, $2, $3, $4, now() FROM lock_user_results($1) RETURNING id",
+    )
+    .bind(assessment.student.id)
+    .bind(&assessment.lesson_id)
+    .bind(assessment.version_id)
+    .bind(assessment.assignment_id)
+    .fetch_one(&mut *other_start)
+    .await
+    .unwrap();
+
+    let (attempt_id, ()) = tokio::join!(assessment.start_attempt(), async {
+        app.wait_for_blocked_statement().await;
+        other_start.commit().await.unwrap();
+    });
+
+    assert_eq!(attempt_id, other_id);
+}
+
+#[sqlx::test]
 async fn no_attempt_starts_after_the_limit(pool: PgPool) {
     let app = TestApp::new(pool).await;
     let quiz = app.create_assigned_lesson("quiz").await;

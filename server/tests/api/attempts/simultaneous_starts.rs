@@ -1,4 +1,4 @@
-//! An idle server runs the first start alone, so each test sends at least three.
+//! Starts that share a batch. An idle server can run the first alone, so each test sends three or more.
 
 use futures_util::future::join_all;
 use serde_json::{Value, json};
@@ -16,7 +16,7 @@ async fn create_assessments(app: &TestApp) -> [AssignedLesson; 3] {
     ]
 }
 
-async fn get_start_status(user: &TestUser, lesson_id: &str, attempt_id: Uuid) -> u16 {
+async fn send_start_request(user: &TestUser, lesson_id: &str, attempt_id: Uuid) -> u16 {
     let body = json!({ "id": attempt_id, "lessonId": lesson_id });
     let response = user.post("/attempts/start").json(&body).await;
     response.status_code().as_u16()
@@ -56,12 +56,14 @@ async fn each_attempt_gets_a_deadline_job(pool: PgPool) {
 #[sqlx::test]
 async fn refused_start_does_not_affect_the_others(pool: PgPool) {
     let app = TestApp::new(pool).await;
-    let [assessment, outsider, signed_out] = create_assessments(&app).await;
-    signed_out.student.post("/auth/signout").await;
+    let assessment = app.create_assigned_lesson("assessment").await;
+    let outsider = app.create_learner().await;
+    let signed_out_user = app.create_learner().await;
+    signed_out_user.post("/auth/signout").await;
 
     let statuses = join_all(
-        [&outsider, &signed_out, &assessment, &outsider]
-            .map(|other| get_start_status(&other.student, &assessment.lesson_id, Uuid::new_v4())),
+        [&outsider, &signed_out_user, &assessment.student, &outsider]
+            .map(|user| send_start_request(user, &assessment.lesson_id, Uuid::new_v4())),
     )
     .await;
 
@@ -89,7 +91,7 @@ async fn only_one_student_gets_an_id_that_several_request(pool: PgPool) {
             .iter()
             .zip([Uuid::new_v4(), shared_id, shared_id])
             .map(|(assessment, id)| {
-                get_start_status(&assessment.student, &assessment.lesson_id, id)
+                send_start_request(&assessment.student, &assessment.lesson_id, id)
             }),
     )
     .await;
