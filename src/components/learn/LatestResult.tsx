@@ -43,7 +43,7 @@ export function LatestResult({ result }: Props): ReactElement | null {
   }
   if (unsynced?.failure) {
     actions.push({
-      label: 'Send again',
+      label: 'Retry',
       onPress: () => dispatch(submissionRetried(unsynced.submissionId)),
     });
   }

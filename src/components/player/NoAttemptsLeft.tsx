@@ -5,6 +5,7 @@ import { findBestAttempt } from '@/src/components/shared/attempts/findBestAttemp
 import { returnToLearn } from '@/src/components/shared/lesson/navigation';
 import { EmptyState, StackScreen } from '@/src/components/ui';
 import { type LessonSummary, type StudentAssignment, useListAttemptsQuery } from '@/src/data/api';
+import { selectIsResultPending } from '@/src/data/attempts/unsyncedAttempts';
 import { findLessonAssignment } from '@/src/data/lessons/assignments';
 import { selectLatestAttempts } from '@/src/data/progressSlice';
 import { useOpenAssignments } from '@/src/hooks/useOpenAssignments';
@@ -26,11 +27,13 @@ export function NoAttemptsLeft({
   useListAttemptsQuery({});
   const attempts = useAppSelector(selectLatestAttempts);
   const assignment = findLessonAssignment(useOpenAssignments(), id);
+  // The best score is unknown until the server has the last attempt.
+  const isResultPending = useAppSelector((state) => selectIsResultPending(state, id));
   const bestAttempt = assignment && findBestAttempt(attempts, assignment);
 
   function getAction(): ComponentProps<typeof EmptyState>['action'] {
     if (onOpenReadOnly) return { label: 'Read it again', onPress: onOpenReadOnly };
-    if (!bestAttempt || type === 'assessment')
+    if (!bestAttempt || isResultPending || type === 'assessment')
       return { label: 'Back to Learn', onPress: returnToLearn };
     return {
       label: 'Review answers',
@@ -43,7 +46,9 @@ export function NoAttemptsLeft({
       <EmptyState
         icon="flag-checkered"
         title="No attempts left"
-        message={describeBestResult(assignment)}
+        message={
+          isResultPending ? 'Your last attempt is still syncing.' : describeBestResult(assignment)
+        }
         action={getAction()}
       />
     </StackScreen>

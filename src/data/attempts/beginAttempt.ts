@@ -11,7 +11,7 @@ import { getServerTime } from '../serverClockSlice';
 import type { AppThunk } from '../store';
 import { attemptDiscarded, attemptOpened, selectOpenAttempt } from './attemptsSlice';
 import { toOpenAttempt } from './openAttempt';
-import { findUnsyncedAttempt, selectUnsyncedAttempts } from './unsyncedAttempts';
+import { selectIsResultPending, selectUnsyncedAttempts } from './unsyncedAttempts';
 
 /** How long a lesson that is on the device waits for the server before it starts without it. */
 const STORED_LESSON_TIMEOUT_MS = 3000;
@@ -79,8 +79,7 @@ export function beginAttempt(lessonId: string): AppThunk<Promise<void>> {
 
     const saved = selectOpenAttempt(state, lessonId);
     // Until a queued result arrives, the server would return that finished attempt as the open one.
-    const hasPendingResult =
-      findUnsyncedAttempt(selectUnsyncedAttempts(state), lessonId)?.failure === null;
+    const hasPendingResult = selectIsResultPending(state, lessonId);
     if (selectIsOnline(state) && saved?.isOnServer !== false && !hasPendingResult) {
       try {
         return await dispatch(startOnServer(request, STORED_LESSON_TIMEOUT_MS));

@@ -4,6 +4,7 @@ import findLast from 'lodash/findLast';
 import type { SubmitAttemptRequest } from '../api';
 import { selectLessons } from '../lessons/lessonCatalogSlice';
 import { selectStoredLessons } from '../lessons/lessonContentSlice';
+import type { RootState } from '../store';
 import type { Submission } from '../submissions/submission';
 import { createSubmissionsSelector } from '../submissions/submissionSelectors';
 
@@ -32,4 +33,9 @@ export function findUnsyncedAttempt(
   lessonId: string,
 ): UnsyncedAttempt | undefined {
   return findLast(attempts, (attempt) => attempt.lessonId === lessonId);
+}
+
+/** Whether the lesson's last finished attempt is waiting to be sent. */
+export function selectIsResultPending(state: RootState, lessonId: string): boolean {
+  return findUnsyncedAttempt(selectUnsyncedAttempts(state), lessonId)?.failure === null;
 }

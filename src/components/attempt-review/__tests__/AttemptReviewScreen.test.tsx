@@ -80,7 +80,7 @@ test('resends a refused attempt', async () => {
   );
   await flushUpdates();
 
-  await pressControl('Send again: Murmurs');
+  await pressControl('Retry Murmurs');
 
   expect(fakeApi.getRequests('POST /attempts')).toHaveLength(2);
 });

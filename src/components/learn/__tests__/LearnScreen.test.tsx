@@ -107,7 +107,7 @@ test('a refused result shows the reason, and can be resent', async () => {
   expect(screen.getByText(/This assignment has closed/)).toBeVisible();
   Object.assign(context.fakeApi.routes, buildLessonRoutes(quiz));
 
-  await pressControl('Send again');
+  await pressControl('Retry');
 
   expect(screen.getByLabelText('Score 80 out of 100')).toBeVisible();
 });

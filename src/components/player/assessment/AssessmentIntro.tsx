@@ -40,7 +40,6 @@ export function AssessmentIntro({ summary, isResultPending, onStart }: Props): R
 
   function findBlockingReason(): string | undefined {
     if (isResultPending) return 'Your last attempt is still syncing.';
-
     return isOnline ? undefined : 'Go online to start.';
   }
 

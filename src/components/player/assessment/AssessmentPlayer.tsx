@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import type { LessonSummary } from '@/src/data/api';
 import { selectOpenAttempt } from '@/src/data/attempts/attemptsSlice';
-import { findUnsyncedAttempt, selectUnsyncedAttempts } from '@/src/data/attempts/unsyncedAttempts';
+import { selectIsResultPending } from '@/src/data/attempts/unsyncedAttempts';
 import { useAppSelector } from '@/src/hooks/useStore';
 
 import { AssessmentAttempt } from './AssessmentAttempt';
@@ -13,8 +13,7 @@ type Props = { summary: LessonSummary };
 /** Resumes the attempt that is open on this device or another, or else shows the rules. */
 export function AssessmentPlayer({ summary }: Props): ReactElement {
   const saved = useAppSelector((state) => selectOpenAttempt(state, summary.id));
-  const unsyncedAttempts = useAppSelector(selectUnsyncedAttempts);
-  const isResultPending = findUnsyncedAttempt(unsyncedAttempts, summary.id)?.failure === null;
+  const isResultPending = useAppSelector((state) => selectIsResultPending(state, summary.id));
   const [attemptId, setAttemptId] = useState(
     saved?.id ?? (isResultPending ? null : summary.openAttemptId),
   );

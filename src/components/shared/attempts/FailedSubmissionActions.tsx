@@ -31,8 +31,8 @@ export function FailedSubmissionActions({
   return (
     <View style={[styles.actions, style]}>
       <Button
-        label="Send again"
-        accessibilityLabel={`Send again: ${title}`}
+        label="Retry"
+        accessibilityLabel={`Retry ${title}`}
         variant="secondary"
         compact
         onPress={() => dispatch(submissionRetried(submissionId))}

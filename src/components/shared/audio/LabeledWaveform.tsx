@@ -20,8 +20,9 @@ type Props = {
   /** `shade` is for use on the category's solid color, `tint` on a card. */
   variant?: 'shade' | 'tint';
   height?: number;
-  /** Trims the padding, and the breath phases of a heart sound, for a short panel. */
+  /** Trims the padding, for a short panel. */
   isDense?: boolean;
+  hidesBreaths?: boolean;
 };
 
 const BREATH_KINDS: AnnotationKind[] = ['inspiration', 'expiration', 'breath'];
@@ -33,6 +34,7 @@ export function LabeledWaveform({
   waveform,
   category,
   isDense,
+  hidesBreaths,
   position,
   variant = 'shade',
   height = 168,
@@ -51,7 +53,7 @@ export function LabeledWaveform({
   const paddingVertical = isDense ? spacing.xs : spacing.md;
   const annotations = waveform?.annotations ?? [];
   const [allBreaths, findings] = partition(annotations, ({ kind }) => BREATH_KINDS.includes(kind));
-  const breaths = isDense && category === 'cardiac' ? [] : allBreaths;
+  const breaths = hidesBreaths ? [] : allBreaths;
   const labelNames = uniq([...findings, ...breaths].map(({ label }) => label)).join(', ');
   const labelRowCount = [findings, breaths].filter((row) => row.length > 0).length;
 

@@ -6,6 +6,7 @@ import type { AssessmentBlock, Lesson } from '@/src/data/api';
 import { selectUnsyncedAttempts } from '@/src/data/attempts/unsyncedAttempts';
 import { wentOffline, wentOnline } from '@/src/data/connectivitySlice';
 import { selectCachedFiles } from '@/src/data/media/mediaCacheSlice';
+import { enqueueSubmission } from '@/src/data/submissions/enqueueSubmission';
 import { startConnectivityMonitor } from '@/src/services/connectivity';
 import { type FakeRoutes, networkError } from '@/src/testing/fakeApi';
 import { fakeDownload } from '@/src/testing/fakeFileSystem';
@@ -290,4 +291,30 @@ test('shows the best score instead of the rules when no attempts are left', asyn
   });
 
   expect(screen.getByText('Your best score is 60. The pass mark is 70.')).toBeVisible();
+});
+
+test('shows no best score while the last attempt is still syncing', async () => {
+  const assignment = buildAssignment(assessment, { endedCount: 1, bestScore: 60 });
+  const { store } = await renderAssessment({
+    'GET /me/assignments': [assignment],
+    'GET /attempts': { items: [], nextCursor: null },
+    'POST /attempts': networkError,
+  });
+  const submitAttemptRequest = {
+    id: ATTEMPT_ID,
+    assignmentId: assignment.id,
+    lessonVersionId: assessment.versionId,
+    startedAt: assignment.opensAt,
+    submittedAt: assignment.opensAt,
+    answers: [],
+  };
+
+  act(() => {
+    const args = { submitAttemptRequest };
+    store.dispatch(enqueueSubmission({ endpoint: 'submitAttempt', args, title: 'Exam' }));
+  });
+  await flushFrames();
+
+  expect(screen.getByText('No attempts left')).toBeVisible();
+  expect(screen.getByText('Your last attempt is still syncing.')).toBeVisible();
 });

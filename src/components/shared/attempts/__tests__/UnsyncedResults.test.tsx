@@ -26,7 +26,7 @@ test('resends a refused result', async () => {
   const fakeApi = await renderRefusedResult();
   fakeApi.routes[RESULT_ROUTE] = null;
 
-  fireEvent.press(screen.getByRole('button', { name: 'Send again: Gallops' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Retry Gallops' }));
 
   await waitFor(() => expect(screen.queryByText('Not synced yet')).toBeNull());
   expect(fakeApi.getRequests(RESULT_ROUTE)).toHaveLength(2);

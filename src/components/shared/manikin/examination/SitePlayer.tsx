@@ -49,12 +49,21 @@ export function SitePlayer({
   const waveformProps = { waveform, category, position: playback.position, height };
   const describeSite = ({ shortName, landmark }: AuscultationSite): string =>
     soundTitle ? `${shortName} · ${landmark}` : landmark;
+  const title = soundTitle ?? site.shortName;
+  const caption = hasFailed ? errorMessage : describeSite(site);
   return (
     <>
-      <View accessible aria-live="polite" style={styles.text}>
-        <Text variant="bodyStrong">{soundTitle ?? site.shortName}</Text>
+      {/* Without a label, iOS would also read the caption's hidden spacer. */}
+      <View
+        accessible
+        role="group"
+        aria-label={`${title}. ${caption}`}
+        aria-live="polite"
+        style={styles.text}
+      >
+        <Text variant="bodyStrong">{title}</Text>
         <SiteCaption
-          text={hasFailed ? errorMessage : describeSite(site)}
+          text={caption}
           longestText={maxBy(framedSites.map(describeSite), 'length') ?? ''}
           tone={hasFailed ? 'error' : 'secondary'}
         />
@@ -68,7 +77,12 @@ export function SitePlayer({
         />
         <View style={styles.waveform}>
           {soundTitle && !isShort ? (
-            <LabeledWaveform variant="tint" isDense {...waveformProps} />
+            <LabeledWaveform
+              variant="tint"
+              isDense
+              hidesBreaths={category === 'cardiac'}
+              {...waveformProps}
+            />
           ) : (
             <CompactWaveform {...waveformProps} height={UNLABELED_HEIGHT} />
           )}
