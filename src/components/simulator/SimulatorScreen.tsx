@@ -11,6 +11,7 @@ import { useIsLargeText, useIsWideLayout } from '@/src/theme';
 import { CommandBar } from './connection/CommandBar';
 import { DeviceRow } from './connection/DeviceRow';
 import { DeviceSheet } from './connection/DeviceSheet';
+import { PlayingSheet } from './connection/PlayingSheet';
 import { useCommands } from './connection/useCommands';
 import { useSimulator } from './connection/useSimulator';
 import { RateCards } from './RateCards';
@@ -19,6 +20,7 @@ import { SaveScenarioSheet } from './scenarios/SaveScenarioSheet';
 import { ScenarioList } from './scenarios/ScenarioList';
 import { SimulatorLayout } from './SimulatorLayout';
 import { SiteEditor } from './sites/SiteEditor';
+import { type SiteSelection, SiteSoundSheet } from './sites/SiteSoundSheet';
 import { useScenarioEditor } from './useScenarioEditor';
 
 const TITLE = 'Simulator Control';
@@ -41,14 +43,25 @@ function SimulatorControl(): ReactElement {
   // At large text sizes a footer would cover most of a phone's screen.
   const hasFooter = !useIsLargeText() && !isWide;
   const [siteId, setSiteId] = useState('aortic');
-  const [openSheet, setOpenSheet] = useState<'devices' | 'save' | null>(null);
+  // The sheets' state is held here because a layout change remounts the sections that open them.
+  const [openSheet, setOpenSheet] = useState<'devices' | 'save' | 'playing' | null>(null);
+  const [pickerSelection, setPickerSelection] = useState<SiteSelection | null>(null);
   const [editedScenario, setEditedScenario] = useState<Scenario | null>(null);
   const openDevices = (): void => setOpenSheet('devices');
   const openSave = (): void => setOpenSheet('save');
   const closeSheet = (): void => setOpenSheet(null);
 
+  const playing = simulator.state.status === 'connected' ? simulator.state.playing : null;
+  if (openSheet === 'playing' && !playing) closeSheet();
+
   const commandBar = (
-    <CommandBar simulator={simulator} commands={commands} editor={editor} onPair={openDevices} />
+    <CommandBar
+      simulator={simulator}
+      commands={commands}
+      editor={editor}
+      onPair={openDevices}
+      onShowPlaying={() => setOpenSheet('playing')}
+    />
   );
   const offlineBanner = !isOnline && (
     <Banner
@@ -78,7 +91,12 @@ function SimulatorControl(): ReactElement {
           scenarios={<ScenarioList editor={editor} onSave={openSave} onEdit={setEditedScenario} />}
           sounds={
             catalog.status === 'ready' ? (
-              <SiteEditor editor={editor} siteId={siteId} onSelectSite={setSiteId} />
+              <SiteEditor
+                editor={editor}
+                siteId={siteId}
+                onSelectSite={setSiteId}
+                onOpenPicker={setPickerSelection}
+              />
             ) : (
               <CatalogFallback catalog={catalog} />
             )
@@ -88,6 +106,16 @@ function SimulatorControl(): ReactElement {
         />
         {openSheet === 'devices' && <DeviceSheet simulator={simulator} onClose={closeSheet} />}
         {openSheet === 'save' && <SaveScenarioSheet editor={editor} onClose={closeSheet} />}
+        {openSheet === 'playing' && playing && (
+          <PlayingSheet playing={playing} editor={editor} onClose={closeSheet} />
+        )}
+        {pickerSelection && (
+          <SiteSoundSheet
+            {...pickerSelection}
+            editor={editor}
+            onClose={() => setPickerSelection(null)}
+          />
+        )}
         {editedScenario && (
           <EditScenarioSheet scenario={editedScenario} onClose={() => setEditedScenario(null)} />
         )}

@@ -136,6 +136,28 @@ test('a typed scenario name is kept when the layout changes', async () => {
   expect(screen.getByLabelText('Scenario name')).toHaveDisplayValue('Station 4');
 });
 
+test('the sound picker stays open when the layout changes', async () => {
+  await renderSimulator();
+  await pressControl('Sounds', 'radio');
+  await pressControl(/Aortic area/);
+
+  widenWindow();
+
+  expect(screen.getByRole('button', { name: 'No sound' })).toBeVisible();
+});
+
+test('the playing sheet stays open when the layout changes', async () => {
+  await renderSimulator();
+  await pairManikin('adult-basic.test');
+  await pressControl('Send');
+  await pressControl(/Heart failure/);
+  await pressControl(/7 unsent/);
+
+  widenWindow();
+
+  expect(screen.getByText('Unsent changes')).toBeVisible();
+});
+
 test('closing the save sheet asks before it discards the typed name', async () => {
   await renderSimulator();
   await pressControl('Save scenario');

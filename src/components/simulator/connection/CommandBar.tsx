@@ -18,10 +18,17 @@ type Props = {
   commands: Commands;
   editor: ScenarioEditor;
   onPair: () => void;
+  onShowPlaying: () => void;
 };
 
 /** The next step is always in the same position, under the thumb. */
-export function CommandBar({ simulator, commands, editor, onPair }: Props): ReactElement {
+export function CommandBar({
+  simulator,
+  commands,
+  editor,
+  onPair,
+  onShowPlaying,
+}: Props): ReactElement {
   const { state } = simulator;
   return (
     <View style={styles.bar}>
@@ -36,15 +43,27 @@ export function CommandBar({ simulator, commands, editor, onPair }: Props): Reac
         </>
       )}
       {state.status === 'connected' && (
-        <ConnectedControls playing={state.playing} editor={editor} commands={commands} />
+        <ConnectedControls
+          playing={state.playing}
+          editor={editor}
+          commands={commands}
+          onShowPlaying={onShowPlaying}
+        />
       )}
     </View>
   );
 }
 
-type ConnectedControlsProps = Pick<Props, 'commands' | 'editor'> & { playing: NamedSetup | null };
+type ConnectedControlsProps = Pick<Props, 'commands' | 'editor' | 'onShowPlaying'> & {
+  playing: NamedSetup | null;
+};
 
-function ConnectedControls({ playing, editor, commands }: ConnectedControlsProps): ReactElement {
+function ConnectedControls({
+  playing,
+  editor,
+  commands,
+  onShowPlaying,
+}: ConnectedControlsProps): ReactElement {
   const { isPending, refusalCode, runCommand, dismissRefusal } = commands;
   // Locking the phone would close the socket.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
@@ -54,7 +73,7 @@ function ConnectedControls({ playing, editor, commands }: ConnectedControlsProps
       {refusalCode !== null && (
         <Banner family="error" message={describeRefusal(refusalCode)} onDismiss={dismissRefusal} />
       )}
-      <PlayingStatus playing={playing} editor={editor} />
+      <PlayingStatus playing={playing} editor={editor} onPress={onShowPlaying} />
       <View style={styles.buttons}>
         <Button
           label="Stop"

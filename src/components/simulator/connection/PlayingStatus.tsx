@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge, Icon, Text, Touchable } from '@/src/components/ui';
@@ -7,13 +7,11 @@ import { MAX_CONTROL_FONT_SCALE, MIN_TOUCH_SIZE, spacing } from '@/src/theme';
 
 import { describeRates } from '../describeSetup';
 import type { ScenarioEditor } from '../useScenarioEditor';
-import { PlayingSheet } from './PlayingSheet';
 
-type Props = { playing: NamedSetup | null; editor: ScenarioEditor };
+type Props = { playing: NamedSetup | null; editor: ScenarioEditor; onPress: () => void };
 
 /** What the manikin last reported, and how far the draft is from it. */
-export function PlayingStatus({ playing, editor }: Props): ReactElement {
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+export function PlayingStatus({ playing, editor, onPress }: Props): ReactElement {
   const changeCount = editor.unsentChanges?.count ?? 0;
 
   if (!playing) {
@@ -24,20 +22,15 @@ export function PlayingStatus({ playing, editor }: Props): ReactElement {
     );
   }
   return (
-    <>
-      <Touchable onPress={() => setIsSheetOpen(true)} style={styles.row}>
-        <Summary title={playing.name} detail={`Playing · ${describeRates(playing)}`} />
-        {changeCount > 0 ? (
-          <Badge family="warning" label={`${changeCount} unsent`} />
-        ) : (
-          <Badge family="success" icon="check" label="Up to date" />
-        )}
-        <Icon name="chevron-up" tone="secondary" />
-      </Touchable>
-      {isSheetOpen && (
-        <PlayingSheet playing={playing} editor={editor} onClose={() => setIsSheetOpen(false)} />
+    <Touchable onPress={onPress} style={styles.row}>
+      <Summary title={playing.name} detail={`Playing · ${describeRates(playing)}`} />
+      {changeCount > 0 ? (
+        <Badge family="warning" label={`${changeCount} unsent`} />
+      ) : (
+        <Badge family="success" icon="check" label="Up to date" />
       )}
-    </>
+      <Icon name="chevron-up" tone="secondary" />
+    </Touchable>
   );
 }
 

@@ -22,15 +22,21 @@ import { CATEGORIES, categoryNames, radii, spacing, useTheme } from '@/src/theme
 
 import type { ScenarioEditor } from '../useScenarioEditor';
 import { SitePanel } from './SitePanel';
+import type { SiteSelection } from './SiteSoundSheet';
 
-type Props = { editor: ScenarioEditor; siteId: string; onSelectSite: (siteId: string) => void };
+type Props = {
+  editor: ScenarioEditor;
+  siteId: string;
+  onSelectSite: (siteId: string) => void;
+  onOpenPicker: (selection: SiteSelection) => void;
+};
 
 /** A site has one speaker, so a shared site is listed once, under its last system in `CATEGORIES`. */
 function getBodySystem({ categories }: AuscultationSite): Category {
   return CATEGORIES.findLast((category) => categories.includes(category)) ?? 'cardiac';
 }
 
-export function SiteEditor({ editor, siteId, onSelectSite }: Props): ReactElement {
+export function SiteEditor({ editor, siteId, onSelectSite, onOpenPicker }: Props): ReactElement {
   const backgroundColor = useTheme().colors.surface;
   const [{ sex, showsAnatomy }] = useManikinPreferences();
   const sites = useSoundCatalog().sites.filter(
@@ -131,8 +137,10 @@ export function SiteEditor({ editor, siteId, onSelectSite }: Props): ReactElemen
           editor={editor}
           site={site}
           category={category}
-          systemSiteIds={systemSites.map(({ id }) => id)}
           isUnsent={isUnsent(site.id)}
+          onOpenPicker={() =>
+            onOpenPicker({ site, category, systemSiteIds: systemSites.map(({ id }) => id) })
+          }
         />
       </View>
     </View>
