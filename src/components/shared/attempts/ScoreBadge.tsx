@@ -9,7 +9,7 @@ type Props = { attempt: Pick<Attempt, 'status' | 'score' | 'passMark' | 'lessonT
 export function ScoreBadge({ attempt }: Props): ReactElement {
   const { status, score, passMark, lessonType } = attempt;
   if (status === 'in_progress') return <Badge label="In progress" family="brand" />;
-  if (status === 'expired') return <Badge label="Expired" />;
+  if (status === 'expired') return <Badge label="Expired" family="warning" />;
   if (score === null || lessonType === 'lesson')
     return <Badge label="Completed" family="success" />;
   return score >= passMark ? (
