@@ -9,6 +9,13 @@ import { spacing } from '@/src/theme';
 
 type Props = { classId: string; review: AttemptReview };
 
+function describeEffect(score: number | null, scoreIfAccepted: number | null): string {
+  if (scoreIfAccepted === null) return 'Accepting marks it as done.';
+  if (score === null) return `Accepting gives it a score of ${scoreIfAccepted}.`;
+  if (score === scoreIfAccepted) return `Accepting keeps the score at ${score}.`;
+  return `Accepting ${scoreIfAccepted > score ? 'raises' : 'lowers'} the score from ${score} to ${scoreIfAccepted}.`;
+}
+
 export function AcceptWorkCard({
   classId,
   review: { attempt, scoreIfAccepted },
@@ -16,10 +23,7 @@ export function AcceptWorkCard({
   const canEdit = useCanEditClass(classId);
   const [acceptAttempt] = useAcceptAttemptMutation();
   const { requestConfirmation, dialog } = useConfirmation();
-  const effect =
-    scoreIfAccepted === null
-      ? 'Accepting marks it as done.'
-      : `Accepting gives it a score of ${scoreIfAccepted}.`;
+  const effect = describeEffect(attempt.score, scoreIfAccepted);
 
   const confirmAcceptance = (): void =>
     requestConfirmation({

@@ -24,7 +24,7 @@ function QuestionRow({
         {number}. {question.prompt}
       </Text>
       <AnswerLine
-        label="Student’s answer"
+        label={lateAnswer ? 'On-time answer' : 'Student’s answer'}
         question={question}
         selectedIndexes={answer?.selectedIndexes ?? []}
         isCorrect={answer?.correct ?? false}
@@ -37,7 +37,7 @@ function QuestionRow({
           isCorrect={lateAnswer.correct}
         />
       )}
-      {!(lateAnswer ?? answer)?.correct && (
+      {!answer?.correct && !lateAnswer?.correct && (
         <AnswerLine
           label="Correct answer"
           question={question}

@@ -48,7 +48,7 @@ export function StudentProfile({ classId, userId, student, canEdit }: Props): Re
         <Banner
           family="warning"
           title="Email not confirmed"
-          message="This account joined with the class code. Opening the emailed invitation proves that the address is theirs."
+          message="Ask them to open the invitation in their email."
           action={resendAction}
         />
       )}

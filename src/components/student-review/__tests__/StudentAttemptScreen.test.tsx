@@ -29,9 +29,9 @@ const review = {
   scoreIfAccepted: 100,
 };
 
-function renderReview() {
+function renderReview(overrides = {}) {
   const routes = {
-    'GET /classes/class-1/attempts/attempt-1': review,
+    'GET /classes/class-1/attempts/attempt-1': { ...review, ...overrides },
     'GET /classes/class-1/roster': [buildStudent('Ana')],
     [ACCEPT]: null,
   };
@@ -41,9 +41,19 @@ function renderReview() {
 test('shows a late answer beside the counted one, with the score that it would give', async () => {
   await renderReview();
 
-  expect(screen.getByText('Student’s answer: S4')).toBeVisible();
+  expect(screen.getByText('On-time answer: S4')).toBeVisible();
   expect(screen.getByText('Late answer: S3')).toBeVisible();
-  expect(screen.getByText('Accepting gives it a score of 100.')).toBeVisible();
+  expect(screen.getByText('Accepting raises the score from 0 to 100.')).toBeVisible();
+});
+
+test.each([
+  [null, 'Accepting gives it a score of 60.'],
+  [60, 'Accepting keeps the score at 60.'],
+  [80, 'Accepting lowers the score from 80 to 60.'],
+])('compares a current score of %s with the score if accepted', async (score, expectedText) => {
+  await renderReview({ attempt: { ...review.attempt, score }, scoreIfAccepted: 60 });
+
+  expect(screen.getByText(expectedText)).toBeVisible();
 });
 
 test('a late answer does not count as right until it is accepted', async () => {
