@@ -1,12 +1,14 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { Button, Skeleton } from '@/src/components/ui';
+import { Button, Text } from '@/src/components/ui';
 import { useFinishFederatedLoginMutation } from '@/src/data/api';
 import { getErrorMessage } from '@/src/data/errorMessages';
 import { accountCreated } from '@/src/data/session/pendingLinkSlice';
 import { useAppDispatch } from '@/src/hooks/useStore';
 import { takeLoginSecret } from '@/src/storage/loginSecret';
+import { spacing, useTheme } from '@/src/theme';
 
 import { AuthLayout } from './AuthLayout';
 
@@ -23,6 +25,7 @@ const ERROR_MESSAGES: Partial<Record<string, string>> = {
 /** The return address of a federated login. It exchanges the one-time code for a session. */
 export function FederatedLoginScreen(): ReactElement {
   const { code, isNewAccount, error: errorCode = '' } = useLocalSearchParams<Params>();
+  const spinnerColor = useTheme().families.brand.foreground;
   const dispatch = useAppDispatch();
   const [finishFederatedLogin, { error }] = useFinishFederatedLoginMutation();
 
@@ -37,7 +40,12 @@ export function FederatedLoginScreen(): ReactElement {
   if (code && !error) {
     return (
       <AuthLayout title="Signing you in…">
-        <Skeleton height={52} />
+        <View style={styles.progress}>
+          <ActivityIndicator aria-label="Signing you in" color={spinnerColor} />
+          <Text tone="secondary" style={styles.message}>
+            This only takes a moment.
+          </Text>
+        </View>
       </AuthLayout>
     );
   }
@@ -48,3 +56,8 @@ export function FederatedLoginScreen(): ReactElement {
     </AuthLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  progress: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  message: { flex: 1 },
+});

@@ -23,6 +23,15 @@ async function renderPlacement(response: unknown = { id: 'placement-1', correct:
 
 const listMarkers = () => screen.queryAllByTestId(/^marker-/).map(({ props }) => props.testID);
 
+test('shows the offline state when the device has no copy of the sites', async () => {
+  await renderScreen(<PlacementScreen />, {
+    routes: { ...freeManikinRoutes, 'GET /sites': networkError },
+    isOnline: false,
+  });
+
+  expect(await screen.findByText('This needs a connection')).toBeVisible();
+});
+
 test('hides the markers until hints are turned on', async () => {
   await renderPlacement();
   expect(listMarkers()).toEqual([]);

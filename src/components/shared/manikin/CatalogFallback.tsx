@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ErrorState, Skeleton } from '@/src/components/ui';
-import { getErrorMessage } from '@/src/data/errorMessages';
+import { LoadFailure } from '@/src/components/shared/LoadFailure';
+import { Skeleton } from '@/src/components/ui';
 import type { SoundCatalog } from '@/src/hooks/useSoundCatalog';
 import { MIN_TOUCH_SIZE, radii, useTheme } from '@/src/theme';
 
@@ -17,9 +17,9 @@ export function CatalogFallback({ catalog }: Props): ReactElement {
   const backgroundColor = useTheme().colors.track;
   if (catalog.status === 'error') {
     return (
-      <ErrorState
+      <LoadFailure
         title="The manikin didn’t load"
-        message={getErrorMessage(catalog.error)}
+        error={catalog.error}
         onRetry={catalog.refetch}
       />
     );

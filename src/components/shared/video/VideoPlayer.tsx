@@ -1,17 +1,15 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { Skeleton } from '@/src/components/ui';
 import { getErrorMessage } from '@/src/data/errorMessages';
 import { cacheMedia } from '@/src/data/media/mediaCache';
 import { markVideoWatched } from '@/src/data/videos/videoLibrarySlice';
 import { useIsContentLocked } from '@/src/hooks/useIsContentLocked';
 import { useAppDispatch } from '@/src/hooks/useStore';
 import { useVideoCatalog } from '@/src/hooks/useVideoCatalog';
-import { radii } from '@/src/theme';
 
 import { PlayerCard } from './PlayerCard';
+import { PlayerSkeleton } from './PlayerSkeleton';
 import { VideoNotice } from './VideoNotice';
 
 type Props = { videoId: string };
@@ -23,13 +21,7 @@ export function VideoPlayer({ videoId }: Props): ReactElement {
   const isLocked = useIsContentLocked();
   const video = videos.find(({ id }) => id === videoId);
 
-  if (status === 'loading') {
-    return (
-      <View accessible role="progressbar" aria-label="Loading video">
-        <Skeleton height={340} radius={radii.card} />
-      </View>
-    );
-  }
+  if (status === 'loading') return <PlayerSkeleton />;
   if (status === 'error') {
     return (
       <VideoNotice
