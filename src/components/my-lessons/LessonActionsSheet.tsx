@@ -26,6 +26,7 @@ export function LessonActionsSheet({ entry, onClose }: Props): ReactElement {
   const [removeLesson, removal] = useRemoveOwnLessonMutation();
   const [restoreLesson, restoration] = useRestoreOwnLessonMutation();
   const { copyLesson, isCopying, error: copyError } = useLessonCopy(onClose);
+  const isAssignable = saved?.published && !saved.archived;
   const error = copyError ?? removal.error ?? restoration.error;
   const disabled = !useIsOnline() || isCopying || removal.isLoading || restoration.isLoading;
 
@@ -48,7 +49,17 @@ export function LessonActionsSheet({ entry, onClose }: Props): ReactElement {
     <Sheet visible title={entry.title} onClose={onClose}>
       {error !== undefined && <Banner family="error" message={getErrorMessage(error)} />}
       <RowGroup>
-        {saved?.published && !saved.archived && (
+        {saved?.archived && (
+          <ListRow
+            icon="archive-arrow-up-outline"
+            title="Restore"
+            hidesChevron
+            detail="So that you can assign it again"
+            disabled={disabled}
+            onPress={() => void toggleArchived()}
+          />
+        )}
+        {isAssignable && (
           <ListRow
             icon="calendar-plus"
             title="Assign to a class"
@@ -69,16 +80,17 @@ export function LessonActionsSheet({ entry, onClose }: Props): ReactElement {
             onPress={() => copyLesson(lessonId)}
           />
         )}
-        {saved?.published ? (
+        {isAssignable && (
           <ListRow
-            icon={saved.archived ? 'archive-arrow-up-outline' : 'archive-outline'}
-            title={saved.archived ? 'Restore' : 'Archive'}
+            icon="archive-outline"
+            title="Archive"
             hidesChevron
-            detail={saved.archived ? undefined : 'Its assignments and results stay'}
+            detail="Its assignments and results stay"
             disabled={disabled}
             onPress={() => void toggleArchived()}
           />
-        ) : (
+        )}
+        {!saved?.published && (
           <ListRow
             icon="trash-can-outline"
             title="Delete draft"

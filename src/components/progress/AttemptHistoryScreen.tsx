@@ -12,7 +12,7 @@ function AttemptPages({ cursor }: { cursor?: string }): ReactElement {
   return <QueryContent query={query}>{(page) => <AttemptRows page={page} />}</QueryContent>;
 }
 
-/** One page of attempts, followed on request by the next. */
+/** One page of attempts, followed on request by the next, which is nested so that both form one card. */
 function AttemptRows({ page }: { page: AttemptPage }): ReactElement {
   const [showsNextPage, setShowsNextPage] = useState(false);
 
@@ -27,23 +27,22 @@ function AttemptRows({ page }: { page: AttemptPage }): ReactElement {
     );
   }
   return (
-    <>
-      <RowGroup>
-        {page.items.map((attempt) => (
-          <AttemptRow key={attempt.id} attempt={attempt} />
-        ))}
-      </RowGroup>
+    <RowGroup>
+      {page.items.map((attempt) => (
+        <AttemptRow key={attempt.id} attempt={attempt} />
+      ))}
       {page.nextCursor &&
         (showsNextPage ? (
           <AttemptPages cursor={page.nextCursor} />
         ) : (
           <Button
             label="Show older attempts"
-            variant="secondary"
+            variant="plain"
+            compact
             onPress={() => setShowsNextPage(true)}
           />
         ))}
-    </>
+    </RowGroup>
   );
 }
 

@@ -9,6 +9,8 @@ import { configureQrScanner } from './configureQrScanner';
 
 configureQrScanner();
 
+const MAX_VIEWFINDER_SIZE = 360;
+
 export type ScanText = {
   instruction: string;
   /** Shown for a code that `parseCode` refuses. */
@@ -61,6 +63,10 @@ export function QrScanner<Value>({ text, parseCode, onScan, onError }: Props<Val
 
 const styles = StyleSheet.create({
   viewfinder: {
+    width: '100%',
+    maxWidth: MAX_VIEWFINDER_SIZE,
+    maxHeight: MAX_VIEWFINDER_SIZE,
+    alignSelf: 'center',
     aspectRatio: 1,
     alignItems: 'center',
     justifyContent: 'center',

@@ -8,7 +8,7 @@ import { parseAddress, parsePairingCode } from '@/src/services/simulator/address
 type Props = { initialAddress?: string; onSubmit: (host: string) => void };
 
 const SCAN_TEXT: ScanText = {
-  instruction: 'Point the camera at the manikin’s QR code.',
+  instruction: 'Point at the manikin’s QR code.',
   otherCode: 'That QR code isn’t for a manikin.',
   alternative: 'Enter the address below',
 };
