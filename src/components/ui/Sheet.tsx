@@ -56,7 +56,9 @@ export function Sheet({
             {children}
           </ScrollView>
         ) : (
-          <View style={[styles.content, styles.fill]}>{children}</View>
+          <View style={[styles.content, styles.fill, Boolean(footer) && styles.aboveFooter]}>
+            {children}
+          </View>
         )}
         {footer && (
           <View style={[styles.content, styles.footer, { borderColor: colors.border }]}>
@@ -86,6 +88,7 @@ const styles = StyleSheet.create({
   },
   title: { flex: 1, paddingVertical: spacing.sm },
   content: { gap: spacing.md, padding: PAGE_MARGIN, paddingTop: spacing.xs },
+  aboveFooter: { paddingBottom: 0 },
   footer: { paddingTop: spacing.md, borderTopWidth: 1 },
   fill: { flex: 1 },
 });
