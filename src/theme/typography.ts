@@ -1,4 +1,4 @@
-import type { TextStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 export const fontFamilies = {
   regular: 'Inter_400Regular',
@@ -8,7 +8,7 @@ export const fontFamilies = {
 
 const { regular, semibold, bold } = fontFamilies;
 
-export const textStyles = {
+export const textStyles = StyleSheet.create({
   display: { fontFamily: bold, fontSize: 48, lineHeight: 56, letterSpacing: -1.2 },
   title: { fontFamily: bold, fontSize: 32, lineHeight: 40, letterSpacing: -0.8 },
   titleSmall: { fontFamily: bold, fontSize: 26, lineHeight: 32, letterSpacing: -0.5 },
@@ -27,7 +27,7 @@ export const textStyles = {
     textTransform: 'uppercase',
   },
   micro: { fontFamily: semibold, fontSize: 11, lineHeight: 14 },
-} satisfies Record<string, TextStyle>;
+});
 
 export type TextVariant = keyof typeof textStyles;
 

@@ -4,9 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { WaveformBars } from '@/src/components/shared/audio';
 import { categoryArtwork } from '@/src/components/shared/sounds/categoryArtwork';
-import { Card, Icon, Text, useForegroundColor, useLayoutWidth } from '@/src/components/ui';
+import { Card, Icon, Text, useForegroundColor } from '@/src/components/ui';
 import type { Category, Sound } from '@/src/data/api';
 import { selectHeardSoundIds } from '@/src/data/sounds/listeningSlice';
+import { useLayoutSize } from '@/src/hooks/useLayoutSize';
 import { useAppSelector } from '@/src/hooks/useStore';
 import { CATEGORIES, categoryNames, MAX_CONTROL_FONT_SCALE, spacing } from '@/src/theme';
 
@@ -17,7 +18,7 @@ type TileProps = { category: Category; sounds: Sound[]; isSelected: boolean; onP
 const ARTWORK_HEIGHT = 40;
 
 function CategoryTile({ category, sounds, isSelected, onPress }: TileProps): ReactElement {
-  const [width, handleLayout] = useLayoutWidth();
+  const [artworkSize, handleLayout] = useLayoutSize();
   const tone = isSelected ? 'onSolid' : category;
   const color = useForegroundColor(tone);
   const heardSoundIds = new Set(useAppSelector(selectHeardSoundIds));
@@ -36,7 +37,7 @@ function CategoryTile({ category, sounds, isSelected, onPress }: TileProps): Rea
       <View onLayout={handleLayout} style={styles.artwork}>
         <WaveformBars
           levels={categoryArtwork[category]}
-          width={width}
+          width={artworkSize?.width ?? 0}
           height={ARTWORK_HEIGHT}
           color={color}
         />

@@ -5,7 +5,7 @@ import { CATEGORY_OPTIONS } from '@/src/components/shared/sounds/soundOptions';
 import { type Option, SegmentedControl } from '@/src/components/ui';
 import type { Sound } from '@/src/data/api';
 import type { MediaDownload } from '@/src/hooks/useMediaDownload';
-import { spacing, useIsSidebarLayout } from '@/src/theme';
+import { MIN_TOUCH_SIZE, spacing, useIsSidebarLayout } from '@/src/theme';
 
 import { CategoryTiles } from './CategoryTiles';
 import { DownloadBar } from './DownloadBar';
@@ -17,6 +17,9 @@ type Props = Facets & {
   mediaDownload: MediaDownload;
   onChange: (changes: Partial<Facets>) => void;
 };
+
+/** Two segmented controls and their gap. */
+export const MIN_FILTERS_HEIGHT = 2 * MIN_TOUCH_SIZE + spacing.md;
 
 const CATEGORY_FILTERS: Option<Facets['category']>[] = [
   { value: 'all', label: 'All' },
@@ -39,19 +42,21 @@ export function LibraryFilters({
   onChange,
 }: Props): ReactElement {
   const hasSidebar = useIsSidebarLayout();
+  const showsTiles = !isSearching || hasSidebar;
   const changeCategory = (value: Facets['category']): void => onChange({ category: value });
   return (
     <View style={styles.filters}>
-      {isSearching && !hasSidebar ? (
+      <View style={showsTiles && styles.hidden}>
         <SegmentedControl
           label="Category"
           options={CATEGORY_FILTERS}
           value={category}
           onChange={changeCategory}
         />
-      ) : (
+      </View>
+      <View style={!showsTiles && styles.hidden}>
         <CategoryTiles sounds={sounds} value={category} onChange={changeCategory} />
-      )}
+      </View>
       <SegmentedControl
         label="Source"
         options={SOURCE_FILTERS}
@@ -70,4 +75,6 @@ export function LibraryFilters({
 
 const styles = StyleSheet.create({
   filters: { gap: spacing.md },
+  // Hidden controls stay mounted, because mounting them would slow a keystroke.
+  hidden: { display: 'none' },
 });

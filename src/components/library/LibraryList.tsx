@@ -9,6 +9,7 @@ import { usePlayback } from '@/src/hooks/usePlayback';
 import { useSoundCatalog } from '@/src/hooks/useSoundCatalog';
 import { PAGE_MARGIN, spacing } from '@/src/theme';
 
+import { MIN_FILTERS_HEIGHT } from './LibraryFilters';
 import { type LibraryItem, takeRows } from './libraryItems';
 import { SoundRow } from './SoundRow';
 
@@ -20,8 +21,10 @@ type Props = {
   scrollKey: string;
 };
 
-const MIN_ROW_HEIGHT = 56;
+/** One line each of title and detail, with their padding. */
+const MIN_ROW_HEIGHT = 64;
 const RENDERED_SCREEN_COUNT = 5;
+const OVERSCAN_ROW_COUNT = 5;
 
 /** A keystroke then updates the mounted rows, which costs much less than replacing them. */
 function getItemKey(_item: LibraryItem, index: number): string {
@@ -40,7 +43,12 @@ export function LibraryList({ items, header, emptyState, scrollKey }: Props): Re
   const [scrolledKey, setScrolledKey] = useState<string>();
   const windowSize = useWindowDimensions();
   const [viewport = windowSize, handleLayout] = useLayoutSize();
-  const firstPage = takeRows(items, Math.ceil(viewport.height / MIN_ROW_HEIGHT));
+  const rowAreaHeight = viewport.height - (header ? MIN_FILTERS_HEIGHT : 0);
+  const firstPage = takeRows(items, Math.max(1, Math.ceil(rowAreaHeight / MIN_ROW_HEIGHT)));
+  const listedItems = scrolledKey === scrollKey ? items : firstPage;
+  // Room below the first page, so that a fling does not stop before the next rows render.
+  const reservedHeight =
+    Math.min(items.length - listedItems.length, OVERSCAN_ROW_COUNT) * MIN_ROW_HEIGHT;
 
   const isScrollOutdated = scrolledKey !== undefined && scrolledKey !== scrollKey;
   useEffect(() => {
@@ -77,10 +85,10 @@ export function LibraryList({ items, header, emptyState, scrollKey }: Props): Re
     <FlatList
       ref={listRef}
       testID="sound-list"
-      data={scrolledKey === scrollKey ? items : firstPage}
+      data={listedItems}
       renderItem={renderItem}
       keyExtractor={getItemKey}
-      initialNumToRender={firstPage.length}
+      initialNumToRender={firstPage.length + OVERSCAN_ROW_COUNT}
       windowSize={RENDERED_SCREEN_COUNT}
       onLayout={handleLayout}
       onScroll={({ nativeEvent }) =>
@@ -90,13 +98,13 @@ export function LibraryList({ items, header, emptyState, scrollKey }: Props): Re
       ListEmptyComponent={emptyState}
       keyboardShouldPersistTaps="handled"
       style={styles.list}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, { paddingBottom: spacing.xl + reservedHeight }]}
     />
   );
 }
 
 const styles = StyleSheet.create({
   list: { marginHorizontal: -PAGE_MARGIN },
-  content: { paddingHorizontal: PAGE_MARGIN, paddingBottom: spacing.xl },
+  content: { paddingHorizontal: PAGE_MARGIN },
   heading: { marginTop: spacing.lg, marginBottom: spacing.sm },
 });

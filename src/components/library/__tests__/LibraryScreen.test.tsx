@@ -71,9 +71,30 @@ test('a search whose matches are filtered out offers to search all sounds', asyn
 test('a list at its top renders only the rows that fill the viewport', async () => {
   await renderLibrary();
   fireEvent(screen.getByTestId('sound-list'), 'layout', {
-    nativeEvent: { layout: { width: 390, height: 100 } },
+    nativeEvent: { layout: { width: 390, height: 200 } },
   });
   expect(listTitles()).toEqual(['Aortic stenosis', 'Mitral regurgitation']);
+});
+
+test('scrolling renders the rows below the viewport', async () => {
+  await renderLibrary();
+  const list = screen.getByTestId('sound-list');
+  const viewport = { width: 390, height: 200 };
+  fireEvent(list, 'layout', { nativeEvent: { layout: viewport } });
+  fireEvent.scroll(list, {
+    nativeEvent: {
+      contentOffset: { x: 0, y: 50 },
+      contentSize: { width: 390, height: 600 },
+      layoutMeasurement: viewport,
+    },
+  });
+  expect(listTitles()).toHaveLength(4);
+});
+
+test('a search hides the category tiles', async () => {
+  await renderLibrary();
+  fireEvent.changeText(screen.getByLabelText('Search sounds and findings'), 'rales');
+  expect(screen.queryByRole('checkbox', { name: /^Lungs/ })).not.toBeOnTheScreen();
 });
 
 test('a download in progress does not show on the sound that takes over its row', async () => {
