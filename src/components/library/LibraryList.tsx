@@ -38,7 +38,7 @@ export function LibraryList({ items, header, emptyState, scrollKey }: Props): Re
   const isLocked = useIsContentLocked();
   const { clip, status, position, toggle, stop } = usePlayback();
 
-  // A search replaces every rendered row, so rows below the viewport wait until the list scrolls.
+  // A search updates every rendered row, so rows below the viewport wait until the list scrolls.
   // This holds the `scrollKey` under which it left the top.
   const [scrolledKey, setScrolledKey] = useState<string>();
   const windowSize = useWindowDimensions();

@@ -33,8 +33,8 @@ export function buildResultItems(matches: Sound[]): LibraryItem[] {
 }
 
 /** Returns a section for each group, in the order of their first sounds. */
-export function buildCatalogItems(sounds: Sound[], listsFreeFirst: boolean): LibraryItem[] {
-  if (!listsFreeFirst) return buildGroupSections(sounds);
+export function buildCatalogItems(sounds: Sound[], shouldListFreeFirst: boolean): LibraryItem[] {
+  if (!shouldListFreeFirst) return buildGroupSections(sounds);
   const [premiumSounds, freeSounds] = partition(sounds, 'premium');
   return [...buildSection('Free sounds', freeSounds), ...buildGroupSections(premiumSounds)];
 }

@@ -106,6 +106,18 @@ test('a download in progress does not show on the sound that takes over its row'
   await failDownloads();
 });
 
+test('a download stays in progress after an earlier one in its row ends', async () => {
+  await renderLibrary();
+  const failFirstDownload = suspendDownloads();
+  await pressControl('Download Aortic stenosis');
+  fireEvent.changeText(screen.getByLabelText('Search sounds and findings'), 'rales');
+  const failSecondDownload = suspendDownloads();
+  await pressControl('Download Fine crackles');
+  await failFirstDownload();
+  expect(screen.getByRole('button', { name: 'Download Fine crackles' })).toBeBusy();
+  await failSecondDownload();
+});
+
 test('playing a locked sound opens the Paywall', async () => {
   await renderLibrary(freeRoutes);
   await pressControl('Play Aortic stenosis');

@@ -1,3 +1,4 @@
+import without from 'lodash/without';
 import { type ReactElement, useState } from 'react';
 
 import type { Tone } from '@/src/components/ui';
@@ -10,21 +11,19 @@ import { useSoundDownloads } from './useSoundDownloads';
 type Props = { sound: Sound; tone?: Tone };
 
 export function SoundDownloadButton({ sound, tone }: Props): ReactElement {
-  const downloads = useSoundDownloads([sound], useMediaDownload());
-  // A list reuses this button for other sounds, which must not show the download in progress.
-  const [startedSoundId, setStartedSoundId] = useState<string>();
-  const isDownloading = downloads.isDownloading && startedSoundId === sound.id;
+  const { download, cancel } = useMediaDownload();
+  // A list reuses this button for other sounds, so it tracks each sound's download separately.
+  const [downloadingSoundIds, setDownloadingSoundIds] = useState<string[]>([]);
 
-  function startDownload(): void {
-    setStartedSoundId(sound.id);
-    downloads.start();
+  function downloadSound(urls: string[]): Promise<void> {
+    setDownloadingSoundIds((ids) => [...ids, sound.id]);
+    return download(urls).finally(() => setDownloadingSoundIds((ids) => without(ids, sound.id)));
   }
 
-  return (
-    <DownloadControl
-      title={sound.title}
-      downloads={{ ...downloads, isDownloading, start: startDownload }}
-      tone={tone}
-    />
-  );
+  const downloads = useSoundDownloads([sound], {
+    isDownloading: downloadingSoundIds.includes(sound.id),
+    download: downloadSound,
+    cancel,
+  });
+  return <DownloadControl title={sound.title} downloads={downloads} tone={tone} />;
 }
