@@ -1,12 +1,13 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { Button, Skeleton, Text } from '@/src/components/ui';
+import { Button, Skeleton } from '@/src/components/ui';
 import { useGetStaffInvitationQuery } from '@/src/data/api';
 import { getErrorMessage } from '@/src/data/errorMessages';
 import { hasErrorCode } from '@/src/data/requestError';
 
 import { AuthLayout } from '../AuthLayout';
+import { InvalidLinkNotice } from './InvalidLinkNotice';
 import { InvitationOffer } from './InvitationOffer';
 import { LeaveLinkButton } from './LeaveLinkButton';
 
@@ -22,16 +23,9 @@ export function InvitationScreen(): ReactElement {
   if (invitation) return <InvitationOffer invitation={invitation} token={token} />;
   if (hasErrorCode(error, 'invalid_token')) {
     return (
-      <AuthLayout
-        title="This link no longer works"
-        icon={{ name: 'link-variant-off', family: 'warning' }}
-      >
-        <Text tone="secondary">
-          {getErrorMessage(error)} If you still need it, ask the person who invited you to send a
-          new one.
-        </Text>
-        <LeaveLinkButton />
-      </AuthLayout>
+      <InvalidLinkNotice
+        message={`${getErrorMessage(error)} If you still need it, ask the person who invited you to send a new one.`}
+      />
     );
   }
   if (error) {

@@ -7,6 +7,7 @@ import { getErrorMessage } from '@/src/data/errorMessages';
 import { hasErrorCode } from '@/src/data/requestError';
 
 import { AuthLayout } from '../AuthLayout';
+import { InvalidLinkNotice } from './InvalidLinkNotice';
 import { LeaveLinkButton } from './LeaveLinkButton';
 
 /** Waits for a press, because mail scanners open links and must not confirm a stranger's sign-up. */
@@ -24,16 +25,7 @@ export function VerifyEmailScreen(): ReactElement {
   }
   if (hasErrorCode(error, 'invalid_token')) {
     return (
-      <AuthLayout
-        title="This link no longer works"
-        icon={{ name: 'link-variant-off', family: 'warning' }}
-      >
-        <Text tone="secondary">
-          It has expired or was already used. If your email still needs confirming, you can send a
-          new link from Account.
-        </Text>
-        <LeaveLinkButton />
-      </AuthLayout>
+      <InvalidLinkNotice message="It has expired or was already used. If your email still needs confirming, you can send a new link from Account." />
     );
   }
   return (
