@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { ErrorState, SearchField, TabScreen } from '@/src/components/ui';
+import { LoadFailure } from '@/src/components/shared/LoadFailure';
+import { SearchField, TabScreen } from '@/src/components/ui';
 import { type Sound, useListCompletedItemsQuery } from '@/src/data/api';
-import { getErrorMessage } from '@/src/data/errorMessages';
 import { useMediaDownload } from '@/src/hooks/useMediaDownload';
 import { useSoundCatalog } from '@/src/hooks/useSoundCatalog';
 import { useIsSidebarLayout } from '@/src/theme';
@@ -61,11 +61,7 @@ export function LibraryScreen(): ReactElement {
   if (status === 'ready') return <Library sounds={sounds} />;
   return (
     <TabScreen title="Library" width={hasSidebar ? 'wide' : undefined}>
-      <ErrorState
-        title="The Library didn’t load"
-        message={getErrorMessage(error)}
-        onRetry={refetch}
-      />
+      <LoadFailure title="The Library didn’t load" error={error} onRetry={refetch} />
     </TabScreen>
   );
 }

@@ -10,6 +10,7 @@ import { getErrorMessage } from '@/src/data/errorMessages';
 import { selectStoredLesson } from '@/src/data/lessons/lessonContentSlice';
 import { loadLesson } from '@/src/data/lessons/loadLesson';
 import { hasErrorCode } from '@/src/data/requestError';
+import { useIsOnline } from '@/src/hooks/useIsOnline';
 import { useAppDispatch, useAppSelector } from '@/src/hooks/useStore';
 
 import { AttemptSteps } from './AttemptSteps';
@@ -28,6 +29,14 @@ export function LessonPlayer({ summary }: Props): ReactElement {
   const attempt = useAppSelector((state) => selectOpenAttempt(state, id));
   const [startState, setStartState] = useState<StartState>({ status: 'pending' });
   const [readOnlyLesson, setReadOnlyLesson] = useState<Lesson>();
+
+  // Unlike a query, a start is not repeated on reconnection by the API client.
+  const isOnline = useIsOnline();
+  const [wasOnline, setWasOnline] = useState(isOnline);
+  if (isOnline !== wasOnline) {
+    setWasOnline(isOnline);
+    if (isOnline && startState.status === 'failed') setStartState({ status: 'pending' });
+  }
 
   useEffect(() => {
     if (startState.status !== 'pending') return;

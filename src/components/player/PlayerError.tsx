@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { returnToLearn } from '@/src/components/shared/lesson/navigation';
-import { EmptyState, ErrorState, StackScreen } from '@/src/components/ui';
+import { LoadFailure } from '@/src/components/shared/LoadFailure';
+import { EmptyState, StackScreen } from '@/src/components/ui';
 import { getErrorMessage } from '@/src/data/errorMessages';
 import { toRequestError } from '@/src/data/requestError';
-import { useIsOnline } from '@/src/hooks/useIsOnline';
 
 type Props = {
   title?: string;
@@ -17,9 +17,8 @@ type Props = {
 function Explanation({
   error,
   onRetry,
-  offlineMessage = 'This isn’t downloaded yet. Go online to open it, and it will stay on this device.',
+  offlineMessage = 'This isn’t downloaded yet. It will open when you’re back online, and stay on this device.',
 }: Props): ReactElement {
-  const isOnline = useIsOnline();
   const { code, status } = toRequestError(error);
   if (code === 'premium_required') {
     return (
@@ -45,18 +44,7 @@ function Explanation({
       />
     );
   }
-  if (!isOnline) {
-    return (
-      <EmptyState
-        icon="cloud-off-outline"
-        family="neutral"
-        title="This needs a connection"
-        message={offlineMessage}
-        action={{ label: 'Retry', onPress: onRetry }}
-      />
-    );
-  }
-  return <ErrorState message={getErrorMessage(error)} onRetry={onRetry} />;
+  return <LoadFailure error={error} onRetry={onRetry} offlineMessage={offlineMessage} />;
 }
 
 /** Says why an item cannot be opened, and what to do about it. */

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { StepSkeleton } from '@/src/components/shared/lesson/StepSkeleton';
-import { EmptyState, ErrorState, StackScreen } from '@/src/components/ui';
-import { getErrorMessage } from '@/src/data/errorMessages';
+import { LoadFailure } from '@/src/components/shared/LoadFailure';
+import { StackScreen } from '@/src/components/ui';
 import { useIsOnline } from '@/src/hooks/useIsOnline';
 
 type Props = { title: string; error: unknown; onRetry: () => void };
@@ -14,16 +14,7 @@ export function RoundPlaceholder({ title, error, onRetry }: Props): ReactElement
   if (isOnline && !error) return <StepSkeleton title={title} />;
   return (
     <StackScreen title={title} modal>
-      {isOnline ? (
-        <ErrorState message={getErrorMessage(error)} onRetry={onRetry} />
-      ) : (
-        <EmptyState
-          icon="cloud-off-outline"
-          family="neutral"
-          title="No round on this device"
-          message="Connect to the internet to get your next patients."
-        />
-      )}
+      <LoadFailure error={error} onRetry={onRetry} />
     </StackScreen>
   );
 }

@@ -1,5 +1,7 @@
-import { screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 
+import { wentOnline } from '@/src/data/connectivitySlice';
+import { networkError } from '@/src/testing/fakeApi';
 import { listAudibleUrls } from '@/src/testing/fakeAudio';
 import { pressControl } from '@/src/testing/interactions';
 import { renderScreen } from '@/src/testing/renderScreen';
@@ -41,4 +43,19 @@ test('the address holds the chosen sound', async () => {
 test('a link that names the same sound twice falls back to the closest look-alike', async () => {
   await renderComparison('?otherSoundId=mitral-regurgitation');
   expect(screen.getByRole('heading', { name: 'Aortic stenosis' })).toBeOnTheScreen();
+});
+
+test('offline without a stored catalog, loads the sound on reconnection', async () => {
+  const { store, fakeApi } = await renderScreen(<CompareScreen />, {
+    path: 'sounds/[soundId]/compare',
+    url: '/sounds/mitral-regurgitation/compare',
+    routes: { ...catalogRoutes, 'GET /sounds': networkError },
+    isOnline: false,
+  });
+  await screen.findByText('This needs a connection');
+
+  Object.assign(fakeApi.routes, catalogRoutes);
+  act(() => void store.dispatch(wentOnline()));
+
+  expect(await screen.findByText('Start listening')).toBeVisible();
 });

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
+import { wentOnline } from '@/src/data/connectivitySlice';
 import { cacheMedia } from '@/src/data/media/mediaCache';
 import { listDownloadUrls } from '@/src/data/sounds/clip';
 import { freeEntitlement } from '@/src/testing/entitlements';
@@ -207,4 +208,17 @@ test('Retry loads the catalog after a failure', async () => {
   Object.assign(fakeApi.routes, catalogRoutes);
   await pressControl('Retry');
   expect(await screen.findByText('Mitral regurgitation')).toBeOnTheScreen();
+});
+
+test('offline without a stored catalog, loads it on reconnection', async () => {
+  const { store, fakeApi } = await renderScreen(<LibraryScreen />, {
+    routes: { ...catalogRoutes, 'GET /sounds': networkError },
+    isOnline: false,
+  });
+  await screen.findByText('This needs a connection');
+
+  Object.assign(fakeApi.routes, catalogRoutes);
+  act(() => void store.dispatch(wentOnline()));
+
+  expect(await screen.findByText('Mitral regurgitation')).toBeVisible();
 });

@@ -1,7 +1,7 @@
 import { act, screen } from 'expo-router/testing-library';
 
 import type { Block, Lesson } from '@/src/data/api';
-import { wentOffline } from '@/src/data/connectivitySlice';
+import { wentOffline, wentOnline } from '@/src/data/connectivitySlice';
 import { freeEntitlement } from '@/src/testing/entitlements';
 import { createErrorResponse, type FakeRoutes, networkError } from '@/src/testing/fakeApi';
 import { listAudibleUrls } from '@/src/testing/fakeAudio';
@@ -170,6 +170,24 @@ test('Retry opens an item whose start failed', async () => {
   await pressControl('Retry');
 
   expect(screen.getByText('Prompt of q1')).toBeVisible();
+});
+
+test('offline, an item that is not downloaded opens on reconnection', async () => {
+  const { store, fakeApi } = await renderScreen(<PlayerScreen />, {
+    ...location,
+    routes: {
+      ...buildLessonRoutes(quiz),
+      'POST /attempts/start': networkError,
+      [`GET /lessons/${quiz.id}`]: networkError,
+    },
+    isOnline: false,
+  });
+  await screen.findByText('This needs a connection');
+
+  Object.assign(fakeApi.routes, buildLessonRoutes(quiz));
+  act(() => void store.dispatch(wentOnline()));
+
+  expect(await screen.findByText('Prompt of q1')).toBeVisible();
 });
 
 test('a quiz with no attempts left leads to the review of its best attempt', async () => {

@@ -1,5 +1,6 @@
-import { screen, waitFor } from 'expo-router/testing-library';
+import { act, screen, waitFor } from 'expo-router/testing-library';
 
+import { wentOnline } from '@/src/data/connectivitySlice';
 import { selectPracticeSession } from '@/src/data/practice/practiceSlice';
 import { selectSubmissions } from '@/src/data/submissions/submissionSelectors';
 import { networkError } from '@/src/testing/fakeApi';
@@ -89,4 +90,17 @@ test('plans the next round once the answers have synced', async () => {
   await pressControl('Finish');
 
   await waitFor(() => expect(fakeApi.getRequests('GET /practice/round')).toHaveLength(2));
+});
+
+test('offline without a stored round, loads one on reconnection', async () => {
+  const { store, fakeApi } = await renderScreen(<DailyPracticeScreen />, {
+    routes: { ...catalogRoutes, 'GET /practice/round': networkError },
+    isOnline: false,
+  });
+  await screen.findByText('This needs a connection');
+
+  fakeApi.routes['GET /practice/round'] = { dueCount: 1, newSoundIds: [], items: [item] };
+  act(() => void store.dispatch(wentOnline()));
+
+  expect(await screen.findByText('What do you hear?')).toBeVisible();
 });

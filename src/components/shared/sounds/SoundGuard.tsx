@@ -1,9 +1,9 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { EmptyState, ErrorState, Skeleton, SkeletonRows, StackScreen } from '@/src/components/ui';
+import { LoadFailure } from '@/src/components/shared/LoadFailure';
+import { EmptyState, Skeleton, SkeletonRows, StackScreen } from '@/src/components/ui';
 import type { Sound } from '@/src/data/api';
-import { getErrorMessage } from '@/src/data/errorMessages';
 import { useIsContentLocked } from '@/src/hooks/useIsContentLocked';
 import { useSoundCatalog } from '@/src/hooks/useSoundCatalog';
 import { radii } from '@/src/theme';
@@ -27,11 +27,7 @@ export function SoundGuard({ children }: Props): ReactElement {
         </>
       )}
       {status === 'error' && (
-        <ErrorState
-          title="This sound didn’t load"
-          message={getErrorMessage(error)}
-          onRetry={refetch}
-        />
+        <LoadFailure title="This sound didn’t load" error={error} onRetry={refetch} />
       )}
       {status === 'ready' && !sound && (
         <EmptyState
