@@ -21,7 +21,7 @@ export function ClassOverview({ classInfo }: Props): ReactElement {
     <>
       {licenseEnded && (
         <Banner
-          family="warning"
+          family="error"
           title="Your license has ended"
           message="Students can’t join or open licensed content until your admin renews it. You can still read and export results."
         />

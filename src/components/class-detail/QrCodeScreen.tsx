@@ -48,9 +48,9 @@ export function QrCodeScreen(): ReactElement {
   return (
     <StackScreen title={query.data?.name ?? 'Class'} modal width="wide">
       <QueryContent query={query} errorTitle="The QR code didn’t load" skeleton={skeleton}>
-        {({ joinUrl, joinCode, studentCount }) => (
+        {({ joinUrl, joinCode, studentCount, licenseEnded }) => (
           <>
-            {warning && <Banner family="warning" message={warning} />}
+            {warning && <Banner family={licenseEnded ? 'error' : 'warning'} message={warning} />}
             <View style={[styles.content, isLandscape && styles.landscape]}>
               <JoinQrCode url={joinUrl} size={size} />
               <View style={styles.caption}>

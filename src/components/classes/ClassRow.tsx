@@ -26,7 +26,7 @@ export function ClassRow({ classInfo }: Props): ReactElement {
     >
       {!archived && licenseEnded && (
         <View style={styles.badge}>
-          <Badge label="License ended" family="warning" />
+          <Badge label="License ended" family="error" />
         </View>
       )}
       {!archived && !licenseEnded && nextDueAt && (

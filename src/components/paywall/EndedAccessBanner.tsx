@@ -29,7 +29,7 @@ export function EndedAccessBanner(): ReactElement | null {
   if (!latestGrant) return null;
   return (
     <Banner
-      family="warning"
+      family="error"
       icon="calendar-remove-outline"
       title={latestGrant.title}
       message={latestGrant.message}
