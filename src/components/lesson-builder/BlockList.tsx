@@ -42,6 +42,8 @@ export function BlockList({ lessonId, blocks, problems, scrollRef }: Props): Rea
       rowGap={spacing.sm}
       customHandle
       dragActivationDelay={0}
+      // Activation takes two frames, in which a quick drag exceeds the default offset of 5 pt.
+      dragActivationFailOffset={Infinity}
       activeItemScale={1.02}
       overDrag="vertical"
       itemEntering={null}
