@@ -8,7 +8,14 @@ import type {
   StudentAssignment,
 } from '@/src/data/api';
 
-import { callApi, createSubscriber, expect, openSignedIn, test } from './support';
+import {
+  callApi,
+  createSubscriber,
+  expect,
+  openSignedIn,
+  test,
+  waitForStoredState,
+} from './support';
 import { answerQuestions, chooseAnswer, createAssignedStudent } from './support/lessons';
 
 const QUIZ = { type: 'quiz', title: 'Murmur check', timeLimitMin: null } as const;
@@ -118,6 +125,7 @@ test('a reload resumes at the same step', async ({ page }) => {
   await openAssignment(page);
   await answerQuestions(page, [0, 1]);
   await expect(page.getByText('What do you hear in patient 3?')).toBeVisible();
+  await waitForStoredState(page, 'attempts', /stepIndex\\":2/);
 
   await page.reload();
 

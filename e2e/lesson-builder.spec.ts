@@ -1,7 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 
-import { createDemoSession, createLearner, expect, openSignedIn, test } from './support';
+import {
+  createDemoSession,
+  createLearner,
+  expect,
+  openSignedIn,
+  test,
+  waitForStoredState,
+} from './support';
 import { assignLesson, createClass, joinClass } from './support/classes';
 
 const FIXTURE_DIRECTORY = 'server/tests/fixtures/uploads';
@@ -23,6 +30,8 @@ async function startLesson(page: Page, type: string) {
 async function addBlock(page: Page, kind: string) {
   await getButton(page, 'Add a block').click();
   await page.getByRole('dialog').getByText(kind, { exact: true }).click();
+  // The sheet traps focus until it has faded out.
+  await expect(page.getByRole('dialog')).toHaveCount(0);
 }
 
 async function addTextBlock(page: Page, text: string) {
@@ -129,14 +138,26 @@ test('a dragged block keeps its position after a reload and in the preview', asy
   await page.mouse.move(target!.x, target!.y - 10, { steps: 30 });
   await page.mouse.up();
   await expect(getButton(page, /Auscultate/)).toContainText('1 · Text');
-  await page.waitForFunction(() =>
-    /Auscultate.*Inspect/.test(localStorage['bellside.lessonEdits']),
-  );
+  await waitForStoredState(page, 'lessonEdits', /Auscultate.*Inspect/);
   await page.reload();
   await getButton(page, 'Preview as a student').click();
 
   await expect(page.getByText('1 of 2')).toBeVisible();
   await expect(page.getByText('Auscultate').filter({ visible: true })).toBeVisible();
+});
+
+test('a drag that starts at speed moves the block', async ({ page }) => {
+  await startLesson(page, 'Lesson');
+  await addTextBlock(page, 'Inspect');
+  await addTextBlock(page, 'Auscultate');
+  await page.getByLabel('Drag to move block 2').hover();
+  const firstHandle = page.getByLabel('Drag to move block 1');
+  const { x, y } = (await firstHandle.boundingBox())!;
+
+  await page.mouse.down();
+  await page.mouse.move(x, y, { steps: 4 });
+
+  await expect.poll(async () => (await firstHandle.boundingBox())!.y).toBeGreaterThan(y + 40);
 });
 
 test('offline, a lesson can be edited but not sent', async ({ page, context }) => {

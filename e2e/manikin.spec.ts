@@ -6,6 +6,20 @@ import { callApi, createLearner, createSubscriber, expect, openSignedIn, test } 
 
 const SUCCESS_COLOR = 'rgb(23, 115, 62)';
 const ERROR_COLOR = 'rgb(192, 39, 29)';
+const CAMERA_ANIMATION_MS = 260;
+
+/** The camera starts to move a few frames after a change of layout, so one equal frame is too few. */
+async function waitForStableBodyBox(page: Page) {
+  const body = page.getByTestId('manikin-body');
+  let box = await body.boundingBox();
+  await expect(async () => {
+    const previousBox = box;
+    await page.waitForTimeout(CAMERA_ANIMATION_MS);
+    box = await body.boundingBox();
+    expect(box).toEqual(previousBox);
+  }).toPass();
+  return box!;
+}
 
 /** Returns the site's position on the page, from the body's box: markers may be hidden. */
 async function getSitePosition(
@@ -16,9 +30,7 @@ async function getSitePosition(
 ) {
   const sites = await callApi<AuscultationSite[]>(session, 'GET', '/sites');
   const [site] = sites.filter(({ id, manikinSex }) => id === siteId && manikinSex === sex);
-  const body = page.getByTestId('manikin-body');
-  await (await body.elementHandle())?.waitForElementState('stable');
-  const box = await body.evaluate((element) => element.getBoundingClientRect().toJSON());
+  const box = await waitForStableBodyBox(page);
   return { x: box.x + site.x * box.width, y: box.y + site.y * box.height };
 }
 

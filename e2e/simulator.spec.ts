@@ -1,7 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
 import { getPorts, LOOPBACK_ADDRESS } from '../dev/scripts/standIns';
-import { createDemoSession, expect, openSignedIn, pauseClock, test } from './support';
+import {
+  createDemoSession,
+  expect,
+  openSignedIn,
+  pauseClock,
+  test,
+  waitForStoredState,
+} from './support';
 import { SERVER_PORT } from './support/settings';
 
 const MANIKIN_ADDRESS = `${LOOPBACK_ADDRESS}:${getPorts(SERVER_PORT).manikin}`;
@@ -62,6 +69,7 @@ test('a scenario is sent over WebSocket, still plays after a reload, and stops',
 
   await page.getByRole('radio', { name: 'Rates' }).click();
   await pressButton(page, 'Increase heart rate');
+  await waitForStoredState(page, 'simulator', /heartRate\\":105/);
   await page.reload();
   await expect(page.getByText('1 unsent')).toBeVisible();
   await pressButton(page, 'Send');
@@ -95,6 +103,7 @@ test('without internet a saved scenario is sent, and saving is disabled', async 
   await openSimulator(page);
   await page.getByRole('button', { name: /^Asthma attack/ }).click();
   await saveScenario(page, name);
+  await waitForStoredState(page, 'simulator', /sourceId\\":\\"[\da-f-]{36}/);
 
   await page.route('**/api/**', (route) => route.abort());
   await page.reload();

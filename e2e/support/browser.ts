@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import type { Session } from '@/src/data/api';
 
@@ -31,6 +31,13 @@ export async function openSignedIn(
     },
   });
   await page.goto(path);
+}
+
+/** Call before a reload, because a slice is written to storage after the screen has updated. */
+export function waitForStoredState(page: Page, sliceName: string, pattern: RegExp): Promise<void> {
+  return expect
+    .poll(() => page.evaluate((key) => localStorage.getItem(key) ?? '', `bellside.${sliceName}`))
+    .toMatch(pattern);
 }
 
 /** Moves the page's installed clock forward, which runs each pending timer once, and pauses it. */
