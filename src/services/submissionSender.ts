@@ -1,26 +1,37 @@
 import { api } from '@/src/data/api';
 import { toRequestError } from '@/src/data/requestError';
-import type { AppThunk, RestoredStore } from '@/src/data/store';
+import type { AppStore, AppThunk, RestoredStore } from '@/src/data/store';
 import type { MutationName, Submission } from '@/src/data/submissions/submission';
 import { selectNextSubmission } from '@/src/data/submissions/submissionSelectors';
 import { submissionFailed, submissionRemoved } from '@/src/data/submissions/submissionsSlice';
 
 /** The shape that all mutations share. `enqueueSubmission` has checked the type of `args`. */
 type Mutation = {
-  initiate(args: unknown, options: { track: boolean }): AppThunk<{ unwrap(): Promise<unknown> }>;
+  initiate(
+    args: unknown,
+    options: { track: boolean },
+  ): AppThunk<{ unwrap(): Promise<unknown>; abort(): void }>;
 };
 
-function sendSubmission({ id, endpoint, args }: Submission): AppThunk<Promise<void>> {
-  return async (dispatch) => {
-    try {
-      const mutation: Mutation = api.endpoints[endpoint as MutationName];
-      await dispatch(mutation.initiate(args, { track: false })).unwrap();
-      dispatch(submissionRemoved(id));
-    } catch (cause) {
-      const error = toRequestError(cause);
-      dispatch(submissionFailed({ id, error, failedAt: Date.now(), jitter: Math.random() }));
-    }
-  };
+/** Aborts if the submission leaves the queue, so that its replacement does not wait for a timeout. */
+async function sendRequest(store: AppStore, { id, endpoint, args }: Submission): Promise<void> {
+  const mutation: Mutation = api.endpoints[endpoint as MutationName];
+  const request = store.dispatch(mutation.initiate(args, { track: false }));
+  const unsubscribe = store.subscribe(() => {
+    if (!store.getState().submissions.items.some((item) => item.id === id)) request.abort();
+  });
+  await request.unwrap().finally(unsubscribe);
+}
+
+async function sendSubmission(store: AppStore, submission: Submission): Promise<void> {
+  const { id } = submission;
+  try {
+    await sendRequest(store, submission);
+    store.dispatch(submissionRemoved(id));
+  } catch (cause) {
+    const error = toRequestError(cause);
+    store.dispatch(submissionFailed({ id, error, failedAt: Date.now(), jitter: Math.random() }));
+  }
 }
 
 /** Sends the signed-in account's due submissions, one at a time. Returns a function that stops. */
@@ -45,7 +56,7 @@ export function startSubmissionSender({ store, persistor }: RestoredStore): () =
     await persistor.flush();
     // During the write, the account may have changed or the submission may have been replaced.
     if (selectNextSubmission(store.getState())?.id === submission.id) {
-      await store.dispatch(sendSubmission(submission));
+      await sendSubmission(store, submission);
     }
     isSending = false;
     void sendNextSubmission();
