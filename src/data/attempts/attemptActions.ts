@@ -1,3 +1,5 @@
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
+
 import { removeCachedMedia } from '../media/mediaCache';
 import { selectCachedFiles } from '../media/mediaCacheSlice';
 import { getServerTime } from '../serverClockSlice';
@@ -9,9 +11,13 @@ import { createAnswer } from './answers';
 import {
   answerGiven,
   attemptFinished,
+  attemptOpened,
   selectLatestResult,
+  selectOpenAttempt,
   selectOpenAttemptById,
+  stepChanged,
 } from './attemptsSlice';
+import type { OpenAttempt } from './openAttempt';
 
 const selectQueuedAnswers = createSubmissionsSelector('saveAnswer');
 
@@ -24,7 +30,8 @@ export function recordAnswer(
   return (dispatch, getState) => {
     const attempt = selectOpenAttemptById(getState(), attemptId);
     if (!attempt) return;
-    const answer = createAnswer(attempt.answers, blockId, selectedIndexes);
+    const elapsedSec = differenceInSeconds(getServerTime(getState()), attempt.startedAt);
+    const answer = createAnswer(attempt.answers, blockId, selectedIndexes, elapsedSec);
     dispatch(answerGiven({ attemptId, answer }));
     if (!attempt.isOnServer) return;
     dispatch(
@@ -35,6 +42,24 @@ export function recordAnswer(
         key: `${attemptId}:${blockId}`,
       }),
     );
+  };
+}
+
+/**
+ * Makes `attempt` its lesson's open attempt. If it has no answers and replaces an attempt at the
+ * same version that was outside its assignment, it takes over that one's answers and step.
+ */
+export function replaceOpenAttempt(attempt: OpenAttempt): AppThunk {
+  return (dispatch, getState) => {
+    const { id, lessonId, lessonVersionId, assignmentId, answers } = attempt;
+    const previous = selectOpenAttempt(getState(), lessonId);
+    dispatch(attemptOpened(attempt));
+    if (previous?.lessonVersionId !== lessonVersionId || answers.length > 0) return;
+    if (assignmentId === null || assignmentId === previous.assignmentId) return;
+    for (const { blockId, selectedIndexes } of previous.answers) {
+      dispatch(recordAnswer(id, blockId, selectedIndexes));
+    }
+    dispatch(stepChanged({ attemptId: id, stepIndex: previous.stepIndex }));
   };
 }
 

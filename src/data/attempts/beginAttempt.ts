@@ -9,6 +9,7 @@ import { listSteps } from '../lessons/steps';
 import { isServerFailure, type RequestError, toRequestError } from '../requestError';
 import { getServerTime } from '../serverClockSlice';
 import type { AppThunk } from '../store';
+import { replaceOpenAttempt } from './attemptActions';
 import { attemptDiscarded, attemptOpened, selectOpenAttempt } from './attemptsSlice';
 import { toOpenAttempt } from './openAttempt';
 import { selectIsResultPending, selectUnsyncedAttempts } from './unsyncedAttempts';
@@ -31,24 +32,31 @@ function startOnServer(
     const timer = timeoutMs === undefined ? undefined : setTimeout(request.abort, timeoutMs);
     const detail = await request.unwrap().finally(() => clearTimeout(timer));
     if (detail.lesson) dispatch(lessonStored(detail.lesson));
-    dispatch(attemptOpened(toOpenAttempt(detail)));
+    dispatch(replaceOpenAttempt(toOpenAttempt(detail)));
   };
 }
 
 function startOnDevice(id: string, lesson: Lesson): AppThunk {
   return (dispatch, getState) => {
     const state = getState();
-    const saved = selectOpenAttempt(state, lesson.id);
-    if (saved?.lessonVersionId === lesson.versionId) return void dispatch(attemptOpened(saved));
-
     const now = getServerTime(state);
-    const assignment = findLessonAssignment(
-      listOpenAssignments(selectAssignments(state) ?? [], selectUnsyncedAttempts(state), now),
-      lesson.id,
+    const assignments = listOpenAssignments(
+      selectAssignments(state) ?? [],
+      selectUnsyncedAttempts(state),
+      now,
     );
+    const assignment = findLessonAssignment(assignments, lesson.id);
+
+    const saved = selectOpenAttempt(state, lesson.id);
+    const isOutsideAssignment =
+      assignment !== undefined && assignments.every(({ id }) => id !== saved?.assignmentId);
+    if (saved?.lessonVersionId === lesson.versionId && !isOutsideAssignment) {
+      return void dispatch(attemptOpened(saved));
+    }
+
     if (assignment?.attemptsLeft === 0) throw ATTEMPTS_EXHAUSTED;
     dispatch(
-      attemptOpened({
+      replaceOpenAttempt({
         id,
         lessonId: lesson.id,
         lessonTitle: lesson.title,

@@ -7,6 +7,7 @@ import { createErrorResponse, type FakeRoutes, networkError } from '@/src/testin
 import {
   ATTEMPT_ID,
   buildAssignment,
+  buildAttempt,
   buildDetail,
   buildLessonRoutes,
   quiz,
@@ -20,7 +21,7 @@ import {
 } from '@/src/testing/testStore';
 
 import { finishAttempt, recordAnswer } from '../attemptActions';
-import { selectLatestResult, selectOpenAttempt } from '../attemptsSlice';
+import { selectLatestResult, selectOpenAttempt, stepChanged } from '../attemptsSlice';
 import { beginAttempt } from '../beginAttempt';
 import { selectUnsyncedAttempts } from '../unsyncedAttempts';
 
@@ -29,7 +30,7 @@ const SUBMIT_ROUTE = 'POST /attempts';
 
 let stopSender = () => {};
 
-beforeEach(() => jest.useFakeTimers());
+beforeEach(() => jest.useFakeTimers({ now: new Date(buildAttempt(quiz).startedAt) }));
 afterEach(() => stopSender());
 
 async function advanceTime<Result>(milliseconds: number, promise?: Promise<Result>) {
@@ -211,4 +212,126 @@ test('a download does not replace the version of an open attempt', async () => {
   const lesson = await context.store.dispatch(loadLesson(quiz.id));
 
   expect(lesson.versionId).toBe('murmurs-quiz-v1');
+});
+
+describe('a quiz that is assigned while an attempt is open', () => {
+  const assignedDetail = ({ body }) =>
+    buildDetail(quiz, {
+      attempt: buildAttempt(quiz, { id: body.id, assignmentId: 'assignment-1' }),
+    });
+
+  async function receiveAssignments({ store, fakeApi }: TestStore, assignments) {
+    fakeApi.routes['GET /me/assignments'] = assignments;
+    await store.dispatch(
+      api.endpoints.listMyAssignments.initiate(undefined, { forceRefetch: true }),
+    );
+  }
+
+  async function assignAfterFirstAnswer(assignment = buildAssignment(quiz)) {
+    const context = await launchApp();
+    await context.store.dispatch(beginAttempt(quiz.id));
+    await selectAnswer(context, 'q1', [1]);
+    context.store.dispatch(stepChanged({ attemptId: ATTEMPT_ID, stepIndex: 1 }));
+    await receiveAssignments(context, [assignment]);
+    return context;
+  }
+
+  test('continues offline as a new attempt of the assignment', async () => {
+    const context = await assignAfterFirstAnswer();
+    context.store.dispatch(wentOffline());
+
+    await context.store.dispatch(beginAttempt(quiz.id));
+
+    expect(getAttempt(context).id).not.toBe(ATTEMPT_ID);
+    expect(getAttempt(context)).toMatchObject({
+      assignmentId: 'assignment-1',
+      stepIndex: 1,
+      answers: [{ blockId: 'q1', selectedIndexes: [1] }],
+    });
+  });
+
+  test("sends its answers to the server's new attempt", async () => {
+    const context = await assignAfterFirstAnswer();
+    context.fakeApi.routes['POST /attempts/start'] = assignedDetail;
+
+    await context.store.dispatch(beginAttempt(quiz.id));
+    await advanceTime(10);
+
+    expect(listBodies(context, `PUT /attempts/${getAttempt(context).id}/answers`)).toMatchObject([
+      { blockId: 'q1', selectedIndexes: [1] },
+    ]);
+  });
+
+  test('is refused offline when the assignment has no attempts left', async () => {
+    const context = await assignAfterFirstAnswer(buildAssignment(quiz, { endedCount: 2 }));
+    context.store.dispatch(wentOffline());
+
+    await expect(context.store.dispatch(beginAttempt(quiz.id))).rejects.toMatchObject({
+      code: 'attempts_exhausted',
+    });
+  });
+
+  test('moves from an assignment that is past due to the open one', async () => {
+    const context = await launchOfflineWithDownload({
+      'GET /me/assignments': [buildAssignment(quiz)],
+    });
+    await context.store.dispatch(beginAttempt(quiz.id));
+    await receiveAssignments(context, [
+      buildAssignment(quiz, { dueAt: '2020-02-01T00:00:00Z' }),
+      buildAssignment(quiz, { id: 'assignment-2' }),
+    ]);
+
+    await context.store.dispatch(beginAttempt(quiz.id));
+
+    expect(getAttempt(context).assignmentId).toBe('assignment-2');
+  });
+
+  test('keeps its assignment while that one is open', async () => {
+    const context = await launchOfflineWithDownload({
+      'GET /me/assignments': [buildAssignment(quiz)],
+    });
+    await context.store.dispatch(beginAttempt(quiz.id));
+    await receiveAssignments(context, [
+      buildAssignment(quiz, { id: 'assignment-2' }),
+      buildAssignment(quiz),
+    ]);
+
+    await context.store.dispatch(beginAttempt(quiz.id));
+
+    expect(getAttempt(context).assignmentId).toBe('assignment-1');
+  });
+});
+
+describe("an answer's sequence", () => {
+  async function answerAt(...times: string[]) {
+    const context = await launchApp();
+    await context.store.dispatch(beginAttempt(quiz.id));
+    for (const time of times) {
+      jest.setSystemTime(new Date(time));
+      await selectAnswer(context, 'q1');
+    }
+    return listBodies(context, ANSWER_ROUTE).map(({ sequence }) => sequence);
+  }
+
+  test('is the seconds since the start, so that the later of two devices wins', async () => {
+    expect(await answerAt('2026-01-05T09:02:00Z')).toEqual([120]);
+  });
+
+  test('increases after the device clock is set back', async () => {
+    expect(await answerAt('2026-01-05T09:02:00Z', '2020-01-01T00:00:00Z')).toEqual([120, 121]);
+  });
+
+  test('fits a 32-bit integer when the device clock is a century fast', async () => {
+    expect(await answerAt('2126-01-05T09:00:00Z', '2126-01-05T09:01:00Z')).toEqual([
+      1_073_741_824, 1_073_741_825,
+    ]);
+  });
+});
+
+test('a submission does not wait for a stalled answer', async () => {
+  const context = await launchApp({ [ANSWER_ROUTE]: () => new Promise(() => {}) });
+
+  await completeQuiz(context);
+
+  expect(listBodies(context, SUBMIT_ROUTE)).toHaveLength(1);
 });
