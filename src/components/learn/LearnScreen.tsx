@@ -2,6 +2,7 @@ import { useFocusEffect } from 'expo-router';
 import { type ReactElement, useCallback, useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
 
+import { useEndedAttemptRemoval } from '@/src/components/shared/attempts/useEndedAttemptRemoval';
 import { LoadFailure } from '@/src/components/shared/LoadFailure';
 import { ChipRow, type Option, SkeletonRows, TabScreen } from '@/src/components/ui';
 import { selectLatestResult } from '@/src/data/attempts/attemptsSlice';
@@ -35,6 +36,7 @@ export function LearnScreen(): ReactElement {
   const [isRefreshing, setIsRefreshing] = useState(false);
   const scrollRef = useRef<ScrollView>(null);
   useRefetchOnScreenFocus(refetch);
+  useEndedAttemptRemoval(lessons);
 
   const resultId = result?.id;
   const revealedResultId = useRef(resultId);
