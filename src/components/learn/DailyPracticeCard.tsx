@@ -8,7 +8,7 @@ import { WaveformBars } from '@/src/components/shared/audio';
 import { useNextRound } from '@/src/components/shared/practice/useNextRound';
 import {
   useDiscardedClipRemoval,
-  useRoundMedia,
+  useNextRoundMedia,
 } from '@/src/components/shared/practice/useRoundMedia';
 import { categoryArtwork } from '@/src/components/shared/sounds/categoryArtwork';
 import { Card, Icon, Text, useLayoutWidth } from '@/src/components/ui';
@@ -32,7 +32,7 @@ function describePractice(
   if (session)
     return `Continue at step ${session.stepIndex + 1} of ${listSteps(session.round).length}`;
   if (round?.dueCount) return `${formatCount(round.dueCount, 'sound')} to review · about 5 min`;
-  if (isDoneToday) return 'Done for today · another round is ready';
+  if (isDoneToday) return round ? 'Done for today · another round is ready' : 'Done for today';
   const newCount = round?.newSoundIds.length;
   if (newCount) return `${formatCount(newCount, 'new sound')} · about 5 min`;
   return 'New patients · about 5 min';
@@ -49,7 +49,7 @@ export function DailyPracticeCard(): ReactElement {
     round,
     lastPracticeTime !== null && isToday(lastPracticeTime),
   );
-  useRoundMedia(round);
+  useNextRoundMedia();
   useDiscardedClipRemoval();
 
   return (

@@ -10,6 +10,8 @@ import { createSession, type PracticeSession } from './practiceSession';
 
 type PracticeState = {
   nextRound: PracticeRound | null;
+  /** A newer plan, which waits here while only `nextRound` is downloaded. */
+  replacementRound: PracticeRound | null;
   /** Epoch milliseconds, or null once something has changed what the next round should hold. */
   plannedAt: number | null;
   /** The entitlement that `nextRound` was planned for. */
@@ -25,6 +27,7 @@ const MAX_PLAN_AGE_MS = 6 * 60 * 60 * 1000;
 
 const initialState: PracticeState = {
   nextRound: null,
+  replacementRound: null,
   plannedAt: null,
   hasPremium: false,
   session: null,
@@ -45,6 +48,14 @@ const practiceSlice = createSlice({
       if (state.session || !state.nextRound) return;
       state.session = createSession(state.nextRound);
       state.nextRound = null;
+      discardClips(state, state.replacementRound);
+      state.replacementRound = null;
+    },
+    nextRoundReplaced: (state) => {
+      if (!state.replacementRound) return;
+      discardClips(state, state.nextRound);
+      state.nextRound = state.replacementRound;
+      state.replacementRound = null;
     },
     practiceChanged: (state, { payload }: PayloadAction<PracticeSession>) => {
       state.session = payload;
@@ -68,8 +79,9 @@ const practiceSlice = createSlice({
     } = api.endpoints;
     builder
       .addMatcher(getPracticeRound.matchFulfilled, (state, { payload, meta }) => {
-        discardClips(state, state.nextRound);
-        state.nextRound = payload;
+        discardClips(state, state.replacementRound);
+        if (state.nextRound) state.replacementRound = payload;
+        else state.nextRound = payload;
         state.plannedAt = meta.fulfilledTimeStamp;
       })
       .addMatcher(getPracticeDrill.matchFulfilled, (state, { payload }) => {
@@ -88,16 +100,23 @@ const practiceSlice = createSlice({
   },
   selectors: {
     selectNextRound: (state) => state.nextRound,
+    selectReplacementRound: (state) => state.replacementRound,
     selectPracticeSession: (state) => state.session,
     selectLastPracticeTime: (state) => state.lastFinishedAt,
     selectDiscardedClips: (state) => state.discardedClips,
   },
 });
 
-export const { practiceStarted, practiceChanged, practiceFinished, discardedClipsRemoved } =
-  practiceSlice.actions;
+export const {
+  practiceStarted,
+  nextRoundReplaced,
+  practiceChanged,
+  practiceFinished,
+  discardedClipsRemoved,
+} = practiceSlice.actions;
 export const {
   selectNextRound,
+  selectReplacementRound,
   selectPracticeSession,
   selectLastPracticeTime,
   selectDiscardedClips,
@@ -121,6 +140,7 @@ const roundSchema = z.object({
 export const practiceReducer = persistSlice(practiceSlice, {
   schema: z.object({
     nextRound: roundSchema.nullable(),
+    replacementRound: roundSchema.nullable().default(null),
     plannedAt: z.number().nullable(),
     hasPremium: z.boolean(),
     session: z
