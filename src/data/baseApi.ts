@@ -1,4 +1,4 @@
-import { createApi } from '@reduxjs/toolkit/query/react';
+import { createApi, retry } from '@reduxjs/toolkit/query/react';
 
 import { baseQuery } from './baseQuery';
 
@@ -6,7 +6,8 @@ const STALE_AFTER_SEC = 30;
 
 /** The API without endpoints. `generated/api.ts` injects them; import the result from `api.ts`. */
 export const baseApi = createApi({
-  baseQuery,
+  // An endpoint opts in to retries with a `retryCondition` in its `extraOptions`.
+  baseQuery: retry(baseQuery, { maxRetries: 0 }),
   refetchOnFocus: true,
   refetchOnReconnect: true,
   refetchOnMountOrArgChange: STALE_AFTER_SEC,

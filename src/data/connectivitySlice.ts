@@ -12,15 +12,22 @@ export const {
 
 const connectivitySlice = createSlice({
   name: 'connectivity',
-  initialState: { isOnline: true },
+  initialState: { isOnline: true, foregroundCount: 0 },
   reducers: {},
   extraReducers: (builder) => {
     builder
-      .addCase(wentOnline, () => ({ isOnline: true }))
-      .addCase(wentOffline, () => ({ isOnline: false }));
+      .addCase(wentOnline, (state) => ({ ...state, isOnline: true }))
+      .addCase(wentOffline, (state) => ({ ...state, isOnline: false }))
+      .addCase(appForegrounded, (state) => {
+        state.foregroundCount += 1;
+      });
   },
-  selectors: { selectIsOnline: (state) => state.isOnline },
+  selectors: {
+    selectIsOnline: (state) => state.isOnline,
+    /** How often the app has returned to the foreground. */
+    selectForegroundCount: (state) => state.foregroundCount,
+  },
 });
 
-export const { selectIsOnline } = connectivitySlice.selectors;
+export const { selectIsOnline, selectForegroundCount } = connectivitySlice.selectors;
 export const connectivityReducer = connectivitySlice.reducer;

@@ -56,11 +56,13 @@ function ResumeCard({ attempt, lesson, children }: CardProps): ReactElement {
 /** Keeps the deadline enforced while the learner is outside the player. */
 function AssessmentCard(props: CardProps): ReactElement {
   const { id, assessment } = props.attempt;
-  const { detail, isServerUnreachable } = useAssessment(id);
-  const endTime = isServerUnreachable && assessment && <EndTime endsAt={assessment.endsAt} />;
+  const { detail, countdownDeadlineMs, isServerUnreachable } = useAssessment(id);
+  const endTime = (detail || isServerUnreachable) && assessment && (
+    <EndTime endsAt={assessment.endsAt} />
+  );
   return (
     <ResumeCard {...props}>
-      {detail ? <Countdown deadlineMs={detail.deadlineMs} /> : endTime}
+      {countdownDeadlineMs === undefined ? endTime : <Countdown deadlineMs={countdownDeadlineMs} />}
     </ResumeCard>
   );
 }

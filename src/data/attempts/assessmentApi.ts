@@ -2,6 +2,7 @@ import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { randomUUID } from 'expo-crypto';
 
 import { api, type AttemptDetail } from '../api';
+import { selectForegroundCount } from '../connectivitySlice';
 import { getServerTime } from '../serverClockSlice';
 import type { AppThunk, RootState } from '../store';
 
@@ -10,14 +11,21 @@ export type TimedAttempt = AttemptDetail & {
   deadlineMs: number;
   /** The same deadline on the server's clock. Unlike `deadlineMs`, it is valid after a restart. */
   endsAt: string;
+  /** `selectForegroundCount` when the request was sent. `deadlineMs` can be too late once it has changed. */
+  foregroundCount: number;
 };
 
-function addDeadline(detail: AttemptDetail, serverTime: Date): TimedAttempt {
+function addDeadline(
+  detail: AttemptDetail,
+  serverTime: Date,
+  foregroundCount: number,
+): TimedAttempt {
   const remainingMs = detail.remainingMs ?? 0;
   return {
     ...detail,
     deadlineMs: performance.now() + remainingMs,
     endsAt: addMilliseconds(serverTime, remainingMs).toISOString(),
+    foregroundCount,
   };
 }
 
@@ -26,9 +34,11 @@ const assessmentApi = api.injectEndpoints({
   endpoints: (build) => ({
     getAssessment: build.query<TimedAttempt, string>({
       async queryFn(attemptId, { getState }, _extraOptions, sendRequest) {
+        const foregroundCount = selectForegroundCount(getState() as RootState);
         const { data, error } = await sendRequest({ url: `/attempts/${attemptId}` });
         if (error) return { error };
-        return { data: addDeadline(data as AttemptDetail, getServerTime(getState() as RootState)) };
+        const serverTime = getServerTime(getState() as RootState);
+        return { data: addDeadline(data as AttemptDetail, serverTime, foregroundCount) };
       },
       async onQueryStarted(_attemptId, { dispatch, queryFulfilled }) {
         const response = await queryFulfilled.catch(() => undefined);
@@ -47,11 +57,12 @@ export const isAssessmentReceived = assessmentApi.endpoints.getAssessment.matchF
 export function startAssessment(lessonId: string): AppThunk<Promise<string>> {
   return async (dispatch, getState) => {
     const startAttemptRequest = { id: randomUUID(), lessonId };
+    const foregroundCount = selectForegroundCount(getState());
     const detail = await dispatch(
       api.endpoints.startAttempt.initiate({ startAttemptRequest }, { track: false }),
     ).unwrap();
     const attemptId = detail.attempt.id;
-    const timedAttempt = addDeadline(detail, getServerTime(getState()));
+    const timedAttempt = addDeadline(detail, getServerTime(getState()), foregroundCount);
     await dispatch(assessmentApi.util.upsertQueryData('getAssessment', attemptId, timedAttempt));
     return attemptId;
   };

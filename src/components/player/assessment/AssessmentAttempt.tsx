@@ -17,7 +17,8 @@ type Props = { attemptId: string; title: string };
 
 /** Runs an attempt, and returns to Learn however it ends: by the learner, the timer or the server. */
 export function AssessmentAttempt({ attemptId, title }: Props): ReactElement {
-  const { detail, isServerUnreachable, error, refetch } = useAssessment(attemptId);
+  const { detail, countdownDeadlineMs, isServerUnreachable, error, refetch } =
+    useAssessment(attemptId);
   const attempt = useAppSelector((state) => selectOpenAttemptById(state, attemptId));
   const hasResult = useAppSelector(selectLatestResult)?.id === attemptId;
   const hasEnded = attempt === undefined && (detail !== undefined || hasResult);
@@ -30,11 +31,12 @@ export function AssessmentAttempt({ attemptId, title }: Props): ReactElement {
   if (attempt?.assessment) {
     const { blocks, endsAt } = attempt.assessment;
     if (detail || (isServerUnreachable && isAfter(endsAt, now))) {
-      const timer = detail ? (
-        <Countdown deadlineMs={detail.deadlineMs} />
-      ) : (
-        <EndTime endsAt={endsAt} />
-      );
+      const timer =
+        countdownDeadlineMs === undefined ? (
+          <EndTime endsAt={endsAt} />
+        ) : (
+          <Countdown deadlineMs={countdownDeadlineMs} />
+        );
       return <AssessmentSteps attempt={attempt} blocks={blocks} timer={timer} />;
     }
   }

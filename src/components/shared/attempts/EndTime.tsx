@@ -8,7 +8,7 @@ import { TimerPill } from './TimerPill';
 
 type Props = { endsAt: string };
 
-/** Replaces the countdown after an offline restart, when only the device's clock could drive it. */
+/** Replaces the countdown while the time left is unknown: after a restart or a return to the foreground. */
 export function EndTime({ endsAt }: Props): ReactElement {
   return (
     <TimerPill family="brand">

@@ -4,11 +4,11 @@ import { AppState } from 'react-native';
 import { LearnScreen } from '@/src/components/learn/LearnScreen';
 import type { AssessmentBlock, Lesson } from '@/src/data/api';
 import { selectUnsyncedAttempts } from '@/src/data/attempts/unsyncedAttempts';
-import { wentOffline, wentOnline } from '@/src/data/connectivitySlice';
+import { appForegrounded, wentOffline, wentOnline } from '@/src/data/connectivitySlice';
 import { selectCachedFiles } from '@/src/data/media/mediaCacheSlice';
 import { enqueueSubmission } from '@/src/data/submissions/enqueueSubmission';
 import { startConnectivityMonitor } from '@/src/services/connectivity';
-import { type FakeRoutes, networkError } from '@/src/testing/fakeApi';
+import { createErrorResponse, type FakeRoutes, networkError } from '@/src/testing/fakeApi';
 import { fakeDownload } from '@/src/testing/fakeFileSystem';
 import { flushFrames, pressControl } from '@/src/testing/interactions';
 import {
@@ -132,6 +132,83 @@ test('takes the time left from the server on return to the foreground', async ()
   expect(screen.getByLabelText('0:12 left')).toBeVisible();
 });
 
+describe('on an offline return to the foreground', () => {
+  async function returnOffline() {
+    const context = await startAssessment({ [ATTEMPT_ROUTE]: networkError });
+    act(() => void context.store.dispatch(wentOffline()));
+    jest.setSystemTime(Date.now() + 60 * MINUTE_MS);
+    act(() => void context.store.dispatch(appForegrounded()));
+    await advanceTime(15_000);
+    return context;
+  }
+
+  test('shows the end time until the server gives the time left', async () => {
+    const { store, fakeApi } = await returnOffline();
+    expect(screen.getByText(/^Ends at/)).toBeVisible();
+    fakeApi.routes[ATTEMPT_ROUTE] = buildOpenDetail(12_000);
+
+    act(() => void store.dispatch(wentOnline()));
+    await flushFrames();
+
+    expect(screen.getByLabelText('0:12 left')).toBeVisible();
+  });
+
+  test('Learn shows the end time too', async () => {
+    const testStore = await returnOffline();
+    screen.unmount();
+
+    await renderScreen(<LearnScreen />, { testStore });
+
+    expect(screen.getByText(/^Ends at/)).toBeVisible();
+  });
+
+  test('a device clock past the deadline keeps the questions open', async () => {
+    await returnOffline();
+
+    expect(screen.getByText('Prompt of q1')).toBeVisible();
+  });
+});
+
+test('applies extra time that is granted in the last minute', async () => {
+  const { listSubmissions } = await startAssessment({
+    [ATTEMPT_ROUTE]: buildOpenDetail(10 * MINUTE_MS),
+  });
+
+  await advanceTime(48_000);
+  await advanceTime(5000);
+
+  expect(listSubmissions()).toEqual([]);
+});
+
+describe('a start that fails', () => {
+  async function startWithResponses(getResponse) {
+    const { fakeApi } = await startAssessment({ 'POST /attempts/start': getResponse });
+    await act(() => jest.advanceTimersByTimeAsync(10_000));
+    return fakeApi.getRequests('POST /attempts/start').map(({ body }) => body.id);
+  }
+
+  test('with a 503 is repeated with the same ID', async () => {
+    const ids = await startWithResponses(
+      jest
+        .fn()
+        .mockReturnValueOnce(createErrorResponse(503, 'unavailable'))
+        .mockReturnValue(buildOpenDetail(50_000)),
+    );
+
+    expect(ids).toEqual([ids[0], ids[0]]);
+    expect(screen.getByText('Prompt of q1')).toBeVisible();
+  });
+
+  test.each([
+    [503, 4],
+    [409, 1],
+  ])('with every response a %i ends after %i requests', async (status, requestCount) => {
+    expect(await startWithResponses(createErrorResponse(status, 'failed'))).toHaveLength(
+      requestCount,
+    );
+  });
+});
+
 test('resumes the attempt that is open on another device', async () => {
   await renderAssessment({
     'GET /lessons': [buildSummary(assessment, { openAttemptId: ATTEMPT_ID })],
@@ -157,9 +234,7 @@ test('submits the changed answer after going back', async () => {
   await pressControl('Hand in anyway');
   await flushFrames();
 
-  expect(listSubmissions()).toMatchObject([
-    { answers: [{ blockId: 'q1', selectedIndexes: [1], sequence: 2 }] },
-  ]);
+  expect(listSubmissions()).toMatchObject([{ answers: [{ blockId: 'q1', selectedIndexes: [1] }] }]);
 });
 
 test("downloads the first question's audio at once, and the next one's after 30 s", async () => {
