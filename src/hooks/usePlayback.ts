@@ -3,6 +3,7 @@ import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
 import type { SharedValue } from 'react-native-reanimated';
 
 import { cacheMedia } from '@/src/data/media/mediaCache';
+import { selectCachedFiles } from '@/src/data/media/mediaCacheSlice';
 import { markSoundHeard } from '@/src/data/sounds/listeningSlice';
 import {
   PlaybackController,
@@ -10,7 +11,7 @@ import {
   type PlaybackState,
 } from '@/src/services/audio/PlaybackController';
 
-import { useAppDispatch } from './useStore';
+import { useAppDispatch, useAppSelector } from './useStore';
 
 export type Playback = PlaybackState &
   Pick<PlaybackController, 'play' | 'select' | 'toggle' | 'preload' | 'pause' | 'seek' | 'stop'> & {
@@ -32,8 +33,14 @@ export function usePlayback({ loop = false, speed = 1 }: Partial<PlaybackSetting
       }),
   );
   const state = useSyncExternalStore(controller.subscribe, controller.getState);
+  const isFileMissing = useAppSelector(
+    (rootState) => state.clip !== undefined && !selectCachedFiles(rootState)[state.clip.audioUrl],
+  );
 
   useEffect(() => controller.configure({ loop, speed }), [controller, loop, speed]);
+  useEffect(() => {
+    if (isFileMissing) controller.handleMissingFile();
+  }, [controller, isFileMissing]);
   useEffect(() => controller.stop, [controller]);
   useFocusEffect(useCallback(() => controller.pause, [controller]));
 

@@ -18,6 +18,8 @@ class FakeAudioPlayer {
   playbackRate = 1;
   pitchCorrectionQuality: string | undefined;
   isReleased = false;
+  /** Android's audio focus. expo-audio requests it in `play` and abandons it when a seek buffers. */
+  hasSystemFocus = false;
   private readonly listeners = new Set<StatusListener>();
 
   constructor(uri: string) {
@@ -29,6 +31,7 @@ class FakeAudioPlayer {
   /** As natively, a player at the end of its file stays paused. */
   play(): void {
     this.paused = this.currentTime >= this.duration;
+    this.hasSystemFocus = true;
   }
 
   pause(): void {
@@ -39,6 +42,7 @@ class FakeAudioPlayer {
   async seekTo(seconds: number): Promise<void> {
     // On iOS, a seek takes effect after the synchronous calls that follow it.
     if (Platform.OS === 'ios') await Promise.resolve();
+    if (Platform.OS === 'android') this.hasSystemFocus = false;
     this.currentTime = seconds;
   }
 

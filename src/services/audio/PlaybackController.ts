@@ -38,7 +38,9 @@ export class PlaybackController extends ObservableState<PlaybackState> {
   private playerUrl = '';
   private readonly standbyPlayers: StandbyPlayers;
   private statusSubscription: { remove(): void } | undefined;
-  private pendingLoad: { shouldPlay: boolean } | undefined;
+  private pendingLoad: symbol | undefined;
+  /** What the app last asked for. A pause by the system does not change it. */
+  private shouldPlay = false;
   private isRewinding = false;
   private readonly listeningTracker: ListeningTracker;
 
@@ -50,10 +52,10 @@ export class PlaybackController extends ObservableState<PlaybackState> {
 
   play = (clip: Clip, options?: SwitchOptions): void => {
     claimAudioFocus(this);
+    this.shouldPlay = true;
     if (!this.isCurrent(clip)) {
-      void this.load(clip, true, options);
+      void this.load(clip, options);
     } else if (this.pendingLoad) {
-      this.pendingLoad.shouldPlay = true;
       this.updateState({ status: 'loading' });
     } else {
       this.startPlayer();
@@ -62,7 +64,9 @@ export class PlaybackController extends ObservableState<PlaybackState> {
 
   /** Loads `clip`, which plays only if the previous clip was playing. */
   select = (clip: Clip, options?: SwitchOptions): void => {
-    if (!this.isCurrent(clip)) void this.load(clip, this.isActive(), options);
+    if (this.isCurrent(clip)) return;
+    this.shouldPlay = this.isActive();
+    void this.load(clip, options);
   };
 
   toggle = (clip: Clip, options?: SwitchOptions): void => {
@@ -74,8 +78,8 @@ export class PlaybackController extends ObservableState<PlaybackState> {
   preload = (audioUrls: string[]): Promise<void> => this.standbyPlayers.setUrls(audioUrls);
 
   pause = (): void => {
+    this.shouldPlay = false;
     if (!this.isActive()) return;
-    if (this.pendingLoad) this.pendingLoad.shouldPlay = false;
     this.player?.pause();
     this.playhead.stopAt(this.player?.currentTime ?? 0);
     this.updateState({ status: 'paused' });
@@ -87,6 +91,8 @@ export class PlaybackController extends ObservableState<PlaybackState> {
     this.playhead.stopAt(targetSec);
     // Without the zero tolerances, iOS may seek to any position.
     await this.player?.seekTo(targetSec, 0, 0);
+    // On Android a seek abandons the system's audio focus, and only `play` requests it again.
+    if (Platform.OS === 'android' && this.state.status === 'playing') this.player?.play();
   };
 
   /** Releases the native player. The controller can play again afterwards. */
@@ -97,6 +103,11 @@ export class PlaybackController extends ObservableState<PlaybackState> {
     releaseAudioFocus(this);
     this.setState(IDLE_STATE);
   };
+
+  /** Call when the current clip's file is not cached. Android's player cannot read a deleted file. */
+  handleMissingFile(): void {
+    if (this.player && !this.pendingLoad) this.stop();
+  }
 
   configure(settings: PlaybackSettings): void {
     this.settings = settings;
@@ -115,23 +126,23 @@ export class PlaybackController extends ObservableState<PlaybackState> {
     return this.state.status === 'playing' || this.state.status === 'loading';
   }
 
-  private async load(clip: Clip, shouldPlay: boolean, options?: SwitchOptions): Promise<void> {
+  private async load(clip: Clip, options?: SwitchOptions): Promise<void> {
     const standbyPlayer = this.standbyPlayers.takePlayer(clip.audioUrl);
     if (standbyPlayer) {
       // Nothing is awaited here, so that the sound starts before React renders the change.
       this.pendingLoad = undefined;
       void this.activatePlayer(standbyPlayer, clip, options);
-      if (shouldPlay) standbyPlayer.play();
+      if (this.shouldPlay) standbyPlayer.play();
       return this.updateState({
         clip,
         durationSec: standbyPlayer.duration,
-        status: shouldPlay ? 'playing' : 'paused',
+        status: this.shouldPlay ? 'playing' : 'paused',
       });
     }
 
-    const load = { shouldPlay };
+    const load = Symbol(clip.audioUrl);
     this.pendingLoad = load;
-    this.updateState({ clip, status: shouldPlay ? 'loading' : 'paused' });
+    this.updateState({ clip, status: this.shouldPlay ? 'loading' : 'paused' });
     try {
       const player = await loadPlayer(await this.dependencies.getLocalUri(clip.audioUrl));
       if (this.pendingLoad !== load) return releasePlayer(player);
@@ -141,7 +152,7 @@ export class PlaybackController extends ObservableState<PlaybackState> {
 
       this.pendingLoad = undefined;
       this.updateState({ durationSec: player.duration });
-      if (load.shouldPlay) this.startPlayer();
+      if (this.shouldPlay) this.startPlayer();
     } catch {
       if (this.pendingLoad === load) this.stopWithError();
     }
@@ -184,6 +195,8 @@ export class PlaybackController extends ObservableState<PlaybackState> {
   }
 
   private handleStatus(player: AudioPlayer, status: AudioStatus): void {
+    // expo-audio resumes a player that the system paused, even after a call to `pause`.
+    if (!this.shouldPlay && !player.paused) return player.pause();
     if (this.pendingLoad || this.isRewinding) return;
     this.listeningTracker.recordPosition(status.currentTime, this.state.durationSec);
     if (status.didJustFinish) {
@@ -205,8 +218,9 @@ export class PlaybackController extends ObservableState<PlaybackState> {
   }
 
   private async handleFinish(player: AudioPlayer): Promise<void> {
-    if (!this.settings.loop) player.pause();
-    this.updateState({ status: this.settings.loop ? 'playing' : 'paused' });
+    this.shouldPlay &&= this.settings.loop;
+    if (!this.shouldPlay) player.pause();
+    this.updateState({ status: this.shouldPlay ? 'playing' : 'paused' });
     // `play` is synchronous and `seekTo` is not, so without the wait iOS would play from the end.
     this.isRewinding = true;
     try {

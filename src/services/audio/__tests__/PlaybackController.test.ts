@@ -133,6 +133,47 @@ test('a pause by the system updates the status', async () => {
   expect(controller.getState().status).toBe('paused');
 });
 
+test('a resume by the system continues a sound that only the system paused', async () => {
+  const { controller, player } = await startPlayback();
+  player.pause();
+  player.emitStatus();
+  player.play();
+  player.emitStatus();
+  expect(controller.getState().status).toBe('playing');
+});
+
+test('a resume by the system is undone after a call to pause', async () => {
+  const { controller, player } = await startPlayback({ loop: true, speed: 1 });
+  player.pause();
+  player.emitStatus();
+  controller.pause();
+  player.play();
+  player.emitStatus();
+  expect(listAudibleUrls()).toEqual([]);
+  expect(controller.getState().status).toBe('paused');
+});
+
+test('a finish event that arrives after a pause does not restart the loop', async () => {
+  const { controller, player } = await startPlayback({ loop: true, speed: 0.5 });
+  controller.pause();
+  player.emitStatus({ didJustFinish: true });
+  await flushPromises();
+  expect(listAudibleUrls()).toEqual([]);
+});
+
+test('holds the system audio focus after a seek during playback', async () => {
+  const { controller, player } = await startPlayback();
+  await controller.seek(4);
+  expect(player.hasSystemFocus).toBe(true);
+});
+
+test('a seek while paused stays silent', async () => {
+  const { controller } = await startPlayback();
+  controller.pause();
+  await controller.seek(4);
+  expect(listAudibleUrls()).toEqual([]);
+});
+
 test('restores the speed when the system resumes at a rate of 1', async () => {
   const { player } = await startPlayback({ loop: true, speed: 0.5 });
   player.playbackRate = 1;
