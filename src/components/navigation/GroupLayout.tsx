@@ -1,7 +1,9 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
-/** The stack of one route group. Screens draw their own headers. */
+import { STACK_SCREEN_OPTIONS } from './stackScreenOptions';
+
+/** The stack of one route group. */
 export function GroupLayout(): ReactElement {
-  return <Stack screenOptions={{ headerShown: false }} />;
+  return <Stack screenOptions={STACK_SCREEN_OPTIONS} />;
 }

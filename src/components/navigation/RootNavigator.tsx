@@ -8,6 +8,7 @@ import { selectIsSignedIn } from '@/src/data/session/sessionSlice';
 import { useAppSelector } from '@/src/hooks/useStore';
 import { useSubscriptionRenewal } from '@/src/hooks/useSubscriptionRenewal';
 
+import { STACK_SCREEN_OPTIONS } from './stackScreenOptions';
 import { usePendingLink } from './usePendingLink';
 
 type Props = { linkUrl: string | null };
@@ -24,7 +25,7 @@ export function RootNavigator({ linkUrl }: Props): ReactElement {
   useEffect(() => restoreFocus(), [pathname]);
 
   return (
-    <Stack screenOptions={{ headerShown: false }}>
+    <Stack screenOptions={STACK_SCREEN_OPTIONS}>
       <Stack.Protected guard={isSignedIn}>
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="(screens)" />
