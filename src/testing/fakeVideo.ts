@@ -11,6 +11,7 @@ class FakeVideoPlayer {
   playing = false;
   loop = false;
   muted = false;
+  audioMixingMode = Platform.OS === 'ios' ? 'doNotMix' : 'auto';
   isReleased = false;
   private rate = 1;
   private readonly listeners: [eventName: string, listener: Listener][] = [];
@@ -54,7 +55,6 @@ class FakeVideoPlayer {
       this.currentTime += TIME_STEP_SEC;
       this.emit('timeUpdate', { currentTime: this.currentTime });
       if (this.currentTime < this.duration) continue;
-      this.emit('playToEnd');
       if (this.loop) this.currentTime = 0;
       else this.setPlaying(false);
     }

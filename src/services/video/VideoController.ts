@@ -27,6 +27,8 @@ export type VideoOptions = {
 };
 
 const TIME_UPDATE_INTERVAL_SEC = 0.1;
+/** A player that has ended may report a position slightly short of its duration. */
+const END_TOLERANCE_SEC = 0.1;
 
 /** Owns one expo-video player: loading, audio focus and the measure of what was watched. */
 export class VideoController extends ObservableState<VideoState> {
@@ -34,7 +36,6 @@ export class VideoController extends ObservableState<VideoState> {
   readonly position = makeMutable(0);
   private readonly coverage = new PlayedCoverage();
   private loadCount = 0;
-  private hasEnded = false;
   private hasReportedWatched = false;
 
   constructor(private readonly options: VideoOptions) {
@@ -74,10 +75,11 @@ export class VideoController extends ObservableState<VideoState> {
   pause = (): void => this.state.player?.pause();
 
   toggle = (): void => {
-    const { player } = this.state;
-    if (player?.playing) return this.pause();
-    if (this.hasEnded) this.seek(0);
-    player?.play();
+    const { player, durationSec } = this.state;
+    if (!player) return;
+    if (player.playing) return this.pause();
+    if (durationSec > 0 && player.currentTime >= durationSec - END_TOLERANCE_SEC) this.seek(0);
+    player.play();
   };
 
   seek = (positionSec: number): void => {
@@ -85,7 +87,6 @@ export class VideoController extends ObservableState<VideoState> {
     if (!player) return;
     const clampedSec = Math.max(0, Math.min(positionSec, durationSec || positionSec));
     player.currentTime = clampedSec;
-    this.hasEnded = false;
     this.coverage.recordSeek(clampedSec);
     this.position.set(clampedSec);
     this.updateState({ hasStarted: true });
@@ -109,6 +110,8 @@ export class VideoController extends ObservableState<VideoState> {
     const player = createVideoPlayer({ uri });
     this.applySettings(player);
     player.muted = this.options.isSilentPreview ?? false;
+    // The default on iOS, `doNotMix`, interrupts other apps' audio even while the video is muted.
+    player.audioMixingMode = 'auto';
     // Otherwise a slowed heart sound falls below hearing on Android.
     player.preservesPitch = true;
     player.timeUpdateEventInterval = TIME_UPDATE_INTERVAL_SEC;
@@ -129,9 +132,6 @@ export class VideoController extends ObservableState<VideoState> {
       'timeUpdate',
       ignoreAfterRelease(({ currentTime }) => this.handleTimeUpdate(currentTime)),
     );
-    player.addListener('playToEnd', () => {
-      this.hasEnded = !this.state.loop;
-    });
     return player;
   }
 

@@ -75,6 +75,20 @@ test('plays from the start again after the end', async () => {
   expect(getVideoPlayer()).toMatchObject({ currentTime: 0, playing: true });
 });
 
+test('continues a replay that the full-screen controls started', async () => {
+  await openVideo(caseVideo.id);
+  await pressControl('Play video');
+  await playFor(10);
+  getVideoPlayer().currentTime = 0;
+  act(() => getVideoPlayer().play());
+  await playFor(3);
+  await pressControl('Pause video');
+
+  await pressControl('Play video');
+
+  expect(getVideoPlayer()).toMatchObject({ currentTime: 3, playing: true });
+});
+
 test('loops an echo until Loop is switched off', async () => {
   await openVideo(mitralEcho.id);
   expect(getVideoPlayer().loop).toBe(true);
@@ -160,6 +174,12 @@ test('starts a real loop by itself and shows its credit', async () => {
   expect(getVideoPlayer()).toMatchObject({ playing: true, loop: true, muted: true });
   expect(screen.getByText('Courtesy of the Echolab.')).toBeVisible();
   expect(screen.getByText('CC BY-SA 3.0')).toBeVisible();
+});
+
+test("a muted loop does not interrupt another app's audio", async () => {
+  await openVideo(realEcho.id);
+
+  expect(getVideoPlayer().audioMixingMode).toBe('auto');
 });
 
 test('says when no video has the ID', async () => {
