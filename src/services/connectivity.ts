@@ -1,6 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
-import { isCancel, type AxiosError } from 'axios';
-import { AppState } from 'react-native';
+import axios, { isCancel, type AxiosError } from 'axios';
+import { AppState, Platform } from 'react-native';
 
 import { API_URL } from '@/src/data/apiUrl';
 import {
@@ -13,20 +13,32 @@ import {
 import { httpClient } from '@/src/data/httpClient';
 import type { AppStore } from '@/src/data/store';
 
+const HEALTH_URL = `${API_URL}/health`;
 const REACHABILITY_TIMEOUT_MS = 10_000;
 
 /** Reports connectivity and foreground changes to the store. Returns a function that stops. */
 export function startConnectivityMonitor(store: AppStore): () => void {
+  let verdictCount = 0;
+
   function setIsOnline(isOnline: boolean): void {
+    verdictCount += 1;
     if (isOnline === selectIsOnline(store.getState())) return;
     store.dispatch(isOnline ? wentOnline() : wentOffline());
+  }
+
+  // Does not use `httpClient`, whose failures start another NetInfo check.
+  function confirmOffline(): void {
+    const initialVerdictCount = verdictCount;
+    axios.head(HEALTH_URL, { timeout: REACHABILITY_TIMEOUT_MS }).catch(() => {
+      if (verdictCount === initialVerdictCount) setIsOnline(false);
+    });
   }
 
   // By default NetInfo asks a third party on iOS. On Android it reports the system's verdict, which
   // is wrong on a classroom network without internet, so only the server's answer means online.
   NetInfo.configure({
     useNativeReachability: false,
-    reachabilityUrl: `${API_URL}/health`,
+    reachabilityUrl: HEALTH_URL,
     reachabilityRequestTimeout: REACHABILITY_TIMEOUT_MS,
     reachabilityTest: async (response) => {
       setIsOnline(response.ok);
@@ -34,8 +46,11 @@ export function startConnectivityMonitor(store: AppStore): () => void {
     },
   });
 
-  const unsubscribe = NetInfo.addEventListener(({ isInternetReachable }) => {
-    if (isInternetReachable === false) setIsOnline(false);
+  const unsubscribe = NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
+    if (isInternetReachable !== false) return;
+    // Listeners receive Android's verdict even with `useNativeReachability: false`.
+    if (isConnected && Platform.OS === 'android') confirmOffline();
+    else setIsOnline(false);
   });
 
   // NetInfo checks a reachable server only once a minute; an unanswered request is an earlier sign.
