@@ -7,6 +7,7 @@ import {
   type Point,
   toViewportPoint,
 } from '@/src/components/shared/manikin/view/geometry';
+import type { AuscultationSite } from '@/src/data/api';
 
 import { maleSites } from './manikinFixtures';
 
@@ -17,11 +18,16 @@ export async function layOutManikin(): Promise<void> {
   await act(() => jest.advanceTimersByTimeAsync(500));
 }
 
+/** Returns where `site` is drawn while the camera fits `framedSites`. */
+export function getFramedSitePoint(site: AuscultationSite, framedSites: AuscultationSite[]): Point {
+  return toViewportPoint(getSitePoint(site), frameSites(framedSites, VIEWPORT));
+}
+
 /** Returns where a heart site is drawn in the opening frame. */
 export function getHeartSitePoint(siteId: string): Point {
   const heartSites = maleSites.filter((site) => site.categories.includes('cardiac'));
   const [site] = heartSites.filter(({ id }) => id === siteId);
-  return toViewportPoint(getSitePoint(site), frameSites(heartSites, VIEWPORT));
+  return getFramedSitePoint(site, heartSites);
 }
 
 async function fireManikinGesture(testId: string, points: Point[]): Promise<void> {

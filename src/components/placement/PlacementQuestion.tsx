@@ -3,10 +3,15 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BodyToggles } from '@/src/components/shared/manikin/BodyToggles';
+import { RegionButton } from '@/src/components/shared/manikin/examination/RegionButton';
 import { ManikinLayout } from '@/src/components/shared/manikin/ManikinLayout';
 import { ManikinNote } from '@/src/components/shared/manikin/ManikinNote';
 import { ManikinTools } from '@/src/components/shared/manikin/ManikinTools';
-import { listFramedSites, listSystemSites } from '@/src/components/shared/manikin/siteGroups';
+import {
+  getStartSite,
+  listFramedSites,
+  listSystemSites,
+} from '@/src/components/shared/manikin/siteGroups';
 import { SiteList } from '@/src/components/shared/manikin/SiteList';
 import { useManikinPreferences } from '@/src/components/shared/manikin/useManikinPreferences';
 import { ZoomableManikin } from '@/src/components/shared/manikin/view/ZoomableManikin';
@@ -30,7 +35,7 @@ type Props = {
   onNext: () => void;
 };
 
-/** The current sound of a round. Each opens on the front, so that the view gives nothing away. */
+/** The current sound of a round. Each opens on the front, and a bruit on the neck, to give nothing away. */
 export function PlacementQuestion({
   sound,
   allSites,
@@ -41,6 +46,7 @@ export function PlacementQuestion({
 }: Props): ReactElement {
   const [{ sex, showsAnatomy, showsPlacementHints }, updatePreferences] = useManikinPreferences();
   const [view, setView] = useState<ManikinView>('anterior');
+  const [regionSite, setRegionSite] = useState<AuscultationSite>();
   const playback = usePlayback({ loop: true });
   const hasSidebar = useIsSidebarLayout();
 
@@ -49,6 +55,9 @@ export function PlacementQuestion({
   const primarySite = sites.find(({ id }) => id === sound.siteIds[0]) ?? sites[0];
   const getBestSite = ({ tap, isCorrect }: Answer): AuscultationSite =>
     (isCorrect && tap.site) || primarySite;
+  const anchorSite = regionSite ?? getStartSite(sites, sound.category, 'anterior');
+  const framedSites = listFramedSites(viewSites, sound.category, anchorSite);
+  const unframedSite = viewSites.find((site) => !framedSites.includes(site));
 
   function handleTap(tap: Tap): void {
     if (answer) return;
@@ -59,12 +68,14 @@ export function PlacementQuestion({
     );
     playback.play(getClip(sound, { siteId: bestSite.id }));
     setView(bestSite.view);
+    setRegionSite(bestSite);
     onAnswer(newAnswer);
   }
 
   function handleNext(): void {
     playback.stop();
     setView('anterior');
+    setRegionSite(undefined);
     onNext();
   }
 
@@ -96,7 +107,7 @@ export function PlacementQuestion({
             organs: showsAnatomy && answer ? sound.category : undefined,
           }}
           sites={viewSites}
-          framedSites={listFramedSites(viewSites, sound.category, primarySite)}
+          framedSites={framedSites}
           frameKey={answer ? 'answered' : 'open'}
           markers={answer ? listAnswerMarkers(answer, getBestSite(answer), viewSites) : hintMarkers}
           onSitePress={(site) => handleTap({ site })}
@@ -104,6 +115,13 @@ export function PlacementQuestion({
         >
           <ManikinTools family="brand" siteList={hasSidebar ? undefined : siteList} />
           {!answer && <ManikinNote text="Your first tap counts" family="brand" />}
+          {unframedSite && (
+            <RegionButton
+              site={unframedSite}
+              family="brand"
+              onPress={() => setRegionSite(unframedSite)}
+            />
+          )}
         </ZoomableManikin>
       }
       panel={

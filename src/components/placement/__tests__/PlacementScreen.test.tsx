@@ -4,8 +4,14 @@ import { selectSubmissions } from '@/src/data/submissions/submissionSelectors';
 import { networkError } from '@/src/testing/fakeApi';
 import { pressControl } from '@/src/testing/interactions';
 import { freeManikinRoutes } from '@/src/testing/manikinFixtures';
-import { getHeartSitePoint, layOutManikin, tapManikin } from '@/src/testing/manikinGestures';
+import {
+  getFramedSitePoint,
+  getHeartSitePoint,
+  layOutManikin,
+  tapManikin,
+} from '@/src/testing/manikinGestures';
 import { renderScreen } from '@/src/testing/renderScreen';
+import { buildSite, buildSound } from '@/src/testing/soundFixtures';
 
 import { PlacementScreen } from '../PlacementScreen';
 
@@ -19,6 +25,31 @@ async function renderPlacement(response: unknown = { id: 'placement-1', correct:
     ...context,
     listResults: () => context.fakeApi.getRequests('POST /placements').map(({ body }) => body),
   };
+}
+
+const carotidSite = buildSite('carotid-right', 'Right carotid', {
+  x: 0.45,
+  y: 0.1,
+  categories: ['bruit'],
+});
+const femoralSite = buildSite('femoral-right', 'Right femoral', {
+  x: 0.39,
+  y: 0.85,
+  categories: ['bruit'],
+});
+
+async function renderFemoralBruit() {
+  await renderScreen(<PlacementScreen />, {
+    routes: {
+      ...freeManikinRoutes,
+      'GET /sounds': [
+        buildSound('femoral-bruit', { category: 'bruit', siteIds: [femoralSite.id] }),
+      ],
+      'GET /sites': [carotidSite, femoralSite],
+      'POST /placements': { id: 'placement-1', correct: true },
+    },
+  });
+  await layOutManikin();
 }
 
 const listMarkers = () => screen.queryAllByTestId(/^marker-/).map(({ props }) => props.testID);
@@ -74,6 +105,34 @@ test('records a tap on no site as wrong', async () => {
 
   expect(screen.getByText('That is not a listening site')).toBeOnTheScreen();
   expect(listResults()).toEqual([expect.objectContaining({ siteId: null })]);
+});
+
+test('opens a bruit on the neck wherever it is heard', async () => {
+  await renderFemoralBruit();
+
+  await tapManikin(getFramedSitePoint(carotidSite, [carotidSite]));
+
+  expect(listMarkers()).toEqual(['marker-wrong-carotid-right', 'marker-correct-femoral-right']);
+});
+
+test('Abdomen frames the abdominal arteries', async () => {
+  await renderFemoralBruit();
+  await pressControl('Abdomen');
+  await layOutManikin();
+
+  await tapManikin(getFramedSitePoint(femoralSite, [femoralSite]));
+
+  expect(listMarkers()).toEqual(['marker-correct-femoral-right']);
+});
+
+test('opens the next bruit on the neck again', async () => {
+  await renderFemoralBruit();
+  await pressControl('Abdomen');
+  await tapManikin({ x: 60, y: 380 });
+
+  await pressControl('Next');
+
+  expect(screen.getByRole('button', { name: 'Abdomen' })).toBeOnTheScreen();
 });
 
 test('keeps the result queued while the server is unreachable', async () => {
