@@ -27,9 +27,12 @@ const STATUS_NOTES: Partial<Record<SiteStatus, string>> = {
   assigned: 'This site only',
 };
 
-/** Free mode. The route's `soundId` parameter holds the patient's finding. */
+/**
+ * Free mode. The route's `soundId` parameter holds the patient's finding. A new `requestId` returns
+ * to the finding's best site even if `soundId` is unchanged.
+ */
 export function FreeExamination({ catalog, normalSounds }: Props): ReactElement {
-  const { soundId } = useLocalSearchParams<{ soundId?: string }>();
+  const { soundId, requestId } = useLocalSearchParams<{ soundId?: string; requestId?: string }>();
   const [{ sex }] = useManikinPreferences();
   const isLocked = useIsContentLocked();
   const playback = usePlayback({ loop: true });
@@ -40,9 +43,10 @@ export function FreeExamination({ catalog, normalSounds }: Props): ReactElement 
 
   const [position, setPosition] = useState(() => getBestPosition(finding, catalog.sites));
   const [siteSounds, setSiteSounds] = useState<Record<string, Sound>>({});
-  const [positionedFindingId, setPositionedFindingId] = useState(finding?.id);
-  if (finding?.id !== positionedFindingId) {
-    setPositionedFindingId(finding?.id);
+  const requestKey = `${finding?.id}:${requestId}`;
+  const [appliedRequestKey, setAppliedRequestKey] = useState(requestKey);
+  if (requestKey !== appliedRequestKey) {
+    setAppliedRequestKey(requestKey);
     setSiteSounds({});
     if (finding) setPosition(getBestPosition(finding, catalog.sites));
   }

@@ -1,3 +1,4 @@
+import { nanoid } from '@reduxjs/toolkit';
 import { router } from 'expo-router';
 import { type ReactElement, use } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -50,7 +51,7 @@ export function SoundInformation({ sound }: Props): ReactElement {
             title="Show on manikin"
             trailingIcon="stethoscope"
             family={family}
-            onPress={() => router.dismissTo(`/manikin?soundId=${sound.id}`)}
+            onPress={() => router.dismissTo(`/manikin?soundId=${sound.id}&requestId=${nanoid()}`)}
           />
         )}
         <ListRow

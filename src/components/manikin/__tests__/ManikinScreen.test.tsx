@@ -1,4 +1,5 @@
-import { screen } from 'expo-router/testing-library';
+import { router } from 'expo-router';
+import { act, screen } from 'expo-router/testing-library';
 
 import { networkError } from '@/src/testing/fakeApi';
 import { fakePlayers, getAudiblePlayers, listAudibleUrls } from '@/src/testing/fakeAudio';
@@ -26,6 +27,15 @@ test('opens silent on the best site of the linked sound', async () => {
   expect(screen.getByText('Mitral area · Fifth left intercostal space')).toBeOnTheScreen();
   expect(screen.getByText('Loudest here')).toBeOnTheScreen();
   expect(listAudibleUrls()).toEqual([]);
+});
+
+test('returns to the best site when the same sound is requested again', async () => {
+  await renderManikin('?soundId=mitral-regurgitation&requestId=1');
+  await pressControl('Lungs', 'radio');
+
+  await act(async () => router.setParams({ requestId: '2' }));
+
+  expect(screen.getByText('Mitral area · Fifth left intercostal space')).toBeOnTheScreen();
 });
 
 test('turns the manikin for a sound that is heard on the back', async () => {

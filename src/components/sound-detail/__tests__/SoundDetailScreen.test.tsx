@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { wentOffline } from '@/src/data/connectivitySlice';
+import { removeCachedMedia } from '@/src/data/media/mediaCache';
 import { freeEntitlement } from '@/src/testing/entitlements';
 import { getAudiblePlayers, listAudibleUrls } from '@/src/testing/fakeAudio';
 import { fakeDownload } from '@/src/testing/fakeFileSystem';
@@ -115,4 +116,28 @@ test('offline, a setting whose clip is not cached asks for a connection', async 
   fakeDownload.mockRejectedValue(new Error('Network request failed'));
   await pressControl('Bell', 'radio');
   expect(screen.getByText('Go online to hear it with these settings.')).toBeOnTheScreen();
+});
+
+test('Play downloads the sound again after its file was removed', async () => {
+  const { store } = await renderSound();
+  await pressControl('Play');
+  await pressControl('Pause');
+  await act(() => store.dispatch(removeCachedMedia()));
+  fakeDownload.mockClear();
+
+  await pressControl('Play');
+
+  expect(fakeDownload.mock.calls.filter(([url]) => url.includes('.wav'))).toHaveLength(1);
+  expect(getAudiblePlayers()).toHaveLength(1);
+});
+
+test('Show on manikin sends a request ID with the sound', async () => {
+  await renderSound();
+
+  await pressControl('Show on manikin');
+
+  expect(screen.getSearchParams()).toMatchObject({
+    soundId: 'mitral-regurgitation',
+    requestId: expect.any(String),
+  });
 });
