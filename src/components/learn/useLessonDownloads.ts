@@ -2,7 +2,10 @@ import difference from 'lodash/difference';
 import { useState } from 'react';
 
 import { type Downloads, showDownloadError } from '@/src/components/shared/downloads/downloads';
-import { listLessonUrls, type MediaCatalog } from '@/src/components/shared/lesson/lessonMedia';
+import {
+  listLessonDownloadUrls,
+  type MediaCatalog,
+} from '@/src/components/shared/lesson/lessonMedia';
 import { useMediaCatalog } from '@/src/components/shared/lesson/useMediaCatalog';
 import type { LessonSummary } from '@/src/data/api';
 import { selectOpenAttempts } from '@/src/data/attempts/attemptsSlice';
@@ -31,7 +34,7 @@ export function useLessonDownloads(summaries: LessonSummary[]): Downloads {
     const isCurrent =
       lesson?.versionId === versionId || openAttempts.some(({ lessonId }) => lessonId === id);
     return lesson && catalog && isCurrent
-      ? [difference(listLessonUrls(lesson, catalog), removedUploadUrls)]
+      ? [difference(listLessonDownloadUrls(lesson, catalog), removedUploadUrls)]
       : [];
   });
   const downloadedCount = useAppSelector((state) => {
@@ -41,7 +44,7 @@ export function useLessonDownloads(summaries: LessonSummary[]): Downloads {
 
   async function loadUrls(mediaCatalog: MediaCatalog): Promise<string[]> {
     const lessons = await Promise.all(summaries.map(({ id }) => dispatch(loadLesson(id))));
-    const urls = lessons.flatMap((lesson) => listLessonUrls(lesson, mediaCatalog));
+    const urls = lessons.flatMap((lesson) => listLessonDownloadUrls(lesson, mediaCatalog));
     return difference(urls, await dispatch(findRemovedUploads(lessons)));
   }
 

@@ -19,6 +19,7 @@ import {
   quiz,
   soundQuestionBlock,
 } from '@/src/testing/lessonFixtures';
+import { manikinRoutes } from '@/src/testing/manikinFixtures';
 import { renderScreen } from '@/src/testing/renderScreen';
 import type { TestStore } from '@/src/testing/testStore';
 
@@ -124,6 +125,17 @@ test("a download holds the question's sound and those of its wrong choices", asy
       expect.stringMatching(/mitral-regurgitation/),
     ],
   );
+});
+
+test('a download holds every body system of a patient who has only a lung finding', async () => {
+  const patient = { sex: 'male', findings: [{ soundId: 'fine-crackles' }] };
+  const patientClip = { audioUrl: '/patient.wav?v=1', waveformUrl: '/patient.json?v=1' };
+  await renderLearn({ ...buildLessonRoutes({ ...quiz, patient, patientClip }), ...manikinRoutes });
+
+  await pressControl('Download Murmurs');
+
+  const categories = fakeDownload.mock.calls.map(([url]) => url.match(/category=(\w+)/)?.[1]);
+  expect(new Set(categories)).toEqual(new Set(['cardiac', 'pulmonary', 'bowel', 'bruit']));
 });
 
 test('an item whose files are cached but not pinned has a download button', async () => {

@@ -91,6 +91,15 @@ test('keeps playing when the chestpiece changes', async () => {
   expect(listAudibleUrls()).toEqual(['/sounds/mitral-regurgitation/audio.wav?v=1&chestpiece=bell']);
 });
 
+test('changes from the bell to the diaphragm for the lungs', async () => {
+  await renderManikin();
+  await pressControl('Bell', 'radio');
+
+  await pressControl('Lungs', 'radio');
+
+  expect(screen.getByRole('radio', { name: 'Diaphragm' })).toBeChecked();
+});
+
 test('prefetches the visible sites', async () => {
   await renderManikin();
 

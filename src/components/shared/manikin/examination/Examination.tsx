@@ -17,7 +17,7 @@ import { useManikinPreferences } from '../useManikinPreferences';
 import { getSitePoint } from '../view/geometry';
 import { ZoomableManikin } from '../view/ZoomableManikin';
 import { ExaminationToggles } from './ExaminationToggles';
-import type { Position } from './position';
+import { type Position, SYSTEM_CHESTPIECES } from './position';
 import { RegionButton } from './RegionButton';
 import { SitePlayer } from './SitePlayer';
 import { type SiteStatus, statusAppearances } from './siteStatus';
@@ -97,7 +97,11 @@ export function Examination({
   function changeCategory(nextCategory: Category): void {
     if (nextCategory === category) return;
     const startSite = getStartSite(listSites(nextCategory), nextCategory, site.view);
-    onPositionChange({ ...position, category: nextCategory, siteId: startSite.id });
+    const chestpieces = SYSTEM_CHESTPIECES[nextCategory];
+    const chestpiece = chestpieces.includes(position.chestpiece)
+      ? position.chestpiece
+      : chestpieces[0];
+    onPositionChange({ category: nextCategory, siteId: startSite.id, chestpiece });
   }
 
   function renderStatus({ id }: AuscultationSite): ReactElement | undefined {

@@ -9,6 +9,14 @@ export const START_POSITION: Position = {
   chestpiece: 'diaphragm',
 };
 
+/** The chestpieces with which each body system is customarily examined. */
+export const SYSTEM_CHESTPIECES: Record<Category, Chestpiece[]> = {
+  cardiac: ['diaphragm', 'bell'],
+  pulmonary: ['diaphragm'],
+  bowel: ['diaphragm'],
+  bruit: ['diaphragm', 'bell'],
+};
+
 /** Returns where and how `finding` is heard best. */
 export function getBestPosition(finding: Sound | undefined, sites: AuscultationSite[]): Position {
   const site = sites.find(({ id }) => id === finding?.siteIds[0]);
