@@ -13,7 +13,7 @@ export function VideoScreen(): ReactElement {
   const video = videos.find(({ id }) => id === videoId);
   return (
     <StackScreen title={video?.title ?? 'Video'}>
-      <VideoPlayer videoId={videoId} />
+      <VideoPlayer videoId={videoId} isStandalone />
       {status === 'loading' && (
         <>
           <Skeleton width="40%" height={24} />

@@ -18,10 +18,12 @@ type Props = VideoOptions & {
   /** Shown until the file reports its own. */
   durationSec?: number;
   family?: FamilyName;
+  /** The card has the screen to itself, so its picture can be taller. */
+  isStandalone?: boolean;
 };
 
-/** Leaves room for the controls on a wide, short window. */
-const MAX_WINDOW_HEIGHT_FRACTION = 0.6;
+/** Leaves room for the controls on a wide, short window, and for a lesson step's text and footer. */
+const MAX_WINDOW_HEIGHT_FRACTIONS = { standalone: 0.6, embedded: 0.4 };
 
 /** The picture and its controls. To play another video, give it another `key`. */
 export function PlayerCard({
@@ -30,6 +32,7 @@ export function PlayerCard({
   aspectRatio = 16 / 9,
   durationSec = 0,
   family = 'brand',
+  isStandalone,
   ...options
 }: Props): ReactElement {
   const { colors, families } = useTheme();
@@ -37,7 +40,9 @@ export function PlayerCard({
   const [isFullScreen, setIsFullScreen] = useState(false);
   const viewRef = useRef<VideoView>(null);
   const isOnline = useIsOnline();
-  const maxHeight = useWindowDimensions().height * MAX_WINDOW_HEIGHT_FRACTION;
+  const maxHeight =
+    useWindowDimensions().height *
+    MAX_WINDOW_HEIGHT_FRACTIONS[isStandalone ? 'standalone' : 'embedded'];
 
   if (state.status === 'error') {
     return isOnline ? (

@@ -12,10 +12,10 @@ import { PlayerCard } from './PlayerCard';
 import { PlayerSkeleton } from './PlayerSkeleton';
 import { VideoNotice } from './VideoNotice';
 
-type Props = { videoId: string };
+type Props = { videoId: string; isStandalone?: boolean };
 
 /** Plays a video of the library. The file is small, so it is cached whole and replays offline. */
-export function VideoPlayer({ videoId }: Props): ReactElement {
+export function VideoPlayer({ videoId, isStandalone }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const { videos, status, error, refetch } = useVideoCatalog();
   const isLocked = useIsContentLocked();
@@ -60,6 +60,7 @@ export function VideoPlayer({ videoId }: Props): ReactElement {
       aspectRatio={video.aspectRatio}
       durationSec={video.durationSec}
       family={video.category}
+      isStandalone={isStandalone}
       loop={video.kind === 'echo'}
       isSilentPreview={video.source === 'real'}
       getUri={() => dispatch(cacheMedia(video.url))}
