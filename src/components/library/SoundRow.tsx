@@ -2,13 +2,9 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import {
-  CompactWaveform,
-  PlayButton,
-  usePlaybackErrorMessage,
-} from '@/src/components/shared/audio';
+import { CompactWaveform, PlayButton, PlaybackError } from '@/src/components/shared/audio';
 import { SoundDownloadButton } from '@/src/components/shared/downloads/SoundDownloadButton';
-import { Icon, ListRow, RowGroupItem, Text } from '@/src/components/ui';
+import { Icon, ListRow, RowGroupItem } from '@/src/components/ui';
 import type { Sound } from '@/src/data/api';
 import { getClip } from '@/src/data/sounds/clip';
 import { selectHeardSoundIds } from '@/src/data/sounds/listeningSlice';
@@ -50,7 +46,6 @@ export function SoundRow({
   toggle,
 }: Props): ReactElement {
   const isHeard = useAppSelector((state) => selectHeardSoundIds(state).includes(sound.id));
-  const errorMessage = usePlaybackErrorMessage();
   const detail = joinDetails([sound.siteIds.length > 0 && location, sourceNames[sound.source]]);
   const openSound = (): void => router.push(isLocked ? '/paywall' : `/sounds/${sound.id}`);
   return (
@@ -82,11 +77,7 @@ export function SoundRow({
         trailingAction={!isLocked && <SoundDownloadButton sound={sound} />}
       >
         {status === 'playing' && <RowWaveform sound={sound} position={position} />}
-        {status === 'error' && (
-          <Text variant="caption" tone="error" role="alert">
-            {errorMessage}
-          </Text>
-        )}
+        {status === 'error' && <PlaybackError />}
       </ListRow>
     </RowGroupItem>
   );

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { useIsShortLayout } from '@/src/components/shared/manikin/useIsShortLayout';
 import { Banner } from '@/src/components/ui';
 import { selectIsEducator } from '@/src/data/session/sessionSlice';
 import { useIsOnline } from '@/src/hooks/useIsOnline';
@@ -10,11 +11,17 @@ export function OfflineBanner(): ReactElement | null {
   const isOnline = useIsOnline();
   const isEducator = useAppSelector(selectIsEducator);
   const isLargeText = useIsLargeText();
+  const isShort = useIsShortLayout();
   if (isOnline) return null;
-  const advice = isEducator
-    ? 'Downloads still play. Reconnect to make changes.'
-    : 'Downloads still play, and results sync later.';
-  // The banner does not scroll, and at a large text size the advice would take three lines.
-  const message = isLargeText ? 'You’re offline.' : `You’re offline. ${advice}`;
-  return <Banner family="warning" icon="cloud-off-outline" message={message} />;
+
+  // The banner does not scroll, so it keeps to one line where height is scarce.
+  function getMessage(): string {
+    if (isLargeText) return 'You’re offline.';
+    if (isShort) return 'You’re offline. Downloads still play.';
+    return isEducator
+      ? 'You’re offline. Downloads still play. Reconnect to make changes.'
+      : 'You’re offline. Downloads still play, and results sync later.';
+  }
+
+  return <Banner family="neutral" icon="cloud-off-outline" message={getMessage()} />;
 }

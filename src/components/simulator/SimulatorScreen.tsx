@@ -65,7 +65,7 @@ function SimulatorControl(): ReactElement {
   );
   const offlineBanner = !isOnline && (
     <Banner
-      family="warning"
+      family="neutral"
       icon="cloud-off-outline"
       message="Offline. You can send, but not save."
     />

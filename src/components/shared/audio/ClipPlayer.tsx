@@ -10,9 +10,9 @@ import { type FamilyName, spacing } from '@/src/theme';
 
 import { CompactWaveform } from './CompactWaveform';
 import { LabeledWaveform } from './LabeledWaveform';
+import { PlaybackError } from './PlaybackError';
 import { PlayButton } from './PlayButton';
 import { PositionBar } from './PositionBar';
-import { usePlaybackErrorMessage } from './usePlaybackErrorMessage';
 
 export type ClipPlayerProps = {
   clip: Clip;
@@ -44,7 +44,6 @@ export function ClipPlayer({
   const { audioUrl, soundId } = clip;
   const waveformUrl = waveformStyle === 'hidden' ? undefined : clip.waveformUrl;
   const waveform = useWaveform(waveformUrl, status === 'error');
-  const errorMessage = usePlaybackErrorMessage();
 
   useEffect(() => {
     if (autoPlay) play({ audioUrl, soundId });
@@ -85,11 +84,7 @@ export function ClipPlayer({
         </View>
       </View>
       {title ? trace : null}
-      {status === 'error' && (
-        <Text variant="caption" tone="error" role="alert">
-          {errorMessage}
-        </Text>
-      )}
+      {status === 'error' && <PlaybackError />}
     </Card>
   );
 }

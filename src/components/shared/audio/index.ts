@@ -2,6 +2,7 @@ export * from './ClipPlayer';
 export * from './CompactWaveform';
 export * from './getClipLocation';
 export * from './LabeledWaveform';
+export * from './PlaybackError';
 export * from './PlayButton';
 export * from './PlayerOptions';
 export * from './PositionBar';

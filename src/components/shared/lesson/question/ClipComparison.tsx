@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { CompactWaveform, usePlaybackErrorMessage } from '@/src/components/shared/audio';
+import { CompactWaveform, PlaybackError } from '@/src/components/shared/audio';
 import { Card, Icon, Text } from '@/src/components/ui';
 import type { Category } from '@/src/data/api';
 import type { Clip } from '@/src/data/sounds/clip';
@@ -48,18 +48,13 @@ function ClipTile({ clip, category, label, playback }: TileProps): ReactElement 
 /** The correct and the chosen sound, on one player. */
 export function ClipComparison({ correct, chosen }: Props): ReactElement {
   const playback = usePlayback({ loop: true });
-  const errorMessage = usePlaybackErrorMessage();
   return (
     <>
       <View style={styles.tiles}>
         <ClipTile {...correct} label="Correct answer" playback={playback} />
         <ClipTile {...chosen} label="Your answer" playback={playback} />
       </View>
-      {playback.status === 'error' && (
-        <Text variant="caption" tone="error" role="alert">
-          {errorMessage}
-        </Text>
-      )}
+      {playback.status === 'error' && <PlaybackError />}
     </>
   );
 }

@@ -11,6 +11,7 @@ import {
 import { Text } from '@/src/components/ui';
 import type { AuscultationSite, Category } from '@/src/data/api';
 import type { Clip } from '@/src/data/sounds/clip';
+import { useIsOnline } from '@/src/hooks/useIsOnline';
 import type { Playback } from '@/src/hooks/usePlayback';
 import { useWaveform } from '@/src/hooks/useWaveform';
 import { MIN_TOUCH_SIZE, spacing, useIsWideLayout } from '@/src/theme';
@@ -42,6 +43,7 @@ export function SitePlayer({
 }: Props): ReactElement {
   const hasFailed = playback.status === 'error';
   const errorMessage = usePlaybackErrorMessage();
+  const isOnline = useIsOnline();
   const waveform = useWaveform(clip.waveformUrl, hasFailed);
   const isWide = useIsWideLayout();
   const height = isWide ? WAVEFORM_HEIGHTS.wide : WAVEFORM_HEIGHTS.phone;
@@ -65,7 +67,7 @@ export function SitePlayer({
         <SiteCaption
           text={caption}
           longestText={maxBy(framedSites.map(describeSite), 'length') ?? ''}
-          tone={hasFailed ? 'error' : 'secondary'}
+          tone={hasFailed && isOnline ? 'error' : 'secondary'}
         />
       </View>
       <View style={styles.transport}>
