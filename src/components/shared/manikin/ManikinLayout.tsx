@@ -7,6 +7,8 @@ import { radii, spacing, useIsSidebarLayout, useTheme } from '@/src/theme';
 import { useIsShortLayout } from './useIsShortLayout';
 
 type Props = {
+  /** Shown above the controls. */
+  banner?: ReactNode;
   controls: ReactNode;
   manikin: ReactNode;
   /** The player or the feedback. */
@@ -15,17 +17,20 @@ type Props = {
   sidebar?: ReactNode;
 };
 
-const MIN_MANIKIN_HEIGHTS = { short: 216, regular: 264 };
+/** At 320 × 640, `short` leaves room for the offline banner, and `shortWithBanner` for `banner`. */
+const MIN_MANIKIN_HEIGHTS = { short: 196, shortWithBanner: 160, regular: 264 };
 
 /** Gives the manikin all the height that is left: above the panel, or beside it in the sidebar layout. */
-export function ManikinLayout({ controls, manikin, panel, sidebar }: Props): ReactElement {
+export function ManikinLayout({ banner, controls, manikin, panel, sidebar }: Props): ReactElement {
   const backgroundColor = useTheme().colors.surface;
   const hasSidebar = useIsSidebarLayout();
   const isShort = useIsShortLayout();
-  const minHeight = isShort ? MIN_MANIKIN_HEIGHTS.short : MIN_MANIKIN_HEIGHTS.regular;
+  const shortHeight = banner ? MIN_MANIKIN_HEIGHTS.shortWithBanner : MIN_MANIKIN_HEIGHTS.short;
+  const minHeight = isShort ? shortHeight : MIN_MANIKIN_HEIGHTS.regular;
   // The manikin has the same position in the tree in both layouts, so a rotation does not remount it.
   return (
     <View style={[styles.grow, hasSidebar ? styles.panes : styles.stack]}>
+      {!hasSidebar && banner}
       {!hasSidebar && controls}
       <View style={[styles.card, styles.grow, { backgroundColor }]}>
         <View style={[styles.grow, { minHeight }]}>{manikin}</View>
@@ -34,6 +39,7 @@ export function ManikinLayout({ controls, manikin, panel, sidebar }: Props): Rea
       {hasSidebar && (
         <View style={styles.sidePane}>
           <ScrollView style={StyleSheet.absoluteFill} contentContainerStyle={styles.stack}>
+            {banner}
             {controls}
             <Card>{panel}</Card>
             {sidebar}

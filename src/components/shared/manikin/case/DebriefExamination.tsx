@@ -49,7 +49,7 @@ export function DebriefExamination({ patient, findings, catalog }: Props): React
       getClip={(clipPosition) => getPatientClip(patient, clipPosition)}
       getSiteStatus={(siteId) => (listFindingsAt(siteId).length > 0 ? 'finding' : 'unmarked')}
       soundTitle={siteFindings.map(getTitle).join(' + ') || 'Away from the findings'}
-      header={
+      extraControls={
         findings.length > 1 && (
           <ChipRow
             label="Findings"

@@ -36,8 +36,10 @@ type Props = {
   soundTitle?: string;
   /** A few words over the manikin's bottom left corner. */
   note?: string;
-  /** Shown above the controls. */
+  /** A banner above the controls. On a short phone the manikin shrinks to make room for it. */
   header?: ReactNode;
+  /** Shown above the toggles. */
+  extraControls?: ReactNode;
   /** Shown beside Bell and Diaphragm. */
   action?: ReactNode;
   /** A real recording's credit. It replaces Bell and Diaphragm, which a recording lacks. */
@@ -59,6 +61,7 @@ export function Examination({
   soundTitle,
   note,
   header,
+  extraControls,
   action,
   credit,
 }: Props): ReactElement {
@@ -120,9 +123,10 @@ export function Examination({
 
   return (
     <ManikinLayout
+      banner={header}
       controls={
         <>
-          {header}
+          {extraControls}
           <ExaminationToggles
             category={category}
             onCategoryChange={changeCategory}

@@ -7,6 +7,9 @@ import { radii, spacing, useTheme } from '@/src/theme';
 
 type Props = { view: ManikinView };
 
+/** Marks centered in this height are below the FloatingControls. */
+const MIN_CONTAINER_HEIGHT = 220;
+
 /** Marks the patient's right and left at the edges of the parent view. */
 export function SideMarks({ view }: Props): ReactElement {
   const backgroundColor = useTheme().colors.surface;
@@ -28,7 +31,12 @@ export function SideMarks({ view }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  container: { ...StyleSheet.absoluteFillObject, justifyContent: 'center', pointerEvents: 'none' },
+  container: {
+    ...StyleSheet.absoluteFillObject,
+    minHeight: MIN_CONTAINER_HEIGHT,
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
   mark: {
     position: 'absolute',
     width: 22,
