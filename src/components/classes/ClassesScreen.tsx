@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import partition from 'lodash/partition';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 
+import { prefetchBodies } from '@/src/components/shared/manikin/view/prefetchBodies';
 import { NameSheet } from '@/src/components/shared/NameSheet';
 import { QueryContent } from '@/src/components/shared/QueryContent';
 import {
@@ -34,8 +35,9 @@ export function ClassesScreen(): ReactElement {
   const [createClass] = useCreateClassMutation();
   const [isCreating, setIsCreating] = useState(false);
   useRefetchOnScreenFocus(query.refetch);
-  // Stores the scenarios on the device before it joins a lab network that has no internet.
+  // Stores what Simulator Control needs before the device joins a lab network without internet.
   useListScenariosQuery();
+  useEffect(() => prefetchBodies(), []);
 
   const [archivedClasses, currentClasses] = partition(query.data, 'archived');
   const newClassAction = {

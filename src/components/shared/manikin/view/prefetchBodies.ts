@@ -1,0 +1,2 @@
+/** A phone's build contains the artwork. */
+export function prefetchBodies(): void {}
