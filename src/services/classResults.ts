@@ -16,7 +16,7 @@ export const outcomeNames: Record<Outcome, string> = {
 };
 
 export function getOutcome(
-  { status, score, dueAt }: AssignmentResult,
+  { status, score, belowPassMark, dueAt }: AssignmentResult,
   assignment: Assignment,
   now: Date,
 ): Outcome {
@@ -26,7 +26,7 @@ export function getOutcome(
   if (status === 'expired') return status;
   // A lesson counts when it is finished, whatever its questions scored.
   if (score === undefined || assignment.lessonType === 'lesson') return 'completed';
-  return score >= assignment.passMark ? 'passed' : 'below_pass_mark';
+  return belowPassMark ? 'below_pass_mark' : 'passed';
 }
 
 /** Says in words what a cell of the dashboard shows in color and icons. */

@@ -2,6 +2,8 @@ import kebabCase from 'lodash/kebabCase';
 
 import type { Assignment, AssignmentResult, Class, StudentProgress } from '@/src/data/api';
 
+const PASS_MARK = 70;
+
 export const nursingClass: Class = {
   id: 'class-1',
   name: 'Nursing year 2',
@@ -26,7 +28,7 @@ export function buildAssignment(overrides: Partial<Assignment> = {}): Assignment
     lessonVersionId: 'version-1',
     lessonTitle: 'Murmurs',
     lessonType: 'quiz',
-    passMark: 70,
+    passMark: PASS_MARK,
     timeLimitMin: null,
     opensAt: '2020-01-01T12:00:00Z',
     dueAt: '2999-01-01T12:00:00Z',
@@ -68,5 +70,5 @@ export function buildInvitedStudent(
 }
 
 export function buildScore(score: number): AssignmentResult {
-  return { status: 'submitted', score };
+  return { status: 'submitted', score, belowPassMark: score < PASS_MARK };
 }

@@ -17,6 +17,7 @@ pub(super) async fn complete_attempt(
     transaction: &mut PgTransaction<'_>,
     attempt: &Attempt,
     submitted_at: DateTime<Utc>,
+    received_at: DateTime<Utc>,
 ) -> ApiResult<()> {
     let version = state
         .lesson_versions
@@ -26,10 +27,11 @@ pub(super) async fn complete_attempt(
     let score = compute_score(&version.content, &answers);
     sqlx::query!(
         "UPDATE attempts
-         SET status = 'submitted', submitted_at = $2, received_at = coalesce(received_at, now()), score = $3
+         SET status = 'submitted', submitted_at = $2, received_at = coalesce(received_at, $3), score = $4
          WHERE id = $1",
         attempt.id,
         submitted_at,
+        received_at,
         score,
     )
     .execute(&mut **transaction)
@@ -73,11 +75,7 @@ pub async fn accept_late_work(
 ) -> ApiResult<()> {
     let late_answers = list_late_answers(&mut **transaction, attempt.id).await?;
     save_answers(&mut **transaction, attempt.id, &late_answers, false).await?;
-    complete_attempt(
-        state,
-        transaction,
-        attempt,
-        attempt.submitted_at.unwrap_or_else(Utc::now),
-    )
-    .await
+    let now = Utc::now();
+    let submitted_at = attempt.submitted_at.unwrap_or(now);
+    complete_attempt(state, transaction, attempt, submitted_at, now).await
 }

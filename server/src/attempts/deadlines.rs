@@ -42,7 +42,8 @@ pub(super) async fn end_if_overdue(
     }
     match attempt.time_limit_at {
         Some(time_limit_at) if attempt.get_deadline() == Some(time_limit_at) => {
-            complete_attempt(state, transaction, &attempt, time_limit_at).await?;
+            // The answers were received in time, however long the job was delayed.
+            complete_attempt(state, transaction, &attempt, time_limit_at, time_limit_at).await?;
         }
         _ => expire_attempt(transaction, &attempt).await?,
     }

@@ -37,6 +37,8 @@ pub struct Attempt {
     pub received_at: Option<DateTime<Utc>>,
     #[schema(required)]
     pub score: Option<i32>,
+    /// Answers arrived after the attempt had ended. They count only if the educator accepts them.
+    pub has_late_answers: bool,
     #[serde(skip)]
     pub time_limit_at: Option<DateTime<Utc>>,
     /// The assignment's due time for this student.
@@ -54,7 +56,9 @@ pub async fn list_attempts_by_id(
         r#"SELECT id, user_id, lesson_id, lesson_version_id, lesson_title AS "lesson_title!",
                   lesson_type AS "lesson_type!: LessonType", pass_mark AS "pass_mark!", assignment_id,
                   status AS "status: AttemptStatus", started_at, submitted_at, received_at, score,
-                  time_limit_at, due_at
+                  time_limit_at, due_at,
+                  status <> 'in_progress'
+                      AND (SELECT count(*) FROM late_answers WHERE attempt_id = id) > 0 AS "has_late_answers!"
            FROM attempts, get_attempt_terms(attempts) WHERE id = ANY($1)
            ORDER BY started_at DESC, id DESC"#,
         ids,

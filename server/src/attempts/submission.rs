@@ -49,7 +49,9 @@ pub async fn submit(
     let user_ids = lock_user_results_by_session(&mut transaction, &[session_id]).await?;
     let user_id = *user_ids.first().ok_or(ApiError::Unauthorized)?;
     let attempt = match lock_attempt(&mut transaction, request.id).await? {
-        Some(attempt) if attempt.user_id == user_id => attempt,
+        Some(attempt) if attempt.user_id == user_id => {
+            adopt_played_version(&mut transaction, attempt, request.lesson_version_id).await?
+        }
         Some(_) => return Err(ApiError::NotFound),
         None => insert_offline_attempt(state, &mut transaction, user_id, &request).await?,
     };
@@ -83,6 +85,29 @@ fn require_known_questions(version: &LessonVersion, answers: &[Answer]) -> ApiRe
         )),
         None => Ok(()),
     }
+}
+
+/// A device that misses the reply to its start plays the version that it has stored, which can be
+/// older than the attempt's. An attempt that already has answers keeps its version.
+async fn adopt_played_version(
+    transaction: &mut PgTransaction<'_>,
+    attempt: Attempt,
+    version_id: Uuid,
+) -> sqlx::Result<Attempt> {
+    if attempt.lesson_version_id == version_id {
+        return Ok(attempt);
+    }
+    sqlx::query!(
+        "UPDATE attempts SET lesson_version_id = version.id FROM lesson_versions AS version
+         WHERE attempts.id = $1 AND version.id = $2 AND version.lesson_id = attempts.lesson_id
+           AND type <> 'assessment' AND status <> 'submitted'
+           AND NOT EXISTS (SELECT FROM answers WHERE attempt_id = $1)",
+        attempt.id,
+        version_id,
+    )
+    .execute(&mut **transaction)
+    .await?;
+    get_attempt(&mut **transaction, attempt.id).await
 }
 
 /// Inserts an attempt whose start never reached the server.
@@ -145,7 +170,7 @@ async fn submit_assessment(
     let submitted_at = attempt
         .get_deadline()
         .map_or(now, |deadline| deadline.min(now));
-    complete_attempt(state, transaction, &attempt, submitted_at).await
+    complete_attempt(state, transaction, &attempt, submitted_at, now).await
 }
 
 async fn submit_untimed(
@@ -174,7 +199,8 @@ async fn submit_untimed(
         )
         .execute(&mut **transaction)
         .await?;
-        return Ok(());
+        // A replay repeats the counted answers, but a second device's answers can be newer.
+        return Ok(save_answers(&mut **transaction, attempt.id, &request.answers, true).await?);
     }
     if assignment.is_some_and(|assignment| !assignment.can_submit()) {
         return Err(ATTEMPTS_EXHAUSTED);
@@ -186,5 +212,5 @@ async fn submit_untimed(
     {
         return Ok(expire_attempt(transaction, &attempt).await?);
     }
-    complete_attempt(state, transaction, &attempt, submitted_at).await
+    complete_attempt(state, transaction, &attempt, submitted_at, Utc::now()).await
 }

@@ -13,7 +13,7 @@ use uuid::Uuid;
 use super::queries::{
     AttemptArrays, list_accommodated_due_times, list_attempt_arrays, list_late_answer_keys,
 };
-use super::results::{AssignmentResult, is_late_arrival};
+use super::results::{AssignmentResult, AttemptOutcome, is_late_arrival};
 use crate::assignments::queries::{Assignment, list_class_assignments};
 use crate::classes::poll::ClassPoll;
 use crate::classes::roster::{RosterEntry, list_roster};
@@ -101,12 +101,13 @@ impl Grid {
         for (index, &user_id) in attempts.user_ids.iter().enumerate() {
             if let Some((assignment, result)) = self.find_cell(user_id, attempts.assignment_id) {
                 let due_at = result.due_at.unwrap_or(assignment.due_at);
-                let arrived_late = is_late_arrival(attempts.received_times[index], due_at);
-                result.add_attempt(
-                    attempts.statuses[index],
-                    attempts.scores[index],
-                    arrived_late,
-                );
+                let attempt = AttemptOutcome {
+                    status: attempts.statuses[index],
+                    score: attempts.scores[index],
+                    pass_mark: attempts.pass_mark,
+                    arrived_late: is_late_arrival(attempts.received_times[index], due_at),
+                };
+                result.add_attempt(attempt);
             }
         }
     }

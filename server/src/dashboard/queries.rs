@@ -7,10 +7,11 @@ use uuid::Uuid;
 
 use crate::attempts::AttemptStatus;
 
-/// One assignment's attempts as parallel arrays. A large class has 40,000 attempts, which take
-/// several times as long to send and decode as rows.
+/// The attempts at one assignment and lesson version, as parallel arrays. A large class has 40,000
+/// attempts, which take several times as long to send and decode as rows.
 pub struct AttemptArrays {
     pub assignment_id: Uuid,
+    pub pass_mark: i32,
     pub user_ids: Vec<Uuid>,
     pub statuses: Vec<AttemptStatus>,
     pub scores: Vec<Option<i32>>,
@@ -25,8 +26,9 @@ pub async fn list_attempt_arrays(
         AttemptArrays,
         r#"SELECT assignment_id AS "assignment_id!", array_agg(user_id) AS "user_ids!",
                   array_agg(status) AS "statuses!: _", array_agg(score) AS "scores!: _",
-                  array_agg(received_at) AS "received_times!: _"
-           FROM attempts WHERE assignment_id = ANY($1) GROUP BY assignment_id"#,
+                  array_agg(received_at) AS "received_times!: _",
+                  (SELECT pass_mark FROM lesson_versions WHERE id = lesson_version_id) AS "pass_mark!"
+           FROM attempts WHERE assignment_id = ANY($1) GROUP BY assignment_id, lesson_version_id"#,
         assignment_ids,
     )
     .fetch_all(executor)
@@ -129,20 +131,6 @@ pub async fn list_student_attempt_ids(
            FROM assignments WHERE class_id = $1"#,
         class_id,
         user_id,
-    )
-    .fetch_all(executor)
-    .await
-}
-
-/// Returns those of `attempt_ids` that have late answers.
-pub async fn list_late_attempt_ids(
-    executor: impl PgExecutor<'_>,
-    attempt_ids: &[Uuid],
-) -> sqlx::Result<Vec<Uuid>> {
-    sqlx::query_scalar!(
-        r#"SELECT id AS "id!" FROM unnest($1::uuid[]) AS attempt (id)
-           CROSS JOIN LATERAL (SELECT FROM late_answers WHERE attempt_id = attempt.id LIMIT 1) AS late_answer"#,
-        attempt_ids,
     )
     .fetch_all(executor)
     .await

@@ -29,6 +29,9 @@ pub struct AssignmentResult {
     #[serde(skip_serializing_if = "Option::is_none")]
     #[schema(nullable = false)]
     score: Option<i32>,
+    /// That score is below the pass mark of the lesson version that its attempt began on.
+    #[serde(default, skip_serializing_if = "Not::not")]
+    below_pass_mark: bool,
     /// The attempt that counts reached the server after the student's due time.
     #[serde(default, skip_serializing_if = "Not::not")]
     arrived_late: bool,
@@ -43,22 +46,46 @@ pub struct AssignmentResult {
     pub due_at: Option<DateTime<Utc>>,
 }
 
+pub struct AttemptOutcome {
+    pub status: AttemptStatus,
+    pub score: Option<i32>,
+    pub pass_mark: i32,
+    pub arrived_late: bool,
+}
+
 pub fn is_late_arrival(received_at: Option<DateTime<Utc>>, due_at: DateTime<Utc>) -> bool {
     received_at.is_some_and(|received_at| received_at > due_at + GRACE_PERIOD)
 }
 
 impl AssignmentResult {
-    /// The best submitted score counts. Of two equal scores, one that arrived in time counts.
-    pub fn add_attempt(&mut self, status: AttemptStatus, score: Option<i32>, arrived_late: bool) {
-        let status = match status {
+    /// The best submitted score counts. Of two equal scores, one that passed counts, and then one
+    /// that arrived in time.
+    pub fn add_attempt(&mut self, attempt: AttemptOutcome) {
+        let status = match attempt.status {
             AttemptStatus::Expired => ResultStatus::Expired,
             AttemptStatus::InProgress => ResultStatus::InProgress,
             AttemptStatus::Submitted => ResultStatus::Submitted,
         };
         self.has_open_attempt |= status == ResultStatus::InProgress;
-        if (status, score, !arrived_late) > (self.status, self.score, !self.arrived_late) {
-            (self.status, self.score, self.arrived_late) = (status, score, arrived_late);
+        let candidate = Self {
+            status,
+            score: attempt.score,
+            below_pass_mark: attempt.score.is_some_and(|score| score < attempt.pass_mark),
+            arrived_late: attempt.arrived_late,
+            ..*self
+        };
+        if candidate.get_rank() > self.get_rank() {
+            *self = candidate;
         }
+    }
+
+    fn get_rank(&self) -> (ResultStatus, Option<i32>, bool, bool) {
+        (
+            self.status,
+            self.score,
+            !self.below_pass_mark,
+            !self.arrived_late,
+        )
     }
 }
 
@@ -70,7 +97,12 @@ mod tests {
     fn combine_attempts(attempts: &[(AttemptStatus, Option<i32>, bool)]) -> AssignmentResult {
         let mut result = AssignmentResult::default();
         for &(status, score, arrived_late) in attempts {
-            result.add_attempt(status, score, arrived_late);
+            result.add_attempt(AttemptOutcome {
+                status,
+                score,
+                pass_mark: 70,
+                arrived_late,
+            });
         }
         result
     }

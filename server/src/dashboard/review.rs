@@ -7,7 +7,7 @@ use utoipa::ToSchema;
 use utoipa_axum::routes;
 use uuid::Uuid;
 
-use super::queries::{find_attempt_user_id, list_late_attempt_ids, list_student_attempt_ids};
+use super::queries::{find_attempt_user_id, list_student_attempt_ids};
 use super::results::is_late_arrival;
 use crate::attempts::answers::{list_answers, list_late_answers};
 use crate::attempts::queries::list_attempts_by_id;
@@ -33,14 +33,12 @@ struct ClassAttempt {
     #[serde(flatten)]
     attempt: Attempt,
     arrived_late: bool,
-    has_late_answers: bool,
 }
 
 async fn list_class_attempts(
     pool: &PgPool,
     attempt_ids: &[Uuid],
 ) -> sqlx::Result<Vec<ClassAttempt>> {
-    let late_attempt_ids = list_late_attempt_ids(pool, attempt_ids).await?;
     let attempts = list_attempts_by_id(pool, attempt_ids)
         .await?
         .into_iter()
@@ -48,7 +46,6 @@ async fn list_class_attempts(
             arrived_late: attempt
                 .due_at
                 .is_some_and(|due_at| is_late_arrival(attempt.received_at, due_at)),
-            has_late_answers: late_attempt_ids.contains(&attempt.id),
             attempt,
         });
     Ok(attempts.collect())
@@ -154,7 +151,7 @@ async fn get_attempt_review(
         questions: questions.collect(),
         can_accept: match attempt.attempt.status {
             AttemptStatus::InProgress => false,
-            AttemptStatus::Submitted => attempt.has_late_answers,
+            AttemptStatus::Submitted => attempt.attempt.has_late_answers,
             AttemptStatus::Expired => true,
         },
         // Scoring takes the first answer to each question, so the late ones go first.

@@ -57,7 +57,13 @@ export function AccommodationForm({
   useEffect(() => onDirtyChange(isDirty), [isDirty, onDirtyChange]);
   const { field: laterDueTime } = useController({ control, name: 'hasLaterDueTime' });
   const path = { classId: assignment.classId, assignmentId: assignment.id, userId };
-  const isClosed = new Date(assignment.dueAt) < now && !laterDueTime.value;
+
+  function getAttemptsHint(): string | undefined {
+    if (new Date(assignment.dueAt) >= now) return undefined;
+    if (!laterDueTime.value) return 'The assignment has closed, so set a later due date too.';
+    if (assignment.lessonType !== 'assessment') return undefined;
+    return 'An expired assessment has used an attempt.';
+  }
 
   async function finishRequest(
     request: Promise<{ error?: unknown }>,
@@ -106,7 +112,7 @@ export function AccommodationForm({
           control={control}
           name="extraAttempts"
           label="Extra attempts"
-          hint={isClosed ? 'The assignment has closed, so set a later due date too.' : undefined}
+          hint={getAttemptsHint()}
           {...EXTRA_ATTEMPTS_RANGE}
         />
       </RowGroup>

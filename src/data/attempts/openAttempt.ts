@@ -35,6 +35,7 @@ export const attemptResultSchema = identitySchema.extend({
   /** Stays `in_progress` until the server has answered the submission. */
   status: z.enum(['in_progress', 'submitted', 'expired']),
   score: z.number().nullable(),
+  hasLateAnswers: z.boolean().default(false),
 });
 
 /** An attempt in progress on this device. */

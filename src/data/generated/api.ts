@@ -1171,6 +1171,8 @@ export type Attempt = {
   assignmentId: string | null;
   /** The assignment's due time for this student. */
   dueAt: string | null;
+  /** Answers arrived after the attempt had ended. They count only if the educator accepts them. */
+  hasLateAnswers: boolean;
   id: string;
   lessonId: string;
   lessonTitle: string;
@@ -1520,7 +1522,6 @@ export type QuestionStatistics = {
 };
 export type ClassAttempt = Attempt & {
   arrivedLate: boolean;
-  hasLateAnswers: boolean;
 };
 export type ReviewedAnswer = {
   correct: boolean;
@@ -1577,6 +1578,8 @@ export type ResultStatus = 'not_started' | 'expired' | 'in_progress' | 'submitte
 export type AssignmentResult = {
   /** The attempt that counts reached the server after the student's due time. */
   arrivedLate?: boolean;
+  /** That score is below the pass mark of the lesson version that its attempt began on. */
+  belowPassMark?: boolean;
   /** The student's own due time, if they have an accommodation. */
   dueAt?: string;
   /** Answers arrived after their attempt had ended, and the educator can accept them. */
@@ -1732,18 +1735,20 @@ export type StudentAssignment = {
   bestScore: number | null;
   className: string;
   dueAt: string;
-  /** Submitted and expired attempts. Both count toward `maxAttempts`. */
-  endedCount: number;
   id: string;
   lessonId: string;
   lessonTitle: string;
   lessonType: LessonType;
   maxAttempts: number;
   opensAt: string;
+  /** Of the lesson version that `bestScore` was scored on, or else of the published version. */
   passMark: number;
   submittedCount: number;
   /** Includes the student's extra time. */
   timeLimitMin: number | null;
+  /** Counts toward `maxAttempts`: submitted attempts, and expired ones of an assessment, whose
+    questions the student has seen. After an extension, any other type can be started again. */
+  usedAttemptCount: number;
 };
 export type LicenseSeat = {
   active: boolean;

@@ -20,6 +20,10 @@ test.each([
   expect(getOutcome(result, closedQuiz, NOW)).toBe(expectedOutcome);
 });
 
+test('a passed result stays passed after the pass mark is raised', () => {
+  expect(getOutcome(buildScore(75), buildAssignment({ passMark: 80 }), NOW)).toBe('passed');
+});
+
 test('a lesson is completed with any score', () => {
   expect(getOutcome(buildScore(0), buildAssignment({ lessonType: 'lesson' }), NOW)).toBe(
     'completed',

@@ -264,3 +264,68 @@ async fn acceptance_during_a_submission_does_not_deadlock(pool: PgPool) {
 
     response.assert_status(StatusCode::NO_CONTENT);
 }
+
+#[sqlx::test]
+async fn start_whose_reply_was_lost_is_scored_on_the_played_version(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let quiz = app.create_assigned_lesson("quiz").await;
+    app.publish_content(&quiz.lesson_id, build_lesson_content("quiz", 1))
+        .await;
+    let attempt_id = quiz.start_attempt().await;
+
+    let attempt = quiz.submit_now(attempt_id, 5).await.expect_json();
+
+    assert_eq!(attempt["score"], 100);
+}
+
+#[sqlx::test]
+async fn attempt_with_saved_answers_keeps_its_version(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let quiz = app.create_assigned_lesson("quiz").await;
+    let version_id = app
+        .publish_content(&quiz.lesson_id, build_lesson_content("quiz", 1))
+        .await;
+    let attempt_id = quiz.start_attempt().await;
+    quiz.save_answer(attempt_id, build_answer(0, 1, 1)).await;
+
+    let attempt = quiz.submit_now(attempt_id, 5).await.expect_json();
+
+    assert_eq!(attempt["lessonVersionId"], json!(version_id));
+}
+
+#[sqlx::test]
+async fn assessment_cannot_be_submitted_against_an_older_version(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let assessment = app.create_assigned_lesson("assessment").await;
+    app.publish_content(&assessment.lesson_id, build_lesson_content("assessment", 1))
+        .await;
+    let attempt_id = assessment.start_attempt().await;
+
+    let attempt = assessment.submit_now(attempt_id, 5).await.expect_json();
+
+    assert_eq!(attempt["score"], 0);
+}
+
+#[sqlx::test]
+async fn newer_answers_of_a_second_device_are_kept_as_late(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let quiz = app.create_assigned_lesson("quiz").await;
+    let attempt_id = quiz.start_attempt().await;
+    quiz.submit_now(attempt_id, 2).await;
+
+    let attempt = quiz.submit_now(attempt_id, 5).await.expect_json();
+
+    assert_eq!(attempt["hasLateAnswers"], true);
+}
+
+#[sqlx::test]
+async fn replay_has_no_late_answers(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let quiz = app.create_assigned_lesson("quiz").await;
+    let attempt_id = quiz.start_attempt().await;
+    quiz.submit_now(attempt_id, 2).await;
+
+    let attempt = quiz.submit_now(attempt_id, 2).await.expect_json();
+
+    assert_eq!(attempt["hasLateAnswers"], false);
+}

@@ -191,3 +191,34 @@ async fn statistics_keep_an_edited_question_apart_from_its_earlier_version(pool:
         json!([[1, 0], [2, 1], [3, 1], [4, 1], [5, 1], [null, 1]])
     );
 }
+
+#[sqlx::test]
+async fn raised_pass_mark_does_not_fail_an_earlier_result(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let assigned = app.create_assigned_lesson("quiz").await;
+    assigned.submit_now(Uuid::new_v4(), 4).await;
+    let mut content = build_lesson_content("quiz", 0);
+    content["passMark"] = json!(90);
+
+    app.publish_content(&assigned.lesson_id, content).await;
+
+    assert_eq!(
+        assigned.get_result().await,
+        json!({ "status": "submitted", "score": 80 })
+    );
+}
+
+#[sqlx::test]
+async fn delayed_deadline_job_does_not_mark_the_result_late(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let assigned = app.create_assigned_lesson("assessment").await;
+    assigned.start_attempt().await;
+    app.advance_time(TimeDelta::days(2)).await;
+
+    app.run_queued_jobs().await;
+
+    assert_eq!(
+        assigned.get_result().await,
+        json!({ "status": "submitted", "score": 0, "belowPassMark": true })
+    );
+}

@@ -91,7 +91,7 @@ async fn accepted_expired_attempt_counts_as_late(pool: PgPool) {
 
     assert_eq!(
         assigned.get_result().await,
-        json!({ "status": "submitted", "score": 20, "arrivedLate": true })
+        json!({ "status": "submitted", "score": 20, "belowPassMark": true, "arrivedLate": true })
     );
 }
 
@@ -104,7 +104,7 @@ async fn late_answers_count_only_once_accepted(pool: PgPool) {
 
     assert_eq!(
         assigned.get_result().await,
-        json!({ "status": "submitted", "score": 20, "hasLateAnswers": true })
+        json!({ "status": "submitted", "score": 20, "belowPassMark": true, "hasLateAnswers": true })
     );
     assert_eq!(
         assigned

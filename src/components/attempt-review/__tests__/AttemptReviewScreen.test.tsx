@@ -16,9 +16,9 @@ import { renderScreen } from '@/src/testing/renderScreen';
 
 import { AttemptReviewScreen } from '../AttemptReviewScreen';
 
-function renderReview(lesson: Lesson) {
+function renderReview(lesson: Lesson, attemptOverrides = {}) {
   const detail = buildDetail(lesson, {
-    attempt: buildAttempt(lesson, { status: 'submitted', score: 33 }),
+    attempt: buildAttempt(lesson, { status: 'submitted', score: 33, ...attemptOverrides }),
     answers: [
       { blockId: 'q1', selectedIndexes: [0], sequence: 1 },
       { blockId: 'q2', selectedIndexes: [1], sequence: 2 },
@@ -36,6 +36,12 @@ test('counts an unanswered question as incorrect', async () => {
 
   expect(screen.getByText('1 of 3 correct')).toBeVisible();
   expect(screen.getByText('Not answered')).toBeVisible();
+});
+
+test('says that late answers are not in the score', async () => {
+  await renderReview(quiz, { hasLateAnswers: true });
+
+  expect(screen.getByText(/aren’t in this score/)).toBeVisible();
 });
 
 test('opens a question with its explanation', async () => {
@@ -56,7 +62,7 @@ test('shows only the score of an assessment', async () => {
 test('has no Start again when the assignment has no attempts left', async () => {
   const { store, fakeApi } = await renderReview(quiz);
   expect(screen.getByRole('button', { name: 'Start again' })).toBeVisible();
-  fakeApi.routes['GET /me/assignments'] = [buildAssignment(quiz, { endedCount: 2 })];
+  fakeApi.routes['GET /me/assignments'] = [buildAssignment(quiz, { usedAttemptCount: 2 })];
 
   act(() => void store.dispatch(api.endpoints.listMyAssignments.initiate()));
   await flushUpdates();

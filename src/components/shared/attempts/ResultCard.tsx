@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, IconButton, IconTile, Text } from '@/src/components/ui';
+import { Banner, Card, IconButton, IconTile, Text } from '@/src/components/ui';
 import { spacing, useIsLargeText } from '@/src/theme';
 
 import type { Outcome } from './describeResult';
@@ -17,7 +17,7 @@ type Props = {
 };
 
 export function ResultCard({ caption, outcome, onDismiss, children }: Props): ReactElement {
-  const { verdict, message, family, icon, score } = outcome;
+  const { verdict, message, family, icon, score, hasLateAnswers } = outcome;
   const isLargeText = useIsLargeText();
   return (
     <Card role="status" aria-label="Your result" aria-live="polite" style={styles.card}>
@@ -44,6 +44,13 @@ export function ResultCard({ caption, outcome, onDismiss, children }: Props): Re
           </Text>
         </View>
       </View>
+      {hasLateAnswers && (
+        <Banner
+          family="warning"
+          icon="flag"
+          message="Some answers arrived after the attempt had ended, and aren’t in this score. For an assignment, your educator can accept them."
+        />
+      )}
       {children}
       {onDismiss && (
         <IconButton

@@ -9,6 +9,7 @@ export type Outcome = {
   /** Stands in for the score where there is none to show. */
   icon: IconName;
   score?: number;
+  hasLateAnswers?: boolean;
 };
 
 export function describeUnsyncedResult({ failure }: UnsyncedAttempt, isOnline: boolean): Outcome {
@@ -30,7 +31,8 @@ export function describeUnsyncedResult({ failure }: UnsyncedAttempt, isOnline: b
   };
 }
 
-export function describeResult({ status, score, passMark, lessonType }: AttemptResult): Outcome {
+export function describeResult(result: AttemptResult): Outcome {
+  const { status, score, passMark, lessonType, hasLateAnswers } = result;
   if (status === 'in_progress') {
     return {
       verdict: 'In progress',
@@ -58,12 +60,14 @@ export function describeResult({ status, score, passMark, lessonType }: AttemptR
         family: 'success',
         icon: 'check-bold',
         score,
+        hasLateAnswers,
       }
     : {
         verdict: 'Not passed',
         message: `The pass mark is ${passMark}.`,
-        family: 'warning',
+        family: 'error',
         icon: 'close-thick',
         score,
+        hasLateAnswers,
       };
 }

@@ -263,7 +263,7 @@ describe('a quiz that is assigned while an attempt is open', () => {
   });
 
   test('is refused offline when the assignment has no attempts left', async () => {
-    const context = await assignAfterFirstAnswer(buildAssignment(quiz, { endedCount: 2 }));
+    const context = await assignAfterFirstAnswer(buildAssignment(quiz, { usedAttemptCount: 2 }));
     context.store.dispatch(wentOffline());
 
     await expect(context.store.dispatch(beginAttempt(quiz.id))).rejects.toMatchObject({
