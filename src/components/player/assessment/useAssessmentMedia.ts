@@ -15,11 +15,11 @@ function listBlockUrls({ audioUrls, media }: AssessmentBlock): string[] {
   return [...audioUrls, ...listUploadUrls(media)];
 }
 
-/** Caches the current step's files at once, and the other steps' files one at a time. */
+/** Caches the files of the current and the next step at once, and the others at an interval. */
 export function useAssessmentMedia(blocks: AssessmentBlock[], stepIndex: number): void {
   const dispatch = useAppDispatch();
   const cachedFiles = useAppSelector(selectCachedFiles);
-  usePrefetchedMedia(listBlockUrls(blocks[stepIndex]));
+  usePrefetchedMedia(blocks.slice(stepIndex, stepIndex + 2).flatMap(listBlockUrls));
 
   const otherBlocks = [...blocks.slice(stepIndex + 1), ...blocks.slice(0, stepIndex)];
   const uncachedUrls = useRef<string[]>([]);
