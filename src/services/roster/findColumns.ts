@@ -1,45 +1,18 @@
-import deburr from 'lodash/deburr';
 import maxBy from 'lodash/maxBy';
 import range from 'lodash/range';
+import uniq from 'lodash/uniq';
 
 import { parseEmailCell } from './emailCell';
+import { countKnownFields, findField } from './headerFields';
 import type { TableRow } from './readTable';
 
 const MAX_HEADER_ROW_INDEX = 20;
 const MAX_COLUMN_COUNT = 200;
-
-/** Matched against a header without case, accents, spaces or punctuation. */
-const HEADER_PATTERNS = {
-  email:
-    /^(student|school|primary|user|university|campus)?(e?mail|correo|courriel)(address|adresse|electronico)?$/,
-  fullName: /^((student|full|display)?name|student|nombre|nomcomplet)$/,
-  givenName: /^(student|preferred)?(first(name)?|givenname|forename|vorname|prenom)s?$/,
-  familyName: /^(student)?(last(name)?|familyname|surname|nachname|nom|apellido)s?$/,
-  studentId:
-    /^(student(id|number|no)(number)?|idnumber|sisuserid|orgdefinedid|matriculationnumber|matrikelnummer)$/,
-  genericId: /^id$/,
-  groupName: /^(lab|tutorial)?(group|section|cohort|team|gruppe|groupe|grupo)(s|name)?$/,
-};
-
-type Field = keyof typeof HEADER_PATTERNS;
+/** One word with a digit in it. */
+const ID_PATTERN = /^(?=.*\d)[^\s@]+$/;
 
 /** Column indexes. An absent column is -1, which reads as an undefined cell. */
 export type Columns = { email: number; names: number[]; studentId: number; groupName: number };
-
-function findField(header: string[], field: Field): number {
-  return header.findIndex((cell) =>
-    HEADER_PATTERNS[field].test(
-      deburr(cell)
-        .toLowerCase()
-        .replace(/[^a-z0-9]/g, ''),
-    ),
-  );
-}
-
-function countKnownFields(cells: string[]): number {
-  return (Object.keys(HEADER_PATTERNS) as Field[]).filter((field) => findField(cells, field) >= 0)
-    .length;
-}
 
 /** Returns the row that names the most known columns, which title rows may precede. */
 export function findHeaderRow(rows: TableRow[]): TableRow | undefined {
@@ -68,34 +41,55 @@ function findEmailColumn(header: string[], rows: TableRow[]): number {
   return countEmails(bestIndex) > 0 ? bestIndex : titledIndex;
 }
 
+function matchesMostRows(rows: TableRow[], index: number, pattern: RegExp): boolean {
+  return rows.filter(({ cells }) => pattern.test(cells[index] ?? '')).length > rows.length / 2;
+}
+
 /** Takes the first column of words, and the next one too if the first holds single words. */
 function guessNameColumns(rows: TableRow[]): number[] {
-  const matchesMostRows = (index: number, pattern: RegExp): boolean =>
-    rows.filter(({ cells }) => pattern.test(cells[index] ?? '')).length > rows.length / 2;
-  const holdsWords = (index: number): boolean => matchesMostRows(index, /^[^\d@]{2,}$/);
+  const holdsWords = (index: number): boolean => matchesMostRows(rows, index, /^[^\d@]{2,}$/);
   const firstIndex = listColumnIndexes(rows).find(holdsWords);
   if (firstIndex === undefined) return [];
-  const isSplit = matchesMostRows(firstIndex, /^\S+$/) && holdsWords(firstIndex + 1);
+  const isSplit = matchesMostRows(rows, firstIndex, /^\S+$/) && holdsWords(firstIndex + 1);
   return isSplit ? [firstIndex, firstIndex + 1] : [firstIndex];
 }
 
-function findNameColumns(header: string[], rows: TableRow[]): number[] {
+function pickFirstPresent(...indexes: number[]): number {
+  return indexes.find((index) => index >= 0) ?? -1;
+}
+
+/** `nameIndex` is the column titled "Name", which holds the full name or the missing part. */
+function findNameColumns(header: string[], rows: TableRow[], nameIndex: number): number[] {
   if (header.length === 0) return guessNameColumns(rows);
-  const [fullName, givenName, familyName] = (['fullName', 'givenName', 'familyName'] as const).map(
-    (field) => findField(header, field),
+  const givenIndex = findField(header, 'givenName');
+  const familyIndex = findField(header, 'familyName');
+  if (nameIndex < 0 || (givenIndex >= 0 && familyIndex >= 0)) {
+    return uniq([pickFirstPresent(givenIndex, findField(header, 'preferredName')), familyIndex]);
+  }
+  const partIndex = pickFirstPresent(givenIndex, familyIndex);
+  const fullNameRows = rows.filter(({ cells }) =>
+    cells[nameIndex]?.includes(cells[partIndex] ?? ''),
   );
-  // Beside a column for one part of the name, a column titled "Name" holds the other part.
-  if (givenName >= 0) return [givenName, familyName >= 0 ? familyName : fullName];
-  return [fullName, familyName];
+  if (fullNameRows.length > rows.length / 2) return [nameIndex];
+  return givenIndex >= 0 ? [givenIndex, nameIndex] : [nameIndex, familyIndex];
 }
 
 /** `header` is empty for a file without one. `rows` are the rows below it. */
 export function findColumns(header: string[], rows: TableRow[]): Columns {
-  const studentId = findField(header, 'studentId');
+  const studentIndex = findField(header, 'student');
+  const studentColumnHoldsIds = matchesMostRows(rows, studentIndex, ID_PATTERN);
+  const nameIndex = pickFirstPresent(
+    findField(header, 'name'),
+    studentColumnHoldsIds ? -1 : studentIndex,
+  );
   return {
     email: findEmailColumn(header, rows),
-    names: findNameColumns(header, rows),
-    studentId: studentId >= 0 ? studentId : findField(header, 'genericId'),
+    names: findNameColumns(header, rows, nameIndex),
+    studentId: pickFirstPresent(
+      findField(header, 'studentId'),
+      studentColumnHoldsIds ? studentIndex : -1,
+      findField(header, 'genericId'),
+    ),
     groupName: findField(header, 'groupName'),
   };
 }
