@@ -25,6 +25,11 @@ const UPLOADS: DeletionEffect = {
   title: 'Your uploads, drafts and scenarios',
   detail: 'A published lesson that used one of your files says that it was removed.',
 };
+/** A removed educator is a learner who still owns uploads. */
+const FORMER_UPLOADS: DeletionEffect = {
+  ...UPLOADS,
+  title: 'Your uploads and drafts, if you ever taught',
+};
 const TEACHING: DeletionEffect = {
   icon: 'human-male-board',
   title: 'Classes you teach and published lessons',
@@ -45,7 +50,7 @@ const SUBSCRIPTION: DeletionEffect = {
 export function listDeletionEffects(role: Role, hasSubscription: boolean): DeletionEffects {
   const isStaff = role !== 'learner';
   return {
-    erased: [ACCOUNT, RESULTS, MEMBERSHIPS, ...(isStaff ? [UPLOADS] : [])],
+    erased: [ACCOUNT, RESULTS, MEMBERSHIPS, isStaff ? UPLOADS : FORMER_UPLOADS],
     kept: [
       ...(isStaff ? [TEACHING] : []),
       ...(role === 'admin' ? [LICENSE] : []),

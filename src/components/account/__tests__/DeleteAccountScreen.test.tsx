@@ -24,6 +24,12 @@ test('tells an educator what passes to the institution', async () => {
   expect(await screen.findByText(/They pass to your institution/)).toBeVisible();
 });
 
+test('tells a learner, who can be a former educator, that uploads leave their lessons', async () => {
+  await renderScreen(<DeleteAccountScreen />);
+
+  expect(await screen.findByText(/used one of your files says that it was removed/)).toBeVisible();
+});
+
 test('tells a subscriber to cancel in the store', async () => {
   await renderScreen(<DeleteAccountScreen />, {
     routes: { 'GET /me/entitlement': premiumEntitlement },
