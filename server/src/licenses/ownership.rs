@@ -64,7 +64,7 @@ pub async fn list_unowned_work(pool: &PgPool, institution_id: Uuid) -> sqlx::Res
         UnownedLesson,
         "SELECT lessons.id, lesson_versions.title
          FROM lessons JOIN lesson_versions ON lesson_versions.id = lessons.published_version_id
-         WHERE institution_id = $1 AND owner_id IS NULL AND archived_at IS NULL ORDER BY title",
+         WHERE institution_id = $1 AND owner_id IS NULL ORDER BY title",
         institution_id,
     )
     .fetch_all(pool)

@@ -128,6 +128,20 @@ async fn work_of_a_removed_educator_passes_to_the_institution(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn archived_lesson_of_a_removed_educator_is_listed_for_handover(pool: PgPool) {
+    let school = School::new(pool).await;
+    school
+        .app
+        .execute_sql("UPDATE lessons SET archived_at = now() WHERE id = 'published'")
+        .await;
+
+    school.remove_educator().await;
+
+    let work = &school.get_license().await["unownedWork"];
+    assert_eq!(work["lessons"][0]["id"], "published");
+}
+
+#[sqlx::test]
 async fn admin_hands_unowned_work_to_an_educator(pool: PgPool) {
     let school = School::new(pool).await;
     school.remove_educator().await;
