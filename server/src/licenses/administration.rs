@@ -9,8 +9,8 @@ use uuid::Uuid;
 
 use super::invitations::{PendingInvitation, list_pending_invitations};
 use super::license::{License, generate_license_code, get_license};
-use super::ownership::{UnownedWork, list_unowned_work, pass_work_to_institution};
-use super::seats::release_class_seats;
+use super::ownership::{UnownedWork, list_unowned_work};
+use super::staff::remove_staff_member;
 use crate::auth::{Admin, Role};
 use crate::error::{ApiError, ApiResult};
 use crate::http::ApiRouter;
@@ -91,27 +91,8 @@ async fn remove_educator(
     admin: Admin,
     Path(user_id): Path<Uuid>,
 ) -> ApiResult<StatusCode> {
-    let mut transaction = state.pool.begin().await?;
-    sqlx::query!(
-        "UPDATE users SET role = 'learner', institution_id = NULL
-         WHERE id = $1 AND institution_id = $2 AND role = 'educator' RETURNING id",
-        user_id,
-        admin.institution_id,
-    )
-    .fetch_optional(&mut *transaction)
-    .await?
-    .ok_or(ApiError::NotFound)?;
-    pass_work_to_institution(&mut transaction, user_id).await?;
-
-    // The seat stays only if its holder is also a student in one of the institution's classes.
-    sqlx::query!(
-        "UPDATE seats SET source = 'class' WHERE institution_id = $1 AND user_id = $2",
-        admin.institution_id,
-        user_id,
-    )
-    .execute(&mut *transaction)
-    .await?;
-    release_class_seats(&mut transaction, admin.institution_id, &[user_id]).await?;
-    transaction.commit().await?;
+    if !remove_staff_member(&state.pool, admin.institution_id, user_id, Role::Educator).await? {
+        return Err(ApiError::NotFound);
+    }
     Ok(StatusCode::NO_CONTENT)
 }

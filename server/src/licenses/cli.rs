@@ -1,6 +1,6 @@
 //! The operator's `license` commands. They queue mail, and a running server sends it.
 
-use anyhow::{Context, ensure};
+use anyhow::{Context, bail, ensure};
 use chrono::{DateTime, NaiveDate, Utc};
 use clap::{Args, Subcommand, value_parser};
 use garde::rules::email::parse_email;
@@ -10,6 +10,7 @@ use uuid::Uuid;
 
 use super::invitations::invite_staff;
 use super::license::{License, LicenseState, generate_license_code, list_licenses};
+use super::staff::{claim_admin_seats, remove_staff_member};
 use crate::auth::Role;
 use crate::codes::format_code;
 use crate::http::validation::normalize_email;
@@ -28,6 +29,14 @@ pub enum LicenseCommand {
         institution_id: Uuid,
         #[command(flatten)]
         admin: AdminArguments,
+    },
+    /// Make an admin a learner, and pass their classes and published lessons to the institution
+    RemoveAdmin {
+        /// ID from `license list`
+        institution_id: Uuid,
+        /// Address of the admin's account
+        #[arg(long, value_parser = parse_admin_email)]
+        admin_email: String,
     },
     /// List every license
     List,
@@ -97,6 +106,13 @@ impl LicenseCommand {
                 transaction.commit().await?;
                 Some(institution_id)
             }
+            Self::RemoveAdmin {
+                institution_id,
+                admin_email,
+            } => {
+                remove_admin(pool, institution_id, &admin_email).await?;
+                Some(institution_id)
+            }
             Self::List => None,
         };
         Ok(format_table(&list_licenses(pool, institution_id).await?))
@@ -132,7 +148,7 @@ async fn create_license(pool: &PgPool, arguments: CreateArguments) -> anyhow::Re
 }
 
 async fn update_license(pool: &PgPool, arguments: UpdateArguments) -> anyhow::Result<Uuid> {
-    sqlx::query_scalar!(
+    let institution_id = sqlx::query_scalar!(
         "UPDATE licenses
          SET seats = coalesce($2, seats), state = coalesce($3, state), ends_at = coalesce($4, ends_at)
          WHERE institution_id = $1 RETURNING institution_id",
@@ -143,7 +159,27 @@ async fn update_license(pool: &PgPool, arguments: UpdateArguments) -> anyhow::Re
     )
     .fetch_optional(pool)
     .await?
-    .with_context(|| format!("no institution has the ID {}", arguments.institution_id))
+    .with_context(|| format!("no institution has the ID {}", arguments.institution_id))?;
+    claim_admin_seats(pool, institution_id).await?;
+    Ok(institution_id)
+}
+
+async fn remove_admin(pool: &PgPool, institution_id: Uuid, email: &str) -> anyhow::Result<()> {
+    let admins = sqlx::query!(
+        "SELECT id, email FROM users WHERE institution_id = $1 AND role = 'admin' ORDER BY email",
+        institution_id,
+    )
+    .fetch_all(pool)
+    .await?;
+    let Some(admin) = admins.iter().find(|admin| admin.email == email) else {
+        let admin_emails: Vec<_> = admins.into_iter().map(|admin| admin.email).collect();
+        bail!(
+            "{email} is not among the admins of institution {institution_id}: [{}]",
+            admin_emails.join(", ")
+        );
+    };
+    remove_staff_member(pool, institution_id, admin.id, Role::Admin).await?;
+    Ok(())
 }
 
 fn format_table(licenses: &[License]) -> String {

@@ -10,6 +10,7 @@ pub mod ownership;
 mod redemption;
 mod seat_holders;
 pub mod seats;
+mod staff;
 
 use crate::http::ApiRouter;
 

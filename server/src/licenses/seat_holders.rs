@@ -8,6 +8,7 @@ use utoipa::{IntoParams, ToSchema};
 use utoipa_axum::routes;
 use uuid::Uuid;
 
+use super::staff::claim_admin_seats;
 use crate::auth::Admin;
 use crate::auth::users::MAX_EMAIL_LENGTH;
 use crate::error::{ApiError, ApiResult};
@@ -106,5 +107,6 @@ async fn free_seat(
     .fetch_optional(&state.pool)
     .await?
     .ok_or(ApiError::NotFound)?;
+    claim_admin_seats(&state.pool, admin.institution_id).await?;
     Ok(StatusCode::NO_CONTENT)
 }

@@ -31,7 +31,7 @@ pub async fn claim_seat(
 
 /// Gives a seat to each of the distinct `user_ids` that holds none, or to nobody if too few are
 /// free. Locks the license until `transaction` ends, so that concurrent claims cannot exceed the
-/// seat count.
+/// seat count. The institution's own staff get a staff seat, whatever `source` is.
 pub async fn claim_seats(
     transaction: &mut PgTransaction<'_>,
     institution_id: Uuid,
@@ -50,8 +50,11 @@ pub async fn claim_seats(
 
     let result = sqlx::query!(
         "INSERT INTO seats (institution_id, user_id, source)
-         SELECT $1, unnest($2::uuid[]), $3
-         FROM (SELECT count(*) AS missing_count FROM unnest($2::uuid[]) AS claimant (id)
+         SELECT $1, holder.id,
+                CASE WHEN (SELECT institution_id FROM users WHERE id = holder.id) = $1 THEN 'staff'
+                     ELSE $3::seat_source END
+         FROM unnest($2::uuid[]) AS holder (id),
+              (SELECT count(*) AS missing_count FROM unnest($2::uuid[]) AS claimant (id)
                WHERE (SELECT source FROM seats WHERE institution_id = $1 AND user_id = claimant.id) IS NULL
               ) AS claimants
          WHERE missing_count = 0
