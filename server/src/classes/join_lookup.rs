@@ -17,6 +17,11 @@ pub(super) const CLASS_NOT_FOUND: ApiError = ApiError::refused(
     "class_not_found",
     "Class not found or closed",
 );
+pub(super) const CLASS_LICENSE_ENDED: ApiError = ApiError::refused(
+    StatusCode::CONFLICT,
+    "license_ended",
+    "Your school's license has ended — contact your educator",
+);
 const OWN_CLASS: ApiError = ApiError::refused(
     StatusCode::CONFLICT,
     "own_class",
@@ -44,6 +49,9 @@ pub(super) struct JoinableClass {
     educator_name: Option<String>,
     /// Whether the user was a member before this request.
     already_member: bool,
+    /// The address that the request's `token` was mailed to. Null for a code.
+    #[schema(required)]
+    invited_email: Option<String>,
 }
 
 /// Finds the class that `request` opens to the user. A miss counts toward the user's throttle.
@@ -54,25 +62,28 @@ pub(super) async fn find_joinable_class(
 ) -> ApiResult<JoinableClass> {
     let throttle = Throttle::new("join_code", user_id);
     throttle.count_attempt(pool).await?;
-    let class_id = match &request.token {
-        Some(token) => find_invited_class_id(pool, token)
-            .await?
-            .ok_or(INVITATION_INVALID)?,
+    let (class_id, invited_email) = match &request.token {
+        Some(token) => {
+            let invitation = find_invitation(pool, token)
+                .await?
+                .ok_or(INVITATION_INVALID)?;
+            (invitation.class_id, Some(invitation.email))
+        }
         None => {
             let code = normalize_code(request.code.as_deref().unwrap_or_default());
-            find_open_class_id(pool, user_id, &code)
-                .await?
-                .ok_or(CLASS_NOT_FOUND)?
+            let class_id = find_open_class_id(pool, user_id, &code).await?;
+            (class_id.ok_or(CLASS_NOT_FOUND)?, None)
         }
     };
     let class = sqlx::query!(
         r#"SELECT classes.name, classes.institution_id, institutions.name AS institution_name,
                   educator_id, display_name AS "educator_name?",
                   EXISTS (SELECT FROM memberships
-                          WHERE class_id = $1 AND user_id = $2 AND status = 'active') AS "already_member!"
+                          WHERE class_id = $1 AND user_id = $2 AND status = 'active') AS "already_member!",
+                  (SELECT id FROM current_licenses
+                   WHERE institution_id = classes.institution_id) IS NULL AS "license_ended!"
            FROM classes
            JOIN institutions ON institutions.id = classes.institution_id
-           JOIN current_licenses ON current_licenses.institution_id = classes.institution_id
            LEFT JOIN users ON users.id = educator_id
            WHERE classes.id = $1 AND archived_at IS NULL"#,
         class_id,
@@ -86,6 +97,9 @@ pub(super) async fn find_joinable_class(
     if class.educator_id == Some(user_id) {
         return Err(OWN_CLASS);
     }
+    if class.license_ended {
+        return Err(CLASS_LICENSE_ENDED);
+    }
     Ok(JoinableClass {
         id: class_id,
         name: class.name,
@@ -93,12 +107,19 @@ pub(super) async fn find_joinable_class(
         institution_name: class.institution_name,
         educator_name: class.educator_name,
         already_member: class.already_member,
+        invited_email,
     })
 }
 
-async fn find_invited_class_id(pool: &PgPool, token: &str) -> sqlx::Result<Option<Uuid>> {
-    sqlx::query_scalar!(
-        "SELECT class_id FROM class_invitations WHERE token_hash = $1 AND expires_at > now()",
+struct Invitation {
+    class_id: Uuid,
+    email: String,
+}
+
+async fn find_invitation(pool: &PgPool, token: &str) -> sqlx::Result<Option<Invitation>> {
+    sqlx::query_as!(
+        Invitation,
+        "SELECT class_id, email FROM class_invitations WHERE token_hash = $1 AND expires_at > now()",
         hash_token(token),
     )
     .fetch_optional(pool)

@@ -7,7 +7,9 @@ use utoipa_axum::routes;
 use uuid::Uuid;
 
 use super::invitations::{merge_verified_invitations, redeem_invitation};
-use super::join_lookup::{CLASS_NOT_FOUND, JoinRequest, JoinableClass, find_joinable_class};
+use super::join_lookup::{
+    CLASS_LICENSE_ENDED, CLASS_NOT_FOUND, JoinRequest, JoinableClass, find_joinable_class,
+};
 use crate::auth::CurrentUser;
 use crate::error::{ApiError, ApiResult};
 use crate::http::ApiRouter;
@@ -50,7 +52,7 @@ async fn activate_membership(
     {
         SeatClaim::Granted => {}
         SeatClaim::LicenseFull => return Err(CLASS_FULL),
-        SeatClaim::LicenseEnded => return Err(CLASS_NOT_FOUND),
+        SeatClaim::LicenseEnded => return Err(CLASS_LICENSE_ENDED),
     }
     sqlx::query!(
         "INSERT INTO memberships (class_id, user_id, status, joined_at) VALUES ($1, $2, 'active', now())

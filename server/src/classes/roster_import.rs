@@ -30,9 +30,14 @@ pub fn build_router() -> ApiRouter {
 }
 
 #[derive(Deserialize, Validate, ToSchema)]
+#[serde(rename_all = "camelCase")]
 struct ImportRosterRequest {
     #[garde(length(min = 1, max = MAX_ROW_COUNT), dive)]
     rows: Vec<RosterRow>,
+    /// Whether the rows of removed students are invited too.
+    #[serde(default)]
+    #[garde(skip)]
+    reinvite_removed: bool,
 }
 
 #[derive(Serialize, Deserialize, Validate, ToSchema)]
@@ -55,6 +60,8 @@ struct RosterImport {
     invited_count: usize,
     /// Rows that were invited or had joined before. They get no mail.
     existing_count: usize,
+    /// Rows of removed students, which are not invited without `reinviteRemoved`.
+    removed_emails: Vec<String>,
 }
 
 /// Updates the details of the rows that are on the roster already, and returns their addresses.
@@ -88,6 +95,21 @@ async fn update_existing_rows(
     )
     .fetch_all(connection)
     .await
+}
+
+/// Returns the account address and the invited address of each removed student.
+async fn list_removed_emails(
+    connection: &mut PgConnection,
+    class_id: Uuid,
+) -> sqlx::Result<HashSet<String>> {
+    let emails = sqlx::query_scalar!(
+        "SELECT unnest(ARRAY[invited_email, (SELECT email FROM users WHERE id = user_id)])
+         FROM memberships WHERE class_id = $1 AND status = 'removed'",
+        class_id,
+    )
+    .fetch_all(connection)
+    .await?;
+    Ok(emails.into_iter().flatten().collect())
 }
 
 /// `tokens` holds the token of each of `rows`.
@@ -137,6 +159,15 @@ async fn import_roster(
     let mut seen_emails: HashSet<String> = HashSet::from_iter(existing_emails);
     rows.retain(|row| seen_emails.insert(row.email.clone()));
 
+    let excluded_emails = if request.reinvite_removed {
+        HashSet::new()
+    } else {
+        list_removed_emails(&mut transaction, class_id).await?
+    };
+    let (removed_rows, rows): (Vec<_>, Vec<_>) = rows
+        .into_iter()
+        .partition(|row| excluded_emails.contains(&row.email));
+
     let tokens: Vec<String> = rows.iter().map(|_| generate_token()).collect();
     insert_invitations(&mut transaction, class_id, &rows, &tokens).await?;
     let mails: Vec<_> = rows
@@ -149,5 +180,6 @@ async fn import_roster(
     Ok(Json(RosterImport {
         invited_count: rows.len(),
         existing_count,
+        removed_emails: removed_rows.into_iter().map(|row| row.email).collect(),
     }))
 }

@@ -9,10 +9,12 @@ import { useCurrentUser } from '@/src/hooks/useCurrentUser';
 import { useIsOnline } from '@/src/hooks/useIsOnline';
 import { joinDetails } from '@/src/services/formatText';
 
+import { RecipientBanner } from './RecipientBanner';
+
 type Props = { joinableClass: JoinableClass; request: JoinRequest; onCancel: () => void };
 
 export function JoinConfirmation({ joinableClass, request, onCancel }: Props): ReactElement {
-  const { name, educatorName, institutionName, alreadyMember } = joinableClass;
+  const { name, educatorName, institutionName, alreadyMember, invitedEmail } = joinableClass;
   const isOnline = useIsOnline();
   const user = useCurrentUser();
   const [joinClass, { isSuccess, isLoading, error }] = useJoinClassMutation();
@@ -42,6 +44,9 @@ export function JoinConfirmation({ joinableClass, request, onCancel }: Props): R
           message={joinDetails([educatorName ?? undefined, institutionName])}
         />
       </RowGroup>
+      {request.token && invitedEmail && invitedEmail !== user?.email && (
+        <RecipientBanner invitedEmail={invitedEmail} token={request.token} />
+      )}
       <RowGroup>
         <ListRow icon="account-outline" title="You’re joining as" detail={user?.email} />
         <ListRow

@@ -6,6 +6,8 @@ import { hasErrorCode } from '@/src/data/requestError';
 
 type Props = { error: unknown; onRetry: () => void };
 
+const PERMANENT_ERROR_CODES = ['invitation_invalid', 'own_class', 'license_ended'];
+
 export function JoinErrorBanner({ error, onRetry }: Props): ReactElement {
   const message = getErrorMessage(error);
   if (hasErrorCode(error, 'class_not_found')) {
@@ -17,7 +19,7 @@ export function JoinErrorBanner({ error, onRetry }: Props): ReactElement {
       />
     );
   }
-  const isPermanent = hasErrorCode(error, 'invitation_invalid') || hasErrorCode(error, 'own_class');
+  const isPermanent = PERMANENT_ERROR_CODES.some((code) => hasErrorCode(error, code));
   return (
     <Banner
       family="error"

@@ -51,6 +51,12 @@ export function RosterImportScreen(): ReactElement {
   }
 
   const { validRows, invalidRows } = source.roster;
+  const rows = validRows.map(({ email, name, studentId, groupName }) => ({
+    email,
+    name,
+    studentId,
+    groupName,
+  }));
   if (result) {
     return (
       <StackScreen
@@ -62,18 +68,19 @@ export function RosterImportScreen(): ReactElement {
         <RosterPreview
           validRows={[]}
           invalidRows={invalidRows}
-          header={<ImportSummary result={result} skippedCount={invalidRows.length} />}
+          header={
+            <ImportSummary
+              classId={classId}
+              rows={rows}
+              result={result}
+              skippedCount={invalidRows.length}
+            />
+          }
         />
       </StackScreen>
     );
   }
 
-  const rows = validRows.map(({ email, name, studentId, groupName }) => ({
-    email,
-    name,
-    studentId,
-    groupName,
-  }));
   const resetImport = (): void => {
     reset();
     setSource(null);

@@ -1458,6 +1458,8 @@ export type JoinableClass = {
   id: string;
   institutionId: string;
   institutionName: string;
+  /** The address that the request's `token` was mailed to. Null for a code. */
+  invitedEmail: string | null;
   name: string;
 };
 export type JoinRequest = {
@@ -1545,6 +1547,8 @@ export type RosterImport = {
   /** Rows that were invited or had joined before. They get no mail. */
   existingCount: number;
   invitedCount: number;
+  /** Rows of removed students, which are not invited without `reinviteRemoved`. */
+  removedEmails: string[];
 };
 export type StudentDetails = {
   groupName?: string | null;
@@ -1557,6 +1561,8 @@ export type RosterRow = StudentDetails & {
   name: string;
 };
 export type ImportRosterRequest = {
+  /** Whether the rows of removed students are invited too. */
+  reinviteRemoved?: boolean;
   rows: RosterRow[];
 };
 export type JoiningRequest = {

@@ -1,9 +1,11 @@
 mod assignments;
 mod changes;
 mod dashboard;
+mod forwarded_invitations;
 mod invitation_merging;
 mod invitations;
 mod joining;
 mod management;
+mod removed_students;
 mod review;
 mod roster_import;

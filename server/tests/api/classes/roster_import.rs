@@ -32,7 +32,7 @@ async fn importing_twice_invites_nobody_twice(pool: PgPool) {
 
     let response = class.import_students(3).await;
 
-    response.assert_json(&json!({ "invitedCount": 1, "existingCount": 2 }));
+    response.assert_json(&json!({ "invitedCount": 1, "existingCount": 2, "removedEmails": [] }));
     assert_eq!(app.count_rows("mails").await, 3);
 }
 

@@ -2,9 +2,11 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Camera } from 'expo-camera';
 import { DeviceEventEmitter, Linking } from 'react-native';
 
+import { selectPendingPath } from '@/src/data/session/pendingLinkSlice';
 import { createErrorResponse } from '@/src/testing/fakeApi';
 import { flushUpdates, pressControl } from '@/src/testing/interactions';
 import { renderScreen } from '@/src/testing/renderScreen';
+import { learner } from '@/src/testing/testStore';
 
 import { JoinClassScreen } from '../JoinClassScreen';
 
@@ -53,6 +55,35 @@ test('shows the class name and joins only on confirmation', async () => {
   await pressControl('Join class');
   expect(screen.getByText('You’re in Nursing year 2')).toBeVisible();
   expect(fakeApi.getRequests(JOIN)).toMatchObject([{ body: { code: 'abcd2345' } }]);
+});
+
+async function openInvitation(invitedEmail) {
+  const testStore = await renderJoinScreen(
+    { [PREVIEW]: { ...joinableClass, invitedEmail } },
+    { url: '/screen-under-test?token=abc' },
+  );
+  await screen.findByText('Nursing year 2');
+  return testStore;
+}
+
+test('names the recipient of an invitation that was sent to another address', async () => {
+  await openInvitation('ana@example.edu');
+
+  expect(screen.getByText('This was sent to ana@example.edu')).toBeVisible();
+});
+
+test('does not warn about an invitation to the user’s own address', async () => {
+  await openInvitation(learner.email);
+
+  expect(screen.queryByText(/This was sent to/)).toBeNull();
+});
+
+test('keeps the invitation link for the next sign-in after signing out', async () => {
+  const { store } = await openInvitation('ana@example.edu');
+
+  await pressControl('Sign out');
+
+  expect(selectPendingPath(store.getState())).toBe('/join?token=abc');
 });
 
 test('five scan events make one request', async () => {
