@@ -12,9 +12,10 @@ export function AnswerRow({ question, selectedIndexes, onPress }: Props): ReactE
   const isAnswerCorrect = isCorrect(question, selectedIndexes);
   const joinChoices = (indexes: number[]): string =>
     indexes.map((index) => question.choices[index]).join('; ');
+  const correctAnswer = joinChoices(question.correctIndexes);
   return (
     <ListRow
-      title={joinChoices(question.correctIndexes)}
+      title={isAnswerCorrect ? correctAnswer : `Answer: ${correctAnswer}`}
       leading={
         <Icon
           name={isAnswerCorrect ? 'check-circle' : 'close-circle'}

@@ -38,6 +38,12 @@ test('counts an unanswered question as incorrect', async () => {
   expect(screen.getByText('Not answered')).toBeVisible();
 });
 
+test('labels the correct answer of each missed question', async () => {
+  await renderReview(quiz);
+
+  expect(screen.getAllByText('Answer: Right')).toHaveLength(2);
+});
+
 test('says that late answers are not in the score', async () => {
   await renderReview(quiz, { hasLateAnswers: true });
 
