@@ -13,9 +13,12 @@ import { LeaveLinkButton } from './LeaveLinkButton';
 /** Waits for a press, because mail scanners open links and must not confirm a stranger's sign-up. */
 export function VerifyEmailScreen(): ReactElement {
   const { token = '' } = useLocalSearchParams<{ token?: string }>();
-  const [verifyEmail, { isLoading, isSuccess, error }] = useVerifyEmailMutation();
+  const [verifyEmail, mutation] = useVerifyEmailMutation();
+  // A link opened over this screen changes `token` without a remount.
+  const result = mutation.originalArgs?.verifyEmailRequest.token === token ? mutation : undefined;
+  const error = result?.error;
 
-  if (isSuccess) {
+  if (result?.isSuccess) {
     return (
       <AuthLayout title="Your email is confirmed" icon={{ name: 'check-bold', family: 'success' }}>
         <Text tone="secondary">Invitations from your school will now reach your account.</Text>
@@ -33,7 +36,7 @@ export function VerifyEmailScreen(): ReactElement {
       <Text tone="secondary">Confirm only if you created this Bellside account yourself.</Text>
       <Button
         label="Confirm my email"
-        loading={isLoading}
+        loading={result?.isLoading}
         onPress={() => verifyEmail({ verifyEmailRequest: { token } })}
       />
       <LeaveLinkButton variant="plain" />

@@ -1,4 +1,5 @@
-import { screen } from 'expo-router/testing-library';
+import { router } from 'expo-router';
+import { act, screen } from 'expo-router/testing-library';
 
 import { selectPendingPath } from '@/src/data/session/pendingLinkSlice';
 import { createErrorResponse } from '@/src/testing/fakeApi';
@@ -52,4 +53,16 @@ test('says when the link no longer works', async () => {
   await renderInvitation({ 'GET /staff-invitations': createErrorResponse(404, 'invalid_token') });
 
   expect(await screen.findByText('This link no longer works')).toBeVisible();
+});
+
+test('a link opened over an expired one shows its invitation', async () => {
+  await renderInvitation({
+    'GET /staff-invitations': ({ params }) =>
+      params.token === 'valid' ? invitation : createErrorResponse(404, 'invalid_token'),
+  });
+  await screen.findByText('This link no longer works');
+
+  act(() => router.navigate('/invitation?token=valid'));
+
+  expect(await screen.findByText('Teach at Northfield')).toBeVisible();
 });
