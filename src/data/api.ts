@@ -23,6 +23,8 @@ const RETRIED_MUTATION = {
 export const api = generatedApi.enhanceEndpoints({
   endpoints: {
     acceptStaffInvitation: { invalidatesTags: ['account', 'entitlement'] },
+    // `startSession` invalidates `auth` once the new token is stored.
+    resetPassword: { invalidatesTags: [] },
     startAttempt: { ...RETRIED_MUTATION, invalidatesTags: ['attempts', 'lessons'] },
     submitAttempt: { invalidatesTags: ['attempts', 'lessons', 'progress'] },
     getClassProgress: POLLED_QUERY,

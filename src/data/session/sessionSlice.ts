@@ -1,9 +1,9 @@
-import { createSlice, isAnyOf } from '@reduxjs/toolkit';
+import { createAction, createSlice, isAnyOf } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
 import { credentialStorage } from '@/src/storage/credentialStorage';
 
-import { api, type User } from '../api';
+import { api, type Session, type User } from '../api';
 import { persistSlice } from '../persistSlice';
 
 export type SessionState = { token: string | null; user: User | null };
@@ -21,11 +21,14 @@ const userSchema = z.object({
   createdAt: z.string(),
 });
 
-/** Matches every response that starts a session. */
+/** Starts the session of a password reset, whose response may arrive in another account. */
+export const sessionReceived = createAction<Session>('session/sessionReceived');
+
+/** Matches every action that starts a session. */
 export const isSessionStarted = isAnyOf(
+  sessionReceived,
   api.endpoints.changePassword.matchFulfilled,
   api.endpoints.finishFederatedLogin.matchFulfilled,
-  api.endpoints.resetPassword.matchFulfilled,
   api.endpoints.signIn.matchFulfilled,
   api.endpoints.signUp.matchFulfilled,
 );

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Redirect, useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 
 import { CredentialField } from '@/src/components/shared/credentials/CredentialField';
@@ -9,18 +9,17 @@ import { OpenInAppButton } from '@/src/components/shared/OpenInAppButton';
 import { Button, navigateBack, showToast, Text } from '@/src/components/ui';
 import { useRequestPasswordResetMutation, useResetPasswordMutation } from '@/src/data/api';
 import { setFormErrors } from '@/src/data/errorMessages';
-import { signOut } from '@/src/data/session/signOut';
 import { useCurrentUser } from '@/src/hooks/useCurrentUser';
-import { useAppDispatch } from '@/src/hooks/useStore';
 
 import { AuthLayout } from '../AuthLayout';
+import { useSessionSwitch } from './useSessionSwitch';
 
 /** Opens from the mail's link with its code, or from "Forgot your password?" without one. */
 export function ResetPasswordScreen(): ReactElement {
   const { email = '', code = '' } = useLocalSearchParams<{ email?: string; code?: string }>();
-  const dispatch = useAppDispatch();
   const user = useCurrentUser();
-  const [resetPassword, { isSuccess }] = useResetPasswordMutation();
+  const { switchSession, hasSwitched } = useSessionSwitch();
+  const [resetPassword] = useResetPasswordMutation();
   const [requestPasswordReset, { isLoading: isResending }] = useRequestPasswordResetMutation();
   const form = useForm({
     resolver: zodResolver(resetPasswordSchema),
@@ -29,12 +28,16 @@ export function ResetPasswordScreen(): ReactElement {
   const { errors, isSubmitting } = useFormState({ control: form.control });
   const isOtherUserSignedIn = user !== null && user.email !== email.toLowerCase();
 
+  // A link opened over this screen changes `code` without a remount.
+  useEffect(() => form.resetField('code', { defaultValue: code }), [form, code]);
+
   const submitForm = form.handleSubmit(async (values) => {
-    // The response starts a session, which must not inherit another account's stored data.
-    if (isOtherUserSignedIn) dispatch(signOut());
-    const { error } = await resetPassword({ resetPasswordRequest: { email, ...values } });
-    if (error) setFormErrors(form, error);
-    else showToast('Your new password is saved');
+    const { data: session, error } = await resetPassword({
+      resetPasswordRequest: { email, ...values },
+    });
+    if (!session) return setFormErrors(form, error);
+    switchSession(session);
+    showToast('Your new password is saved');
   });
 
   async function resendMail(): Promise<void> {
@@ -43,7 +46,7 @@ export function ResetPasswordScreen(): ReactElement {
     else showToast('Check your email for a new code');
   }
 
-  if (isSuccess || !email) return <Redirect href="/" />;
+  if (hasSwitched || !email) return <Redirect href="/" />;
   return (
     <AuthLayout
       title={code ? 'Choose a new password' : 'Check your email'}
