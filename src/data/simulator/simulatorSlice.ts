@@ -7,7 +7,7 @@ import { api, type Scenario, type SimulatorModel } from '../api';
 import { persistSlice } from '../persistSlice';
 import { createResponseSchema } from '../responseSchema';
 import { SIMULATOR_MODELS } from './models';
-import { setupSchema } from './setup';
+import { compareSetups, setupSchema } from './setup';
 
 const modelSchema = z.enum(SIMULATOR_MODELS);
 const deviceSchema = z.object({ host: z.string(), name: z.string(), model: modelSchema });
@@ -35,6 +35,16 @@ const initialState: z.infer<typeof stateSchema> = {
   drafts: {},
   scenarios: null,
 };
+
+/** Gives `draft` its source's setup in `next`, unless it differs from that source in `previous`. */
+function updateUneditedDraft(draft: Draft, previous: Scenario[], next: Scenario[]): void {
+  const previousSource = previous.find(({ id }) => id === draft.sourceId);
+  const nextSource = next.find(({ id }) => id === draft.sourceId);
+  if (previousSource && nextSource && compareSetups(previousSource, draft.setup).count === 0) {
+    const { heartRate, respRate, settings } = nextSource;
+    draft.setup = { heartRate, respRate, settings };
+  }
+}
 
 const { listScenarios, createScenario, updateScenario, deleteScenario } = api.endpoints;
 
@@ -65,6 +75,9 @@ const simulatorSlice = createSlice({
   extraReducers: (builder) => {
     builder
       .addMatcher(listScenarios.matchFulfilled, (state, { payload }) => {
+        for (const draft of Object.values(state.drafts)) {
+          updateUneditedDraft(draft, state.scenarios ?? [], payload);
+        }
         state.scenarios = payload;
       })
       .addMatcher(
