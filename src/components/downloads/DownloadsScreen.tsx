@@ -29,6 +29,7 @@ import {
 } from '@/src/theme';
 
 import { groupDownloads, type DownloadGroup } from './groupDownloads';
+import { useDownloadedLessonUrls } from './useDownloadedLessonUrls';
 
 const GROUP_NAMES = { ...categoryNames, other: 'Lessons and cases' };
 const GROUP_ICONS = { ...categoryIcons, other: 'school-outline' } as const;
@@ -42,17 +43,25 @@ function describeGroup({ soundCount, sizeBytes }: DownloadGroup): string {
   return soundCount === 0 ? size : `${formatCount(soundCount, 'sound')} · ${size}`;
 }
 
+function describeRemoval(group?: DownloadGroup): string {
+  const message = 'You’ll need a connection to play them again. Your progress isn’t affected.';
+  return group?.key === 'other'
+    ? `This also removes the Library sounds that these lessons use. ${message}`
+    : message;
+}
+
 export function DownloadsScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const { families } = useTheme();
   const totalBytes = useAppSelector(selectCachedMediaSize);
-  const groups = groupDownloads(useAppSelector(selectCachedFiles), useSoundCatalog().sounds);
+  const files = useAppSelector(selectCachedFiles);
+  const groups = groupDownloads(files, useSoundCatalog().sounds, useDownloadedLessonUrls());
   const { requestConfirmation, dialog } = useConfirmation();
 
   function confirmRemoval(group?: DownloadGroup): void {
     requestConfirmation({
       title: `Remove ${formatFileSize(group?.sizeBytes ?? totalBytes)} of downloads?`,
-      message: 'You’ll need a connection to play them again. Your progress isn’t affected.',
+      message: describeRemoval(group),
       confirmLabel: 'Remove',
       successMessage: 'Downloads removed',
       runAction: () => dispatch(removeCachedMedia(group?.urls)),

@@ -8,7 +8,7 @@ import { listDownloadUrls } from '@/src/data/sounds/clip';
 import { CATEGORIES } from '@/src/theme';
 
 export type DownloadGroup = {
-  /** `other` holds the files of no Library sound, such as those of cases and uploads. */
+  /** `other` holds the files of downloaded lessons, and those of no Library sound, such as uploads. */
   key: Category | 'other';
   urls: string[];
   soundCount: number;
@@ -20,12 +20,17 @@ function removeQuery(url: string): string {
   return url.split('?')[0];
 }
 
-/** Returns the groups that have files, in the Library's order. */
-export function groupDownloads(files: CachedFiles, sounds: Sound[]): DownloadGroup[] {
+/** Returns the groups that have files, in the Library's order. `lessonUrls` go to `other`. */
+export function groupDownloads(
+  files: CachedFiles,
+  sounds: Sound[],
+  lessonUrls: Set<string>,
+): DownloadGroup[] {
   const soundsByPath = new Map(
     sounds.flatMap((sound) => listDownloadUrls(sound).map((url) => [removeQuery(url), sound])),
   );
-  const findSound = (url: string): Sound | undefined => soundsByPath.get(removeQuery(url));
+  const findSound = (url: string): Sound | undefined =>
+    lessonUrls.has(url) ? undefined : soundsByPath.get(removeQuery(url));
   const urlsByKey = groupBy(Object.keys(files), (url) => findSound(url)?.category ?? 'other');
 
   return [...CATEGORIES, 'other' as const]

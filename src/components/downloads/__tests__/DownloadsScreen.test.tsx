@@ -1,8 +1,10 @@
 import { screen } from 'expo-router/testing-library';
 
 import { formatFileSize } from '@/src/components/shared/formatFileSize';
+import { lessonStored } from '@/src/data/lessons/lessonContentSlice';
 import { mediaCached, selectCachedFiles } from '@/src/data/media/mediaCacheSlice';
-import { pressControl } from '@/src/testing/interactions';
+import { flushFrames, pressControl } from '@/src/testing/interactions';
+import { buildBlock, quiz } from '@/src/testing/lessonFixtures';
 import { renderScreen } from '@/src/testing/renderScreen';
 import { catalogRoutes, fineCrackles, mitralRegurgitation } from '@/src/testing/soundFixtures';
 import { createTestStore } from '@/src/testing/testStore';
@@ -21,6 +23,21 @@ async function renderDownloads() {
   return renderScreen(<DownloadsScreen />, { testStore });
 }
 
+const lessonUrls = [mitralRegurgitation.audioUrl, mitralRegurgitation.waveformUrl];
+
+/** Stores a lesson with one heart sound, its files, and a variant that the lesson does not use. */
+async function renderWithLesson({ isPinned }) {
+  const testStore = await createTestStore({ routes: { ...catalogRoutes, 'GET /videos': [] } });
+  const block = buildBlock('sound', { clips: [{ soundId: mitralRegurgitation.id }] });
+  testStore.store.dispatch(lessonStored({ ...quiz, blocks: [block] }));
+  for (const url of [...lessonUrls, `${mitralRegurgitation.audioUrl}&siteId=aortic`]) {
+    testStore.store.dispatch(mediaCached({ [url]: { fileName: 'a.wav', sizeBytes: 1, isPinned } }));
+  }
+  await renderScreen(<DownloadsScreen />, { testStore });
+  await flushFrames();
+  return testStore;
+}
+
 test('counts the variants of a sound as one sound', async () => {
   await renderDownloads();
 
@@ -34,6 +51,32 @@ test('removing a category keeps the others', async () => {
   await pressControl('Remove');
 
   expect(Object.keys(selectCachedFiles(store.getState()))).toEqual([fineCrackles.audioUrl]);
+});
+
+test('removing a category keeps the files of a downloaded lesson', async () => {
+  const { store } = await renderWithLesson({ isPinned: true });
+
+  await pressControl('Remove downloads: Heart');
+  await pressControl('Remove');
+
+  expect(Object.keys(selectCachedFiles(store.getState()))).toEqual(lessonUrls);
+});
+
+test('removing a category deletes the files of a lesson that was only opened', async () => {
+  const { store } = await renderWithLesson({ isPinned: false });
+
+  await pressControl('Remove downloads: Heart');
+  await pressControl('Remove');
+
+  expect(selectCachedFiles(store.getState())).toEqual({});
+});
+
+test('removing lessons warns that it removes their sounds', async () => {
+  await renderWithLesson({ isPinned: true });
+
+  await pressControl('Remove downloads: Lessons and cases');
+
+  expect(screen.getByText(/also removes the Library sounds/)).toBeVisible();
 });
 
 test('removing everything leaves the empty state', async () => {
