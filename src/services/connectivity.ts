@@ -18,19 +18,19 @@ const REACHABILITY_TIMEOUT_MS = 10_000;
 
 /** Reports connectivity and foreground changes to the store. Returns a function that stops. */
 export function startConnectivityMonitor(store: AppStore): () => void {
-  let verdictCount = 0;
+  let statusUpdateCount = 0;
 
   function setIsOnline(isOnline: boolean): void {
-    verdictCount += 1;
+    statusUpdateCount += 1;
     if (isOnline === selectIsOnline(store.getState())) return;
     store.dispatch(isOnline ? wentOnline() : wentOffline());
   }
 
   // Does not use `httpClient`, whose failures start another NetInfo check.
   function confirmOffline(): void {
-    const initialVerdictCount = verdictCount;
+    const initialUpdateCount = statusUpdateCount;
     axios.head(HEALTH_URL, { timeout: REACHABILITY_TIMEOUT_MS }).catch(() => {
-      if (verdictCount === initialVerdictCount) setIsOnline(false);
+      if (statusUpdateCount === initialUpdateCount) setIsOnline(false);
     });
   }
 

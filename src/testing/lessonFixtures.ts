@@ -88,7 +88,7 @@ export function buildAssignment(
     dueAt: '2100-03-15T12:00:00Z',
     maxAttempts: 2,
     submittedCount: 0,
-    usedAttemptCount: 0,
+    endedCount: 0,
     bestScore: null,
     archived: false,
     ...overrides,

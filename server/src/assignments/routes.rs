@@ -139,7 +139,7 @@ async fn update_assignment(
     .map_err(convert_schedule_error)?;
     if request
         .due_at
-        .is_some_and(|due_at| due_at < previous.due_at)
+        .is_some_and(|due_at| due_at != previous.due_at)
     {
         reschedule_deadlines(&mut transaction, assignment_id, None).await?;
     }

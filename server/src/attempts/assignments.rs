@@ -37,7 +37,7 @@ pub struct StudentAssignment {
     pub lesson_id: String,
     lesson_title: String,
     lesson_type: LessonType,
-    /// Of the lesson version that `bestScore` was scored on, or else of the published version.
+    /// Of a passed attempt's lesson version, or else the best attempt's, or else the published one.
     pass_mark: i32,
     /// Includes the student's extra time.
     #[schema(required)]
@@ -46,9 +46,8 @@ pub struct StudentAssignment {
     due_at: DateTime<Utc>,
     max_attempts: i32,
     submitted_count: i32,
-    /// Counts toward `maxAttempts`: submitted attempts, and expired ones of an assessment, whose
-    /// questions the student has seen. After an extension, any other type can be started again.
-    used_attempt_count: i32,
+    /// Submitted and expired attempts. Both count toward `maxAttempts`.
+    ended_count: i32,
     #[schema(required)]
     best_score: Option<i32>,
     /// An archived assignment takes no new attempt, and its results stay.
@@ -61,7 +60,7 @@ impl StudentAssignment {
     }
 
     fn can_start(&self) -> bool {
-        self.used_attempt_count < self.max_attempts
+        self.ended_count < self.max_attempts
     }
 
     /// An expired attempt does not block a result that was finished offline in time.
@@ -70,7 +69,7 @@ impl StudentAssignment {
     }
 
     pub fn is_listed(&self) -> bool {
-        self.opens_at <= Utc::now() && (!self.archived || self.used_attempt_count > 0)
+        self.opens_at <= Utc::now() && (!self.archived || self.ended_count > 0)
     }
 }
 
@@ -93,27 +92,27 @@ pub(super) async fn list_assignments_of_students(
         StudentAssignment,
         r#"SELECT assignment_id AS "id!", user_id AS "user_id!", classes.name AS class_name,
                   lessons.id AS lesson_id, title AS lesson_title, type AS "lesson_type: LessonType",
-                  coalesce(best.pass_mark, lesson_versions.pass_mark) AS "pass_mark!",
+                  coalesce(
+                      (SELECT attempt_pass_mark FROM attempts,
+                           LATERAL (SELECT pass_mark FROM lesson_versions WHERE id = lesson_version_id LIMIT 1)
+                               AS version (attempt_pass_mark)
+                       WHERE assignment_id = assignment.assignment_id AND user_id = assignment.user_id
+                         AND score IS NOT NULL
+                       ORDER BY score >= attempt_pass_mark DESC, score DESC LIMIT 1),
+                      pass_mark) AS "pass_mark!",
                   time_limit_min + extra_time_min AS time_limit_min, opens_at AS "opens_at!",
                   due_at AS "due_at!", max_attempts AS "max_attempts!", archived AS "archived!",
-                  submitted_count AS "submitted_count!", used_attempt_count AS "used_attempt_count!",
-                  best.score AS "best_score?"
+                  submitted_count AS "submitted_count!", ended_count AS "ended_count!", best_score
            FROM student_assignments AS assignment
            JOIN classes ON classes.id = class_id
            JOIN lessons ON lessons.id = assignment.lesson_id
            JOIN lesson_versions ON lesson_versions.id = published_version_id
            CROSS JOIN LATERAL (
                SELECT count(submitted_at)::integer AS submitted_count,
-                      count(*) FILTER (WHERE status = 'submitted' OR status = 'expired' AND type = 'assessment')::integer
-                          AS used_attempt_count
+                      count(*) FILTER (WHERE status <> 'in_progress')::integer AS ended_count,
+                      max(score) AS best_score
                FROM attempts WHERE assignment_id = assignment.assignment_id AND user_id = assignment.user_id
            ) AS results
-           LEFT JOIN LATERAL (
-               SELECT score, (SELECT pass_mark FROM lesson_versions WHERE id = lesson_version_id)
-               FROM attempts
-               WHERE assignment_id = assignment.assignment_id AND user_id = assignment.user_id AND score IS NOT NULL
-               ORDER BY score DESC, pass_mark LIMIT 1
-           ) AS best ON true
            WHERE user_id = ANY($1) AND ($2::text[] IS NULL OR assignment.lesson_id = ANY($2))
            ORDER BY due_at, assignment_id"#,
         user_ids,

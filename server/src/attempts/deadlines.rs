@@ -9,6 +9,7 @@ use super::queries::{get_attempt, lock_attempt};
 use super::{Attempt, AttemptStatus};
 use crate::error::ApiResult;
 use crate::jobs::{Job, enqueue_jobs, schedule_jobs};
+use crate::lessons::LessonType;
 use crate::state::AppState;
 
 /// How long after the deadline answers in flight still count.
@@ -63,8 +64,7 @@ pub(super) async fn schedule_deadline_jobs(
     schedule_jobs(connection, jobs.collect()).await
 }
 
-/// Call when an assignment's due time may have moved earlier. A later one needs no call.
-/// `user_id` limits it to one student's attempts.
+/// Call when an assignment's due time may have moved. `user_id` limits it to one student's attempts.
 pub async fn reschedule_deadlines(
     connection: &mut PgConnection,
     assignment_id: Uuid,
@@ -72,7 +72,7 @@ pub async fn reschedule_deadlines(
 ) -> anyhow::Result<()> {
     let attempt_ids = sqlx::query_scalar!(
         "SELECT id FROM attempts
-         WHERE assignment_id = $1 AND status = 'in_progress' AND ($2::uuid IS NULL OR user_id = $2)",
+         WHERE assignment_id = $1 AND status <> 'submitted' AND ($2::uuid IS NULL OR user_id = $2)",
         assignment_id,
         user_id,
     )
@@ -84,10 +84,32 @@ pub async fn reschedule_deadlines(
     enqueue_jobs(connection, jobs).await
 }
 
+/// Reopens a locked, expired attempt whose due time has moved into the future. An assessment stays
+/// expired, because its timer has run. Returns the attempt as it then is.
+async fn reopen_if_extended(
+    transaction: &mut PgTransaction<'_>,
+    mut attempt: Attempt,
+) -> sqlx::Result<Attempt> {
+    let can_reopen = attempt.status == AttemptStatus::Expired
+        && attempt.lesson_type != LessonType::Assessment
+        && attempt.due_at.is_some_and(|due_at| due_at > Utc::now());
+    if can_reopen {
+        sqlx::query!(
+            "UPDATE attempts SET status = 'in_progress' WHERE id = $1",
+            attempt.id
+        )
+        .execute(&mut **transaction)
+        .await?;
+        attempt.status = AttemptStatus::InProgress;
+    }
+    Ok(attempt)
+}
+
 /// Ends the attempt if it is overdue. If its deadline has moved later, schedules another check.
 pub async fn enforce_deadline(state: &AppState, attempt_id: Uuid) -> ApiResult<()> {
     let mut transaction = state.pool.begin().await?;
     if let Some(attempt) = lock_attempt(&mut transaction, attempt_id).await? {
+        let attempt = reopen_if_extended(&mut transaction, attempt).await?;
         let attempt = end_if_overdue(state, &mut transaction, attempt).await?;
         if attempt.status == AttemptStatus::InProgress {
             schedule_deadline_jobs(&mut transaction, &[attempt]).await?;

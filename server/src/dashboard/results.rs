@@ -29,7 +29,7 @@ pub struct AssignmentResult {
     #[serde(skip_serializing_if = "Option::is_none")]
     #[schema(nullable = false)]
     score: Option<i32>,
-    /// That score is below the pass mark of the lesson version that its attempt began on.
+    /// Every score is below the pass mark of the lesson version that its attempt began on.
     #[serde(default, skip_serializing_if = "Not::not")]
     below_pass_mark: bool,
     /// The attempt that counts reached the server after the student's due time.
@@ -58,34 +58,26 @@ pub fn is_late_arrival(received_at: Option<DateTime<Utc>>, due_at: DateTime<Utc>
 }
 
 impl AssignmentResult {
-    /// The best submitted score counts. Of two equal scores, one that passed counts, and then one
-    /// that arrived in time.
+    /// The best submitted score counts. Of two equal scores, one that arrived in time counts.
     pub fn add_attempt(&mut self, attempt: AttemptOutcome) {
+        let AttemptOutcome {
+            score,
+            arrived_late,
+            ..
+        } = attempt;
         let status = match attempt.status {
             AttemptStatus::Expired => ResultStatus::Expired,
             AttemptStatus::InProgress => ResultStatus::InProgress,
             AttemptStatus::Submitted => ResultStatus::Submitted,
         };
         self.has_open_attempt |= status == ResultStatus::InProgress;
-        let candidate = Self {
-            status,
-            score: attempt.score,
-            below_pass_mark: attempt.score.is_some_and(|score| score < attempt.pass_mark),
-            arrived_late: attempt.arrived_late,
-            ..*self
-        };
-        if candidate.get_rank() > self.get_rank() {
-            *self = candidate;
+        if let Some(score) = score {
+            let has_passed = self.score.is_some() && !self.below_pass_mark;
+            self.below_pass_mark = !has_passed && score < attempt.pass_mark;
         }
-    }
-
-    fn get_rank(&self) -> (ResultStatus, Option<i32>, bool, bool) {
-        (
-            self.status,
-            self.score,
-            !self.below_pass_mark,
-            !self.arrived_late,
-        )
+        if (status, score, !arrived_late) > (self.status, self.score, !self.arrived_late) {
+            (self.status, self.score, self.arrived_late) = (status, score, arrived_late);
+        }
     }
 }
 

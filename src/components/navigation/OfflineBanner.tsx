@@ -14,7 +14,7 @@ export function OfflineBanner(): ReactElement | null {
   const isShort = useIsShortLayout();
   if (isOnline) return null;
 
-  // The banner does not scroll, so it keeps to one line where height is scarce.
+  // The banner does not scroll, so it has one line if `isLargeText` or `isShort`.
   function getMessage(): string {
     if (isLargeText) return 'You’re offline.';
     if (isShort) return 'You’re offline. Downloads still play.';

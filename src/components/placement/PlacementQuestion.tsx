@@ -35,7 +35,7 @@ type Props = {
   onNext: () => void;
 };
 
-/** The current sound of a round. Each opens on the front, and a bruit on the neck, to give nothing away. */
+/** The current sound of a round. Its initial view and frame are independent of the answer. */
 export function PlacementQuestion({
   sound,
   allSites,

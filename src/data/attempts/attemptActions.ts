@@ -11,13 +11,9 @@ import { createAnswer } from './answers';
 import {
   answerGiven,
   attemptFinished,
-  attemptOpened,
   selectLatestResult,
-  selectOpenAttempt,
   selectOpenAttemptById,
-  stepChanged,
 } from './attemptsSlice';
-import type { OpenAttempt } from './openAttempt';
 
 const selectQueuedAnswers = createSubmissionsSelector('saveAnswer');
 
@@ -42,24 +38,6 @@ export function recordAnswer(
         key: `${attemptId}:${blockId}`,
       }),
     );
-  };
-}
-
-/**
- * Makes `attempt` its lesson's open attempt. If it has no answers and replaces an attempt at the
- * same version that was outside its assignment, it takes over that one's answers and step.
- */
-export function replaceOpenAttempt(attempt: OpenAttempt): AppThunk {
-  return (dispatch, getState) => {
-    const { id, lessonId, lessonVersionId, assignmentId, answers } = attempt;
-    const previous = selectOpenAttempt(getState(), lessonId);
-    dispatch(attemptOpened(attempt));
-    if (previous?.lessonVersionId !== lessonVersionId || answers.length > 0) return;
-    if (assignmentId === null || assignmentId === previous.assignmentId) return;
-    for (const { blockId, selectedIndexes } of previous.answers) {
-      dispatch(recordAnswer(id, blockId, selectedIndexes));
-    }
-    dispatch(stepChanged({ attemptId: id, stepIndex: previous.stepIndex }));
   };
 }
 

@@ -9,7 +9,6 @@ import { listSteps } from '../lessons/steps';
 import { isServerFailure, type RequestError, toRequestError } from '../requestError';
 import { getServerTime } from '../serverClockSlice';
 import type { AppThunk } from '../store';
-import { replaceOpenAttempt } from './attemptActions';
 import { attemptDiscarded, attemptOpened, selectOpenAttempt } from './attemptsSlice';
 import { toOpenAttempt } from './openAttempt';
 import { selectIsResultPending, selectUnsyncedAttempts } from './unsyncedAttempts';
@@ -32,7 +31,7 @@ function startOnServer(
     const timer = timeoutMs === undefined ? undefined : setTimeout(request.abort, timeoutMs);
     const detail = await request.unwrap().finally(() => clearTimeout(timer));
     if (detail.lesson) dispatch(lessonStored(detail.lesson));
-    dispatch(replaceOpenAttempt(toOpenAttempt(detail)));
+    dispatch(attemptOpened(toOpenAttempt(detail)));
   };
 }
 
@@ -56,7 +55,7 @@ function startOnDevice(id: string, lesson: Lesson): AppThunk {
 
     if (assignment?.attemptsLeft === 0) throw ATTEMPTS_EXHAUSTED;
     dispatch(
-      replaceOpenAttempt({
+      attemptOpened({
         id,
         lessonId: lesson.id,
         lessonTitle: lesson.title,

@@ -1584,7 +1584,7 @@ export type ResultStatus = 'not_started' | 'expired' | 'in_progress' | 'submitte
 export type AssignmentResult = {
   /** The attempt that counts reached the server after the student's due time. */
   arrivedLate?: boolean;
-  /** That score is below the pass mark of the lesson version that its attempt began on. */
+  /** Every score is below the pass mark of the lesson version that its attempt began on. */
   belowPassMark?: boolean;
   /** The student's own due time, if they have an accommodation. */
   dueAt?: string;
@@ -1741,20 +1741,19 @@ export type StudentAssignment = {
   bestScore: number | null;
   className: string;
   dueAt: string;
+  /** Submitted and expired attempts. Both count toward `maxAttempts`. */
+  endedCount: number;
   id: string;
   lessonId: string;
   lessonTitle: string;
   lessonType: LessonType;
   maxAttempts: number;
   opensAt: string;
-  /** Of the lesson version that `bestScore` was scored on, or else of the published version. */
+  /** Of a passed attempt's lesson version, or else the best attempt's, or else the published one. */
   passMark: number;
   submittedCount: number;
   /** Includes the student's extra time. */
   timeLimitMin: number | null;
-  /** Counts toward `maxAttempts`: submitted attempts, and expired ones of an assessment, whose
-    questions the student has seen. After an extension, any other type can be started again. */
-  usedAttemptCount: number;
 };
 export type LicenseSeat = {
   active: boolean;

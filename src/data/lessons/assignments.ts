@@ -17,7 +17,7 @@ export function listOpenAssignments(
       const pendingCount = unsyncedAttempts.filter(
         ({ assignmentId, failure }) => assignmentId === assignment.id && !failure,
       ).length;
-      const attemptsLeft = assignment.maxAttempts - assignment.usedAttemptCount - pendingCount;
+      const attemptsLeft = assignment.maxAttempts - assignment.endedCount - pendingCount;
       return { ...assignment, attemptsLeft: Math.max(0, attemptsLeft) };
     });
 }

@@ -39,7 +39,7 @@ export class PlaybackController extends ObservableState<PlaybackState> {
   private readonly standbyPlayers: StandbyPlayers;
   private statusSubscription: { remove(): void } | undefined;
   private pendingLoad: symbol | undefined;
-  /** What the app last asked for. A pause by the system does not change it. */
+  /** The requested playback state. A pause by the system does not change it. */
   private shouldPlay = false;
   private isRewinding = false;
   private readonly listeningTracker: ListeningTracker;
@@ -140,21 +140,21 @@ export class PlaybackController extends ObservableState<PlaybackState> {
       });
     }
 
-    const load = Symbol(clip.audioUrl);
-    this.pendingLoad = load;
+    const loadToken = Symbol(clip.audioUrl);
+    this.pendingLoad = loadToken;
     this.updateState({ clip, status: this.shouldPlay ? 'loading' : 'paused' });
     try {
       const player = await loadPlayer(await this.dependencies.getLocalUri(clip.audioUrl));
-      if (this.pendingLoad !== load) return releasePlayer(player);
+      if (this.pendingLoad !== loadToken) return releasePlayer(player);
 
       await this.activatePlayer(player, clip, options);
-      if (this.pendingLoad !== load) return;
+      if (this.pendingLoad !== loadToken) return;
 
       this.pendingLoad = undefined;
       this.updateState({ durationSec: player.duration });
       if (this.shouldPlay) this.startPlayer();
     } catch {
-      if (this.pendingLoad === load) this.stopWithError();
+      if (this.pendingLoad === loadToken) this.stopWithError();
     }
   }
 

@@ -329,3 +329,18 @@ async fn replay_has_no_late_answers(pool: PgPool) {
 
     assert_eq!(attempt["hasLateAnswers"], false);
 }
+
+#[sqlx::test]
+async fn late_answer_that_equals_the_counted_one_is_not_reported(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let quiz = app.create_assigned_lesson("quiz").await;
+    let attempt_id = quiz.start_attempt().await;
+    quiz.submit_now(attempt_id, 1).await;
+
+    quiz.save_answer(attempt_id, build_answer(0, 99, 0)).await;
+
+    assert_eq!(
+        quiz.get_detail(attempt_id).await["attempt"]["hasLateAnswers"],
+        false
+    );
+}

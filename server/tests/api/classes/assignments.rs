@@ -5,10 +5,33 @@ use serde_json::json;
 use sqlx::PgPool;
 use uuid::Uuid;
 
+use crate::support::lessons::{AssignedLesson, build_answer};
 use crate::support::{ResponseExt, TestApp};
 
 fn build_request(lesson_id: &str) -> Value {
     json!({ "lessonId": lesson_id, "opensAt": Utc::now(), "dueAt": Utc::now() + TimeDelta::days(7), "maxAttempts": 2 })
+}
+
+/// The expired attempt has one answer.
+async fn expire_attempt_and_extend(app: &TestApp, lesson_type: &str) -> AssignedLesson {
+    let assigned = app.create_assigned_lesson(lesson_type).await;
+    let attempt_id = assigned.start_attempt().await;
+    assigned
+        .save_answer(attempt_id, build_answer(0, 1, 0))
+        .await;
+    app.set_due_in(TimeDelta::minutes(-1)).await;
+    app.run_queued_jobs().await;
+    assert_eq!(assigned.get_result().await["status"], "expired");
+
+    let request = json!({ "dueAt": Utc::now() + TimeDelta::days(1) });
+    assigned
+        .educator
+        .patch(&assigned.build_assignment_path(""))
+        .json(&request)
+        .await
+        .assert_status_ok();
+    app.run_queued_jobs().await;
+    assigned
 }
 
 #[sqlx::test]
@@ -217,4 +240,24 @@ async fn accommodation_queues_no_job_for_another_student(pool: PgPool) {
         .assert_status_success();
 
     assert_eq!(app.count_rows("apalis.jobs").await, 0);
+}
+
+#[sqlx::test]
+async fn later_due_time_reopens_an_expired_quiz_with_its_answers(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let quiz = expire_attempt_and_extend(&app, "quiz").await;
+
+    let detail = quiz.send_start().await.expect_json();
+
+    assert_eq!(detail["answers"], json!([build_answer(0, 1, 0)]));
+}
+
+#[sqlx::test]
+async fn later_due_time_does_not_reopen_an_expired_assessment(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let assessment = expire_attempt_and_extend(&app, "assessment").await;
+
+    let response = assessment.send_start().await;
+
+    response.assert_error(StatusCode::CONFLICT, "attempts_exhausted");
 }

@@ -222,3 +222,26 @@ async fn delayed_deadline_job_does_not_mark_the_result_late(pool: PgPool) {
         json!({ "status": "submitted", "score": 0, "belowPassMark": true })
     );
 }
+
+#[sqlx::test]
+async fn better_score_under_a_raised_pass_mark_keeps_the_pass(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let mut assigned = app.create_assigned_lesson("quiz").await;
+    app.execute_sql(
+        "UPDATE assignments SET max_attempts = 2; UPDATE lesson_versions SET pass_mark = 60",
+    )
+    .await;
+    assigned.submit_now(Uuid::new_v4(), 3).await;
+    let mut content = build_lesson_content("quiz", 0);
+    content["passMark"] = json!(90);
+    assigned.version_id = app.publish_content(&assigned.lesson_id, content).await;
+
+    assigned.submit_now(Uuid::new_v4(), 4).await;
+
+    assert_eq!(
+        assigned.get_result().await,
+        json!({ "status": "submitted", "score": 80 })
+    );
+    let assignments = assigned.student.get("/me/assignments").await.expect_json();
+    assert_eq!(assignments[0]["passMark"], 60);
+}

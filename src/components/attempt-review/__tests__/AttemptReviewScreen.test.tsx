@@ -68,7 +68,7 @@ test('shows only the score of an assessment', async () => {
 test('has no Start again when the assignment has no attempts left', async () => {
   const { store, fakeApi } = await renderReview(quiz);
   expect(screen.getByRole('button', { name: 'Start again' })).toBeVisible();
-  fakeApi.routes['GET /me/assignments'] = [buildAssignment(quiz, { usedAttemptCount: 2 })];
+  fakeApi.routes['GET /me/assignments'] = [buildAssignment(quiz, { endedCount: 2 })];
 
   act(() => void store.dispatch(api.endpoints.listMyAssignments.initiate()));
   await flushUpdates();

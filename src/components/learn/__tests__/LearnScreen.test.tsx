@@ -45,7 +45,7 @@ async function completeQuiz({ store }: TestStore, isOnline = true) {
 }
 
 test('lists an open assignment with its due date and attempts left', async () => {
-  await renderLearn({ 'GET /me/assignments': [buildAssignment(quiz, { usedAttemptCount: 1 })] });
+  await renderLearn({ 'GET /me/assignments': [buildAssignment(quiz, { endedCount: 1 })] });
 
   expect(screen.getByText('Quiz · 1 attempt left')).toBeVisible();
   expect(screen.getByText('Due Mar 15')).toBeVisible();
@@ -174,7 +174,7 @@ test('keeps the section and the track after a restart', async () => {
 });
 
 test('an assignment with no attempts left has no due date', async () => {
-  await renderLearn({ 'GET /me/assignments': [buildAssignment(quiz, { usedAttemptCount: 2 })] });
+  await renderLearn({ 'GET /me/assignments': [buildAssignment(quiz, { endedCount: 2 })] });
 
   expect(screen.getByText('Quiz · No attempts left')).toBeVisible();
   expect(screen.queryByText('Due Mar 15')).toBeNull();

@@ -198,7 +198,7 @@ test('a quiz with no attempts left leads to the review of its best attempt', asy
   ];
   await renderPlayer(quiz, {
     'POST /attempts/start': createErrorResponse(409, 'attempts_exhausted'),
-    'GET /me/assignments': [buildAssignment(quiz, { usedAttemptCount: 2, bestScore: 67 })],
+    'GET /me/assignments': [buildAssignment(quiz, { endedCount: 2, bestScore: 67 })],
     'GET /attempts': { items, nextCursor: null },
   });
 

@@ -36,6 +36,13 @@ export function useAssessment(attemptId: string): Assessment {
   const isOnline = useIsOnline();
   const foregroundCount = useAppSelector(selectForegroundCount);
   const deadlineMs = currentData?.deadlineMs;
+  const isDeadlineStale =
+    currentData !== undefined && currentData.foregroundCount !== foregroundCount;
+
+  // The refetch on return to the foreground is skipped while an earlier request is pending.
+  useEffect(() => {
+    if (isDeadlineStale && !isFetching && !error) void refetch();
+  }, [isDeadlineStale, isFetching, error, refetch]);
 
   useEffect(() => {
     if (deadlineMs === undefined) return;
@@ -56,7 +63,7 @@ export function useAssessment(attemptId: string): Assessment {
 
   return {
     detail: currentData,
-    countdownDeadlineMs: currentData?.foregroundCount === foregroundCount ? deadlineMs : undefined,
+    countdownDeadlineMs: isDeadlineStale ? undefined : deadlineMs,
     isServerUnreachable: !isOnline || (error !== undefined && isServerFailure(error)),
     error: isFetching ? undefined : error,
     refetch,

@@ -18,7 +18,7 @@ type Props = VideoOptions & {
   /** Shown until the file reports its own. */
   durationSec?: number;
   family?: FamilyName;
-  /** The card has the screen to itself, so its picture can be taller. */
+  /** Selects the `standalone` height fraction. */
   isStandalone?: boolean;
 };
 

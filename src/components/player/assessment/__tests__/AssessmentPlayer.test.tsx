@@ -132,6 +132,21 @@ test('takes the time left from the server on return to the foreground', async ()
   expect(screen.getByLabelText('0:12 left')).toBeVisible();
 });
 
+test('restores the countdown after a return to the foreground during a request', async () => {
+  const { store, fakeApi } = await startAssessment({
+    'POST /attempts/start': buildOpenDetail(10 * MINUTE_MS),
+  });
+  fakeApi.routes[ATTEMPT_ROUTE] = () =>
+    new Promise((resolve) => setTimeout(resolve, 2000, buildOpenDetail(5 * MINUTE_MS)));
+  await advanceTime(MINUTE_MS + 1000);
+
+  act(() => void store.dispatch(appForegrounded()));
+  await advanceTime(2000);
+  await advanceTime(3000);
+
+  expect(screen.getByLabelText(/^\d:\d\d left/)).toBeVisible();
+});
+
 describe('on an offline return to the foreground', () => {
   async function returnOffline() {
     const context = await startAssessment({ [ATTEMPT_ROUTE]: networkError });
@@ -366,7 +381,7 @@ describe('after an offline restart', () => {
 
 test('shows the best score instead of the rules when no attempts are left', async () => {
   await renderAssessment({
-    'GET /me/assignments': [buildAssignment(assessment, { usedAttemptCount: 2, bestScore: 60 })],
+    'GET /me/assignments': [buildAssignment(assessment, { endedCount: 2, bestScore: 60 })],
     'GET /attempts': { items: [], nextCursor: null },
   });
 
@@ -374,7 +389,7 @@ test('shows the best score instead of the rules when no attempts are left', asyn
 });
 
 test('shows no best score while the last attempt is still syncing', async () => {
-  const assignment = buildAssignment(assessment, { usedAttemptCount: 1, bestScore: 60 });
+  const assignment = buildAssignment(assessment, { endedCount: 1, bestScore: 60 });
   const { store } = await renderAssessment({
     'GET /me/assignments': [assignment],
     'GET /attempts': { items: [], nextCursor: null },
