@@ -5,6 +5,12 @@ use std::collections::{BTreeMap, BTreeSet};
 use super::{Block, BlockKind, LessonContent, LessonType, Question, QuestionType};
 use crate::sounds::Catalog;
 
+/// The formats that current phones and browsers all decode, as `uploads::file_type` names them.
+const PORTABLE_AUDIO_SUBTYPES: &[&str] = &[
+    "aac", "m4a", "mp4", "mpeg", "ogg", "opus", "x-flac", "x-wav",
+];
+const PORTABLE_IMAGE_SUBTYPES: &[&str] = &["avif", "bmp", "gif", "jpeg", "png", "svg+xml", "webp"];
+
 /// Returns the first problem of each field, by its path, such as `title` or `blocks[2]`.
 pub fn find_problems(content: &LessonContent, catalog: &Catalog) -> BTreeMap<String, String> {
     let mut problems = BTreeMap::new();
@@ -99,7 +105,18 @@ fn find_upload_problem(kind: BlockKind, mime: &str) -> Option<&'static str> {
         BlockKind::Video => ("video/", "This file isn't a video. Upload a video file."),
         BlockKind::File => ("application/pdf", "This file isn't a PDF. Upload a PDF."),
     };
-    (!mime.starts_with(mime_prefix)).then_some(message)
+    if !mime.starts_with(mime_prefix) {
+        return Some(message);
+    }
+    match mime.split_once('/')? {
+        ("audio", subtype) if !PORTABLE_AUDIO_SUBTYPES.contains(&subtype) => {
+            Some("Some devices can't play this file. Upload it as MP3, M4A or WAV.")
+        }
+        ("image", subtype) if !PORTABLE_IMAGE_SUBTYPES.contains(&subtype) => {
+            Some("Some devices can't show this file. Upload it as JPEG or PNG.")
+        }
+        _ => None,
+    }
 }
 
 fn find_question_problem(

@@ -133,3 +133,41 @@ async fn library_video_must_exist(pool: PgPool) {
         json!({ "blocks[1]": "This video isn't in the library. Choose another." })
     );
 }
+
+#[sqlx::test]
+async fn tiff_image_is_a_problem_at_its_block(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let educator = app.create_author().await;
+    let asset = educator
+        .upload(b"II*\0\x08\0\0\0\0\0\0\0")
+        .await
+        .expect_json();
+    let content = build_upload_lesson("image", &asset);
+    let id = Uuid::new_v4().to_string();
+
+    let lesson = educator.save_lesson(&id, 0, &content).await.expect_json();
+
+    assert_eq!(
+        lesson["problems"]["blocks[0]"],
+        "Some devices can't show this file. Upload it as JPEG or PNG."
+    );
+}
+
+#[sqlx::test]
+async fn aiff_audio_is_a_problem_at_its_block(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let educator = app.create_author().await;
+    let asset = educator
+        .upload(b"FORM\0\0\0\x08AIFFCOMM")
+        .await
+        .expect_json();
+    let content = build_upload_lesson("sound", &asset);
+    let id = Uuid::new_v4().to_string();
+
+    let lesson = educator.save_lesson(&id, 0, &content).await.expect_json();
+
+    assert_eq!(
+        lesson["problems"]["blocks[0]"],
+        "Some devices can't play this file. Upload it as MP3, M4A or WAV."
+    );
+}
