@@ -1,6 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
+import { createLessonEditsStorage } from '@/src/storage/lessonEditsStorage';
+
 import type { LessonContent } from '../api';
 import { persistSlice } from '../persistSlice';
 import { isSessionStarted } from '../session/sessionSlice';
@@ -16,14 +18,14 @@ const editSchema = z.object({
 });
 const stateSchema = z.object({
   byLessonId: z.record(z.string(), editSchema),
-  /** The owner of the edits, from the expiry of its session until the next sign-in. */
-  expiredAccountId: z.string().nullable(),
+  /** The owner of the edits. It outlives an expired session, but not a sign-out. */
+  accountId: z.string().nullable(),
 });
 
 /** Content that is not saved on the server, and the revision that it was edited from. */
 export type LessonEdit = z.infer<typeof editSchema>;
 
-const initialState: z.infer<typeof stateSchema> = { byLessonId: {}, expiredAccountId: null };
+const initialState: z.infer<typeof stateSchema> = { byLessonId: {}, accountId: null };
 
 const lessonEditsSlice = createSlice({
   name: 'lessonEdits',
@@ -39,11 +41,11 @@ const lessonEditsSlice = createSlice({
   extraReducers: (builder) => {
     builder
       .addCase(signedOut, (state, { payload: expiry }) =>
-        expiry ? { ...state, expiredAccountId: expiry.accountId } : initialState,
+        expiry ? { ...state, accountId: expiry.accountId } : initialState,
       )
       .addMatcher(isSessionStarted, (state, { payload: { user } }) => {
-        const isOwner = state.expiredAccountId === null || state.expiredAccountId === user.id;
-        return isOwner ? { ...state, expiredAccountId: null } : initialState;
+        const isOwner = state.accountId === null || state.accountId === user.id;
+        return { ...(isOwner ? state : initialState), accountId: user.id };
       });
   },
   selectors: {
@@ -57,6 +59,8 @@ export const { lessonEdited, lessonEditCleared } = lessonEditsSlice.actions;
 export const { selectLessonEdits, selectLessonEdit } = lessonEditsSlice.selectors;
 export const lessonEditsReducer = persistSlice(lessonEditsSlice, {
   schema: stateSchema,
+  migrations: [({ byLessonId, expiredAccountId }) => ({ byLessonId, accountId: expiredAccountId })],
+  storage: createLessonEditsStorage(),
   keepOnSignOut: true,
 });
 
