@@ -10,7 +10,7 @@ import { spacing } from '@/src/theme';
 import type { BlockFieldProps } from './blockFields';
 import { ChoiceFields } from './ChoiceFields';
 import { ClipEditor } from './ClipEditor';
-import { setQuestionSound, setQuestionType } from './questionEdits';
+import { removeQuestionSound, setQuestionSound, setQuestionType } from './questionEdits';
 import { SoundPickerRow } from './SoundPickerRow';
 import { SourceChooser } from './SourceChooser';
 
@@ -45,7 +45,7 @@ export function QuestionFields(props: BlockFieldProps): ReactElement | null {
         <ClipEditor
           clip={clip}
           onChange={(changes) => setQuestion({ ...question, clip: { ...clip, ...changes } })}
-          onRemove={() => setQuestion({ ...question, clip: undefined })}
+          onRemove={() => setQuestion(removeQuestionSound(question, soundsById[clip.soundId]))}
         />
       ) : (
         <SourceChooser {...props}>

@@ -50,6 +50,20 @@ export function setQuestionSound(
   };
 }
 
+/** Also removes the Library choices and the answer key that depend on the removed `sound`. */
+export function removeQuestionSound(question: Question, sound: Sound | undefined): Question {
+  const { type, choices, correctIndexes } = question;
+  const isSoundTheAnswer =
+    type === 'identify_sound' || correctIndexes.some((index) => choices[index] === sound?.title);
+  return {
+    ...question,
+    clip: undefined,
+    choices: hasSoundChoices(question) ? ['', ''] : choices,
+    choiceSoundIds: [],
+    correctIndexes: isSoundTheAnswer ? [] : correctIndexes,
+  };
+}
+
 export function toggleCorrectChoice(question: Question, index: number): Question {
   const correctIndexes =
     question.type === 'multiple_choice' ? sortBy(xor(question.correctIndexes, [index])) : [index];
