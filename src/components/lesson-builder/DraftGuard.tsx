@@ -16,6 +16,8 @@ export type Draft = {
   content: LessonContent;
   /** Undefined until the lesson has been saved and loaded. */
   saved: OwnLesson | undefined;
+  /** The lesson has never been saved, so only this device has it. */
+  isNew: boolean;
   hasUnsavedChanges: boolean;
   problems: Problem[];
   update: (update: ContentUpdate) => void;
@@ -28,8 +30,8 @@ export function DraftGuard({ children }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const { id: lessonId } = useLocalSearchParams<{ id: string }>();
   const edit = useAppSelector((state) => selectLessonEdit(state, lessonId));
-  const skip = edit?.baseRevision === UNSAVED_REVISION;
-  const query = useGetOwnLessonQuery({ lessonId }, { skip });
+  const isNew = edit?.baseRevision === UNSAVED_REVISION;
+  const query = useGetOwnLessonQuery({ lessonId }, { skip: isNew });
   const saved = query.currentData;
   const content = edit?.content ?? saved?.content;
 
@@ -46,6 +48,7 @@ export function DraftGuard({ children }: Props): ReactElement {
     lessonId,
     content,
     saved,
+    isNew,
     hasUnsavedChanges: edit !== undefined,
     problems: saved ? listCurrentProblems(saved, content) : [],
     update: (update) => dispatch(editLesson(lessonId, update)),

@@ -23,9 +23,21 @@ type Props = { draft: Draft; problems: Problem[] };
 const PASS_MARK_STEP = 5;
 const TYPE_OPTIONS = BUILDABLE_TYPES.map((value) => ({ value, label: lessonTypeNames[value] }));
 
+function getTypeState({ content, saved, isNew }: Draft): { isLocked: boolean; hint?: string } {
+  // A saved lesson that has not loaded may be published.
+  if (!saved?.published) return { isLocked: !saved && !isNew, hint: lessonTypeHints[content.type] };
+  const hint = 'The type can’t change after publishing.';
+  const publishedType = saved.content.type;
+  // The types differ when another device published the lesson after this one changed its type.
+  return content.type === publishedType
+    ? { isLocked: true, hint }
+    : { isLocked: false, hint: `${hint} Choose ${lessonTypeNames[publishedType]} to save.` };
+}
+
 export function LessonSettings({ draft, problems }: Props): ReactElement {
-  const { content, saved, update } = draft;
+  const { content, update } = draft;
   const { type, timeLimitMin } = content;
+  const typeState = getTypeState(draft);
   return (
     <>
       <TextField
@@ -40,11 +52,11 @@ export function LessonSettings({ draft, problems }: Props): ReactElement {
           label="Type"
           options={TYPE_OPTIONS}
           value={type}
-          disabled={saved?.published}
+          disabled={typeState.isLocked}
           onChange={(value) => update((current) => setLessonType(current, value))}
         />
         <Text variant="caption" tone="secondary">
-          {saved?.published ? 'The type can’t change after publishing.' : lessonTypeHints[type]}
+          {typeState.hint}
         </Text>
       </View>
       {type !== 'lesson' && (

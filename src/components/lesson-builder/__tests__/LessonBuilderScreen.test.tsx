@@ -1,7 +1,9 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 import range from 'lodash/range';
 
+import { createLessonContent } from '@/src/data/authoring/lessonContent';
 import { editLesson, fetchOwnLesson } from '@/src/data/authoring/lessonEditing';
+import { lessonEdited } from '@/src/data/authoring/lessonEditsSlice';
 import {
   buildOwnLesson,
   buildTextBlock,
@@ -102,6 +104,30 @@ test('unsaved work survives a restart, and offline it cannot be sent', async () 
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Gallops');
   expect(screen.getByRole('button', { name: 'Save draft' })).toBeDisabled();
   expect(screen.getByRole('button', { name: 'Publish' })).toBeDisabled();
+});
+
+test('the type of a saved lesson is disabled until the lesson has loaded', async () => {
+  const testStore = await createTestStore({ user: educator, isOnline: false });
+  const edit = { baseRevision: 3, content: createLessonContent('lesson') };
+  testStore.store.dispatch(lessonEdited({ lessonId: LESSON_ID, edit }));
+
+  await renderBuilder(undefined, { testStore });
+
+  expect(screen.getByRole('radio', { name: 'Quiz' })).toBeDisabled();
+});
+
+test('a type that differs from the published one can be changed back', async () => {
+  const routes = createLessonRoutes(buildOwnLesson(blocks, { published: true }));
+  const testStore = await createTestStore({ user: educator, routes });
+  const edit = { baseRevision: 3, content: createLessonContent('quiz') };
+  testStore.store.dispatch(lessonEdited({ lessonId: LESSON_ID, edit }));
+  await renderBuilder(undefined, { testStore });
+  await screen.findByText(/can’t change after publishing/);
+
+  await pressControl('Lesson', 'radio');
+
+  expect(screen.getByRole('radio', { name: 'Lesson' })).toBeChecked();
+  expect(screen.getByRole('radio', { name: 'Quiz' })).toBeDisabled();
 });
 
 test('a lesson has no pass mark until it becomes a quiz', async () => {
