@@ -4,8 +4,8 @@ import { AccessibilityInfo } from 'react-native';
 
 import { showToast } from '@/src/components/ui';
 import { usePublishOwnLessonMutation } from '@/src/data/api';
+import { discardLessonEdit } from '@/src/data/authoring/discardLessonEdit';
 import { fetchOwnLesson, saveLesson } from '@/src/data/authoring/lessonEditing';
-import { lessonEditCleared } from '@/src/data/authoring/lessonEditsSlice';
 import { getErrorMessage } from '@/src/data/errorMessages';
 import { toRequestError } from '@/src/data/requestError';
 import { useAppDispatch } from '@/src/hooks/useStore';
@@ -66,7 +66,7 @@ export function useDraftActions(draft: Draft): DraftActions {
 
   async function loadSavedContent(): Promise<void> {
     await dispatch(fetchOwnLesson(lessonId));
-    dispatch(lessonEditCleared(lessonId));
+    dispatch(discardLessonEdit(lessonId));
   }
 
   return {

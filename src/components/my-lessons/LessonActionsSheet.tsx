@@ -3,11 +3,8 @@ import { type ReactElement, useState } from 'react';
 import { openAssignmentEditor } from '@/src/components/shared/authoring/navigation';
 import { Banner, ConfirmDialog, ListRow, RowGroup, Sheet } from '@/src/components/ui';
 import { useRemoveOwnLessonMutation, useRestoreOwnLessonMutation } from '@/src/data/api';
-import {
-  lessonEditCleared,
-  selectLessonEdit,
-  UNSAVED_REVISION,
-} from '@/src/data/authoring/lessonEditsSlice';
+import { discardLessonEdit } from '@/src/data/authoring/discardLessonEdit';
+import { selectLessonEdit, UNSAVED_REVISION } from '@/src/data/authoring/lessonEditsSlice';
 import { getErrorMessage } from '@/src/data/errorMessages';
 import { hasErrorCode } from '@/src/data/requestError';
 import { useIsOnline } from '@/src/hooks/useIsOnline';
@@ -41,7 +38,7 @@ export function LessonActionsSheet({ entry, onClose }: Props): ReactElement {
       const result = await removeLesson({ lessonId });
       if (result.error && !hasErrorCode(result.error, 'not_found')) return;
     }
-    dispatch(lessonEditCleared(lessonId));
+    dispatch(discardLessonEdit(lessonId));
     onClose();
   }
 

@@ -32,6 +32,7 @@ const uploadsSlice = createSlice({
   },
   extraReducers: (builder) => builder.addCase(signedOut, () => initialState),
   selectors: {
+    selectUploads: (state) => state,
     selectUpload: (state, target: UploadTarget): Upload | undefined => state[getUploadKey(target)],
     selectIsUploading: (state, lessonId: string) =>
       Object.values(state).some((upload) => upload.lessonId === lessonId && !upload.errorMessage),
@@ -39,5 +40,5 @@ const uploadsSlice = createSlice({
 });
 
 export const { uploadUpdated, uploadCleared } = uploadsSlice.actions;
-export const { selectUpload, selectIsUploading } = uploadsSlice.selectors;
+export const { selectUploads, selectUpload, selectIsUploading } = uploadsSlice.selectors;
 export const uploadsReducer = uploadsSlice.reducer;

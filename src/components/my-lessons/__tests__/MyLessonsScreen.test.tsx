@@ -1,6 +1,7 @@
-import { screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 
 import type { OwnLessonSummary } from '@/src/data/api';
+import { uploadUpdated } from '@/src/data/authoring/uploadsSlice';
 import { pressControl } from '@/src/testing/interactions';
 import { renderScreen } from '@/src/testing/renderScreen';
 import { educator } from '@/src/testing/testStore';
@@ -43,6 +44,19 @@ test('deletes a draft only after a confirmation', async () => {
   await pressControl('Delete');
 
   expect(fakeApi.getRequests('DELETE /me/lessons/lesson-1')).toHaveLength(1);
+});
+
+test("deleting a draft cancels its uploads, and no other lesson's", async () => {
+  const { store } = await openActions({ ...summary, published: false, hasDraft: true });
+  for (const lessonId of ['lesson-1', 'lesson-2']) {
+    const upload = { lessonId, blockId: 'b', fileName: 'a.pdf', fraction: 0 };
+    act(() => void store.dispatch(uploadUpdated(upload)));
+  }
+
+  await pressControl(/Delete draft/);
+  await pressControl('Delete');
+
+  expect(Object.keys(store.getState().uploads)).toEqual(['lesson-2/b']);
 });
 
 test('disables every action offline', async () => {
