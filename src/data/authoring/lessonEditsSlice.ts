@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { createLessonEditsStorage } from '@/src/storage/lessonEditsStorage';
 
-import type { LessonContent } from '../api';
+import { api, type LessonContent } from '../api';
 import { persistSlice } from '../persistSlice';
 import { isSessionStarted } from '../session/sessionSlice';
 import { signedOut } from '../session/signedOut';
@@ -46,6 +46,10 @@ const lessonEditsSlice = createSlice({
       .addMatcher(isSessionStarted, (state, { payload: { user } }) => {
         const isOwner = state.accountId === null || state.accountId === user.id;
         return { ...(isOwner ? state : initialState), accountId: user.id };
+      })
+      // State migrated from version 0 during a session has no owner.
+      .addMatcher(api.endpoints.getMe.matchFulfilled, (state, { payload: user }) => {
+        state.accountId ??= user.id;
       });
   },
   selectors: {

@@ -47,3 +47,11 @@ test('signing out erases unsaved edits', async () => {
 
   expect(countEdits()).toBe(0);
 });
+
+test('edits without an owner take the account of the current session', async () => {
+  const { store } = await createTestStore({ user: null, routes: { 'GET /me': educator } });
+
+  await store.dispatch(api.endpoints.getMe.initiate());
+
+  expect(store.getState().lessonEdits.accountId).toBe('educator-1');
+});
