@@ -13,10 +13,10 @@ import { JoinConfirmation } from './JoinConfirmation';
 import { JoinErrorBanner } from './JoinErrorBanner';
 import { JoinScanner } from './JoinScanner';
 
-export function JoinClassScreen(): ReactElement {
-  const params = useLocalSearchParams();
-  // A repeated parameter is a new array on each render, which would repeat the effect's request.
-  const [code, token] = [params.code, params.token].map((value) => castArray(value)[0]);
+/** The parameters of the link that opened the screen. */
+type Props = { code: string | undefined; token: string | undefined };
+
+function JoinClass({ code, token }: Props): ReactElement {
   const isOnline = useIsOnline();
   const [previewClass, { data, error, isLoading, originalArgs, reset }] = usePreviewClassMutation();
   const isKeyboardVisible = useIsKeyboardVisible();
@@ -60,4 +60,12 @@ export function JoinClassScreen(): ReactElement {
       {renderContent()}
     </StackScreen>
   );
+}
+
+export function JoinClassScreen(): ReactElement {
+  const params = useLocalSearchParams();
+  // A repeated parameter is a new array on each render, which would repeat the effect's request.
+  const [code, token] = [params.code, params.token].map((value) => castArray(value)[0]);
+  // A link that opens over this screen changes only its parameters.
+  return <JoinClass key={`${code}:${token}`} code={code} token={token} />;
 }

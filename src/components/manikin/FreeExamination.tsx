@@ -8,6 +8,7 @@ import { Examination } from '@/src/components/shared/manikin/examination/Examina
 import { getBestPosition } from '@/src/components/shared/manikin/examination/position';
 import type { SiteStatus } from '@/src/components/shared/manikin/examination/siteStatus';
 import { listSystemSites } from '@/src/components/shared/manikin/siteGroups';
+import { useIsShortLayout } from '@/src/components/shared/manikin/useIsShortLayout';
 import { useManikinPreferences } from '@/src/components/shared/manikin/useManikinPreferences';
 import { Banner, Text } from '@/src/components/ui';
 import type { Sound } from '@/src/data/api';
@@ -35,6 +36,7 @@ export function FreeExamination({ catalog, normalSounds }: Props): ReactElement 
   const { soundId, requestId } = useLocalSearchParams<{ soundId?: string; requestId?: string }>();
   const [{ sex }] = useManikinPreferences();
   const isLocked = useIsContentLocked();
+  const isShort = useIsShortLayout();
   const playback = usePlayback({ loop: true });
 
   const requestedSound = soundId ? catalog.soundsById[soundId] : undefined;
@@ -100,7 +102,7 @@ export function FreeExamination({ catalog, normalSounds }: Props): ReactElement 
         lockedSound && (
           <Banner
             icon="lock-outline"
-            message={`${lockedSound.title} needs Premium.`}
+            message={`${isShort ? 'That sound' : lockedSound.title} needs Premium.`}
             action={{ label: 'Unlock', onPress: () => router.push('/paywall') }}
           />
         )

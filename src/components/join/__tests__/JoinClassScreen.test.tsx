@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Camera } from 'expo-camera';
+import { router } from 'expo-router';
 import { DeviceEventEmitter, Linking } from 'react-native';
 
 import { selectPendingPath } from '@/src/data/session/pendingLinkSlice';
@@ -132,6 +133,16 @@ test('an invitation link goes straight to the class', async () => {
 
   expect(screen.getByText('Nursing year 2')).toBeVisible();
   expect(fakeApi.getRequests(PREVIEW)).toMatchObject([{ body: { token: '0a1b' } }]);
+});
+
+test('a second link replaces the code in the field', async () => {
+  const refusal = createErrorResponse(404, 'class_not_found', 'Class not found or closed');
+  await renderJoinScreen({ [PREVIEW]: refusal }, { url: '/screen-under-test?code=AAAA2345' });
+
+  act(() => router.navigate('/screen-under-test?code=BBBB2345'));
+  await flushUpdates();
+
+  expect(screen.getByLabelText('Class code or link')).toHaveDisplayValue('BBBB2345');
 });
 
 test('a link with a repeated parameter makes one request', async () => {
