@@ -14,7 +14,7 @@ import {
   SkeletonRows,
   StackScreen,
 } from '@/src/components/ui';
-import { useGetAttemptQuery } from '@/src/data/api';
+import { useGetAttemptQuery, useListMyAssignmentsQuery } from '@/src/data/api';
 import { selectUnsyncedAttempts } from '@/src/data/attempts/unsyncedAttempts';
 import { findLessonAssignment } from '@/src/data/lessons/assignments';
 import { toRequestError } from '@/src/data/requestError';
@@ -31,6 +31,8 @@ const RESULT_CARD_HEIGHT = 120;
 /** One of the user's own attempts, from the server or, until it syncs, from the offline queue. */
 export function AttemptReviewScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
+  // Refreshes the stored assignments, which decide whether another attempt is offered.
+  useListMyAssignmentsQuery();
   const assignments = useOpenAssignments();
   const unsynced = useAppSelector(selectUnsyncedAttempts).find((attempt) => attempt.id === id);
   const { data, error, isFetching, refetch } = useGetAttemptQuery(

@@ -1,6 +1,6 @@
 import { act, screen } from 'expo-router/testing-library';
 
-import { api, type Lesson } from '@/src/data/api';
+import type { Lesson } from '@/src/data/api';
 import { enqueueSubmission } from '@/src/data/submissions/enqueueSubmission';
 import { createErrorResponse } from '@/src/testing/fakeApi';
 import { flushUpdates, pressControl } from '@/src/testing/interactions';
@@ -16,7 +16,7 @@ import { renderScreen } from '@/src/testing/renderScreen';
 
 import { AttemptReviewScreen } from '../AttemptReviewScreen';
 
-function renderReview(lesson: Lesson, attemptOverrides = {}) {
+function renderReview(lesson: Lesson, attemptOverrides = {}, assignments = []) {
   const detail = buildDetail(lesson, {
     attempt: buildAttempt(lesson, { status: 'submitted', score: 33, ...attemptOverrides }),
     answers: [
@@ -27,7 +27,11 @@ function renderReview(lesson: Lesson, attemptOverrides = {}) {
   return renderScreen(<AttemptReviewScreen />, {
     path: 'attempts/[id]',
     url: `/attempts/${ATTEMPT_ID}`,
-    routes: { ...buildLessonRoutes(lesson), [`GET /attempts/${ATTEMPT_ID}`]: detail },
+    routes: {
+      ...buildLessonRoutes(lesson),
+      'GET /me/assignments': assignments,
+      [`GET /attempts/${ATTEMPT_ID}`]: detail,
+    },
   });
 }
 
@@ -65,13 +69,14 @@ test('shows only the score of an assessment', async () => {
   expect(screen.getByText(/Its answers stay hidden/)).toBeVisible();
 });
 
-test('has no Start again when the assignment has no attempts left', async () => {
-  const { store, fakeApi } = await renderReview(quiz);
-  expect(screen.getByRole('button', { name: 'Start again' })).toBeVisible();
-  fakeApi.routes['GET /me/assignments'] = [buildAssignment(quiz, { endedCount: 2 })];
+test('has Start again for an item without an assignment', async () => {
+  await renderReview(quiz);
 
-  act(() => void store.dispatch(api.endpoints.listMyAssignments.initiate()));
-  await flushUpdates();
+  expect(screen.getByRole('button', { name: 'Start again' })).toBeVisible();
+});
+
+test('has no Start again when the assignment has no attempts left', async () => {
+  await renderReview(quiz, {}, [buildAssignment(quiz, { endedCount: 2 })]);
 
   expect(screen.queryByRole('button', { name: 'Start again' })).toBeNull();
 });
