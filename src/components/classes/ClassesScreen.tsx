@@ -1,8 +1,7 @@
 import { router } from 'expo-router';
 import partition from 'lodash/partition';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
-import { prefetchBodies } from '@/src/components/shared/manikin/view/prefetchBodies';
 import { NameSheet } from '@/src/components/shared/NameSheet';
 import { QueryContent } from '@/src/components/shared/QueryContent';
 import {
@@ -35,9 +34,8 @@ export function ClassesScreen(): ReactElement {
   const [createClass] = useCreateClassMutation();
   const [isCreating, setIsCreating] = useState(false);
   useRefetchOnScreenFocus(query.refetch);
-  // Stores what Simulator Control needs before the device joins a lab network without internet.
+  // Stores the scenarios on the device before it joins a lab network that has no internet.
   useListScenariosQuery();
-  useEffect(() => prefetchBodies(), []);
 
   const [archivedClasses, currentClasses] = partition(query.data, 'archived');
   const newClassAction = {

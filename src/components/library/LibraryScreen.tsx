@@ -1,7 +1,6 @@
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 
 import { LoadFailure } from '@/src/components/shared/LoadFailure';
-import { prefetchBodies } from '@/src/components/shared/manikin/view/prefetchBodies';
 import { SearchField, TabScreen } from '@/src/components/ui';
 import { type Sound, useListCompletedItemsQuery } from '@/src/data/api';
 import { useMediaDownload } from '@/src/hooks/useMediaDownload';
@@ -56,7 +55,6 @@ export function LibraryScreen(): ReactElement {
   const { sounds, status, error, refetch } = useSoundCatalog();
   // The listening slice stores the response.
   useListCompletedItemsQuery();
-  useEffect(() => prefetchBodies(), []);
   const hasSidebar = useIsSidebarLayout();
 
   if (status === 'loading') return <LibrarySkeleton />;

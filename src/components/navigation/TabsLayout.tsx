@@ -1,8 +1,9 @@
 import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
 import { Tabs } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { enableScreens } from 'react-native-screens';
 
+import { prefetchBodies } from '@/src/components/shared/manikin/view/prefetchBodies';
 import { Icon } from '@/src/components/ui';
 import { selectIsEducator } from '@/src/data/session/sessionSlice';
 import { useAppSelector } from '@/src/hooks/useStore';
@@ -21,6 +22,7 @@ function createTabOptions(title: string, icon: IconName): BottomTabNavigationOpt
 export function TabsLayout(): ReactElement {
   const isEducator = useAppSelector(selectIsEducator);
   const isRail = useIsWideLayout();
+  useEffect(() => prefetchBodies(), []);
 
   return (
     <Tabs
