@@ -98,7 +98,7 @@ export function FreeExamination({ catalog, normalSounds }: Props): ReactElement 
       getSiteStatus={(siteId) => getSiteStatus(patient, siteId)}
       soundTitle={heard.title}
       note={getNote()}
-      header={
+      banner={
         lockedSound && (
           <Banner
             icon="lock-outline"

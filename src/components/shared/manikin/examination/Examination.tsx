@@ -37,7 +37,7 @@ type Props = {
   /** A few words over the manikin's bottom left corner. */
   note?: string;
   /** A banner above the controls. On a short phone the manikin shrinks to make room for it. */
-  header?: ReactNode;
+  banner?: ReactNode;
   /** Shown above the toggles. */
   extraControls?: ReactNode;
   /** Shown beside Bell and Diaphragm. */
@@ -60,7 +60,7 @@ export function Examination({
   getSiteStatus,
   soundTitle,
   note,
-  header,
+  banner,
   extraControls,
   action,
   credit,
@@ -123,7 +123,7 @@ export function Examination({
 
   return (
     <ManikinLayout
-      banner={header}
+      banner={banner}
       controls={
         <>
           {extraControls}
