@@ -1,5 +1,5 @@
 use axum::http::StatusCode;
-use chrono::{TimeDelta, Utc};
+use chrono::{DateTime, TimeDelta, Utc};
 use serde_json::Value;
 use serde_json::json;
 use sqlx::PgPool;
@@ -10,6 +10,15 @@ use crate::support::{ResponseExt, TestApp};
 
 fn build_request(lesson_id: &str) -> Value {
     json!({ "lessonId": lesson_id, "opensAt": Utc::now(), "dueAt": Utc::now() + TimeDelta::days(7), "maxAttempts": 2 })
+}
+
+async fn move_due_time(assigned: &AssignedLesson, due_at: DateTime<Utc>) {
+    assigned
+        .educator
+        .patch(&assigned.build_assignment_path(""))
+        .json(&json!({ "dueAt": due_at }))
+        .await
+        .assert_status_ok();
 }
 
 /// The expired attempt has one answer.
@@ -23,13 +32,7 @@ async fn expire_attempt_and_extend(app: &TestApp, lesson_type: &str) -> Assigned
     app.run_queued_jobs().await;
     assert_eq!(assigned.get_result().await["status"], "expired");
 
-    let request = json!({ "dueAt": Utc::now() + TimeDelta::days(1) });
-    assigned
-        .educator
-        .patch(&assigned.build_assignment_path(""))
-        .json(&request)
-        .await
-        .assert_status_ok();
+    move_due_time(&assigned, Utc::now() + TimeDelta::days(1)).await;
     app.run_queued_jobs().await;
     assigned
 }
@@ -139,13 +142,7 @@ async fn earlier_due_time_expires_an_open_attempt(pool: PgPool) {
     assigned.start_attempt().await;
     app.execute_sql("DELETE FROM apalis.jobs").await;
 
-    let request = json!({ "dueAt": Utc::now() - TimeDelta::hours(1) });
-    assigned
-        .educator
-        .patch(&assigned.build_assignment_path(""))
-        .json(&request)
-        .await
-        .assert_status_ok();
+    move_due_time(&assigned, Utc::now() - TimeDelta::hours(1)).await;
     app.run_queued_jobs().await;
 
     assert_eq!(assigned.get_result().await["status"], "expired");
