@@ -15,6 +15,6 @@ export function ScoreBadge({ attempt }: Props): ReactElement {
   return score >= passMark ? (
     <Badge label={`${score} · Passed`} family="success" />
   ) : (
-    <Badge label={`${score} · Not passed`} family="error" />
+    <Badge label={`${score} · Not passed`} family="warning" />
   );
 }

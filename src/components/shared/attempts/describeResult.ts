@@ -65,7 +65,7 @@ export function describeResult(result: AttemptResult): Outcome {
     : {
         verdict: 'Not passed',
         message: `The pass mark is ${passMark}.`,
-        family: 'error',
+        family: 'warning',
         icon: 'close-thick',
         score,
         hasLateAnswers,
